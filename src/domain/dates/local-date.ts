@@ -1,0 +1,39 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import * as v from 'valibot';
+
+/** A calendar day as `YYYY-MM-DD`. It has no time zone, and string order is date order. */
+export type LocalDate = string;
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+// Day arithmetic runs in UTC, where no day is shortened by daylight saving time.
+function formatUtcDate(epochMilliseconds: number): LocalDate {
+  return new Date(epochMilliseconds).toISOString().slice(0, 10);
+}
+
+export function isLocalDate(text: string): boolean {
+  const epochMilliseconds = Date.parse(text);
+  return !Number.isNaN(epochMilliseconds) && formatUtcDate(epochMilliseconds) === text;
+}
+
+export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate, 'Enter a real date'));
+
+/** Returns the day on which `instant` (a Date or an ISO timestamp) falls in the device time zone. */
+export function toLocalDate(instant: Date | string): LocalDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the start of `date` in the device time zone. */
+export function parseLocalDate(date: LocalDate): Date {
+  return parseISO(date);
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return formatUtcDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
+}
+
+/** Returns `endDate − startDate` in days; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}

@@ -1,0 +1,11 @@
+import * as v from 'valibot';
+
+import { idSchema, timestampSchema } from '../wardrobe/field-schemas';
+
+export const unlockSchema = v.object({
+  id: idSchema,
+  achievementId: idSchema,
+  unlockedAt: timestampSchema,
+});
+
+export type Unlock = v.InferOutput<typeof unlockSchema>;

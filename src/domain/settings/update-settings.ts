@@ -1,0 +1,9 @@
+import { acceptTransition, type TransitionResult } from '../wardrobe/transition';
+import type { Wardrobe } from '../wardrobe/wardrobe';
+import type { Settings } from './settings';
+
+export type SettingsChanges = Partial<Omit<Settings, 'id' | 'points'>>;
+
+export function updateSettings(wardrobe: Wardrobe, changes: SettingsChanges): TransitionResult {
+  return acceptTransition({ ...wardrobe, settings: { ...wardrobe.settings, ...changes } });
+}

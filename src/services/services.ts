@@ -1,0 +1,29 @@
+import { createContext, use } from 'react';
+
+import type { Database } from './database';
+import type { FileTransfer } from './file-transfer';
+import type { PhotoPicker } from './photo-picker';
+import type { PhotoStore } from './photo-store';
+import type { ReminderScheduler } from './reminder-scheduler';
+import type { Clock, Haptics, IdGenerator, OperatingSystem } from './system';
+
+/** Everything that the app needs from the device. Each entry file builds one. */
+export interface Services {
+  database: Database;
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
+  fileTransfer: FileTransfer;
+  reminderScheduler: ReminderScheduler;
+  haptics: Haptics;
+  clock: Clock;
+  idGenerator: IdGenerator;
+  operatingSystem: OperatingSystem;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
