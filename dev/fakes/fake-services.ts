@@ -1,0 +1,45 @@
+import initSqlJs from 'sql.js';
+
+import type { Services } from '../../src/services/services';
+import { createFakeDatabase, type FakeDatabase } from './fake-database';
+import { createFakeFileTransfer, type FakeFileTransfer } from './fake-file-transfer';
+import { createFakePhotoPicker, type FakePhotoPicker } from './fake-photo-picker';
+import { createFakePhotoStore, type FakePhotoStore } from './fake-photo-store';
+import { createFakeReminderScheduler, type FakeReminderScheduler } from './fake-reminder-scheduler';
+import {
+  createFakeClock,
+  createFakeHaptics,
+  createFakeOperatingSystem,
+  fakeIdGenerator,
+  type FakeClock,
+  type FakeHaptics,
+  type FakeOperatingSystem,
+} from './fake-system';
+
+export interface FakeServices extends Services {
+  database: FakeDatabase;
+  photoPicker: FakePhotoPicker;
+  photoStore: FakePhotoStore;
+  fileTransfer: FakeFileTransfer;
+  reminderScheduler: FakeReminderScheduler;
+  haptics: FakeHaptics;
+  clock: FakeClock;
+  operatingSystem: FakeOperatingSystem;
+}
+
+/** Returns a new in-memory device, for Jest and Node scripts. */
+export async function createFakeServices(
+  now: string | Date = '2027-01-22T12:00:00.000Z',
+): Promise<FakeServices> {
+  return {
+    database: createFakeDatabase(await initSqlJs()),
+    photoPicker: createFakePhotoPicker(),
+    photoStore: createFakePhotoStore(fakeIdGenerator),
+    fileTransfer: createFakeFileTransfer(),
+    reminderScheduler: createFakeReminderScheduler(),
+    haptics: createFakeHaptics(),
+    clock: createFakeClock(now),
+    idGenerator: fakeIdGenerator,
+    operatingSystem: createFakeOperatingSystem(),
+  };
+}
