@@ -1,0 +1,67 @@
+import type { LayerRole } from './illustration';
+import type { MaterialName } from './materials';
+
+/** The smallest rendered sizes, in points, that show seams and that show stitches. */
+export const MEDIUM_DETAIL_SIZE = 40;
+export const FULL_DETAIL_SIZE = 80;
+
+interface LayerStyle {
+  /**
+   * - `piece`: outlined area that casts a shadow.
+   * - `tint`: area without an outline.
+   * - `taper`: line converted to a pointed `tint`.
+   * - `circles`: outlined circle at each vertex.
+   * - `hairline`: line in the material's outline color, widened at small sizes.
+   * - `line`: line in the material's color.
+   * - `band`: outlined `line`.
+   */
+  kind: 'piece' | 'tint' | 'taper' | 'circles' | 'hairline' | 'line' | 'band';
+  material: MaterialName;
+  defaultWidth?: number;
+  opacity?: number;
+  dashArray?: string;
+  /** The layer is omitted below this rendered size, in points. */
+  minSize?: number;
+}
+
+const MEDIUM = { minSize: MEDIUM_DETAIL_SIZE };
+const FINE = { minSize: FULL_DETAIL_SIZE };
+const STITCH = { kind: 'hairline', defaultWidth: 0.7, dashArray: '2 1.4', ...FINE } as const;
+
+export const LAYER_STYLES: Record<LayerRole, LayerStyle> = {
+  fabric: { kind: 'piece', material: 'fabric' },
+  trim: { kind: 'piece', material: 'trim' },
+  panel: { kind: 'piece', material: 'panel' },
+  contrast: { kind: 'piece', material: 'contrast' },
+  inner: { kind: 'piece', material: 'inner' },
+  brass: { kind: 'piece', material: 'brass' },
+  steel: { kind: 'piece', material: 'steel' },
+  leather: { kind: 'piece', material: 'leather' },
+  lens: { kind: 'piece', material: 'lens' },
+  lightSole: { kind: 'piece', material: 'ivory' },
+  darkSole: { kind: 'piece', material: 'rubber' },
+  shade: { kind: 'tint', material: 'shadow', opacity: 0.2, ...MEDIUM },
+  highlight: { kind: 'tint', material: 'light', opacity: 0.16, ...MEDIUM },
+  drape: { kind: 'taper', material: 'shadow', defaultWidth: 2.6, opacity: 0.2, ...MEDIUM },
+  sheen: { kind: 'taper', material: 'light', defaultWidth: 5, opacity: 0.09, ...FINE },
+  seam: { kind: 'hairline', material: 'fabric', ...MEDIUM },
+  fold: { kind: 'hairline', material: 'fabric', defaultWidth: 0.85, opacity: 0.55, ...MEDIUM },
+  stitch: { ...STITCH, material: 'fabric' },
+  denimStitch: { ...STITCH, material: 'denimThread' },
+  rib: {
+    kind: 'line',
+    material: 'thread',
+    defaultWidth: 10,
+    opacity: 0.5,
+    dashArray: '0.7 2.1',
+    ...FINE,
+  },
+  piping: { kind: 'line', material: 'contrast', defaultWidth: 1.6 },
+  zipper: { kind: 'band', material: 'steel', defaultWidth: 1.4, dashArray: '0.9 0.7', ...MEDIUM },
+  strap: { kind: 'band', material: 'trim', defaultWidth: 5 },
+  cord: { kind: 'band', material: 'ivory', defaultWidth: 1.6, ...MEDIUM },
+  chain: { kind: 'band', material: 'brass', defaultWidth: 1.4 },
+  button: { kind: 'circles', material: 'button', defaultWidth: 3.6, ...MEDIUM },
+  stud: { kind: 'circles', material: 'brass', defaultWidth: 3.6, ...MEDIUM },
+  pearl: { kind: 'circles', material: 'ivory', defaultWidth: 3 },
+};

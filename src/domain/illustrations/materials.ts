@@ -1,0 +1,129 @@
+import {
+  convertRgbToOklab,
+  formatHex,
+  interpolate,
+  modeRgb,
+  useMode as registerMode,
+} from 'culori/fn';
+
+import { PALETTE, type ColorKey } from '../colors/palette';
+
+export interface Material {
+  color: string;
+  outlineColor: string;
+}
+
+/** Colors of a vertical gradient, from top to bottom. */
+type GradientColors = readonly [top: string, middle: string, bottom: string];
+
+const convertToRgb = registerMode(modeRgb);
+
+const WHITE = '#ffffff';
+const INK = '#0d0a0c';
+const NEUTRAL_COLOR = '#ddd6c8';
+const COPPER_THREAD_COLOR = '#c9a067';
+const DENIM_COLOR_KEYS: readonly ColorKey[] = ['lightBlue', 'blue', 'navy'];
+
+/** OKLab lightness below which a darker outline is invisible on the dark theme. */
+const DARK_FABRIC_LIGHTNESS = 0.45;
+/** OKLab lightness above which a cream pattern is invisible. */
+const LIGHT_FABRIC_LIGHTNESS = 0.82;
+
+const FIXED_MATERIALS = {
+  brass: { color: '#d2ad62', outlineColor: '#8d713f' },
+  steel: { color: '#cfd1d6', outlineColor: '#7d7f86' },
+  leather: { color: '#5f4530', outlineColor: '#3d2c1f' },
+  lens: { color: '#3f4548', outlineColor: '#23272a' },
+  ivory: { color: '#f7f3ea', outlineColor: '#aaa59b' },
+  rubber: { color: '#2b2420', outlineColor: '#5c534c' },
+  light: { color: WHITE, outlineColor: WHITE },
+} satisfies Record<string, Material>;
+
+export type MaterialName =
+  | keyof typeof FIXED_MATERIALS
+  | 'fabric'
+  | 'trim'
+  | 'panel'
+  | 'contrast'
+  | 'inner'
+  | 'shadow'
+  | 'thread'
+  | 'denimThread'
+  | 'button';
+
+export interface PatternColors {
+  background: string;
+  motif: string;
+  accent: string;
+}
+
+export interface ColorScheme {
+  materials: Record<MaterialName, Material>;
+  fabricGradient: GradientColors;
+  patternColors: PatternColors;
+}
+
+function mixColors(from: string, to: string, ratio: number): string {
+  return formatHex(interpolate([from, to])(ratio));
+}
+
+function getLightness(color: string): number {
+  const rgb = convertToRgb(color);
+  if (!rgb) throw new TypeError(`color must be a hex color, received ${color}`);
+  return convertRgbToOklab(rgb).l;
+}
+
+function isDark(color: string): boolean {
+  return getLightness(color) < DARK_FABRIC_LIGHTNESS;
+}
+
+function createMaterial(color: string): Material {
+  const outlineColor = isDark(color) ? mixColors(color, WHITE, 0.25) : mixColors(color, INK, 0.33);
+  return { color, outlineColor };
+}
+
+function deriveContrastColor(color: string): string {
+  return getLightness(color) > LIGHT_FABRIC_LIGHTNESS
+    ? mixColors(color, PALETTE.navy.hex, 0.82)
+    : mixColors(color, FIXED_MATERIALS.ivory.color, 0.92);
+}
+
+function createColorScheme(colorKeys: readonly ColorKey[], isSolid: boolean): ColorScheme {
+  const [mainColor = NEUTRAL_COLOR, secondColor, thirdColor] = colorKeys.map(
+    (key) => PALETTE[key].hex,
+  );
+  const fabric = createMaterial(mainColor);
+  const trim = isSolid && secondColor ? createMaterial(secondColor) : fabric;
+  const contrastColor = secondColor ?? deriveContrastColor(mainColor);
+  const isDenim = DENIM_COLOR_KEYS.some((key) => key === colorKeys[0]);
+  return {
+    materials: {
+      ...FIXED_MATERIALS,
+      fabric,
+      trim,
+      panel: trim,
+      contrast: createMaterial(contrastColor),
+      inner: { ...fabric, color: mixColors(mainColor, INK, isDark(mainColor) ? 0.42 : 0.25) },
+      shadow: { ...fabric, color: isDark(mainColor) ? '#000000' : mixColors(mainColor, INK, 0.6) },
+      thread: { ...fabric, color: fabric.outlineColor },
+      denimThread: isDenim ? { ...fabric, outlineColor: COPPER_THREAD_COLOR } : fabric,
+      button: { ...fabric, color: mixColors(mainColor, fabric.outlineColor, 0.7) },
+    },
+    fabricGradient: [mixColors(mainColor, WHITE, 0.08), mainColor, mixColors(mainColor, INK, 0.07)],
+    patternColors: {
+      background: mainColor,
+      motif: contrastColor,
+      accent: thirdColor ?? mixColors(mainColor, contrastColor, 0.5),
+    },
+  };
+}
+
+const colorSchemeCache = new Map<string, ColorScheme>();
+
+/** Derives every color of an illustration from the first three of `colorKeys`. */
+export function getColorScheme(colorKeys: readonly ColorKey[], isSolid: boolean): ColorScheme {
+  const cacheKey = `${colorKeys.slice(0, 3).join()}:${isSolid}`;
+  const colorScheme = colorSchemeCache.get(cacheKey) ?? createColorScheme(colorKeys, isSolid);
+  colorSchemeCache.set(cacheKey, colorScheme);
+  return colorScheme;
+}
