@@ -1,0 +1,48 @@
+import { ACTION_POINTS, awardPoints } from '../rewards/points';
+import { mapRecords } from '../wardrobe/records';
+import {
+  acceptTransition,
+  rejectTransition,
+  type AcceptedTransition,
+  type TransitionContext,
+  type TransitionResult,
+} from '../wardrobe/transition';
+import type { Wardrobe } from '../wardrobe/wardrobe';
+import type { Item, ItemFields } from './item';
+
+export const ITEM_NOT_FOUND = rejectTransition(
+  'itemNotFound',
+  'That item is no longer in your closet',
+);
+
+export function createItem(fields: ItemFields, context: TransitionContext): Item {
+  return { ...fields, id: context.generateId(), createdAt: context.now, updatedAt: context.now };
+}
+
+/** Adds one item for each element of `fieldSets`, awards their points, and returns the new items. */
+export function addItems(
+  wardrobe: Wardrobe,
+  fieldSets: readonly ItemFields[],
+  context: TransitionContext,
+): AcceptedTransition<Item[]> {
+  const newItems = fieldSets.map((fields) => createItem(fields, context));
+  const items = [...wardrobe.items, ...newItems];
+  return acceptTransition(
+    awardPoints({ ...wardrobe, items }, ACTION_POINTS.addItem * newItems.length),
+    newItems,
+  );
+}
+
+/** Merges the result of `getChanges` into each item in `itemIds`. Rejects when none exists. */
+export function updateItems(
+  wardrobe: Wardrobe,
+  itemIds: readonly string[],
+  getChanges: (item: Item) => Partial<ItemFields>,
+  context: TransitionContext,
+): TransitionResult {
+  const targetIds = new Set(itemIds);
+  const items = mapRecords(wardrobe.items, (item) =>
+    targetIds.has(item.id) ? { ...item, ...getChanges(item), updatedAt: context.now } : item,
+  );
+  return items === wardrobe.items ? ITEM_NOT_FOUND : acceptTransition({ ...wardrobe, items });
+}

@@ -1,0 +1,44 @@
+import { createDefaultSettings } from '../domain/settings/settings';
+import { deleteUnreferencedPhotos } from '../storage/delete-unreferenced-photos';
+import { migrateDatabase, NewerSchemaError } from '../storage/migrations';
+import { parseRecordRows, type ParsedWardrobe } from '../storage/parse-record-rows';
+import { readRecordRows } from '../storage/record-rows';
+import { committedWardrobeAtom, getServices, loadStateAtom, type AppStore } from './app-store';
+import { enqueueDatabaseTask } from './database-queue';
+import { dismissAllToasts } from './toasts';
+
+/**
+ * Replaces the atoms with the database's content and cancels any pending undo. Returns null after
+ * setting a failed load state. Call it only inside a queued task.
+ */
+export async function reloadWardrobe(store: AppStore): Promise<ParsedWardrobe | null> {
+  const { database, idGenerator, operatingSystem } = getServices(store);
+  dismissAllToasts(store);
+  try {
+    const connection = await database.getConnection();
+    await migrateDatabase(connection);
+    // A new id keeps the first write from replacing a stored settings record that is invalid.
+    const defaultSettings = createDefaultSettings(
+      idGenerator.generateId(),
+      operatingSystem.getRegion(),
+    );
+    const parsed = parseRecordRows(await readRecordRows(connection), defaultSettings);
+    store.set(committedWardrobeAtom, parsed.wardrobe);
+    store.set(loadStateAtom, { status: 'loaded', invalidRecordCount: parsed.invalidRecordCount });
+    return parsed;
+  } catch (error) {
+    const cause = error instanceof NewerSchemaError ? 'newerSchemaVersion' : 'unreadable';
+    store.set(loadStateAtom, { status: 'failed', cause });
+    return null;
+  }
+}
+
+/** Loads the wardrobe at launch, then deletes unreferenced photos. */
+export function loadWardrobe(store: AppStore): Promise<void> {
+  const { database, photoStore } = getServices(store);
+  return enqueueDatabaseTask(store, async () => {
+    const parsed = await reloadWardrobe(store);
+    // A failed cleanup loses no data, and the next launch repeats it.
+    if (parsed) await deleteUnreferencedPhotos(database, photoStore, parsed).catch(() => undefined);
+  });
+}

@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+
+import { settingsSchema } from '../domain/settings/settings';
+import type { IdentifiedRecord } from '../domain/wardrobe/records';
+import { COLLECTION_NAMES, COLLECTION_SCHEMAS, type Wardrobe } from '../domain/wardrobe/wardrobe';
+import type { DatabaseConnection } from '../services/database';
+import { diffRecords } from './diff-records';
+import { SETTINGS_COLLECTION } from './parse-record-rows';
+import { deleteRecordRows, upsertRecordRows, type RecordKey, type RecordRow } from './record-rows';
+import { runTransaction } from './transaction';
+
+function serializeRecord(
+  collection: string,
+  schema: v.GenericSchema,
+  record: IdentifiedRecord,
+): RecordRow {
+  const result = v.safeParse(schema, record);
+  if (!result.success) {
+    throw new TypeError(
+      `Record ${record.id} in ${collection} is invalid: ${v.summarize(result.issues)}`,
+    );
+  }
+  return { collection, id: record.id, json: JSON.stringify(record) };
+}
+
+/** Validates the records that differ between the two wardrobes and writes them in one transaction. */
+export async function writeWardrobeChanges(
+  connection: DatabaseConnection,
+  previousWardrobe: Wardrobe,
+  nextWardrobe: Wardrobe,
+): Promise<void> {
+  const changedRows: RecordRow[] = [];
+  const removedKeys: RecordKey[] = [];
+
+  for (const collection of COLLECTION_NAMES) {
+    const { changedRecords, removedIds } = diffRecords(
+      previousWardrobe[collection],
+      nextWardrobe[collection],
+    );
+    for (const record of changedRecords) {
+      changedRows.push(serializeRecord(collection, COLLECTION_SCHEMAS[collection], record));
+    }
+    for (const id of removedIds) removedKeys.push({ collection, id });
+  }
+  if (nextWardrobe.settings !== previousWardrobe.settings) {
+    changedRows.push(serializeRecord(SETTINGS_COLLECTION, settingsSchema, nextWardrobe.settings));
+  }
+  if (changedRows.length === 0 && removedKeys.length === 0) return;
+
+  await runTransaction(connection, async () => {
+    await deleteRecordRows(connection, removedKeys);
+    await upsertRecordRows(connection, changedRows);
+  });
+}
