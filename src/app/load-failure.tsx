@@ -1,0 +1,1 @@
+export { LoadFailureScreen as default } from '../screens/root/load-failure-screen';

@@ -1,0 +1,61 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppTextInput } from '../forms/app-text-input';
+import { Icon } from '../icon';
+import { createThemedStyles } from '../theme/theme';
+import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
+import { IconButton } from './icon-button';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessibility label. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  autoFocus?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+  autoFocus = false,
+  style,
+}: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      <Icon icon={Search} size={18} color="textSecondary" />
+      <AppTextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton icon={X} label="Clear search" variant="plain" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 16,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.controlBackground,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
+}));

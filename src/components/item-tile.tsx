@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './app-text';
+import { CheckMark } from './check-mark';
+import { Touchable } from './controls/touchable';
+import type { ItemAppearance } from './item-image';
+import { getThumbnailRadius, ItemThumbnail } from './item-thumbnail';
+import { createThemedStyles } from './theme/theme';
+
+interface ItemTileProps {
+  item: ItemAppearance & { name: string };
+  size: number;
+  caption?: string;
+  onPress: () => unknown;
+  onLongPress?: () => void;
+  /** When defined, the tile is a checkbox. */
+  isChecked?: boolean;
+  /** Absolutely positioned badges over the thumbnail. They must not be controls. */
+  children?: ReactNode;
+}
+
+/** A pressable thumbnail with the item's name and a caption: the cell of every item grid. */
+export function ItemTile({
+  item,
+  size,
+  caption,
+  onPress,
+  onLongPress,
+  isChecked,
+  children,
+}: ItemTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-label={item.name}
+      aria-checked={isChecked}
+      accessibilityHint={caption}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={{ width: size }}
+    >
+      <View style={styles.thumbnail}>
+        <ItemThumbnail item={item} size={size} />
+        {isChecked && (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.selection,
+              { borderRadius: getThumbnailRadius(size) },
+            ]}
+          >
+            <CheckMark isChecked />
+          </View>
+        )}
+        {children}
+      </View>
+      <AppText variant="smallMedium" numberOfLines={1}>
+        {item.name}
+      </AppText>
+      {caption !== undefined && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {caption}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  thumbnail: { marginBottom: 8 },
+  selection: {
+    alignItems: 'flex-end',
+    padding: 5,
+    borderWidth: 2,
+    borderColor: colors.textPrimary,
+  },
+}));

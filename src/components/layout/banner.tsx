@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../app-text';
+import { IconButton } from '../controls/icon-button';
+import { TextButton, type TextButtonProps } from '../controls/text-button';
+import { Icon } from '../icon';
+import { createThemedStyles } from '../theme/theme';
+import { RADII } from '../theme/tokens';
+
+interface BannerProps {
+  icon: LucideIcon;
+  message: string;
+  tone?: 'accent' | 'error';
+  action?: TextButtonProps;
+  onDismiss?: () => unknown;
+}
+
+export function Banner({
+  icon,
+  message,
+  tone = 'accent',
+  action,
+  onDismiss,
+}: BannerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.banner,
+        tone === 'error' && styles.errorBanner,
+        onDismiss && styles.dismissibleBanner,
+      ]}
+    >
+      <Icon icon={icon} color={tone} />
+      <View style={styles.content}>
+        <AppText
+          role={tone === 'error' ? 'alert' : undefined}
+          variant="small"
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && <TextButton color={tone} {...action} />}
+      </View>
+      {onDismiss && <IconButton icon={X} label="Dismiss" variant="plain" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 16,
+    borderRadius: RADII.field,
+    backgroundColor: colors.accentBackground,
+  },
+  errorBanner: { backgroundColor: colors.errorBackground },
+  dismissibleBanner: { paddingRight: 4 },
+  content: {
+    flex: 1,
+    marginLeft: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 12 },
+}));

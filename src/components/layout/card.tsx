@@ -1,0 +1,42 @@
+import { Children, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createThemedStyles } from '../theme/theme';
+import { RADII } from '../theme/tokens';
+
+interface CardProps extends ViewProps {
+  tone?: 'surface' | 'accent';
+}
+
+export function Card({ tone = 'surface', style, ...viewProps }: CardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View {...viewProps} style={[styles.card, tone === 'accent' && styles.accentCard, style]} />
+  );
+}
+
+/** A card of rows with a divider between each two. */
+export function ListCard({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.listCard}>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <View style={index > 0 && styles.dividedRow}>{row}</View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    padding: 16,
+    gap: 12,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  accentCard: { borderColor: colors.accentBackground, backgroundColor: colors.accentBackground },
+  listCard: { paddingVertical: 0, gap: 0 },
+  dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
+}));

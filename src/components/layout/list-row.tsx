@@ -1,0 +1,134 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../app-text';
+import { CheckMark } from '../check-mark';
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../icon';
+import { SwitchIndicator } from '../switch-indicator';
+
+interface RowContentProps {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  /** A thumbnail or other element before the label. */
+  leading?: ReactNode;
+  isDestructive?: boolean;
+}
+
+function RowContent({
+  label,
+  description,
+  icon,
+  leading,
+  isDestructive = false,
+}: RowContentProps): ReactNode {
+  const color = isDestructive ? 'error' : 'textPrimary';
+  return (
+    <>
+      {icon && <Icon icon={icon} size={22} color={color} />}
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyMedium" color={color}>
+          {label}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="small" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+export interface ListRowProps extends RowContentProps {
+  onPress: () => unknown;
+  /** The current value, shown at the end of the row. */
+  value?: string;
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  onPress,
+  value,
+  hasChevron = true,
+  isDisabled = false,
+  ...content
+}: ListRowProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={value === undefined ? content.label : `${content.label}, ${value}`}
+      accessibilityHint={content.description}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      {value !== undefined && (
+        <AppText variant="small" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => unknown;
+}
+
+export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={content.label}
+      aria-checked={isSelected}
+      accessibilityHint={content.description}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <CheckMark isChecked={isSelected} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled = false,
+  ...content
+}: SwitchRowProps): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={content.label}
+      aria-checked={value}
+      accessibilityHint={content.description}
+      onPress={() => onChange(!value)}
+      disabled={isDisabled}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <SwitchIndicator isOn={value} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

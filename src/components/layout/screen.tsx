@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../theme/theme';
+import { SCREEN_MARGIN } from '../theme/tokens';
+
+const FOOTER_PADDING = 12;
+/** Room for a one-row footer and a field's error between the focused input and the keyboard. */
+const FOCUSED_INPUT_OFFSET = 132;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The primary action. It stays above the home bar and the keyboard. */
+  footer?: ReactNode;
+  /** Lets the content start behind the status bar; the content then applies the inset itself. */
+  isEdgeToEdge?: boolean;
+}
+
+/** The root of every screen: background, safe area and footer. */
+export function Screen({ children, footer, isEdgeToEdge = false }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const footerInset = Math.max(insets.bottom + 4, FOOTER_PADDING);
+  return (
+    <View style={[styles.screen, !isEdgeToEdge && { paddingTop: insets.top }]}>
+      <View style={styles.body}>{children}</View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: footerInset - FOOTER_PADDING }}>
+          <View style={[styles.footer, { paddingBottom: footerInset }]}>{footer}</View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** Returns the padding that keeps the end of scrolling content clear of the home bar. */
+export function useScrollEndPadding(): number {
+  return useSafeAreaInsets().bottom + SCREEN_MARGIN;
+}
+
+/** Scrolling content with screen margins and a gap of 20; it keeps the focused input visible. */
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useScrollEndPadding();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_INPUT_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      {...scrollProps}
+      contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentContainerStyle]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  scrollContent: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, gap: 20 },
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: FOOTER_PADDING,
+    gap: 8,
+    backgroundColor: colors.background,
+  },
+}));

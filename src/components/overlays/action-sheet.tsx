@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ListRow, type ListRowProps } from '../layout/list-row';
+import { Sheet } from './sheet';
+
+interface ActionSheetProps {
+  title: string;
+  actions: readonly ListRowProps[];
+  onClose: () => void;
+}
+
+/** A menu. Pressing an action calls `onClose` first, then the action. */
+export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            hasChevron={false}
+            {...action}
+            onPress={() => {
+              onClose();
+              return action.onPress();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

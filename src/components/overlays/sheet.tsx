@@ -1,0 +1,159 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { Easing, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../app-text';
+import { IconButton } from '../controls/icon-button';
+import { createThemedStyles, useTheme } from '../theme/theme';
+import { RADII, SCREEN_MARGIN } from '../theme/tokens';
+import { useBackButton } from '../use-back-button';
+import { SheetContext } from './sheet-context';
+import { useSheetRegistration } from './sheet-host';
+
+const EDGE_PADDING = 12;
+
+interface SheetProps {
+  title: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+}
+
+/**
+ * A modal bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`. It fits its
+ * content and scrolls. The content renders in a portal, one render after its owner, so a text
+ * input's state belongs in a component inside `children`.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const isScreenFocused = useIsFocused();
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  if (!isScreenFocused) return null;
+  return (
+    <Portal>
+      <SheetOverlay {...props} />
+    </Portal>
+  );
+}
+
+function SheetOverlay({ title, onClose, children, footer }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { animationDuration } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { isCovered } = useSheetRegistration();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useBackButton(true, onClose);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onClose}
+      exiting={animationDuration > 0 ? FadeOut.duration(animationDuration) : undefined}
+      style={StyleSheet.absoluteFill}
+    >
+      <SheetContext value={{ footer, onFooterLayout: setFooterHeight }}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top + EDGE_PADDING}
+          animationConfigs={{ duration: animationDuration, easing: Easing.out(Easing.cubic) }}
+          keyboardBlurBehavior="restore"
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          footerComponent={footer ? SheetFooter : undefined}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: (footer ? footerHeight : insets.bottom) + EDGE_PADDING },
+              ]}
+            >
+              <View style={styles.header}>
+                <AppText role="heading" variant="title" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon={X} label="Close" onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetContext>
+    </Animated.View>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.5} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = use(SheetContext);
+  return (
+    <BottomSheetFooter {...props}>
+      <View
+        onLayout={(event) => sheet?.onFooterLayout(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: Math.max(insets.bottom + 4, EDGE_PADDING) }]}
+      >
+        {sheet?.footer}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 8,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: 16 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: EDGE_PADDING,
+    gap: 8,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,13 @@
+import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+
+import { FONT_FAMILIES } from './tokens';
+
+export const FONT_ASSETS = {
+  [FONT_FAMILIES.serif]: Fraunces_500Medium,
+  [FONT_FAMILIES.regular]: Inter_400Regular,
+  [FONT_FAMILIES.medium]: Inter_500Medium,
+  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
+};

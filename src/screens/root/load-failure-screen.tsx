@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue, useStore } from 'jotai';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import type { ReactNode } from 'react';
+
+import { IconArtwork } from '../../components/icon-artwork';
+import { EmptyState } from '../../components/layout/empty-state';
+import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { loadStateAtom } from '../../state/app-store';
+import { loadWardrobe } from '../../state/load-wardrobe';
+import { showToast } from '../../state/toasts';
+
+const FAILURE_TEXTS = {
+  unreadable: {
+    title: "Couldn't open your wardrobe",
+    message:
+      'Nothing has been deleted. Check that your phone has free space and try again, or restore a backup.',
+  },
+  newerSchemaVersion: {
+    title: 'Update the app to open your wardrobe',
+    message: 'It was saved by a newer version of this app. Nothing has been changed or deleted.',
+  },
+};
+
+export function LoadFailureScreen(): ReactNode {
+  const router = useRouter();
+  const store = useStore();
+  const loadState = useAtomValue(loadStateAtom);
+
+  async function handleRetryPress(): Promise<void> {
+    await loadWardrobe(store);
+    if (store.get(loadStateAtom).status === 'failed') {
+      showToast(store, { message: "Your wardrobe still won't open", tone: 'error' });
+    }
+  }
+
+  if (loadState.status !== 'failed') return null;
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <EmptyState
+          artwork={<IconArtwork icon={DatabaseZap} tone="error" />}
+          {...FAILURE_TEXTS[loadState.cause]}
+          action={{ label: 'Try again', onPress: handleRetryPress }}
+          secondaryAction={{
+            label: 'Restore a backup',
+            onPress: () => router.navigate('/restore'),
+          }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

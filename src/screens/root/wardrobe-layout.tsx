@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStackOptions } from './use-stack-options';
+
+/** The stack of every screen that requires a loaded wardrobe and a finished tutorial. */
+export function WardrobeLayout(): ReactNode {
+  return <Stack screenOptions={useStackOptions()} />;
+}
