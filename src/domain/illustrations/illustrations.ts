@@ -3,6 +3,7 @@ import { COATS } from './drawings/coats';
 import { DRESSES } from './drawings/dresses';
 import { JACKETS } from './drawings/jackets';
 import { KNITWEAR } from './drawings/knitwear';
+import { ONE_PIECES } from './drawings/one-pieces';
 import { PANTS } from './drawings/pants';
 import { SHIRTS } from './drawings/shirts';
 import { SHOES } from './drawings/shoes';
@@ -17,6 +18,7 @@ const DRAWINGS = {
   ...PANTS,
   ...SKIRTS,
   ...DRESSES,
+  ...ONE_PIECES,
   ...JACKETS,
   ...COATS,
   ...SHOES,

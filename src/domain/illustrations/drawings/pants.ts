@@ -1,37 +1,182 @@
-import type { Illustration } from '../illustration';
+import type { Illustration, Layer } from '../illustration';
+import { SHORT_DENIM_DETAILS, SHORT_WAISTBAND } from './bottom-parts';
+
+const WAISTBAND: Layer[] = [
+  ['inner', 'half', 'M100 9Q84 9 70 10.5L73 19H100'],
+  ['fabric', 'half', 'M100 14.5Q84 14.5 70 10.5L68.5 19.5Q84 23.5 100 23.5'],
+  ['seam', 'pair', 'M80 12.5L79 24H82L83 13'],
+];
+
+const JEANS_DETAILS: Layer[] = [
+  ['seam', 'single', 'M100 23V70'],
+  ['seam', 'pair', 'M85 23Q83 38 65.5 38'],
+  ['denimStitch', 'pair', 'M87.5 23Q85.5 40.5 65 40.5'],
+  ['denimStitch', 'single', 'M108 24V49Q108 56 100 58'],
+  ['drape', 'pair', 'M72 56Q84 58 95 64M73 67Q84 67 94 70', 1.8],
+  ['sheen', 'pair', 'M80 62Q79 100 81 140', 15],
+  ...WAISTBAND,
+  ['stud', 'single', 'M101.5 19', 4.2],
+];
+
+const TAILORED_DETAILS: Layer[] = [
+  ['seam', 'single', 'M100 23V72'],
+  ['seam', 'pair', 'M76 22L64.5 48'],
+  ['stitch', 'single', 'M107 24V51Q107 57 100 59'],
+  ...WAISTBAND,
+  ['button', 'single', 'M102 19'],
+];
+
+const TAILORED_SHORTS: Layer[] = [
+  ['fabric', 'half', 'M100 56H58Q48 88 41 152Q66 160 92 158L100 114'],
+  ['seam', 'single', 'M100 60V114'],
+  ['seam', 'pair', 'M68 59L51 88'],
+  ['stitch', 'single', 'M109 61V92Q109 100 100 102'],
+  ['drape', 'pair', 'M97 113Q86 110 77 102M90 122Q88 136 84 148'],
+  ...SHORT_WAISTBAND,
+  ['button', 'single', 'M102 55', 4.8],
+];
 
 export const PANTS = {
   jeans: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'half', 'M100 19H69Q61 44 62 72Q64 104 66 128L66 189Q79 192 92 190Q94 130 100 70'],
+      ['denimStitch', 'pair', 'M66 185Q79 188 92 186'],
+      ['drape', 'pair', 'M95 84Q90 110 90 136M68 170Q78 176 90 174'],
+      ...JEANS_DETAILS,
+    ],
+  },
+  skinnyJeans: {
+    hasVerticalStripes: true,
     layers: [
       [
         'fabric',
-        'single',
-        'M66 22H134Q141 48 140 76L136 190H108L100 76L92 190H64L60 76Q59 48 66 22Z',
+        'half',
+        'M100 19H69Q61 42 63 66C65 92 71 110 71 128Q70 152 76 190Q83 192 90 190Q93 152 93 128L100 70',
       ],
-      ['fabric', 'single', 'M67 12Q100 16 133 12L134.5 23Q100 27 65.5 23Z'],
-      ['seam', 'single', 'M100 25V76'],
-      ['stitch', 'single', 'M108 26V54Q108 61 100 63'],
-      ['seam', 'pair', 'M83 25Q81 42 62.5 43'],
-      ['stitch', 'pair', 'M86 25Q84 45 62 46'],
-      ['stitch', 'pair', 'M64 185H92'],
-      ['seam', 'pair', 'M78 13V26'],
-      ['brass', 'single', 'M100.5 19.5a2.2 2.2 0 1 0 4.4 0a2.2 2.2 0 1 0-4.4 0'],
-      ['fold', 'pair', 'M70 64L90 70M71 74L88 77'],
+      ['denimStitch', 'pair', 'M75.5 186H90'],
+      ['drape', 'pair', 'M72 122Q82 127 92 124M73 131Q80 134 88 133M75 174Q82 179 90 177', 1.8],
+      ...JEANS_DETAILS,
+    ],
+  },
+  flaredJeans: {
+    hasVerticalStripes: true,
+    layers: [
+      [
+        'fabric',
+        'half',
+        'M100 19H69Q61 42 63 66C65 90 71 106 70 124Q67 156 54 187Q76 194 97 190Q93 152 94 124L100 70',
+      ],
+      ['denimStitch', 'pair', 'M56 183Q76 190 96.5 186'],
+      ['drape', 'pair', 'M78 136Q75 164 69 187M87 146Q87 168 88 188'],
+      ...JEANS_DETAILS,
     ],
   },
   trousers: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'half', 'M100 19H69Q61 44 61 74L63 188L78 191L94 189L100 72'],
+      ['fold', 'pair', 'M85 23Q80 50 79.5 80L78 191M91 24L90 44'],
+      ['drape', 'pair', 'M82 44Q80 110 79.5 188M96 78Q92 100 92 124'],
+      ...TAILORED_DETAILS,
+    ],
+  },
+  wideLegPants: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'half', 'M100 19H69Q62 44 59 76L47 187Q70 194 95 190L100 72'],
+      ['fold', 'pair', 'M85 23L81 62M92 24L90 50'],
+      ['drape', 'pair', 'M80 58Q72 130 66 190M91 96Q87 146 85 190', 4],
+      ...TAILORED_DETAILS,
+    ],
+  },
+  chinos: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'half', 'M100 19H69Q60 44 61 72Q64 128 70 183H91Q94 126 100 72'],
+      ['trim', 'pair', 'M68.5 180Q80 182 92 180.5L91.5 189Q80 191 69.5 189Z'],
+      ['stitch', 'pair', 'M78.5 23L65 53'],
+      [
+        'drape',
+        'pair',
+        'M97 71Q86 68 78 60M94 86Q88 110 89 134M68 124Q75 130 84 130M71 168Q80 175 90 173',
+      ],
+      ...TAILORED_DETAILS,
+    ],
+  },
+  cargoPants: {
+    layers: [
+      ['fabric', 'half', 'M100 19H69Q60 44 59 74Q58 130 62 189Q78 192 94 190L100 72'],
+      ['fabric', 'pair', 'M57 82H79V110Q79 113 76 113H60Q57 113 57 110Z'],
+      ['panel', 'pair', 'M56.5 78H80V87L68 90L56.5 87Z'],
+      ['fold', 'pair', 'M66 90V113M70 90V113M60 128L72 130M60 138L72 137M96 130L87 131'],
+      ['stitch', 'pair', 'M62 185Q78 188 94 186'],
+      ['drape', 'pair', 'M95 82Q89 104 90 124M64 166Q76 175 91 172M97 71Q86 68 78 60'],
+      ...TAILORED_DETAILS,
+      ['button', 'pair', 'M68 84.5'],
+    ],
+  },
+  joggers: {
+    layers: [
+      ['trim', 'pair', 'M72 174H90L89 191H74Z'],
+      [
+        'fabric',
+        'half',
+        'M100 20H71Q59 42 59 72Q61 126 67 168Q68 176 72 178H90Q94 174 94 166Q95 120 100 76',
+      ],
+      ['trim', 'half', 'M100 12Q84 12 72 10L70.5 22Q84 25 100 25'],
+      ['rib', 'pair', 'M73 16.5Q84 18.5 100 18.5M75 184.5H89', 11],
+      ['seam', 'pair', 'M75 29Q72 44 62 53M100 25V76'],
+      [
+        'drape',
+        'pair',
+        'M97 75Q85 71 77 61M94 90Q87 116 89 140M68 158Q76 166 78 177M90 158Q86 168 86 177M84 26Q81 34 81 44',
+      ],
+      ['cord', 'pair', 'M97 19Q92 32 94 47'],
+    ],
+  },
+  leggings: {
     layers: [
       [
         'fabric',
-        'single',
-        'M71 22H129Q137 46 139 76L148 190H106L100 78L94 190H52L61 76Q63 46 71 22Z',
+        'half',
+        'M100 24H74Q65 44 66 64C67 90 74 108 74 126C72 146 77 168 79 190Q85 192 90 190C90 168 94 148 92 126Q97 96 100 68',
       ],
-      ['fabric', 'single', 'M72 11H128L129.5 23H70.5Z'],
-      ['seam', 'single', 'M100 23V78'],
-      ['stitch', 'single', 'M107 24V54Q107 60 100 62'],
-      ['seam', 'pair', 'M77 23L65 50'],
-      ['fold', 'pair', 'M85 24L74 188M91 24L89 52'],
-      ['button', 'single', 'M104 17'],
+      ['trim', 'half', 'M100 12Q86 12 76 9Q76 18 73 27Q86 31 100 31'],
+      ['seam', 'single', 'M100 31V68'],
+      ['stitch', 'pair', 'M79 186H90M78 30C68 62 80 100 79 126'],
+      ['sheen', 'pair', 'M83 46Q81 80 85 114M83 134Q82 150 85 172', 7],
+      ['drape', 'pair', 'M75 123Q83 127 91 124M79 177Q84 180 90 178', 1.6],
+    ],
+  },
+  shorts: {
+    hasVerticalStripes: true,
+    layers: [
+      ...TAILORED_SHORTS,
+      ['fold', 'pair', 'M80 62Q72 100 68 148'],
+      ['panel', 'pair', 'M41 143Q66 151 94 149L92.5 159Q66 161 40 153Z'],
+    ],
+  },
+  cargoShorts: {
+    layers: [
+      ...TAILORED_SHORTS,
+      ['fabric', 'pair', 'M44 106L71 110L68 141Q53 142 40 136Z'],
+      ['panel', 'pair', 'M44 101L72.5 105L71.5 115L56.5 117L42.5 111Z'],
+      ['fold', 'pair', 'M54 117L51.5 139M59 117L56.5 140'],
+      ['stitch', 'pair', 'M42 147Q66 155 93 153'],
+      ['button', 'pair', 'M57.5 111'],
+    ],
+  },
+  denimShorts: {
+    hasVerticalStripes: true,
+    layers: [
+      ['inner', 'pair', 'M44 124L46 137Q68 147 93 144L98 120Z'],
+      ['fabric', 'half', 'M100 56H58Q47 86 42 126Q70 130 94 142L100 116'],
+      ['panel', 'pair', 'M42 118Q72 122 97 133L94 143Q70 132 40.5 128Z'],
+      ['highlight', 'pair', 'M42 118Q72 122 97 133L94 143Q70 132 40.5 128Z'],
+      ['drape', 'pair', 'M62 96Q80 99 95 108M62 107Q78 108 93 115', 2.2],
+      ['seam', 'single', 'M100 60V116'],
+      ...SHORT_DENIM_DETAILS,
     ],
   },
 } satisfies Record<string, Illustration>;
