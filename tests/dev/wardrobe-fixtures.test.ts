@@ -1,0 +1,70 @@
+import * as v from 'valibot';
+
+import { createLargeWardrobe } from '../../dev/fixtures/large-wardrobe';
+import { createSampleWardrobe } from '../../dev/fixtures/sample-wardrobe';
+import { selectRecords } from '../../src/domain/wardrobe/records';
+import { COLLECTION_NAMES, COLLECTION_SCHEMAS } from '../../src/domain/wardrobe/wardrobe';
+import { TEST_TODAY } from '../support/builders';
+
+const LARGE_SIZE = { itemCount: 300, outfitCount: 100, wearDayCount: 400 };
+
+describe.each([
+  ['sample wardrobe in winter', createSampleWardrobe(TEST_TODAY)],
+  ['sample wardrobe in summer', createSampleWardrobe('2027-07-10')],
+  ['large wardrobe', createLargeWardrobe(TEST_TODAY, LARGE_SIZE)],
+])('%s', (_name, wardrobe) => {
+  const { items, outfits, wearEntries, plannedOutfits, capsules, packingLists } = wardrobe;
+
+  it('contains only valid records', () => {
+    const invalidRecords = COLLECTION_NAMES.flatMap((name) =>
+      wardrobe[name].filter((record) => !v.is(COLLECTION_SCHEMAS[name], record)),
+    );
+
+    expect(invalidRecords).toEqual([]);
+  });
+
+  it('has unique record ids', () => {
+    const ids = COLLECTION_NAMES.flatMap((name) => wardrobe[name].map((record) => record.id));
+
+    expect(new Set(ids).size).toBe(ids.length);
+  });
+
+  it('references only existing items', () => {
+    const referencedIds = [
+      ...[...outfits, ...wearEntries, ...plannedOutfits, ...capsules].flatMap(
+        (record) => record.itemIds,
+      ),
+      ...packingLists.flatMap((list) => list.rows).flatMap((row) => row.itemId ?? []),
+    ];
+
+    expect(selectRecords(items, referencedIds).map((item) => item.id)).toEqual(referencedIds);
+  });
+
+  it('references only existing outfits', () => {
+    const referencedIds = [...wearEntries, ...plannedOutfits].flatMap(
+      (entry) => entry.outfitId ?? [],
+    );
+
+    expect(selectRecords(outfits, referencedIds).map((outfit) => outfit.id)).toEqual(referencedIds);
+  });
+});
+
+describe('createSampleWardrobe', () => {
+  it('ends the wear history on the day before today', () => {
+    expect(createSampleWardrobe('2027-01-22').wearEntries.at(-1).date).toBe('2027-01-21');
+  });
+});
+
+describe('createLargeWardrobe', () => {
+  it('creates the requested number of records', () => {
+    const { items, outfits, wearEntries } = createLargeWardrobe(TEST_TODAY, LARGE_SIZE);
+
+    expect([items.length, outfits.length, wearEntries.length]).toEqual([300, 100, 400]);
+  });
+
+  it('is deterministic', () => {
+    expect(createLargeWardrobe(TEST_TODAY, LARGE_SIZE)).toEqual(
+      createLargeWardrobe(TEST_TODAY, LARGE_SIZE),
+    );
+  });
+});
