@@ -9,7 +9,7 @@ export const SLEEPWEAR_TEMPLATES = createTemplates('sleepwear', [
     ['pyjama top', 'pajama shirt', 'pyjama shirt', 'pj top', 'sleep top']],
   ['pajama-pants', 'Pajama pants', 'trousers', 'none', 2, 1, 'allYear', 'navy',
     ['pyjama bottoms', 'pajama bottoms', 'pyjama trousers', 'pj pants', 'sleep pants'], 'checked'],
-  ['sleep-shorts', 'Sleep shorts', 'trousers', 'none', 1, 1, 'warm', 'cream',
+  ['sleep-shorts', 'Sleep shorts', 'shorts', 'none', 1, 1, 'warm', 'cream',
     ['pajama shorts', 'pyjama shorts', 'pj shorts', 'lounge shorts']],
   ['nightgown', 'Nightgown', 'midiDress', 'none', 1, 1, 'allYear', 'pink',
     ['nightdress', 'night dress', 'night gown', 'nightie', 'nightshirt', 'chemise', 'negligee']],
@@ -21,6 +21,6 @@ export const SLEEPWEAR_TEMPLATES = createTemplates('sleepwear', [
     ['underwear', 'panties', 'knickers', 'underpants', 'undies', 'thong']],
   ['boxers', 'Boxers', 'trousers', 'none', 1, 1, 'allYear', 'blue',
     ['boxer shorts', 'boxer briefs']],
-  ['undershirt', 'Undershirt', 'tshirt', 'none', 1, 1, 'allYear', 'white',
+  ['undershirt', 'Undershirt', 'tankTop', 'none', 1, 1, 'allYear', 'white',
     ['under shirt', 'undervest']],
 ]);

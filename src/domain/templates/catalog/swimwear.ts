@@ -16,10 +16,10 @@ export const SWIMWEAR_TEMPLATES = createTemplates('swimwear', [
     ['trunks', 'swim shorts', 'swimming trunks', 'swimming shorts', 'board shorts', 'boardshorts']],
   ['rash-guard', 'Rash guard', 'sweater', 'none', 2, 1, 'summer', 'navy',
     ['rashguard', 'rash vest', 'rashie', 'swim shirt', 'surf shirt']],
-  ['wetsuit', 'Wetsuit', 'trousers', 'none', 4, 1, 'allYear', 'black',
+  ['wetsuit', 'Wetsuit', 'jumpsuit', 'none', 4, 1, 'allYear', 'black',
     ['wet suit', 'diving suit', 'surf suit']],
-  ['cover-up', 'Cover-up', 'midiDress', 'none', 1, 1, 'summer', 'white',
+  ['cover-up', 'Cover-up', 'kaftan', 'none', 1, 1, 'summer', 'white',
     ['coverup', 'beach cover-up', 'swim cover-up', 'beach tunic']],
-  ['sarong', 'Sarong', 'pleatedSkirt', 'none', 1, 1, 'summer', 'yellow',
+  ['sarong', 'Sarong', 'wrapSkirt', 'none', 1, 1, 'summer', 'yellow',
     ['pareo', 'beach wrap', 'lavalava']],
 ]);
