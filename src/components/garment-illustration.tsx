@@ -1,4 +1,5 @@
 import { useId, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Pattern as SvgPattern, Stop } from 'react-native-svg';
 
 import type { ColorKey } from '../domain/colors/palette';
@@ -60,7 +61,7 @@ export function GarmentIllustration({
       width={size ?? '100%'}
       height={size ?? '100%'}
       viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
-      pointerEvents="none"
+      style={styles.illustration}
     >
       <Defs>{renderFabricPaint(fabricPaint, paintId)}</Defs>
       <G strokeLinecap="round" strokeLinejoin="round">
@@ -69,3 +70,7 @@ export function GarmentIllustration({
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { pointerEvents: 'none' },
+});

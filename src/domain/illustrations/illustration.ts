@@ -14,6 +14,8 @@ type AreaRole =
   | 'steel'
   | 'leather'
   | 'lens'
+  | 'glass'
+  | 'corkSole'
   | 'lightSole'
   | 'darkSole';
 

@@ -11,8 +11,10 @@ import { PANTS } from './drawings/pants';
 import { SANDALS } from './drawings/sandals';
 import { SHIRTS } from './drawings/shirts';
 import { SHOES } from './drawings/shoes';
+import { SHORTS } from './drawings/shorts';
 import { SKIRTS } from './drawings/skirts';
 import { SNEAKERS } from './drawings/sneakers';
+import { TAILORING } from './drawings/tailoring';
 import { TOPS } from './drawings/tops';
 import type { Illustration } from './illustration';
 
@@ -21,9 +23,11 @@ const DRAWINGS = {
   ...SHIRTS,
   ...KNITWEAR,
   ...PANTS,
+  ...SHORTS,
   ...SKIRTS,
   ...DRESSES,
   ...ONE_PIECES,
+  ...TAILORING,
   ...JACKETS,
   ...COATS,
   ...SHOES,

@@ -8,9 +8,11 @@ import {
 
 import { PALETTE, type ColorKey } from '../colors/palette';
 
-export interface Material {
+interface Material {
   color: string;
   outlineColor: string;
+  /** Areas are filled with the fabric's gradient or pattern instead of `color`. */
+  usesFabricPaint?: boolean;
 }
 
 /** Colors of a vertical gradient, from top to bottom. */
@@ -34,6 +36,8 @@ const FIXED_MATERIALS = {
   steel: { color: '#cfd1d6', outlineColor: '#7d7f86' },
   leather: { color: '#5f4530', outlineColor: '#3d2c1f' },
   lens: { color: '#3f4548', outlineColor: '#23272a' },
+  glass: { color: '#e6eef0', outlineColor: '#9fb0b5' },
+  cork: { color: '#e0c79c', outlineColor: '#a58a5c' },
   ivory: { color: '#f7f3ea', outlineColor: '#aaa59b' },
   rubber: { color: '#2b2420', outlineColor: '#5c534c' },
   light: { color: WHITE, outlineColor: WHITE },
@@ -92,22 +96,23 @@ function createColorScheme(colorKeys: readonly ColorKey[], isSolid: boolean): Co
   const [mainColor = NEUTRAL_COLOR, secondColor, thirdColor] = colorKeys.map(
     (key) => PALETTE[key].hex,
   );
-  const fabric = createMaterial(mainColor);
-  const trim = isSolid && secondColor ? createMaterial(secondColor) : fabric;
+  const plain = createMaterial(mainColor);
+  const fabric = { ...plain, usesFabricPaint: true };
+  const panel = isSolid && secondColor ? createMaterial(secondColor) : fabric;
   const contrastColor = secondColor ?? deriveContrastColor(mainColor);
   const isDenim = DENIM_COLOR_KEYS.some((key) => key === colorKeys[0]);
   return {
     materials: {
       ...FIXED_MATERIALS,
       fabric,
-      trim,
-      panel: trim,
+      panel,
+      trim: isSolid ? panel : plain,
       contrast: createMaterial(contrastColor),
-      inner: { ...fabric, color: mixColors(mainColor, INK, isDark(mainColor) ? 0.42 : 0.25) },
-      shadow: { ...fabric, color: isDark(mainColor) ? '#000000' : mixColors(mainColor, INK, 0.6) },
-      thread: { ...fabric, color: fabric.outlineColor },
-      denimThread: isDenim ? { ...fabric, outlineColor: COPPER_THREAD_COLOR } : fabric,
-      button: { ...fabric, color: mixColors(mainColor, fabric.outlineColor, 0.7) },
+      inner: { ...plain, color: mixColors(mainColor, INK, isDark(mainColor) ? 0.42 : 0.25) },
+      shadow: { ...plain, color: isDark(mainColor) ? '#000000' : mixColors(mainColor, INK, 0.6) },
+      thread: { ...plain, color: fabric.outlineColor },
+      denimThread: isDenim ? { ...plain, outlineColor: COPPER_THREAD_COLOR } : plain,
+      button: { ...plain, color: mixColors(mainColor, fabric.outlineColor, 0.7) },
     },
     fabricGradient: [mixColors(mainColor, WHITE, 0.08), mainColor, mixColors(mainColor, INK, 0.07)],
     patternColors: {

@@ -69,8 +69,7 @@ function createShadowShape(path: string, attributes: Partial<Shape>): Shape {
 function createLayerShapes({ role, path, width }: CompiledLayer, context: PaintContext): Shape[] {
   const { materials, paintId, outlineWidth } = context;
   const { kind, material: materialName, opacity = 1, dashArray } = LAYER_STYLES[role];
-  const material = materials[materialName];
-  const { color, outlineColor } = material;
+  const { color, outlineColor, usesFabricPaint } = materials[materialName];
   const line: Shape = {
     d: path,
     fill: 'none',
@@ -81,7 +80,7 @@ function createLayerShapes({ role, path, width }: CompiledLayer, context: PaintC
   };
   switch (kind) {
     case 'piece': {
-      const fill = material === materials.fabric ? `url(#${paintId})` : color;
+      const fill = usesFabricPaint ? `url(#${paintId})` : color;
       return [{ d: path, fill, stroke: outlineColor, strokeWidth: outlineWidth }];
     }
     case 'circles':

@@ -58,9 +58,9 @@ export const KNITWEAR = {
     layers: [
       ...SWEATER_BASE,
       ['shade', 'half', 'M100 30H80Q82 45 100 45'],
-      ['trim', 'half', 'M100 11Q88 11 83 13Q83 25 80 35Q88 41 100 41'],
-      ['rib', 'pair', 'M84 26.5Q91 29.5 100 29.5', 20],
-      ['inner', 'half', 'M100 11Q88 11 83 13Q89 18 100 18'],
+      ['trim', 'half', 'M100 11Q88 11 82 13Q81 25 77 33Q86 41 100 41'],
+      ['rib', 'pair', 'M81.5 25.5Q90 29 100 29.5', 19],
+      ['inner', 'half', 'M100 10Q88 10 82 13Q88 18 100 18'],
     ],
   },
   quarterZip: {

@@ -1,5 +1,4 @@
 import type { Illustration, Layer } from '../illustration';
-import { SHORT_DENIM_DETAILS, SHORT_WAISTBAND } from './bottom-parts';
 
 const WAISTBAND: Layer[] = [
   ['inner', 'half', 'M100 9Q84 9 70 10.5L73 19H100'],
@@ -13,7 +12,7 @@ const JEANS_DETAILS: Layer[] = [
   ['denimStitch', 'pair', 'M87.5 23Q85.5 40.5 65 40.5'],
   ['denimStitch', 'single', 'M108 24V49Q108 56 100 58'],
   ['drape', 'pair', 'M72 56Q84 58 95 64M73 67Q84 67 94 70', 1.8],
-  ['sheen', 'pair', 'M80 62Q79 100 81 140', 15],
+  ['sheen', 'pair', 'M79 44Q78 104 83 176', 11],
   ...WAISTBAND,
   ['stud', 'single', 'M101.5 19', 4.2],
 ];
@@ -26,14 +25,11 @@ const TAILORED_DETAILS: Layer[] = [
   ['button', 'single', 'M102 19'],
 ];
 
-const TAILORED_SHORTS: Layer[] = [
-  ['fabric', 'half', 'M100 56H58Q48 88 41 152Q66 160 92 158L100 114'],
-  ['seam', 'single', 'M100 60V114'],
-  ['seam', 'pair', 'M68 59L51 88'],
-  ['stitch', 'single', 'M109 61V92Q109 100 100 102'],
-  ['drape', 'pair', 'M97 113Q86 110 77 102M90 122Q88 136 84 148'],
-  ...SHORT_WAISTBAND,
-  ['button', 'single', 'M102 55', 4.8],
+const DRAWSTRING_WAIST: Layer[] = [
+  ['trim', 'half', 'M100 12Q84 12 72 10L70.5 22Q84 25 100 25'],
+  ['rib', 'pair', 'M73 16.5Q84 18.5 100 18.5', 11],
+  ['seam', 'pair', 'M75 29Q72 44 62 53M100 25V76'],
+  ['cord', 'pair', 'M97 19Q92 32 94 47'],
 ];
 
 export const PANTS = {
@@ -124,15 +120,13 @@ export const PANTS = {
         'half',
         'M100 20H71Q59 42 59 72Q61 126 67 168Q68 176 72 178H90Q94 174 94 166Q95 120 100 76',
       ],
-      ['trim', 'half', 'M100 12Q84 12 72 10L70.5 22Q84 25 100 25'],
-      ['rib', 'pair', 'M73 16.5Q84 18.5 100 18.5M75 184.5H89', 11],
-      ['seam', 'pair', 'M75 29Q72 44 62 53M100 25V76'],
+      ['rib', 'pair', 'M75 184.5H89', 11],
+      ...DRAWSTRING_WAIST,
       [
         'drape',
         'pair',
         'M97 75Q85 71 77 61M94 90Q87 116 89 140M68 158Q76 166 78 177M90 158Q86 168 86 177M84 26Q81 34 81 44',
       ],
-      ['cord', 'pair', 'M97 19Q92 32 94 47'],
     ],
   },
   leggings: {
@@ -149,34 +143,32 @@ export const PANTS = {
       ['drape', 'pair', 'M75 123Q83 127 91 124M79 177Q84 180 90 178', 1.6],
     ],
   },
-  shorts: {
+  wideLegJeans: {
     hasVerticalStripes: true,
     layers: [
-      ...TAILORED_SHORTS,
-      ['fold', 'pair', 'M80 62Q72 100 68 148'],
-      ['panel', 'pair', 'M41 143Q66 151 94 149L92.5 159Q66 161 40 153Z'],
+      ['fabric', 'half', 'M100 19H69Q61 44 60 72L52 188Q74 193 96 190L100 70'],
+      ['denimStitch', 'pair', 'M52.5 184Q74 189 96 186'],
+      ['drape', 'pair', 'M70 104Q67 148 64 187M91 92Q88 140 88 186', 3.2],
+      ...JEANS_DETAILS,
     ],
   },
-  cargoShorts: {
-    layers: [
-      ...TAILORED_SHORTS,
-      ['fabric', 'pair', 'M44 106L71 110L68 141Q53 142 40 136Z'],
-      ['panel', 'pair', 'M44 101L72.5 105L71.5 115L56.5 117L42.5 111Z'],
-      ['fold', 'pair', 'M54 117L51.5 139M59 117L56.5 140'],
-      ['stitch', 'pair', 'M42 147Q66 155 93 153'],
-      ['button', 'pair', 'M57.5 111'],
-    ],
-  },
-  denimShorts: {
+  drawstringPants: {
     hasVerticalStripes: true,
     layers: [
-      ['inner', 'pair', 'M44 124L46 137Q68 147 93 144L98 120Z'],
-      ['fabric', 'half', 'M100 56H58Q47 86 42 126Q70 130 94 142L100 116'],
-      ['panel', 'pair', 'M42 118Q72 122 97 133L94 143Q70 132 40.5 128Z'],
-      ['highlight', 'pair', 'M42 118Q72 122 97 133L94 143Q70 132 40.5 128Z'],
-      ['drape', 'pair', 'M62 96Q80 99 95 108M62 107Q78 108 93 115', 2.2],
-      ['seam', 'single', 'M100 60V116'],
-      ...SHORT_DENIM_DETAILS,
+      ['fabric', 'half', 'M100 20H71Q61 42 60 74L56 188Q74 193 94 190L100 76'],
+      ...DRAWSTRING_WAIST,
+      ['drape', 'pair', 'M76 62Q70 124 70 188M93 90Q87 134 86 176', 3.4],
+      ['stitch', 'pair', 'M56.5 183Q74 188 94 185'],
+    ],
+  },
+  culottes: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'half', 'M100 19H69Q60 44 56 76L41 164Q66 174 94 171L100 80'],
+      ['fold', 'pair', 'M84 23L78 66M100 70V80'],
+      ['drape', 'pair', 'M78 62Q69 120 63 169M90 94Q86 134 83 171', 4.6],
+      ['stitch', 'pair', 'M42 159Q66 169 94 166'],
+      ...TAILORED_DETAILS,
     ],
   },
 } satisfies Record<string, Illustration>;

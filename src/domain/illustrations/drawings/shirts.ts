@@ -142,21 +142,4 @@ export const SHIRTS = {
       ['stud', 'single', 'M100 34v11v11v11', 2.6],
     ],
   },
-  waistcoat: {
-    hasVerticalStripes: true,
-    layers: [
-      ['inner', 'half', 'M100 24Q90 24 82 21L66 29Q66 64 58 84L62 158H100'],
-      ['seam', 'single', 'M84 29Q100 34 116 29M100 32V90'],
-      [
-        'fabric',
-        'pair',
-        'M82 21L64 28C68 54 67 76 55 87Q61 124 56 160L88 180L100 160V92Q85 60 82 21Z',
-      ],
-      ['trim', 'pair', 'M65 130L86 133V138L64.5 135Z'],
-      ['fold', 'pair', 'M76 96V131M76 137V172'],
-      ['seam', 'single', 'M115 91L133 88V92L115 95Z'],
-      ['drape', 'pair', 'M60 92Q67 108 65 126'],
-      ['button', 'single', 'M102.5 98v14v14v14v14', 4.4],
-    ],
-  },
 } satisfies Record<string, Illustration>;

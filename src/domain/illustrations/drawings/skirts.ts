@@ -25,8 +25,7 @@ export const SKIRTS = {
     hasVerticalStripes: true,
     layers: [
       ['fabric', 'half', 'M100 56H58Q47 90 43 156Q70 164 100 164'],
-      ['sheen', 'pair', 'M74 88Q70 120 70 154', 16],
-      ['drape', 'pair', 'M58 98Q76 100 92 108M58 112Q56 134 56 154', 2.2],
+      ['drape', 'pair', 'M61 92Q58 124 57 154M82 116Q81 138 80 158', 3],
       ['denimStitch', 'single', 'M43.5 151Q100 166 156.5 151M103 102V158'],
       ['seam', 'single', 'M100 60V164'],
       ...SHORT_DENIM_DETAILS,
@@ -42,7 +41,7 @@ export const SKIRTS = {
         'M71 34C58 58 59 84 61 104L68 176Q90 180 113 178.5L117 138L120 178L132 176L139 104C141 84 142 58 129 34Z',
       ],
       ['fold', 'pair', 'M85 38Q79 66 80 96L83 138V178'],
-      ['drape', 'single', 'M64 78Q68 120 74 160M136 78Q134 104 129 128M84 84Q100 90 116 84'],
+      ['drape', 'single', 'M64 78Q68 120 74 160M136 78Q134 104 129 128'],
       ...WAISTBAND,
     ],
   },
@@ -105,6 +104,19 @@ export const SKIRTS = {
         'M124 34Q120 60 124 88L130 82Q126 58 126 40Q133 60 143 74L146 66Q134 52 127 33Z',
       ],
       ['trim', 'single', 'M125 33Q110 22 107 31Q109 41 125 34Q141 39 143 29Q138 20 125 33Z'],
+    ],
+  },
+  slipSkirt: {
+    layers: [
+      ['inner', 'half', 'M100 16Q84 16 75 18L78 26H100'],
+      [
+        'fabric',
+        'half',
+        'M100 22Q84 22 75 18C62 44 65 72 65 96Q63 140 52 178Q62 186 76 183Q88 189 100 187',
+      ],
+      ['trim', 'half', 'M100 22Q84 22 75 18L73.3 22Q84 26 100 26'],
+      ['drape', 'single', 'M82 84Q81 138 76 183M114 70Q116 132 124 183M100 120Q101 156 99 186', 4],
+      ['sheen', 'single', 'M80 36Q72 110 66 180M104 56Q108 124 111 184', 7],
     ],
   },
 } satisfies Record<string, Illustration>;

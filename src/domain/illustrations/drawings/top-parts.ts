@@ -38,7 +38,7 @@ export const TEE_BODY: Layer[] = [
 ];
 
 export const SLIM_SLEEVES: Layer[] = [
-  ['fabric', 'pair', 'M53 38Q42 42 38 58Q30 92 27 114L21 167L37 169Q42 140 47 118L62 78Z'],
+  ['fabric', 'pair', 'M53 38Q42 42 38 58Q30 92 27 114L21 167L37 169Q45 120 62 78Z'],
   ['seam', 'pair', 'M22 159L38.5 161.5'],
   ['drape', 'pair', 'M52 70Q45 92 41 112M27 146Q32 151 39 151'],
 ];

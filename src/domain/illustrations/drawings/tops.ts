@@ -51,7 +51,7 @@ export const TOPS = {
   camisole: {
     layers: [
       ['strap', 'pair', 'M76 64L78 22L83 76', 1.5],
-      ['inner', 'half', 'M100 76Q82 76 68 72V96H100'],
+      ['inner', 'half', 'M100 76Q86 76 73 74V96H100'],
       [
         'fabric',
         'half',
@@ -85,7 +85,7 @@ export const TOPS = {
   },
   bodysuit: {
     layers: [
-      ['inner', 'half', 'M100 22Q88 22 82 12L76 16L78 60L66 134Q70 166 92 184H100'],
+      ['inner', 'half', 'M100 22Q88 22 82 12L76 16L80 104L66 134Q70 166 92 184H100'],
       [
         'fabric',
         'half',
@@ -117,6 +117,71 @@ export const TOPS = {
         3.2,
       ],
       ['stitch', 'pair', 'M58 152Q78 159 100 159'],
+    ],
+  },
+  graphicTee: {
+    layers: [
+      ...SHORT_SLEEVES,
+      ...TEE_BODY,
+      ...CREW_NECK,
+      ['contrast', 'single', 'M86 90a14 14 0 0 1 28 0Z'],
+      [
+        'piping',
+        'pair',
+        'M100 71V63M91 73.5L88 68M84.5 79L78 74.5M81.5 86.5L76 85.5M76 96q4 4 8 0q4 4 8 0q4 4 8 0M84 103q4 4 8 0q4 4 8 0M92 110q4 4 8 0',
+        2,
+      ],
+    ],
+  },
+  rugbyShirt: {
+    layers: [
+      ...SLIM_SLEEVES,
+      ...TEE_BODY,
+      ['inner', 'half', 'M100 19Q91 19 85 20.5L83 28L100 46'],
+      ['lightSole', 'half', 'M100 44H95V82H100'],
+      ['lightSole', 'pair', 'M85 20Q87 35 100 44L87 55Q78 44 77 30Z'],
+      ['pearl', 'single', 'M100 55v10v10'],
+    ],
+  },
+  halterTop: {
+    layers: [
+      ['strap', 'pair', 'M88 42Q86 26 100 23Q88 10 86 18Q88 25 100 23', 2.2],
+      ['fabric', 'half', 'M100 47Q92 47 87 40C82 62 74 80 61 89Q69 128 62 168Q80 175 100 175'],
+      ['strap', 'pair', 'M87 40Q92 47 100 47', 3],
+      ['drape', 'pair', 'M90 51Q84 76 76 98M97 52Q94 72 93 90M72 120Q75 144 72 166'],
+      ['stitch', 'pair', 'M63 163.5Q80 170.5 100 170.5'],
+    ],
+  },
+  tubeTop: {
+    layers: [
+      ['inner', 'half', 'M100 60Q78 60 60 59V76H100'],
+      ['fabric', 'half', 'M100 69Q80 54 57 59C46 78 64 104 63 122L61 142Q80 148 100 148'],
+      ['panel', 'pair', 'M100 69Q80 54 57 59Q49 74 56 93Q82 101 100 83Z'],
+      ['trim', 'half', 'M100 66Q95 66 95 69V83Q95 86 100 86'],
+      [
+        'drape',
+        'pair',
+        'M94 72Q80 66 64 67M94 76Q78 78 62 77M94 80Q82 88 68 88M69 104Q74 120 71 137',
+      ],
+      ['stitch', 'pair', 'M61.5 137.5Q80 143.5 100 143.5'],
+    ],
+  },
+  corsetTop: {
+    layers: [
+      ['inner', 'half', 'M100 54Q80 54 64 50V76H100'],
+      [
+        'fabric',
+        'half',
+        'M100 66Q90 44 72 44Q58 47 55 62C58 88 69 104 68 120Q67 132 62 144Q84 148 100 164',
+      ],
+      ['panel', 'pair', 'M100 66Q90 44 72 44Q58 47 55 62Q62 84 80 84Q95 83 100 66Z'],
+      [
+        'seam',
+        'pair',
+        'M72 44Q72 66 78 84Q85 118 82 152M66 79Q78 114 72 147M91 80Q93 120 92 157.5M100 66V164',
+      ],
+      ['stitch', 'pair', 'M56.5 69Q64 87 80 87Q93 86 98 76M64 141Q85 145 100 160'],
+      ['stud', 'single', 'M100 88v13v13v13v13', 2.8],
     ],
   },
 } satisfies Record<string, Illustration>;
