@@ -3,11 +3,13 @@ import { useAtomValue, useStore } from 'jotai';
 import { atomWithStorage, RESET, unwrap } from 'jotai/utils';
 import * as v from 'valibot';
 
+import { ITEM_SORT_ORDERS } from '../domain/items/sort-items';
 import { parseJson } from '../storage/parse-record-rows';
 import type { AppStore } from './app-store';
 
 const viewPreferencesSchema = v.object({
   closetColumnCount: v.fallback(v.picklist([2, 3]), 2),
+  closetSortOrder: v.fallback(v.picklist(ITEM_SORT_ORDERS), 'newest'),
   outfitsSegment: v.fallback(v.picklist(['saved', 'suggestions', 'calendar']), 'saved'),
   planSegment: v.fallback(v.picklist(['capsules', 'packing']), 'capsules'),
 });

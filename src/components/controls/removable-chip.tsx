@@ -1,0 +1,49 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../app-text';
+import { Icon } from '../icon';
+import { createThemedStyles } from '../theme/theme';
+import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
+import { Touchable } from './touchable';
+
+interface RemovableChipProps {
+  label: string;
+  accessibilityLabel: string;
+  onRemove: () => void;
+}
+
+/** An applied value, such as a filter or a tag. Pressing it removes the value. */
+export function RemovableChip({
+  label,
+  accessibilityLabel,
+  onRemove,
+}: RemovableChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onRemove} style={styles.touchTarget}>
+      <View style={styles.chip}>
+        <AppText variant="smallMedium" color="accent" numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        <Icon icon={X} size={14} color="accent" />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 34,
+    paddingLeft: 14,
+    paddingRight: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentBackground,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,69 @@
+import { compareCodeUnits } from '../text/compare-text';
+import { containsAllWords, normalizeSearchText, splitSearchWords } from '../text/search-text';
+import { memoizeByReference } from '../wardrobe/memoize-by-reference';
+import type { Item } from './item';
+
+/** A free-text value that items share, such as a brand. */
+export interface UsedValue {
+  /** The spelling on the first item that has it. */
+  text: string;
+  normalizedText: string;
+  itemCount: number;
+}
+
+const FIBER_SEPARATOR = /\d+\s*%|[,/;&+]/;
+
+/** Splits a blend such as "80% wool, 20% nylon" into `['wool', 'nylon']`. */
+export function splitFibers(material: string | null): string[] {
+  if (material === null) return [];
+  return material
+    .split(FIBER_SEPARATOR)
+    .map((fiber) => fiber.trim())
+    .filter((fiber) => fiber !== '');
+}
+
+/** The returned function lists distinct values, ignoring case and accents, most used first. */
+function createValueCollector(
+  getValues: (item: Item) => readonly (string | null)[],
+): (items: readonly Item[]) => readonly UsedValue[] {
+  return memoizeByReference((items: readonly Item[]) => {
+    const itemCountsByText = new Map<string, number>();
+    for (const text of items.flatMap(getValues)) {
+      if (text) itemCountsByText.set(text, (itemCountsByText.get(text) ?? 0) + 1);
+    }
+
+    const usedValues = new Map<string, UsedValue>();
+    for (const [text, itemCount] of itemCountsByText) {
+      const normalizedText = normalizeSearchText(text);
+      const usedValue = usedValues.get(normalizedText);
+      if (usedValue) usedValue.itemCount += itemCount;
+      else usedValues.set(normalizedText, { text, normalizedText, itemCount });
+    }
+    return [...usedValues.values()].sort(
+      (first, second) =>
+        second.itemCount - first.itemCount ||
+        compareCodeUnits(first.normalizedText, second.normalizedText),
+    );
+  });
+}
+
+export const listBrands = createValueCollector((item) => [item.brand]);
+export const listMaterials = createValueCollector((item) => [item.material]);
+export const listFibers = createValueCollector((item) => splitFibers(item.material));
+export const listTags = createValueCollector((item) => item.tags);
+
+/** Returns the texts that contain every word of `query` and are not in `excludedTexts`. */
+export function searchUsedValues(
+  usedValues: readonly UsedValue[],
+  query: string,
+  excludedTexts: readonly string[] = [],
+): string[] {
+  const words = splitSearchWords(query);
+  const excludedKeys = new Set(excludedTexts.map((text) => normalizeSearchText(text.trim())));
+  return usedValues
+    .filter(
+      ({ normalizedText }) =>
+        containsAllWords(normalizedText, words) && !excludedKeys.has(normalizedText),
+    )
+    .map(({ text }) => text);
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../../components/controls/button';
+import { FullScreenSheet } from '../../../components/overlays/full-screen-sheet';
+import type { Item } from '../../../domain/items/item';
+import { formatCount } from '../../../domain/text/format-count';
+import { toggleValue } from '../../../domain/wardrobe/toggle-value';
+import { ItemPicker, type ItemPickerOptions } from './item-picker';
+
+interface PickerSheetProps extends ItemPickerOptions {
+  title: string;
+  onClose: () => void;
+}
+
+interface ItemPickerSheetProps extends PickerSheetProps {
+  initialItemIds?: readonly string[];
+  /** Receives the whole selection, and closes the sheet when it succeeds. */
+  onConfirm: (itemIds: string[]) => unknown;
+}
+
+export function ItemPickerSheet({
+  title,
+  onClose,
+  initialItemIds = [],
+  onConfirm,
+  ...pickerOptions
+}: ItemPickerSheetProps): ReactNode {
+  const [selectedItemIds, setSelectedItemIds] = useState([...initialItemIds]);
+  const selectedCount = selectedItemIds.length;
+  const footer = (
+    <Button
+      label={selectedCount === 0 ? 'Done' : `Done · ${formatCount(selectedCount, 'item')}`}
+      onPress={() => onConfirm(selectedItemIds)}
+    />
+  );
+  return (
+    <FullScreenSheet title={title} onClose={onClose} footer={footer}>
+      <ItemPicker
+        {...pickerOptions}
+        selectedItemIds={selectedItemIds}
+        onItemPress={(item) => setSelectedItemIds((itemIds) => toggleValue(itemIds, item.id))}
+      />
+    </FullScreenSheet>
+  );
+}
+
+interface SingleItemPickerSheetProps extends PickerSheetProps {
+  selectedItemId?: string | null;
+  /** Closes the sheet when it succeeds. */
+  onSelect: (item: Item) => unknown;
+}
+
+export function SingleItemPickerSheet({
+  title,
+  onClose,
+  selectedItemId,
+  onSelect,
+  ...pickerOptions
+}: SingleItemPickerSheetProps): ReactNode {
+  return (
+    <FullScreenSheet title={title} onClose={onClose}>
+      <ItemPicker
+        {...pickerOptions}
+        selectedItemIds={selectedItemId ? [selectedItemId] : []}
+        onItemPress={onSelect}
+      />
+    </FullScreenSheet>
+  );
+}

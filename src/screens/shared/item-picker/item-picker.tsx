@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+
+import { AvailabilityBadge } from '../../../components/availability-badge';
+import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
+import { ItemTile } from '../../../components/item-tile';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { ScreenScrollView } from '../../../components/layout/screen';
+import { TileGrid } from '../../../components/layout/tile-grid';
+import type { Item } from '../../../domain/items/item';
+import { EMPTY_ITEM_FILTER, filterItems, type ItemFilter } from '../../../domain/items/item-filter';
+import { sortItemsByNewest } from '../../../domain/items/sort-items';
+import { activeItemsAtom } from '../../../state/wardrobe-atoms';
+import { ItemFilterBar } from '../item-filter/item-filter-bar';
+import { NoMatchingItems } from '../item-filter/no-matching-items';
+
+export interface ItemPickerOptions {
+  /** The candidates in display order. The default is every active item, newest first. */
+  items?: readonly Item[];
+  initialFilter?: Partial<ItemFilter>;
+  columnCount?: 3 | 4;
+  getCaption?: (item: Item) => string | undefined;
+}
+
+interface ItemPickerProps extends ItemPickerOptions {
+  /** When defined, the tiles are checkboxes. */
+  selectedItemIds?: readonly string[];
+  onItemPress: (item: Item) => unknown;
+}
+
+/** The Closet's search and filters above a grid. It fills a parent that has no side padding. */
+export function ItemPicker({
+  items,
+  initialFilter,
+  columnCount = 3,
+  getCaption,
+  selectedItemIds,
+  onItemPress,
+}: ItemPickerProps): ReactNode {
+  const activeItems = useAtomValue(activeItemsAtom);
+  const [filter, setFilter] = useState({ ...EMPTY_ITEM_FILTER, ...initialFilter });
+  const deferredFilter = useDeferredValue(filter);
+  const candidates = items ?? sortItemsByNewest(activeItems);
+  const matchingItems = filterItems(candidates, deferredFilter);
+
+  if (candidates.length === 0) return <NoCandidates />;
+  return (
+    <>
+      <ItemFilterBar items={candidates} filter={filter} onChange={setFilter} />
+      {matchingItems.length === 0 ? (
+        <NoMatchingItems items={candidates} filter={deferredFilter} onChange={setFilter} />
+      ) : (
+        <TileGrid
+          records={matchingItems}
+          columnCount={columnCount}
+          scrollResetKey={deferredFilter}
+          renderTile={(item, size) => (
+            <ItemTile
+              item={item}
+              size={size}
+              caption={getCaption?.(item)}
+              isChecked={selectedItemIds?.includes(item.id)}
+              onPress={() => onItemPress(item)}
+            >
+              <AvailabilityBadge status={item.availabilityStatus} />
+            </ItemTile>
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+function NoCandidates(): ReactNode {
+  const router = useRouter();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        artwork={<EmptyClosetArtwork size={140} />}
+        title="No items to choose from"
+        message="Add some clothes to your closet and they'll show up here."
+        action={{
+          label: 'Quick add the basics',
+          onPress: () => router.navigate('/items/quick-add'),
+        }}
+      />
+    </ScreenScrollView>
+  );
+}
