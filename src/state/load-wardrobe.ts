@@ -1,9 +1,11 @@
+import { EMPTY_ITEM_FILTER } from '../domain/items/item-filter';
 import { createDefaultSettings } from '../domain/settings/settings';
 import { deleteUnreferencedPhotos } from '../storage/delete-unreferenced-photos';
 import { migrateDatabase, NewerSchemaError } from '../storage/migrations';
 import { parseRecordRows, type ParsedWardrobe } from '../storage/parse-record-rows';
 import { readRecordRows } from '../storage/record-rows';
 import { committedWardrobeAtom, getServices, loadStateAtom, type AppStore } from './app-store';
+import { closetFilterAtom } from './closet-filter';
 import { enqueueDatabaseTask } from './database-queue';
 import { dismissAllToasts } from './toasts';
 
@@ -14,6 +16,7 @@ import { dismissAllToasts } from './toasts';
 export async function reloadWardrobe(store: AppStore): Promise<ParsedWardrobe | null> {
   const { database, idGenerator, operatingSystem } = getServices(store);
   dismissAllToasts(store);
+  store.set(closetFilterAtom, EMPTY_ITEM_FILTER);
   try {
     const connection = await database.getConnection();
     await migrateDatabase(connection);
