@@ -1,6 +1,7 @@
 import type { TransitionContext } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import { ACHIEVEMENT_RULES, ACHIEVEMENTS, type Achievement } from './achievements';
+import { ACHIEVEMENT_RULES } from './achievement-rules';
+import { ACHIEVEMENTS, sumAchievementPoints, type Achievement } from './achievements';
 import { awardPoints } from './points';
 
 /** Records an unlock and awards the points of each locked achievement that meets its threshold. */
@@ -20,11 +21,10 @@ export function unlockAchievements(
     achievementId: achievement.id,
     unlockedAt: context.now,
   }));
-  const pointCount = unlockedAchievements.reduce((total, { points }) => total + points, 0);
   return {
     wardrobe: awardPoints(
       { ...wardrobe, unlocks: [...wardrobe.unlocks, ...newUnlocks] },
-      pointCount,
+      sumAchievementPoints(unlockedAchievements),
     ),
     unlockedAchievements,
   };

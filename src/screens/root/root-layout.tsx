@@ -12,6 +12,7 @@ import { preloadViewPreferences } from '../../state/view-preferences';
 import { AppThemeProvider } from './app-theme-provider';
 import { RootNavigator } from './root-navigator';
 import { ToastHost } from './toast-host';
+import { UnlockToast } from './unlock-toast';
 import { useTodayRefresh } from './use-today-refresh';
 
 export function RootLayout(): ReactNode {
@@ -33,6 +34,7 @@ export function RootLayout(): ReactNode {
                 <RootNavigator />
               </SheetHost>
               <ToastHost />
+              <UnlockToast />
             </AppThemeProvider>
           </KeyboardProvider>
         </GestureHandlerRootView>
