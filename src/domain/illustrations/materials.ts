@@ -39,7 +39,7 @@ const FIXED_MATERIALS = {
   glass: { color: '#e6eef0', outlineColor: '#9fb0b5' },
   cork: { color: '#e0c79c', outlineColor: '#a58a5c' },
   ivory: { color: '#f7f3ea', outlineColor: '#aaa59b' },
-  rubber: { color: '#2b2420', outlineColor: '#5c534c' },
+  rubber: { color: '#2b2420', outlineColor: '#6a615a' },
   light: { color: WHITE, outlineColor: WHITE },
 } satisfies Record<string, Material>;
 
@@ -82,7 +82,7 @@ function isDark(color: string): boolean {
 }
 
 function createMaterial(color: string): Material {
-  const outlineColor = isDark(color) ? mixColors(color, WHITE, 0.25) : mixColors(color, INK, 0.33);
+  const outlineColor = isDark(color) ? mixColors(color, WHITE, 0.32) : mixColors(color, INK, 0.33);
   return { color, outlineColor };
 }
 
@@ -114,7 +114,7 @@ function createColorScheme(colorKeys: readonly ColorKey[], isSolid: boolean): Co
       denimThread: isDenim ? { ...plain, outlineColor: COPPER_THREAD_COLOR } : plain,
       button: { ...plain, color: mixColors(mainColor, fabric.outlineColor, 0.7) },
     },
-    fabricGradient: [mixColors(mainColor, WHITE, 0.08), mainColor, mixColors(mainColor, INK, 0.07)],
+    fabricGradient: [mixColors(mainColor, WHITE, 0.06), mainColor, mixColors(mainColor, INK, 0.07)],
     patternColors: {
       background: mainColor,
       motif: contrastColor,

@@ -67,7 +67,7 @@ describe('buildScene colors', () => {
   });
 
   it('outlines black fabric in a lighter color', () => {
-    expect(findShape(buildTestScene({ colors: ['black'] }), BODY_PATH).stroke).toBe('#59595c');
+    expect(findShape(buildTestScene({ colors: ['black'] }), BODY_PATH).stroke).toBe('#69696b');
   });
 
   it('uses the fine stripe tile when hasVerticalStripes is set', () => {

@@ -55,7 +55,7 @@ const CONTACT_SHADOW = { strokeWidth: 2.4, strokeOpacity: 0.07, transform: 'tran
 
 /** Returns a width in view box units that keeps outlines visible at `size` points. */
 function getOutlineWidth(size: number): number {
-  return Math.max(0.85, 80 / Math.max(size, 20));
+  return Math.max(0.85, 100 / Math.max(size, 28));
 }
 
 function isPiece(layer: CompiledLayer): boolean {
