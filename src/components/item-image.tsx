@@ -20,20 +20,27 @@ interface ItemImageProps {
   item: ItemAppearance;
   width: number;
   height?: number;
+  /** The position of an image that is shorter than `height`. */
+  verticalAlignment?: 'flex-start' | 'center' | 'flex-end';
 }
 
 /**
- * Draws the whole garment, centered and without a background. A file that fails to load falls back
+ * Draws the whole garment without a background. A file that fails to load falls back
  * from cut-out to photo to illustration. Decorative: the parent supplies the label.
  */
-export function ItemImage({ item, width, height = width }: ItemImageProps): ReactNode {
+export function ItemImage({
+  item,
+  width,
+  height = width,
+  verticalAlignment = 'center',
+}: ItemImageProps): ReactNode {
   const [failedFileNames, setFailedFileNames] = useState<readonly string[]>([]);
   const fileName = [getDisplayedFileName(item), item.photoFileName].find(
     (candidate) => candidate !== null && !failedFileNames.includes(candidate),
   );
 
   return (
-    <View style={[styles.centered, { width, height }]}>
+    <View style={[styles.centered, { width, height, justifyContent: verticalAlignment }]}>
       {fileName ? (
         <Photo
           key={fileName}

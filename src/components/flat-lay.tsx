@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { selectMainItems, type BodySlot } from '../domain/flat-lay/body-slot';
+import { calculateFlatLayLayout } from '../domain/flat-lay/flat-lay-layout';
+import { MAX_OUTFIT_ITEM_COUNT } from '../domain/outfits/outfit';
+import { AppText } from './app-text';
+import { ItemImage, type ItemAppearance } from './item-image';
+import { getThumbnailRadius } from './item-thumbnail';
+import { createThemedStyles, useTheme } from './theme/theme';
+import { RADII, type ThemeColorName } from './theme/tokens';
+
+const SUMMARY_ITEM_COUNT = 4;
+/** Below this width the "+N" badge would cover the garments. */
+const MIN_WIDTH_FOR_BADGE = 96;
+
+/** A cut-out rarely fills its frame, so it is aligned toward the waist or the floor. */
+const IMAGE_ALIGNMENTS: Partial<Record<BodySlot, 'flex-start' | 'flex-end'>> = {
+  top: 'flex-end',
+  bottom: 'flex-start',
+  shoes: 'flex-end',
+};
+
+interface FlatLayProps {
+  items: readonly ItemAppearance[];
+  width: number;
+  height?: number;
+  /** Draws only the four main garments, and "+N" for the others. */
+  isSummary?: boolean;
+  /** Null draws no background. */
+  background?: ThemeColorName | null;
+  /** Absolutely positioned overlays. */
+  children?: ReactNode;
+}
+
+/** Draws items in body order. Decorative: the parent supplies the label. */
+export function FlatLay({
+  items,
+  width,
+  height = width,
+  isSummary = false,
+  background = 'imageBackground',
+  children,
+}: FlatLayProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const visibleItems = selectMainItems(
+    items,
+    isSummary ? SUMMARY_ITEM_COUNT : MAX_OUTFIT_ITEM_COUNT,
+  );
+  const hiddenItemCount = items.length - visibleItems.length;
+  const placements = calculateFlatLayLayout(visibleItems, { width, height });
+
+  return (
+    <View
+      style={[
+        { width, height, borderRadius: getThumbnailRadius(width) },
+        background && { backgroundColor: colors[background] },
+      ]}
+    >
+      {placements.map(({ item, slot, imageFrame }) => (
+        <View
+          key={items.indexOf(item)}
+          style={[styles.image, { left: imageFrame.x, top: imageFrame.y }]}
+        >
+          <ItemImage
+            item={item}
+            width={imageFrame.width}
+            height={imageFrame.height}
+            verticalAlignment={items.length > 1 ? IMAGE_ALIGNMENTS[slot] : undefined}
+          />
+        </View>
+      ))}
+      {hiddenItemCount > 0 && width >= MIN_WIDTH_FOR_BADGE && (
+        <View aria-hidden style={styles.badge}>
+          <AppText variant="captionMedium" maxFontSizeMultiplier={1.2}>
+            {`+${hiddenItemCount}`}
+          </AppText>
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  image: { position: 'absolute', pointerEvents: 'none' },
+  badge: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+}));
