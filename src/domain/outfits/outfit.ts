@@ -39,3 +39,6 @@ export const outfitSchema = v.object({
 });
 
 export type Outfit = v.InferOutput<typeof outfitSchema>;
+
+/** An outfit without its id and timestamp. */
+export type OutfitFields = Omit<Outfit, 'id' | 'createdAt'>;

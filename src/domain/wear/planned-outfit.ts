@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { idSchema } from '../wardrobe/field-schemas';
-import { wearEntrySchema } from './wear-entry';
+import { wearEntrySchema, type WearEntry } from './wear-entry';
 
 export const plannedOutfitSchema = v.object({
   ...wearEntrySchema.entries,
@@ -10,3 +10,7 @@ export const plannedOutfitSchema = v.object({
 
 /** Counts as worn only after confirmation replaces it with a wear entry. */
 export type PlannedOutfit = v.InferOutput<typeof plannedOutfitSchema>;
+
+export function isPlannedOutfit(record: WearEntry | PlannedOutfit): record is PlannedOutfit {
+  return 'packingListId' in record;
+}

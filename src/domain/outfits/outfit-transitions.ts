@@ -1,0 +1,122 @@
+import { ACTION_POINTS, awardPoints } from '../rewards/points';
+import { indexRecords, mapRecords, replaceRecord, selectRecords } from '../wardrobe/records';
+import {
+  acceptTransition,
+  rejectTransition,
+  type RejectedTransition,
+  type TransitionContext,
+  type TransitionResult,
+} from '../wardrobe/transition';
+import type { Wardrobe } from '../wardrobe/wardrobe';
+import { filterExistingItemIds } from '../wear/calendar-change';
+import { MAX_OUTFIT_ITEM_COUNT, type Outfit, type OutfitFields } from './outfit';
+import { createUniqueOutfitName, proposeOutfitName } from './outfit-name';
+
+export const OUTFIT_NOT_FOUND = rejectTransition('outfitNotFound', 'That outfit no longer exists');
+export const TOO_MANY_ITEMS = rejectTransition(
+  'tooManyItems',
+  `An outfit holds up to ${MAX_OUTFIT_ITEM_COUNT} items`,
+);
+const NO_ITEMS = rejectTransition('noItems', 'Choose at least one item');
+
+type NewOutfitFields = Partial<Omit<OutfitFields, 'itemIds'>> & { itemIds: readonly string[] };
+
+function validateItemCount(itemIds: readonly string[]): RejectedTransition | null {
+  if (itemIds.length === 0) return NO_ITEMS;
+  return itemIds.length > MAX_OUTFIT_ITEM_COUNT ? TOO_MANY_ITEMS : null;
+}
+
+/** Adds an outfit and awards its points. Without `fields.name` it gets the proposed name. */
+export function createOutfit(
+  wardrobe: Wardrobe,
+  fields: NewOutfitFields,
+  context: TransitionContext,
+): TransitionResult<Outfit> {
+  const itemIds = filterExistingItemIds(wardrobe, fields.itemIds);
+  const rejection = validateItemCount(itemIds);
+  if (rejection) return rejection;
+
+  const outfit: Outfit = {
+    id: context.generateId(),
+    name:
+      fields.name ?? proposeOutfitName(selectRecords(wardrobe.items, itemIds), wardrobe.outfits),
+    itemIds,
+    occasions: fields.occasions ?? [],
+    season: fields.season ?? null,
+    favorite: fields.favorite ?? false,
+    notes: fields.notes ?? '',
+    createdAt: context.now,
+  };
+  const outfits = [...wardrobe.outfits, outfit];
+  return acceptTransition(
+    awardPoints({ ...wardrobe, outfits }, ACTION_POINTS.createOutfit),
+    outfit,
+  );
+}
+
+/** Creates an outfit whose first wear is the entry `wearEntryId`, if that entry has no outfit. */
+export function createOutfitFromWearEntry(
+  wardrobe: Wardrobe,
+  wearEntryId: string,
+  fields: NewOutfitFields,
+  context: TransitionContext,
+): TransitionResult<Outfit> {
+  const result = createOutfit(wardrobe, fields, context);
+  if (result.status === 'rejected') return result;
+
+  const outfitId = result.value.id;
+  const wearEntries = mapRecords(wardrobe.wearEntries, (entry) =>
+    entry.id === wearEntryId && entry.outfitId === null ? { ...entry, outfitId } : entry,
+  );
+  return acceptTransition({ ...result.wardrobe, wearEntries }, result.value);
+}
+
+export function duplicateOutfit(
+  wardrobe: Wardrobe,
+  outfitId: string,
+  context: TransitionContext,
+): TransitionResult<Outfit> {
+  const outfit = indexRecords(wardrobe.outfits).get(outfitId);
+  if (!outfit) return OUTFIT_NOT_FOUND;
+  const name = createUniqueOutfitName(outfit.name, wardrobe.outfits);
+  return createOutfit(wardrobe, { ...outfit, name }, context);
+}
+
+/**
+ * Merges `changes` into an outfit. Wear entries keep their items. Upcoming plans of the outfit get
+ * its new items, except plans whose items were edited separately.
+ */
+export function updateOutfit(
+  wardrobe: Wardrobe,
+  outfitId: string,
+  changes: Partial<OutfitFields>,
+  context: TransitionContext,
+): TransitionResult<Outfit> {
+  const previousOutfit = indexRecords(wardrobe.outfits).get(outfitId);
+  if (!previousOutfit) return OUTFIT_NOT_FOUND;
+  const itemIds = filterExistingItemIds(wardrobe, changes.itemIds ?? previousOutfit.itemIds);
+  const rejection = changes.itemIds && validateItemCount(itemIds);
+  if (rejection) return rejection;
+
+  const outfit = { ...previousOutfit, ...changes, itemIds };
+  const previousItemsKey = previousOutfit.itemIds.join();
+  const hasNewItems = itemIds.join() !== previousItemsKey;
+  const plannedOutfits = mapRecords(wardrobe.plannedOutfits, (plan) => {
+    const isUpcoming = plan.outfitId === outfitId && plan.date >= context.today;
+    const isOutdated = hasNewItems && isUpcoming && plan.itemIds.join() === previousItemsKey;
+    return isOutdated ? { ...plan, itemIds } : plan;
+  });
+  const outfits = replaceRecord(wardrobe.outfits, outfit);
+  return acceptTransition({ ...wardrobe, outfits, plannedOutfits }, outfit);
+}
+
+export function addItemsToOutfit(
+  wardrobe: Wardrobe,
+  outfitId: string,
+  itemIds: readonly string[],
+  context: TransitionContext,
+): TransitionResult<Outfit> {
+  const outfit = indexRecords(wardrobe.outfits).get(outfitId);
+  if (!outfit) return OUTFIT_NOT_FOUND;
+  return updateOutfit(wardrobe, outfitId, { itemIds: [...outfit.itemIds, ...itemIds] }, context);
+}

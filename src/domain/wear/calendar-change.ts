@@ -1,0 +1,72 @@
+import { indexRecords, removeRecord, replaceRecord } from '../wardrobe/records';
+import { acceptTransition, type AcceptedTransition } from '../wardrobe/transition';
+import type { Wardrobe } from '../wardrobe/wardrobe';
+import type { PlannedOutfit } from './planned-outfit';
+import type { WearEntry } from './wear-entry';
+
+interface CalendarRecords {
+  wearEntry?: WearEntry;
+  plannedOutfit?: PlannedOutfit;
+}
+
+/** The records that one action replaces. A record that is absent on one side is added or removed. */
+export interface CalendarChange {
+  before: CalendarRecords;
+  after: CalendarRecords;
+}
+
+/** Returns `itemIds` without duplicates and without the ids of deleted items. */
+export function filterExistingItemIds(wardrobe: Wardrobe, itemIds: readonly string[]): string[] {
+  const itemsById = indexRecords(wardrobe.items);
+  return [...new Set(itemIds)].filter((itemId) => itemsById.has(itemId));
+}
+
+/** Drops references to deleted records. Returns undefined when no item of `record` is left. */
+function removeDanglingIds<Entry extends WearEntry>(
+  wardrobe: Wardrobe,
+  record: Entry,
+): Entry | undefined {
+  const itemIds = filterExistingItemIds(wardrobe, record.itemIds);
+  if (itemIds.length === 0) return undefined;
+  const hasOutfit = record.outfitId !== null && indexRecords(wardrobe.outfits).has(record.outfitId);
+  return { ...record, itemIds, outfitId: hasOutfit ? record.outfitId : null };
+}
+
+function swapRecord<Entry extends WearEntry>(
+  wardrobe: Wardrobe,
+  records: readonly Entry[],
+  before: Entry | undefined,
+  after: Entry | undefined,
+): readonly Entry[] {
+  const record = after && removeDanglingIds(wardrobe, after);
+  if (!record) return before ? removeRecord(records, before.id) : records;
+  return before ? replaceRecord(records, record) : [...removeRecord(records, record.id), record];
+}
+
+function unlinkDeletedPackingList(wardrobe: Wardrobe, plannedOutfit: PlannedOutfit): PlannedOutfit {
+  const hasPackingList = wardrobe.packingLists.some(({ id }) => id === plannedOutfit.packingListId);
+  return hasPackingList ? plannedOutfit : { ...plannedOutfit, packingListId: null };
+}
+
+export function applyCalendarChange(
+  wardrobe: Wardrobe,
+  change: CalendarChange,
+): AcceptedTransition<CalendarChange> {
+  const { before, after } = change;
+  const wearEntries = swapRecord(wardrobe, wardrobe.wearEntries, before.wearEntry, after.wearEntry);
+  const plannedOutfits = swapRecord(
+    wardrobe,
+    wardrobe.plannedOutfits,
+    before.plannedOutfit,
+    after.plannedOutfit && unlinkDeletedPackingList(wardrobe, after.plannedOutfit),
+  );
+  return acceptTransition({ ...wardrobe, wearEntries, plannedOutfits }, change);
+}
+
+/** The inverse of every wear and plan transition. */
+export function revertCalendarChange(
+  wardrobe: Wardrobe,
+  { before, after }: CalendarChange,
+): AcceptedTransition<CalendarChange> {
+  return applyCalendarChange(wardrobe, { before: after, after: before });
+}

@@ -1,0 +1,68 @@
+import type { LocalDate } from '../dates/local-date';
+import { ITEM_NOT_FOUND } from '../items/item-transitions';
+import { OUTFIT_NOT_FOUND } from '../outfits/outfit-transitions';
+import { indexRecords } from '../wardrobe/records';
+import {
+  rejectTransition,
+  type RejectedTransition,
+  type TransitionContext,
+} from '../wardrobe/transition';
+import type { Wardrobe } from '../wardrobe/wardrobe';
+import { filterExistingItemIds } from './calendar-change';
+import type { WearEntry } from './wear-entry';
+
+/** What the user logs or plans: a saved outfit, or loose items. */
+export type WearSelection = { outfitId: string } | { itemIds: readonly string[] };
+
+const OUTFIT_INCOMPLETE = rejectTransition(
+  'outfitIncomplete',
+  'Add an item to this outfit before you wear it',
+);
+
+/** Creates an entry with the items that `selection` has now. */
+export function createWearEntry(
+  wardrobe: Wardrobe,
+  selection: WearSelection,
+  date: LocalDate,
+  context: TransitionContext,
+): WearEntry | RejectedTransition {
+  const fields = { id: context.generateId(), date, createdAt: context.now };
+  if ('itemIds' in selection) {
+    const itemIds = filterExistingItemIds(wardrobe, selection.itemIds);
+    return itemIds.length > 0 ? { ...fields, itemIds, outfitId: null } : ITEM_NOT_FOUND;
+  }
+
+  const outfit = indexRecords(wardrobe.outfits).get(selection.outfitId);
+  if (!outfit) return OUTFIT_NOT_FOUND;
+  if (outfit.itemIds.length === 0) return OUTFIT_INCOMPLETE;
+  return { ...fields, itemIds: outfit.itemIds, outfitId: outfit.id };
+}
+
+/** True when other `records` of the same date have the candidate's outfit, or all of its loose items. */
+export function isDuplicate(records: readonly WearEntry[], candidate: WearEntry): boolean {
+  const sameDayRecords = records.filter(
+    (record) => record.date === candidate.date && record.id !== candidate.id,
+  );
+  if (candidate.outfitId !== null) {
+    return sameDayRecords.some((record) => record.outfitId === candidate.outfitId);
+  }
+  const sameDayItemIds = new Set(sameDayRecords.flatMap((record) => record.itemIds));
+  return candidate.itemIds.every((itemId) => sameDayItemIds.has(itemId));
+}
+
+export interface WearEdit {
+  date: LocalDate;
+  itemIds: readonly string[];
+}
+
+/** Applies `edit`. The record stays linked to its outfit unless every item is replaced. */
+export function applyWearEdit<Entry extends WearEntry>(
+  wardrobe: Wardrobe,
+  record: Entry,
+  edit: WearEdit,
+): Entry {
+  const itemIds = filterExistingItemIds(wardrobe, edit.itemIds);
+  const previousItemIds = new Set(record.itemIds);
+  const outfitId = itemIds.some((itemId) => previousItemIds.has(itemId)) ? record.outfitId : null;
+  return { ...record, date: edit.date, itemIds, outfitId };
+}
