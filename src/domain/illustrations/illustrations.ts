@@ -1,11 +1,16 @@
+import { ACCESSORIES } from './drawings/accessories';
+import { ACTIVEWEAR } from './drawings/activewear';
 import { BAGS } from './drawings/bags';
 import { BOOTS } from './drawings/boots';
 import { COATS } from './drawings/coats';
 import { DRESSES } from './drawings/dresses';
+import { HATS } from './drawings/hats';
 import { HEELS } from './drawings/heels';
 import { JACKETS } from './drawings/jackets';
+import { JEWELRY } from './drawings/jewelry';
 import { KNITWEAR } from './drawings/knitwear';
 import { LUGGAGE } from './drawings/luggage';
+import { NECKWEAR } from './drawings/neckwear';
 import { ONE_PIECES } from './drawings/one-pieces';
 import { PANTS } from './drawings/pants';
 import { SANDALS } from './drawings/sandals';
@@ -13,9 +18,12 @@ import { SHIRTS } from './drawings/shirts';
 import { SHOES } from './drawings/shoes';
 import { SHORTS } from './drawings/shorts';
 import { SKIRTS } from './drawings/skirts';
+import { SLEEPWEAR } from './drawings/sleepwear';
 import { SNEAKERS } from './drawings/sneakers';
+import { SWIMWEAR } from './drawings/swimwear';
 import { TAILORING } from './drawings/tailoring';
 import { TOPS } from './drawings/tops';
+import { UNDERWEAR } from './drawings/underwear';
 import type { Illustration } from './illustration';
 
 const DRAWINGS = {
@@ -37,6 +45,14 @@ const DRAWINGS = {
   ...LUGGAGE,
   ...SANDALS,
   ...SNEAKERS,
+  ...ACCESSORIES,
+  ...ACTIVEWEAR,
+  ...HATS,
+  ...JEWELRY,
+  ...NECKWEAR,
+  ...SLEEPWEAR,
+  ...SWIMWEAR,
+  ...UNDERWEAR,
 };
 
 export type IllustrationId = keyof typeof DRAWINGS;

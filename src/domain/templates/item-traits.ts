@@ -21,15 +21,20 @@ const CATEGORY_TRAITS: Record<Category, ItemTraits> = {
   shoes: { illustrationId: 'sneaker', outfitSlot: 'shoes', warmthLevel: 2, formalityLevel: 2 },
   bags: { illustrationId: 'tote', outfitSlot: 'bag', warmthLevel: 2, formalityLevel: 3 },
   accessories: {
-    illustrationId: 'tote',
+    illustrationId: 'scarf',
     outfitSlot: 'accessory',
     warmthLevel: 2,
     formalityLevel: 3,
   },
   // Without a template, activewear can be a top, a bottom or a layer, so it fills no slot.
-  activewear: { illustrationId: 'sweater', outfitSlot: 'none', warmthLevel: 2, formalityLevel: 1 },
-  sleepwear: { illustrationId: 'shirt', outfitSlot: 'none', warmthLevel: 2, formalityLevel: 1 },
-  swimwear: { illustrationId: 'midiDress', outfitSlot: 'none', warmthLevel: 1, formalityLevel: 1 },
+  activewear: {
+    illustrationId: 'trackJacket',
+    outfitSlot: 'none',
+    warmthLevel: 2,
+    formalityLevel: 1,
+  },
+  sleepwear: { illustrationId: 'pajamas', outfitSlot: 'none', warmthLevel: 2, formalityLevel: 1 },
+  swimwear: { illustrationId: 'swimsuit', outfitSlot: 'none', warmthLevel: 1, formalityLevel: 1 },
 };
 
 /**

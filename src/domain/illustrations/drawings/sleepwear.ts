@@ -1,0 +1,100 @@
+import type { Illustration } from '../illustration';
+
+export const SLEEPWEAR = {
+  pajamas: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'half', 'M100 96H72Q66 140 66 189Q80 192 95 189L100 124'],
+      ['piping', 'pair', 'M67 182Q80 185 94.5 182', 1.4],
+      ['drape', 'pair', 'M82 120Q78 150 80 178'],
+      ['fabric', 'pair', 'M69 21Q61 24 58 35L42 98L56 102L73 52Z'],
+      ['fabric', 'half', 'M100 14H87L68 21Q72 38 71 52L68 110Q84 114 100 114'],
+      ['inner', 'half', 'M100 10Q93 10 88 11L100 42'],
+      ['panel', 'pair', 'M88 10L80 17L80 27L86 28L84 34L100 48V40Q90 26 88 10Z'],
+      ['piping', 'pair', 'M80 17V27L86 28L84 34L100 48V113M44.5 91L58 95', 1.2],
+      ['seam', 'single', 'M109 52H123V66H109Z'],
+      ['piping', 'single', 'M109 55H123', 1.2],
+      ['pearl', 'single', 'M103.5 56V72V88V104'],
+      ['drape', 'pair', 'M74 58Q80 80 77 104M64 48Q58 68 53 86'],
+    ],
+  },
+  pajamaTop: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'pair', 'M54 36Q43 40 39 56L17 160L40 165L62 80Z'],
+      ['fabric', 'half', 'M100 26H80L53 36Q59 60 57 82L54 174Q76 179 100 179'],
+      ['inner', 'half', 'M100 20Q90 20 83 21L100 68'],
+      ['panel', 'pair', 'M83 20L72 30L71 46L80 48L77 57L100 78V66Q86 44 83 20Z'],
+      ['piping', 'pair', 'M72 30L71 46L80 48L77 57L100 78V178M20.5 148L42.5 153'],
+      ['seam', 'single', 'M114 84H135V102Q124 110 114 102Z'],
+      ['piping', 'single', 'M114 89H135'],
+      ['pearl', 'single', 'M105 88V112V136V160', 4],
+      ['drape', 'pair', 'M60 88Q70 120 66 164M50 74Q42 104 35 138'],
+    ],
+  },
+  pajamaPants: {
+    hasVerticalStripes: true,
+    layers: [
+      ['fabric', 'half', 'M100 20H70Q60 46 59 76L55 188Q74 192 94 188L100 82'],
+      ['panel', 'half', 'M100 12Q84 12 71 10L69.5 21Q84 24 100 24'],
+      ['rib', 'pair', 'M72 16Q84 18 100 18', 9],
+      ['seam', 'single', 'M100 24V82'],
+      ['piping', 'pair', 'M56.5 177Q74 181 93.5 177'],
+      ['drape', 'pair', 'M78 26Q72 44 72 62M88 92Q82 130 84 172M68 104Q66 140 67 168'],
+      ['cord', 'pair', 'M100 19C84 6 80 26 100 19Q92 30 92 44'],
+    ],
+  },
+  sleepShorts: {
+    hasVerticalStripes: true,
+    layers: [
+      ['inner', 'half', 'M100 54Q76 54 55 56L58 68H100'],
+      ['fabric', 'half', 'M100 66H54Q38 100 31 134Q58 150 92 146L100 122'],
+      ['panel', 'half', 'M100 61Q76 61 55 56L53 68Q76 73 100 73'],
+      ['rib', 'pair', 'M56 62.5Q76 67 100 67', 9],
+      ['seam', 'single', 'M100 73V122'],
+      ['piping', 'pair', 'M33.5 128Q60 143 93 139.5'],
+      ['drape', 'pair', 'M66 74Q56 100 54 128M82 76Q77 98 78 118'],
+      ['cord', 'pair', 'M100 67C82 52 76 76 100 67Q90 80 90 96', 2],
+    ],
+  },
+  nightgown: {
+    layers: [
+      ['inner', 'half', 'M100 24Q88 24 83 14L78 18L80 46H100'],
+      ['fabric', 'pair', 'M76 16Q60 18 53 42Q60 50 72 50L80 34Z'],
+      ['panel', 'half', 'M100 168H53L47 185Q56 191 65 187Q74 194 83 189Q92 194 100 191'],
+      ['fabric', 'half', 'M100 52H72Q60 110 53 172Q76 179 100 179'],
+      ['panel', 'half', 'M100 38Q84 38 83 13L74 16Q76 36 71 55Q86 60 100 60'],
+      ['drape', 'pair', 'M80 62Q70 116 68 170M92 64Q88 116 88 174M66 178L65 187M84 180L83 189'],
+      ['pearl', 'pair', 'M83 16L83.6 21L85 26L87.5 31L91 35L95.5 37.5L100 38', 3.4],
+      ['cord', 'pair', 'M100 58C88 48 86 64 100 58Q95 66 95 76', 1.4],
+    ],
+  },
+  robe: {
+    layers: [
+      ['fabric', 'pair', 'M65 24Q54 28 50 42L30 116L53 123L71 64Z'],
+      ['panel', 'pair', 'M32.5 105L56 112L52.5 125L29 118Z'],
+      ['fabric', 'half', 'M100 14H86L64 24Q70 48 69 64L71 92Q62 138 59 186Q80 191 100 191'],
+      ['inner', 'half', 'M100 14H87L100 56'],
+      [
+        'seam',
+        'single',
+        'M112 96Q116 140 116 190M70 120H90V140Q79 146 68 140ZM120 120H131L133 140Q127 144 121 142Z',
+      ],
+      ['panel', 'single', 'M87 11C72 22 76 48 106 90H116C100 58 88 38 87 11Z'],
+      ['panel', 'single', 'M113 11C128 22 124 48 94 90H84C100 58 112 38 113 11Z'],
+      ['panel', 'single', 'M87 11Q100 8 113 11L112 18Q100 15 88 18Z'],
+      [
+        'drape',
+        'single',
+        'M84 148Q81 168 82 186M102 120Q104 154 101 186M58 52Q50 78 46 102M142 52Q150 78 154 102',
+      ],
+      ['trim', 'single', 'M70 87Q100 91 130 87V96Q100 100 70 96Z'],
+      [
+        'trim',
+        'single',
+        'M97 95Q88 116 90 140L98 141Q96 118 102 97ZM103 95Q114 110 114 130L106 132Q106 112 99 98Z',
+      ],
+      ['trim', 'single', 'M94 87Q100 85 106 87V100Q100 102 94 100Z'],
+    ],
+  },
+} satisfies Record<string, Illustration>;
