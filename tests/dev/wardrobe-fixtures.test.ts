@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import { createLargeWardrobe } from '../../dev/fixtures/large-wardrobe';
 import { createSampleWardrobe } from '../../dev/fixtures/sample-wardrobe';
+import { unlockAchievements } from '../../src/domain/rewards/unlock-achievements';
 import { selectRecords } from '../../src/domain/wardrobe/records';
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS } from '../../src/domain/wardrobe/wardrobe';
-import { TEST_TODAY } from '../support/builders';
+import { buildContext, TEST_TODAY } from '../support/builders';
 
 const LARGE_SIZE = { itemCount: 300, outfitCount: 100, wearDayCount: 400 };
 
@@ -21,6 +22,10 @@ describe.each([
     );
 
     expect(invalidRecords).toEqual([]);
+  });
+
+  it('leaves no achievement for the first save to unlock', () => {
+    expect(unlockAchievements(wardrobe, buildContext()).unlockedAchievements).toEqual([]);
   });
 
   it('has unique record ids', () => {
