@@ -1,0 +1,60 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import type { ReactNode } from 'react';
+
+import { formatDate } from '../../domain/dates/format-date';
+import type { LocalDate } from '../../domain/dates/local-date';
+import { AppText } from '../app-text';
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../icon';
+import { createThemedStyles } from '../theme/theme';
+import { RADII } from '../theme/tokens';
+
+interface DateButtonProps {
+  label: string;
+  value: LocalDate | null;
+  /** True while a date picker sets this value. */
+  isActive: boolean;
+  isInvalid?: boolean;
+  onPress: () => void;
+}
+
+/** A date in the frame of a text field. */
+export function DateButton({
+  label,
+  value,
+  isActive,
+  isInvalid = false,
+  onPress,
+}: DateButtonProps): ReactNode {
+  const styles = useStyles();
+  const text = value === null ? 'Add date' : formatDate(value);
+  return (
+    <Touchable
+      aria-label={`${label}, ${text}`}
+      aria-expanded={isActive}
+      onPress={onPress}
+      style={[styles.button, isActive && styles.active, isInvalid && styles.invalid]}
+    >
+      <AppText color={value === null ? 'textSecondary' : 'textPrimary'} style={styles.text}>
+        {text}
+      </AppText>
+      {value === null && <Icon icon={CalendarIcon} size={18} color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: 52,
+    paddingHorizontal: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.field,
+    borderWidth: 1.5,
+    borderColor: colors.controlBackground,
+    backgroundColor: colors.controlBackground,
+  },
+  active: { borderColor: colors.textPrimary },
+  invalid: { borderColor: colors.error },
+  text: { flex: 1 },
+}));

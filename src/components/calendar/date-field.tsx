@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+
+import type { LocalDate } from '../../domain/dates/local-date';
+import { FormField, type FormFieldProps } from '../forms/form-field';
+import { DateButton } from './date-button';
+import { DatePickerSheet, type SingleDateProps } from './date-picker-sheet';
+
+interface DateFieldProps extends FormFieldProps, SingleDateProps {
+  onChange: (date: LocalDate) => void;
+  /** Makes the date optional. */
+  onClear?: () => void;
+}
+
+/** A form field that opens a `DatePickerSheet`. */
+export function DateField({
+  label,
+  hint,
+  errorMessage,
+  onChange,
+  ...sheetProps
+}: DateFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <FormField label={label} hint={hint} errorMessage={errorMessage}>
+      <DateButton
+        label={label}
+        value={sheetProps.value}
+        isActive={isOpen}
+        isInvalid={errorMessage !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DatePickerSheet
+          {...sheetProps}
+          title={label}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </FormField>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import type { LocalDate } from '../../domain/dates/local-date';
+import { Button } from '../controls/button';
+import { Sheet } from '../overlays/sheet';
+import { DatePicker, type DatePickerProps } from './date-picker';
+
+export interface SingleDateProps extends Pick<DatePickerProps, 'today' | 'minDate' | 'maxDate'> {
+  value: LocalDate | null;
+}
+
+interface DatePickerSheetProps extends SingleDateProps {
+  title: string;
+  onSelect: (date: LocalDate) => unknown;
+  /** Adds a "Clear date" button while `value` is not null. */
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+/** Picks one day. Pressing a day calls `onClose` first, then `onSelect`. */
+export function DatePickerSheet({
+  title,
+  value,
+  onSelect,
+  onClear,
+  onClose,
+  ...pickerProps
+}: DatePickerSheetProps): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <DatePicker
+        {...pickerProps}
+        startDate={value}
+        onDatePress={(date) => {
+          onClose();
+          onSelect(date);
+        }}
+      />
+      {onClear && value !== null && (
+        <Button
+          label="Clear date"
+          variant="secondary"
+          onPress={() => {
+            onClose();
+            onClear();
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { LocalDate } from '../../domain/dates/local-date';
+import { FieldError, FormField } from '../forms/form-field';
+import { GRID_GAP } from '../theme/tokens';
+import { DateButton } from './date-button';
+import { DatePicker } from './date-picker';
+
+export interface DateRangeInput {
+  startDate: LocalDate | null;
+  endDate: LocalDate | null;
+}
+
+const BOUNDS = ['startDate', 'endDate'] as const;
+const BOUND_LABELS = { startDate: 'Start date', endDate: 'End date' };
+
+interface DateRangeFieldProps {
+  today: LocalDate;
+  value: DateRangeInput;
+  /** Can receive an `endDate` before `startDate`; the form validates the order. */
+  onChange: (value: DateRangeInput) => void;
+  errorMessage?: string;
+}
+
+/** Two dates above one calendar. A pressed day sets the active date and activates the other. */
+export function DateRangeField({
+  today,
+  value,
+  onChange,
+  errorMessage,
+}: DateRangeFieldProps): ReactNode {
+  const [activeBound, setActiveBound] = useState<keyof DateRangeInput>('startDate');
+  const { startDate, endDate } = value;
+
+  function handleDatePress(date: LocalDate): void {
+    Keyboard.dismiss();
+    if (activeBound === 'startDate') {
+      onChange({ startDate: date, endDate: endDate !== null && endDate < date ? null : endDate });
+      setActiveBound('endDate');
+    } else {
+      onChange({ startDate, endDate: date });
+      if (startDate === null || startDate <= date) setActiveBound('startDate');
+    }
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.bounds}>
+        {BOUNDS.map((bound) => (
+          <View key={bound} style={styles.bound}>
+            <FormField label={BOUND_LABELS[bound]}>
+              <DateButton
+                label={BOUND_LABELS[bound]}
+                value={value[bound]}
+                isActive={bound === activeBound}
+                isInvalid={bound === 'endDate' && errorMessage !== undefined}
+                onPress={() => setActiveBound(bound)}
+              />
+            </FormField>
+          </View>
+        ))}
+      </View>
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      <DatePicker today={today} {...value} onDatePress={handleDatePress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 8 },
+  bounds: { flexDirection: 'row', gap: GRID_GAP },
+  bound: { flex: 1 },
+});
