@@ -18,6 +18,17 @@ export const TRIP_TYPES = [
 ] as const;
 export type TripType = (typeof TRIP_TYPES)[number];
 
+export const TRIP_TYPE_LABELS: Record<TripType, string> = {
+  business: 'Business',
+  weekend: 'Weekend',
+  beach: 'Beach',
+  mountains: 'Mountains',
+  camping: 'Camping',
+  cruise: 'Cruise',
+  city: 'City',
+  other: 'Other',
+};
+
 export const CLIMATES = ['hot', 'mild', 'cold'] as const;
 export type Climate = (typeof CLIMATES)[number];
 
@@ -32,6 +43,15 @@ export const PACKING_SECTIONS = [
   'gear',
 ] as const;
 export type PackingSection = (typeof PACKING_SECTIONS)[number];
+
+export const PACKING_SECTION_LABELS: Record<PackingSection, string> = {
+  clothes: 'Clothes',
+  shoes: 'Shoes',
+  toiletries: 'Toiletries',
+  documents: 'Documents',
+  electronics: 'Electronics',
+  gear: 'Gear',
+};
 
 export const packingRowSchema = v.object({
   id: idSchema,

@@ -1,0 +1,35 @@
+import { formatDate } from '../dates/format-date';
+import { countDaysBetween, type LocalDate } from '../dates/local-date';
+import type { PlannedOutfit } from '../wear/planned-outfit';
+import type { PackingList } from './packing-list';
+
+const DAYS_PER_WEEK = 7;
+const MAX_FULL_WEEKDAY_COUNT = 2;
+
+/**
+ * Maps each item id to the days on which the list's planned outfits use it: "Tuesday, Friday".
+ * Dates replace weekdays when a weekday occurs twice between `startDate` and `endDate`.
+ */
+export function formatPlannedDays(
+  { id, startDate, endDate }: Pick<PackingList, 'id' | 'startDate' | 'endDate'>,
+  plannedOutfits: readonly PlannedOutfit[],
+): ReadonlyMap<string, string> {
+  const datesByItemId = new Map<string, Set<LocalDate>>();
+  for (const { packingListId, itemIds, date } of plannedOutfits) {
+    if (packingListId !== id) continue;
+    for (const itemId of itemIds) {
+      datesByItemId.set(itemId, (datesByItemId.get(itemId) ?? new Set<LocalDate>()).add(date));
+    }
+  }
+
+  const repeatsWeekdays = countDaysBetween(startDate, endDate) >= DAYS_PER_WEEK;
+  function formatDates(dates: LocalDate[]): string {
+    const weekdayPattern = dates.length > MAX_FULL_WEEKDAY_COUNT ? 'EEE' : 'EEEE';
+    return dates
+      .map((date) => formatDate(date, repeatsWeekdays ? 'MMM d' : weekdayPattern))
+      .join(', ');
+  }
+  return new Map(
+    [...datesByItemId].map(([itemId, dates]) => [itemId, formatDates([...dates].sort())]),
+  );
+}
