@@ -22,6 +22,7 @@ import { SLEEPWEAR } from './drawings/sleepwear';
 import { SNEAKERS } from './drawings/sneakers';
 import { SWIMWEAR } from './drawings/swimwear';
 import { TAILORING } from './drawings/tailoring';
+import { TALL_BOOTS } from './drawings/tall-boots';
 import { TOPS } from './drawings/tops';
 import { UNDERWEAR } from './drawings/underwear';
 import type { Illustration } from './illustration';
@@ -53,6 +54,7 @@ const DRAWINGS = {
   ...SLEEPWEAR,
   ...SWIMWEAR,
   ...UNDERWEAR,
+  ...TALL_BOOTS,
 };
 
 export type IllustrationId = keyof typeof DRAWINGS;

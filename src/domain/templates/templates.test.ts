@@ -1,3 +1,4 @@
+import { ILLUSTRATIONS } from '../illustrations/illustrations';
 import { CATEGORIES } from '../items/category';
 import { BASIC_TEMPLATE_IDS, findTemplate, TEMPLATES } from './templates';
 
@@ -14,6 +15,12 @@ describe('TEMPLATES', () => {
 
   it('covers every category, in CATEGORIES order', () => {
     expect([...new Set(TEMPLATES.map((template) => template.category))]).toEqual(CATEGORIES);
+  });
+
+  it('uses every illustration', () => {
+    const usedIds = new Set(TEMPLATES.map((template) => template.illustrationId));
+
+    expect(Object.keys(ILLUSTRATIONS).filter((id) => !usedIds.has(id))).toEqual([]);
   });
 
   it('assigns no outfit slot to sleepwear or swimwear', () => {

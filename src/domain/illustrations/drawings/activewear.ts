@@ -82,6 +82,19 @@ export const ACTIVEWEAR = {
       ['cord', 'pair', 'M97 19Q93 30 95 42'],
     ],
   },
+  skiPants: {
+    layers: [
+      ['strap', 'pair', 'M80 48L82 14Q85 9 88 14L95 44', 4],
+      ['inner', 'half', 'M100 38Q86 38 75 42L76 52H100'],
+      ['fabric', 'half', 'M100 54H73Q62 76 62 100L59 188Q76 192 95 188L100 104'],
+      ['trim', 'half', 'M100 46Q86 46 75 42L72 56Q86 60 100 60'],
+      ['shade', 'pair', 'M82 168H96L95 188Q88 190 82 190Z'],
+      ['seam', 'pair', 'M100 46V104M61.5 128Q80 134 98.5 130M61 148Q80 154 97 150'],
+      ['zipper', 'pair', 'M77 66L68 88M66 164V188'],
+      ['drape', 'pair', 'M97 102Q88 98 82 90M68 138Q80 144 92 140'],
+      ['stud', 'single', 'M104 53'],
+    ],
+  },
   tennisSkirt: {
     layers: [
       ['inner', 'half', 'M100 50Q82 50 64 51L68 62H100'],

@@ -7,9 +7,9 @@ export const JEWELRY = {
       ['stitch', 'pair', 'M86.5 16L85 62M85 138L87.5 175Q90 184 100 186'],
       ['button', 'single', 'M100 150V160V170', 3],
       ['trim', 'single', 'M81 30H119V38H81Z'],
-      ['brass', 'pair', 'M77 60H82V140H77Q72 100 77 60Z'],
-      ['brass', 'single', 'M132 95H141V105H132Z'],
-      ['brass', 'single', 'M65 100a35 35 0 1 0 70 0a35 35 0 1 0-70 0'],
+      ['trim', 'pair', 'M77 60H82V140H77Q72 100 77 60Z'],
+      ['trim', 'single', 'M132 95H141V105H132Z'],
+      ['trim', 'single', 'M65 100a35 35 0 1 0 70 0a35 35 0 1 0-70 0'],
       ['lightSole', 'single', 'M70 100a30 30 0 1 0 60 0a30 30 0 1 0-60 0'],
       [
         'chain',

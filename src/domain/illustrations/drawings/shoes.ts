@@ -8,19 +8,6 @@ const DRESS_SOLE: Layer[] = [
   ],
 ];
 
-const FLAT_SHOE: Layer[] = [
-  ['darkSole', 'single', 'M19 118H180Q184 122 180 125C150 133 100 131 50 126V130H22Z'],
-  ['inner', 'single', 'M20 83C50 80 100 86 140 98L130 116H30Z'],
-  ['highlight', 'single', 'M36 97C62 92 104 96 130 104L110 114L50 108Z'],
-  [
-    'fabric',
-    'single',
-    'M20 83C40 96 76 106 108 106Q130 106 138 96C158 100 183 106 184 117Q183 123 168 124C130 129 80 125 22 122C13 112 15 94 20 83Z',
-  ],
-  ['stitch', 'single', 'M19 88C40 101 76 110 108 110Q133 110 142 98'],
-  ['sheen', 'single', 'M26 104Q56 116 96 117M146 105Q166 107 177 115'],
-];
-
 const MOCCASIN_UPPER: Layer[] = [
   ['inner', 'single', 'M22 78Q56 83 92 72L96 104H28Z'],
   [
@@ -98,7 +85,16 @@ export const SHOES = {
   },
   balletFlat: {
     layers: [
-      ...FLAT_SHOE,
+      ['darkSole', 'single', 'M19 118H180Q184 122 180 125C150 133 100 131 50 126V130H22Z'],
+      ['corkSole', 'single', 'M20 83C50 80 100 86 140 98L130 116H30Z'],
+      ['strap', 'single', 'M22 84C50 81 100 87 139 98', 2.4],
+      [
+        'fabric',
+        'single',
+        'M20 83C40 96 76 106 108 106Q130 106 138 96C158 100 183 106 184 117Q183 123 168 124C130 129 80 125 22 122C13 112 15 94 20 83Z',
+      ],
+      ['stitch', 'single', 'M19 88C40 101 76 110 108 110Q133 110 142 98'],
+      ['sheen', 'single', 'M26 104Q56 116 96 117M146 105Q166 107 177 115'],
       [
         'strap',
         'single',

@@ -33,7 +33,7 @@ export const ACTIVEWEAR_TEMPLATES = createTemplates('activewear', [
       'warm-up jacket']],
   ['ski-jacket', 'Ski jacket', 'pufferJacket', 'outerwear', 5, 1, 'winter', 'red',
     ['snowboard jacket', 'snow jacket']],
-  ['ski-pants', 'Ski pants', 'trackPants', 'none', 5, 1, 'winter', 'black',
+  ['ski-pants', 'Ski pants', 'skiPants', 'none', 5, 1, 'winter', 'black',
     ['salopettes', 'snow pants', 'snowboard pants', 'ski trousers']],
   ['leotard', 'Leotard', 'bodysuit', 'none', 1, 1, 'allYear', 'pink',
     ['unitard', 'dancewear']],
