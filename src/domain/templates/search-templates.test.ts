@@ -40,6 +40,10 @@ describe('searchTemplates', () => {
     ]);
   });
 
+  it('matches the end of a compound name', () => {
+    expect(searchIds('breaker')).toEqual(['windbreaker']);
+  });
+
   it('matches words in any order', () => {
     expect(searchIds('boots chelsea')).toEqual(['chelsea-boots']);
   });

@@ -29,12 +29,15 @@ function calculateMatchScore(template: Template, queryStems: readonly string[]):
   const containsQuery = (stems: string[]): boolean =>
     queryStems.every((queryStem) => stems.some((stem) => stem.startsWith(queryStem)));
 
-  if (equalsQuery(name)) return 6;
-  if (synonyms.some(equalsQuery)) return 5;
-  // The last word names the garment: for "dress", "Wrap dress" ranks above "Dress shirt".
-  if (containsQuery(name)) return name.at(-1) === queryStems.at(-1) ? 4 : 3;
+  if (equalsQuery(name)) return 7;
+  if (synonyms.some(equalsQuery)) return 6;
+  // A name ends with its garment: for "dress", "Wrap dress" ranks above "Dress shirt".
+  const nameEndsWithQuery = name.join(' ').endsWith(queryText);
+  if (containsQuery(name) && nameEndsWithQuery) return 5;
+  if (containsQuery(name)) return 4;
+  if (nameEndsWithQuery) return 3;
   if (synonyms.some(containsQuery)) return 2;
-  return containsQuery(allStems) || name.join(' ').includes(queryText) ? 1 : 0;
+  return containsQuery(allStems) ? 1 : 0;
 }
 
 /**
