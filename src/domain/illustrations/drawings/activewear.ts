@@ -115,7 +115,7 @@ export const ACTIVEWEAR = {
       ['trim', 'half', 'M100 154H58L60 171H100'],
       ['fabric', 'half', 'M100 30H80L56 78Q53 120 55 148Q55 156 60 158H100'],
       [
-        'panel',
+        'fabric',
         'pair',
         'M80 29L54 38Q41 43 36 62Q24 108 18 146Q18 153 21 156L39 158Q44 152 45 144L58 84Q72 58 80 29Z',
       ],

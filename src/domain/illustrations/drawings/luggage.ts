@@ -37,7 +37,7 @@ export const LUGGAGE = {
       ['strap', 'single', 'M32 92C30 -2 170 -2 168 92', 7],
       ['fabric', 'half', 'M100 82H36Q28 82 28 90V164Q28 176 40 176H100'],
       ['shade', 'half', 'M100 120H28V140Q30 152 46 152H100'],
-      ['panel', 'half', 'M100 80H35Q26 80 26 89V132Q26 147 42 147H100'],
+      ['fabric', 'half', 'M100 80H35Q26 80 26 89V132Q26 147 42 147H100'],
       ['stitch', 'single', 'M31 86V131Q31 142 43 142H157Q169 142 169 131V86M36 170H164'],
       ['sheen', 'single', 'M42 96Q100 88 158 96', 6],
       ['trim', 'pair', 'M58 112H70V162L64 168L58 162Z'],
