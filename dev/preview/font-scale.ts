@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+
+/** The object that `forwardRef` returns. */
+interface ForwardRefComponent {
+  render: (props: TextProps, ref: unknown) => ReactNode;
+}
+
+function scaleTextProps(props: TextProps, fontScale: number): TextProps {
+  if (props.allowFontScaling === false) return props;
+  const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const scaledStyle = {
+    ...(fontSize && { fontSize: fontSize * scale }),
+    ...(lineHeight && { lineHeight: lineHeight * scale }),
+  };
+  return { ...props, style: [props.style, scaledStyle] };
+}
+
+/** Scales text as a phone's text size setting does. react-native-web has no such setting. */
+export function simulateFontScale(fontScale: number): void {
+  for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
+    const { render } = component;
+    component.render = (props, ref) => render(scaleTextProps(props, fontScale), ref);
+  }
+
+  function overrideDimensions(): void {
+    Object.assign(Dimensions.get('window'), { fontScale });
+  }
+  overrideDimensions();
+  Dimensions.addEventListener('change', overrideDimensions);
+}

@@ -1,0 +1,46 @@
+import { toLocalDate, type LocalDate } from '../../src/domain/dates/local-date';
+import { createDefaultSettings } from '../../src/domain/settings/settings';
+import { createEmptyWardrobe, type Wardrobe } from '../../src/domain/wardrobe/wardrobe';
+import { migrateDatabase, SCHEMA_VERSION } from '../../src/storage/migrations';
+import { upsertRecordRows } from '../../src/storage/record-rows';
+import type { FakeDatabase } from '../fakes/fake-database';
+import { createLargeWardrobe } from '../fixtures/large-wardrobe';
+import { createLongTextWardrobe } from '../fixtures/long-text-wardrobe';
+import { createSampleWardrobe } from '../fixtures/sample-wardrobe';
+import { saveWardrobe } from '../fixtures/save-wardrobe';
+import type { Fault, FixtureName, PreviewOptions } from './preview-options';
+
+const FIXTURE_FACTORIES: Record<FixtureName, (today: LocalDate) => Wardrobe> = {
+  empty: () =>
+    createEmptyWardrobe({
+      ...createDefaultSettings('settings', { regionCode: 'US', currencyCode: 'USD' }),
+      tutorialDone: true,
+    }),
+  sample: createSampleWardrobe,
+  large: (today) =>
+    createLargeWardrobe(today, { itemCount: 3000, outfitCount: 1000, wearDayCount: 3650 }),
+  'long-text': createLongTextWardrobe,
+};
+
+async function injectFault(database: FakeDatabase, fault: Fault): Promise<void> {
+  const connection = await database.getConnection();
+  await migrateDatabase(connection);
+  switch (fault) {
+    case 'failed-write':
+      return database.setWriteFailure(true);
+    case 'invalid-record':
+      return upsertRecordRows(connection, [{ collection: 'items', id: 'invalid', json: '{}' }]);
+    case 'load-failure':
+      return database.corruptFile();
+    case 'newer-schema':
+      return connection.executeScript(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
+  }
+}
+
+export async function prepareDatabase(
+  database: FakeDatabase,
+  { fixture, fault, now = new Date() }: PreviewOptions,
+): Promise<void> {
+  if (fixture) await saveWardrobe(database, FIXTURE_FACTORIES[fixture](toLocalDate(now)));
+  if (fault) await injectFault(database, fault);
+}
