@@ -1,3 +1,5 @@
+process.env.TZ ??= 'UTC';
+
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -30,7 +32,11 @@ function createPlatformProject(platform) {
   const [babelJestPath, babelOptions] = getBabelTransformer(platform);
   const transformer = [
     babelJestPath,
-    { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
+    {
+      ...babelOptions,
+      caller: { ...babelOptions.caller, supportsReactCompiler: true },
+      plugins: [require.resolve('./tests/support/require-context-plugin')],
+    },
   ];
   return {
     displayName: platform,
@@ -38,6 +44,11 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/tests', '<rootDir>/src'],
     testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
+    // Metro resolves these to their source. In their CommonJS builds, worklets capture whole modules.
+    moduleNameMapper: {
+      '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
+    },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-native.ts'],
     transform: {
       '^(?!.*/node_modules/).*/src/.*\\.tsx?$': transformer,
       '\\.mjs$': [babelJestPath, babelOptions],
