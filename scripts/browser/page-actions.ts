@@ -1,0 +1,20 @@
+import type { FileChooser, Locator, Page } from '@playwright/test';
+
+/** Clicks `button`, which opens the photo picker or the file picker, and picks `files`. */
+export async function pickFiles(
+  button: Locator,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    button.page().waitForEvent('filechooser'),
+    button.click(),
+  ]);
+  await fileChooser.setFiles(files);
+}
+
+/** Scrolls the list or sheet that lies just below the center of the screen. */
+export async function scrollDown(page: Page, distancePixels: number): Promise<void> {
+  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
+  await page.mouse.move(width / 2, height * 0.65);
+  await page.mouse.wheel(0, distancePixels);
+}

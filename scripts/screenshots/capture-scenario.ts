@@ -1,0 +1,82 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { openPreview } from '../browser/open-preview';
+import { collectPageErrors, findAccessibilityViolations } from '../browser/page-checks';
+import type { Scenario } from './scenario';
+
+export const THEMES = ['light', 'dark'] as const;
+
+const STEP_TIMEOUT_MILLISECONDS = 20_000;
+const IDLE_MILLISECONDS = 300;
+const IDLE_TIMEOUT_MILLISECONDS = 2_000;
+const MAX_LOG_MESSAGE_LENGTH = 400;
+
+interface CaptureOptions {
+  themes: readonly (typeof THEMES)[number][];
+  outputDirectory: string;
+  shouldRunAxe: boolean;
+}
+
+interface CaptureResult {
+  imagePaths: string[];
+  failures: string[];
+}
+
+/** Waits until the DOM has not changed for IDLE_MILLISECONDS, or for the timeout. */
+async function waitUntilIdle(page: Page): Promise<void> {
+  await page.evaluate(
+    ([idleMilliseconds, timeoutMilliseconds]) =>
+      new Promise((resolve) => {
+        let idleTimer = setTimeout(resolve, idleMilliseconds);
+        setTimeout(resolve, timeoutMilliseconds);
+        new MutationObserver(() => {
+          clearTimeout(idleTimer);
+          idleTimer = setTimeout(resolve, idleMilliseconds);
+        }).observe(document.body, { attributes: true, childList: true, subtree: true });
+      }),
+    [IDLE_MILLISECONDS, IDLE_TIMEOUT_MILLISECONDS],
+  );
+}
+
+export async function openScenario(page: Page, scenario: Scenario): Promise<void> {
+  await openPreview(page, scenario);
+  await scenario.steps?.(page);
+  await waitUntilIdle(page);
+}
+
+/** Loads the scenario once, and switches the system theme between its screenshots. */
+export async function captureScenario(
+  page: Page,
+  scenario: Scenario,
+  { themes, outputDirectory, shouldRunAxe }: CaptureOptions,
+): Promise<CaptureResult> {
+  const imagePaths: string[] = [];
+  const failures = collectPageErrors(page);
+
+  async function writeScreenshot(suffix: string): Promise<void> {
+    const imagePath = path.join(outputDirectory, `${scenario.name}-${suffix}.png`);
+    await page.screenshot({ path: imagePath });
+    imagePaths.push(imagePath);
+  }
+
+  page.setDefaultTimeout(STEP_TIMEOUT_MILLISECONDS);
+  page.on('console', (message) => {
+    if (message.type() !== 'error' || scenario.fault) return;
+    console.warn(`${scenario.name} logged: ${message.text().slice(0, MAX_LOG_MESSAGE_LENGTH)}`);
+  });
+
+  try {
+    for (const [index, theme] of themes.entries()) {
+      await page.emulateMedia({ colorScheme: theme });
+      await (index === 0 ? openScenario(page, scenario) : waitUntilIdle(page));
+      await writeScreenshot(theme);
+      if (shouldRunAxe) failures.push(...(await findAccessibilityViolations(page)));
+    }
+  } catch (error) {
+    failures.push(String(error));
+    await writeScreenshot('failed');
+  }
+  return { imagePaths, failures: [...new Set(failures)] };
+}
