@@ -1,0 +1,119 @@
+import type { LocalDate } from '../../dates/local-date';
+import type { ItemFields } from '../../items/item';
+import { scoreHeader } from '../mapping/headers';
+import type { ColumnMapping, ImportField } from '../mapping/import-field';
+import { proposeMapping } from '../mapping/propose-mapping';
+import {
+  detectValueFormats,
+  type DetectedFormats,
+  type ValueFormats,
+} from '../mapping/value-formats';
+import { quoteExcerpt } from '../table/cell-text';
+import { createSkipWarning } from '../table/row-warnings';
+import type { ImportWarning, Table } from '../table/table';
+import { createFieldTextReader } from './field-texts';
+import { readItem, type TableContext } from './read-item';
+import { RowReader } from './row-reader';
+
+/** The choices that the user can change in the preview. */
+export interface ImportOptions extends ValueFormats {
+  mapping: ColumnMapping;
+}
+
+export interface PreviewItem {
+  /** Index into `Table.rows`. Unlike `rowNumber`, it is unique in a sheet with one list per column. */
+  rowIndex: number;
+  rowNumber: number;
+  fields: ItemFields;
+}
+
+export interface ImportPreview {
+  items: PreviewItem[];
+  /** In row order, after those about the whole file. */
+  warnings: ImportWarning[];
+  formats: DetectedFormats;
+}
+
+const ROWS_PER_STEP = 200;
+/** A row with none of these holds only leftovers, such as units or the results of formulas. */
+const IDENTIFYING_FIELDS: readonly ImportField[] = [
+  'name',
+  'category',
+  'garmentType',
+  'colors',
+  'brand',
+  'tags',
+];
+
+export function proposeOptions(table: Table): ImportOptions {
+  return { mapping: proposeMapping(table), dateOrder: null, decimalSeparator: null };
+}
+
+function listFileWarnings(
+  table: Table,
+  mapping: ColumnMapping,
+  formats: DetectedFormats,
+): ImportWarning[] {
+  const messages = table.columns
+    .filter(
+      ({ header }, position) =>
+        mapping[position] === 'ignored' && scoreHeader(header, 'ignored') > 0,
+    )
+    .map(
+      ({ header }) =>
+        `A CSV file holds no photos, so the column ${quoteExcerpt(header)} is left out.`,
+    );
+  if (formats.hasMixedCurrencies) {
+    messages.push(
+      "The prices are in more than one currency and aren't converted. Each is also kept in the notes as you wrote it.",
+    );
+  }
+  return messages.map((message) => ({ rowNumber: null, message }));
+}
+
+/** Converts the rows of `table` to items. Yields the converted fraction, so that the caller can render. */
+export function* convertTableInSteps(
+  table: Table,
+  { mapping, dateOrder, decimalSeparator }: ImportOptions,
+  today: LocalDate,
+): Generator<number, ImportPreview> {
+  const formats = detectValueFormats(table, mapping);
+  formats.dateOrder ??= dateOrder;
+  formats.decimalSeparator ??= decimalSeparator;
+  const context: TableContext = {
+    isItemExport: table.isItemExport,
+    hasSeasonColumn: mapping.includes('seasons'),
+    formats,
+    today,
+  };
+  const readFieldTexts = createFieldTextReader(table, mapping);
+  const items: PreviewItem[] = [];
+  const warnings = [...listFileWarnings(table, mapping, formats), ...table.warnings];
+
+  for (const [rowIndex, row] of table.rows.entries()) {
+    if (rowIndex > 0 && rowIndex % ROWS_PER_STEP === 0) yield rowIndex / table.rows.length;
+    const texts = readFieldTexts(row);
+    if (IDENTIFYING_FIELDS.every((field) => texts[field] === undefined)) {
+      warnings.push(createSkipWarning(row, 'has no name or garment'));
+      continue;
+    }
+    const { rowNumber, sectionTitle } = row;
+    const reader = new RowReader(texts);
+    items.push({ rowIndex, rowNumber, fields: readItem(reader, sectionTitle, context) });
+    for (const message of reader.warningMessages) warnings.push({ rowNumber, message });
+  }
+
+  warnings.sort((first, second) => (first.rowNumber ?? 0) - (second.rowNumber ?? 0));
+  return { items, warnings, formats };
+}
+
+export function convertTable(
+  table: Table,
+  options: ImportOptions,
+  today: LocalDate,
+): ImportPreview {
+  const steps = convertTableInSteps(table, options, today);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}

@@ -1,0 +1,87 @@
+import { CATEGORIES, CATEGORY_LABELS, type Category } from '../../items/category';
+import { BLANK_ITEM_FIELDS } from '../../items/item';
+import { MAX_NAME_LENGTH } from '../../wardrobe/field-schemas';
+import { quoteExcerpt } from '../table/cell-text';
+import { isCategoryName, isCategoryOrGarmentName } from '../values/categories';
+import { GARMENT_INDEX } from '../values/garments';
+import { createPhraseKey, splitSegments } from '../values/phrases';
+import { parseTags } from '../values/tags';
+import { resolveGarment, type Garment } from './resolve-garment';
+import type { RowReader } from './row-reader';
+
+interface Identity extends Garment {
+  name: string;
+}
+
+const SINGULAR_CATEGORY_NOUNS: Partial<Record<Category, string>> = {
+  tops: 'top',
+  dresses: 'dress',
+  bags: 'bag',
+  accessories: 'accessory',
+};
+
+/** Returns null unless both cells are as the item export writes them. */
+function readExportedGarment(reader: RowReader): Garment | null {
+  const category = CATEGORIES.find((key) => CATEGORY_LABELS[key] === reader.getText('category'));
+  const typeText = reader.getText('garmentType');
+  const template = typeText === '' ? null : GARMENT_INDEX.get(createPhraseKey(typeText));
+  return category === undefined || template === undefined ? null : { category, template };
+}
+
+/** Without a category cell, the tags state the category, or else the title of the section. */
+function readGarment(reader: RowReader, sectionTitle: string): Garment | null {
+  return resolveGarment({
+    name: reader.getText('name'),
+    typeText: reader.getText('garmentType'),
+    categoryText:
+      reader.getText('category') ||
+      parseTags(reader.getText('tags')).filter(isCategoryOrGarmentName).join(' / ') ||
+      sectionTitle,
+  });
+}
+
+function formatGarmentNoun(text: string, garment: Garment | null): string {
+  if (garment && (text === '' || isCategoryName(text))) {
+    return SINGULAR_CATEGORY_NOUNS[garment.category] ?? garment.category;
+  }
+  const template = garment?.template;
+  const isTemplateName =
+    template && createPhraseKey(template.defaultName) === createPhraseKey(text);
+  return isTemplateName ? template.inlineName : text.toLowerCase() || 'item';
+}
+
+/** Names an item from the user's own color and garment words: "Mustard cardigan". */
+function composeName(reader: RowReader, garment: Garment | null): string {
+  const noun = formatGarmentNoun(
+    reader.getText('garmentType') || reader.getText('category'),
+    garment,
+  );
+  const [color = ''] = splitSegments(reader.getText('colors').toLowerCase());
+  const name = (noun.startsWith(`${color} `) ? noun : `${color} ${noun}`)
+    .replace(/\s+/g, ' ')
+    .trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+/** Reads the name, category and template of a row. */
+export function readIdentity(
+  reader: RowReader,
+  sectionTitle: string,
+  isItemExport: boolean,
+): Identity {
+  const garment =
+    (isItemExport ? readExportedGarment(reader) : null) ?? readGarment(reader, sectionTitle);
+  const fullName = reader.getText('name') || composeName(reader, garment);
+  const name = reader.readText('name', MAX_NAME_LENGTH, fullName) ?? fullName;
+
+  for (const field of ['category', 'garmentType'] as const) {
+    if (!isCategoryOrGarmentName(reader.getText(field))) reader.copyToNotes(field);
+  }
+  if (garment) return { name, ...garment };
+
+  const { category } = BLANK_ITEM_FIELDS;
+  reader.addWarning(
+    `Couldn't tell the category of ${quoteExcerpt(name)}, so it goes in ${CATEGORY_LABELS[category]}.`,
+  );
+  return { name, category, template: null };
+}

@@ -1,0 +1,91 @@
+import type { LocalDate } from '../../dates/local-date';
+import type { Season } from '../../dates/season';
+import {
+  BLANK_ITEM_FIELDS,
+  MAX_BRAND_LENGTH,
+  MAX_MATERIAL_LENGTH,
+  MAX_SIZE_LENGTH,
+  MAX_TAG_COUNT,
+  MAX_TAG_LENGTH,
+  type ItemFields,
+} from '../../items/item';
+import { MAX_NOTES_LENGTH } from '../../wardrobe/field-schemas';
+import type { DetectedFormats } from '../mapping/value-formats';
+import { truncateText } from '../table/cell-text';
+import {
+  parseAvailabilityStatus,
+  parseBoolean,
+  parseFormalityLevel,
+  parseWarmthLevel,
+} from '../values/attributes';
+import { isSeasonName, parseSeasons } from '../values/seasons';
+import { parseTags } from '../values/tags';
+import { readAppearance } from './read-appearance';
+import { readHistory } from './read-history';
+import { readIdentity } from './read-identity';
+import type { RowReader } from './row-reader';
+
+/** What all rows of one table have in common. */
+export interface TableContext {
+  isItemExport: boolean;
+  hasSeasonColumn: boolean;
+  formats: DetectedFormats;
+  today: LocalDate;
+}
+
+function readTags(reader: RowReader): string[] {
+  const allTags = parseTags(reader.getText('tags'));
+  const tags = allTags.filter((tag) => tag.length <= MAX_TAG_LENGTH).slice(0, MAX_TAG_COUNT);
+  if (tags.length < allTags.length) {
+    reader.copyToNotes('tags', allTags.filter((tag) => !tags.includes(tag)).join(', '));
+    reader.addWarning(
+      `An item has up to ${MAX_TAG_COUNT} tags of ${MAX_TAG_LENGTH} characters each. The others are kept in the notes.`,
+    );
+  }
+  return tags;
+}
+
+function readSeasons(reader: RowReader, labels: readonly string[]): Season[] | null {
+  return (
+    reader.readValue('seasons', parseSeasons) ??
+    parseSeasons(labels.filter(isSeasonName).join(', '))
+  );
+}
+
+/** Must run last, after every other field has added its unused text to `reader.noteLines`. */
+function readNotes(reader: RowReader): string {
+  const notes = [reader.getText('notes'), ...reader.noteLines].join('\n').trim();
+  if (notes.length > MAX_NOTES_LENGTH) {
+    reader.addWarning(`The notes were cut from ${notes.length} to ${MAX_NOTES_LENGTH} characters.`);
+  }
+  return truncateText(notes, MAX_NOTES_LENGTH);
+}
+
+export function readItem(
+  reader: RowReader,
+  sectionTitle: string,
+  context: TableContext,
+): ItemFields {
+  const { name, category, template } = readIdentity(reader, sectionTitle, context.isItemExport);
+  const tags = readTags(reader);
+  const defaultSeasons = template && !context.hasSeasonColumn ? template.defaultSeasons : [];
+  return {
+    ...BLANK_ITEM_FIELDS,
+    name,
+    category,
+    templateId: template?.id ?? null,
+    ...readAppearance(reader, context.isItemExport ? '' : name, template),
+    seasons: readSeasons(reader, [...tags, sectionTitle]) ?? [...defaultSeasons],
+    material: reader.readText('material', MAX_MATERIAL_LENGTH),
+    brand: reader.readText('brand', MAX_BRAND_LENGTH),
+    size: reader.readText('size', MAX_SIZE_LENGTH),
+    ...readHistory(reader, context.formats, context.today),
+    favorite: reader.readValue('favorite', parseBoolean) ?? false,
+    tags,
+    availabilityStatus:
+      reader.readValue('availabilityStatus', parseAvailabilityStatus) ?? 'available',
+    warmthLevel: reader.readValue('warmthLevel', parseWarmthLevel),
+    formalityLevel: reader.readValue('formalityLevel', parseFormalityLevel),
+    notes: readNotes(reader),
+  };
+}

@@ -1,0 +1,74 @@
+import type { Category } from '../../items/category';
+import type { Template } from '../../templates/template';
+import { findCategoryTerms, isCategoryName } from '../values/categories';
+import { findGarment } from '../values/garments';
+
+export interface GarmentTexts {
+  name: string;
+  categoryText: string;
+  typeText: string;
+}
+
+export interface Garment {
+  category: Category;
+  template: Template | null;
+}
+
+/** The categories that a sheet with fewer categories files under each key. */
+const NARROWER_CATEGORIES: Partial<Record<Category, readonly Category[]>> = {
+  tops: ['activewear', 'sleepwear', 'swimwear', 'outerwear', 'dresses'],
+  bottoms: ['activewear', 'sleepwear', 'swimwear', 'dresses'],
+  dresses: ['activewear', 'sleepwear', 'swimwear', 'outerwear'],
+  accessories: ['bags', 'shoes'],
+  activewear: ['swimwear', 'bags', 'shoes'],
+};
+
+/** A name is weaker evidence than a sub-category, so it moves an item only into these. */
+const NAME_IMPLIED_CATEGORIES: readonly Category[] = ['bags', 'shoes'];
+const LIST_SEPARATOR = /[&/+]| and /i;
+
+function resolveCategory({ name, categoryText, typeText }: GarmentTexts): Category | null {
+  const categoryTerms = findCategoryTerms(categoryText);
+  const terms = [...categoryTerms, ...findCategoryTerms(typeText)];
+  const nameCategory = findGarment([name])?.category;
+  const statedTerm =
+    terms.find(({ kind }) => kind === 'category') ?? terms.find(({ kind }) => kind === 'garment');
+  if (!statedTerm)
+    return nameCategory ?? [...terms, ...findCategoryTerms(name)][0]?.category ?? null;
+
+  // "Shoes & bags" leaves the choice to the name.
+  if (
+    nameCategory &&
+    LIST_SEPARATOR.test(categoryText) &&
+    categoryTerms.some(({ category }) => category === nameCategory)
+  ) {
+    return nameCategory;
+  }
+
+  // "Accessory, Bag" is a bag, but "Outerwear, Vest" stays outerwear, which has a vest of its own.
+  const narrowerCategories = NARROWER_CATEGORIES[statedTerm.category] ?? [];
+  const narrowerTerm = terms.find(
+    ({ category, kind }) =>
+      narrowerCategories.includes(category) &&
+      (kind === 'category' ||
+        (kind === 'garment' && !findGarment([typeText], statedTerm.category))),
+  );
+  if (narrowerTerm) return narrowerTerm.category;
+  if (!nameCategory || nameCategory === statedTerm.category) return statedTerm.category;
+
+  // "Vest" named "Puffer vest" is outerwear, and "Accessories" named "Tote" is a bag.
+  const isNameMorePrecise =
+    statedTerm.kind === 'garment'
+      ? findGarment([typeText, categoryText], nameCategory) !== null
+      : narrowerCategories.includes(nameCategory) && NAME_IMPLIED_CATEGORIES.includes(nameCategory);
+  return isNameMorePrecise ? nameCategory : statedTerm.category;
+}
+
+/** Returns null when none of `texts` has a category or garment word. */
+export function resolveGarment(texts: GarmentTexts): Garment | null {
+  const category = resolveCategory(texts);
+  if (category === null) return null;
+  // "Shoes" as a category does not say that the item is the template with that synonym.
+  const categoryText = isCategoryName(texts.categoryText) ? '' : texts.categoryText;
+  return { category, template: findGarment([texts.name, texts.typeText, categoryText], category) };
+}

@@ -1,0 +1,80 @@
+import { createPhraseKey, createPhraseKeys } from '../values/phrases';
+import { IMPORT_FIELDS, type ImportField } from './import-field';
+
+/** The headers of each field, most specific first: "Price paid" takes priority over "Cost". */
+const HEADER_PHRASES: Record<ImportField, string> = {
+  name: `name, item name, product name, title, item, clothing item, piece, garment, product, article,
+    clothing, clothes, what, model, item description, description, nom, nombre, nome, naam, artikel`,
+  category: `category, main category, master category, cat, type, item type, clothing type, kind, group,
+    class, section, department, sub category, subcategory, kategorie, categorie, categoria`,
+  garmentType: `garment type, sub category, subcategory, sub type, subtype, article type, item type,
+    clothing type, product type, type, kind, garment, style, category, item, piece, article, typ, tipo`,
+  colors: 'color, colour, colorway, colourway, shade, hue, farbe, couleur, colore, kleur',
+  pattern: 'pattern, print, muster, motif',
+  seasons: 'season, seasonality, weather, time of year, saison, temporada',
+  material: `material, fabric, composition, fiber, fibre, textile, made of, stoff, matiere`,
+  brand:
+    'brand, brand name, designer, maker, make, manufacturer, label, marke, marque, marca, merk',
+  size: 'size, sz, größe, taille, talla, maat',
+  price: `price paid, purchase price, amount paid, paid, price, cost, spent, amount, value, retail, rrp,
+    msrp, preis, prix, precio, prezzo, prijs`,
+  purchasedOn: `purchase date, date purchased, date of purchase, date bought, date acquired, purchased on,
+    bought on, purchased, bought, acquired, acquisition, purchase, order date, owned since, date, year,
+    kaufdatum, gekauft, datum, fecha`,
+  wearCount: `times worn, wear count, total wears, number of wears, worn count, wears, worn, times used,
+    uses, getragen`,
+  lastWornOn:
+    'last worn, last worn on, date last worn, last wear, last wore, last used, worn on, date worn',
+  favorite: 'favorite, favourite, fav, fave, starred, loved, love, liked, favorit',
+  tags: 'tags, keywords, labels, occasion, capsule, collection',
+  availabilityStatus: 'availability, status, state',
+  warmthLevel: 'warmth',
+  formalityLevel: 'formality, dress code, dressiness',
+  notes: 'notes, comments, remarks, memo, details, description, info, notizen, notas',
+  ignored: 'photo, image, picture, pic, img, thumbnail, attachment',
+};
+
+/** Words that make a header mean something other than the field that it resembles: "Cost per wear". */
+const DECOY_KEYS =
+  createPhraseKeys(`per, cpw, cost wear, price wear, today, created, edited, modified,
+  updated, added, timestamp, sold, resale, resell, selling, current, estimated, replacement, shipping, tax,
+  goal, target, days since, ago, age, id, sku, code, hex, url, link, quantity, qty, rating, store, shop,
+  retailer, where, from, location, owner, first, washed, cleaned, care, condition`);
+
+const HEADER_KEYS = new Map(
+  IMPORT_FIELDS.map((field) => [field, createPhraseKeys(HEADER_PHRASES[field])]),
+);
+const KNOWN_HEADER_KEYS = new Set([...HEADER_KEYS.values()].flat());
+
+/** Ignores a unit in brackets, and splits camel case: "purchasePrice (€)" gives "purchase price". */
+function createHeaderKey(header: string): string {
+  return createPhraseKey(
+    header
+      .normalize('NFKC')
+      .replace(/(.)[([].*/, '$1')
+      .replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'),
+  );
+}
+
+function containsKey(headerKey: string, key: string): boolean {
+  return ` ${headerKey} `.includes(` ${key} `);
+}
+
+export function isKnownHeader(header: string): boolean {
+  return KNOWN_HEADER_KEYS.has(createHeaderKey(header));
+}
+
+export function isDecoyHeader(header: string): boolean {
+  const headerKey = createHeaderKey(header.replace(/[([]/g, ' '));
+  return DECOY_KEYS.some((key) => containsKey(headerKey, key));
+}
+
+/** Returns 2 to 3 when `header` is a header of `field`, 1 to 2 when it contains one, and else 0. */
+export function scoreHeader(header: string, field: ImportField): number {
+  const headerKey = createHeaderKey(header);
+  const keys = HEADER_KEYS.get(field) ?? [];
+  const exactIndex = keys.indexOf(headerKey);
+  if (exactIndex !== -1) return 3 - exactIndex / keys.length;
+  const partialIndex = keys.findIndex((key) => containsKey(headerKey, key));
+  return partialIndex === -1 ? 0 : 2 - partialIndex / keys.length;
+}

@@ -1,0 +1,42 @@
+const PLACEHOLDER_PATTERN =
+  /^(?:[-–—_?./]*|#?n[./]?a\.?|none|null|nil|nan|unknown|tb[acd]|no brand|unbranded|\(blank\)|#(?:div\/0|value|ref|num)!|#name\?)$/i;
+const NON_PRINTABLE_ASCII = /[^ -~]/;
+const INVISIBLE_CHARACTER = /(?![\n\t])[\p{Cc}\u200b\ufeff]/gu;
+/** Notion appends the page address to each value of a relation property. */
+const NOTION_LINK = / \(https:\/\/www\.notion\.so\/[^)]*\)/g;
+const MAX_EXCERPT_LENGTH = 48;
+
+/** True for an empty cell and for text that stands for one, such as "n/a". */
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER_PATTERN.test(text);
+}
+
+export function hasLetter(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
+/** Removes what copying and exporting leave in a cell. */
+export function cleanCellText(cell: string): string {
+  const text = cell.replace(NOTION_LINK, '');
+  if (!NON_PRINTABLE_ASCII.test(text)) return text;
+  return text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(/[\t\u00a0\u202f]/g, ' ')
+    .trim();
+}
+
+/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}
+
+/** Returns the start of `text` on one line and in quotes, for a warning. */
+export function quoteExcerpt(text: string): string {
+  const excerpt = truncateText(text, MAX_EXCERPT_LENGTH);
+  return `"${excerpt.replace(/\s+/g, ' ')}${excerpt === text ? '' : '…'}"`;
+}

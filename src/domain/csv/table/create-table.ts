@@ -1,0 +1,71 @@
+import { hasItemExportHeaders } from '../export/item-export';
+import { unpivotCategoryColumns } from './category-columns';
+import { cleanCellText, isPlaceholder } from './cell-text';
+import type { Delimiter } from './parse-rows';
+import { checkRowStructure } from './row-warnings';
+import { selectDataRows } from './select-data-rows';
+import { splitHeader } from './split-header';
+import type { Column, SourceRow, Table } from './table';
+
+const MAX_SAMPLE_VALUE_COUNT = 60;
+
+function listColumns(
+  headers: readonly string[],
+  rows: readonly SourceRow[],
+  isEmptyCell: (cell: string) => boolean,
+): Column[] {
+  const valuesByIndex: string[][] = [];
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      if (!isEmptyCell(cell)) (valuesByIndex[index] ??= []).push(cell);
+    });
+  }
+  // `flatMap` skips the holes that empty columns leave in `valuesByIndex`.
+  return valuesByIndex.flatMap((values, index) => {
+    const stride = Math.ceil(values.length / MAX_SAMPLE_VALUE_COUNT);
+    const sampleValues = values.filter((_value, valueIndex) => valueIndex % stride === 0);
+    return { index, header: headers[index] ?? '', sampleValues };
+  });
+}
+
+/** 32-bit FNV-1a of the cells, so the same rows with another delimiter or title have the same hash. */
+function calculateContentHash(rows: readonly SourceRow[]): string {
+  const text = rows.map((row) => row.cells.join('\t')).join('\n');
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return `${text.length}-${(hash >>> 0).toString(16)}`;
+}
+
+function createItemExportTable(headers: readonly string[], bodyRows: readonly SourceRow[]): Table {
+  return {
+    columns: listColumns(headers, bodyRows, (cell) => cell === ''),
+    rows: bodyRows.map((row) => ({ ...row, sectionTitle: '' })),
+    warnings: [],
+    isItemExport: true,
+    contentHash: calculateContentHash(bodyRows),
+  };
+}
+
+/** Locates the header and the item rows among `sourceRows`. */
+export function createTable(sourceRows: readonly SourceRow[], delimiter: Delimiter): Table {
+  const firstCells = sourceRows[0]?.cells ?? [];
+  if (hasItemExportHeaders(firstCells))
+    return createItemExportTable(firstCells, sourceRows.slice(1));
+
+  const cleanRows = sourceRows.map((row) => ({ ...row, cells: row.cells.map(cleanCellText) }));
+  const splitRows = unpivotCategoryColumns(splitHeader(cleanRows));
+  const { headers, rows, warnings } = selectDataRows(splitRows.bodyRows, splitRows.headers);
+  return {
+    columns: listColumns(headers, rows, isPlaceholder),
+    rows,
+    warnings: [
+      ...splitRows.warnings,
+      ...warnings,
+      ...rows.flatMap((row) => checkRowStructure(row, delimiter, headers.length)),
+    ],
+    isItemExport: false,
+    contentHash: calculateContentHash(rows),
+  };
+}

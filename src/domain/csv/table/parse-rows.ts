@@ -1,0 +1,40 @@
+import Papa from 'papaparse';
+
+import { unescapeFormula } from '../export/format-csv';
+import type { SourceRow } from './table';
+
+export const DELIMITERS = ['\t', ';', ',', '|'] as const;
+export type Delimiter = (typeof DELIMITERS)[number];
+
+/**
+ * Rewrites the two kinds of hand-typed field that papaparse misreads. Spaces before an opening quote
+ * are removed. A quote that does not close at the end of a field becomes literal text, so that the
+ * field cannot extend over the following rows.
+ */
+function repairQuotes(text: string, delimiter: Delimiter): string {
+  const quotedField = `"[^"]*(?:""[^"]*)*"(?= *(?:[${delimiter}]|$))`;
+  const malformedField = `"[^${delimiter}\\n]*`;
+  return text.replace(
+    new RegExp(`(^|[${delimiter}]) *(?:(${quotedField})|(${malformedField}))`, 'gm'),
+    (_match, start: string, quoted: string | undefined, malformed: string) =>
+      start + (quoted ?? `"${malformed.replaceAll('"', '""')}"`),
+  );
+}
+
+/** Returns up to `maxRowCount` non-empty rows of `text`, whose line ends must be "\n". */
+export function parseRows(text: string, delimiter: Delimiter, maxRowCount: number): SourceRow[] {
+  const rows: SourceRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(`${repairQuotes(text, delimiter)}\n`, {
+    delimiter,
+    newline: '\n',
+    step: ({ data }, parser) => {
+      rowNumber += 1;
+      const cells = data.map((cell) => unescapeFormula(cell.trim()));
+      while (cells.at(-1) === '') cells.pop();
+      if (cells.length > 0) rows.push({ rowNumber, cells });
+      if (rows.length === maxRowCount) parser.abort();
+    },
+  });
+  return rows;
+}

@@ -1,0 +1,69 @@
+import { createTable } from './create-table';
+import { detectDelimiter } from './detect-delimiter';
+import { DELIMITERS, parseRows } from './parse-rows';
+import {
+  MAX_COLUMN_COUNT,
+  MAX_FILE_BYTE_COUNT,
+  MAX_ROW_COUNT,
+  type RefusalCause,
+} from './refusals';
+import type { Table } from './table';
+
+export type TableResult =
+  { status: 'read'; table: Table } | { status: 'refused'; cause: RefusalCause };
+
+/** ZIP (.xlsx, .ods, .numbers) and OLE2 (.xls). */
+const WORKBOOK_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+/** The start of JSON, RTF, HTML, XML and PDF. */
+const OTHER_FORMAT_PATTERN = /^\s*(?:(?:\[\s*)?\{\s*["\\]|<[!?]|<html|<table|%PDF)/i;
+/** Excel's delimiter declaration, which it does not count as a row. */
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t ]*\n/i;
+/** Leaves room for the rows that are not items, such as headings and totals. */
+const MAX_SOURCE_ROW_COUNT = MAX_ROW_COUNT * 1.5;
+
+/** Returns null when `bytes` is not valid UTF-8. Hermes implements `TextDecoder` natively. */
+function decodeUtf8(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+function refuseFile(cause: RefusalCause): TableResult {
+  return { status: 'refused', cause };
+}
+
+function parseTable(text: string): TableResult {
+  const declaredDelimiter = SEPARATOR_LINE.exec(text)?.[1];
+  const body = text.replace(SEPARATOR_LINE, '');
+  const delimiter =
+    DELIMITERS.find((candidate) => candidate === declaredDelimiter) ?? detectDelimiter(body);
+
+  const sourceRows = parseRows(body, delimiter, MAX_SOURCE_ROW_COUNT);
+  if (sourceRows.length === MAX_SOURCE_ROW_COUNT) return refuseFile('tooManyRows');
+  if (sourceRows.some((row) => row.cells.length > MAX_COLUMN_COUNT))
+    return refuseFile('tooManyColumns');
+
+  const table = createTable(sourceRows, delimiter);
+  if (table.rows.length > MAX_ROW_COUNT) return refuseFile('tooManyRows');
+  return table.columns.length === 0 ? refuseFile('noRows') : { status: 'read', table };
+}
+
+/** Reads the content of a CSV or TSV file. */
+export function readTable(bytes: Uint8Array): TableResult {
+  if (bytes.length > MAX_FILE_BYTE_COUNT) return refuseFile('fileTooLarge');
+  if (
+    WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte))
+  ) {
+    return refuseFile('workbook');
+  }
+  const text = decodeUtf8(bytes);
+  // UTF-16 without a byte order mark is valid UTF-8 in which every second character is NUL.
+  if (text === null || /\0.\0/.test(text)) return refuseFile('notUtf8');
+  if (OTHER_FORMAT_PATTERN.test(text)) return refuseFile('notTabular');
+  return parseTable(text.replace(/\r\n?/g, '\n'));
+}

@@ -1,0 +1,38 @@
+import { formatCount } from '../../text/format-count';
+
+const MAX_FILE_MEGABYTES = 10;
+export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_ROW_COUNT = 10_000;
+export const MAX_COLUMN_COUNT = 500;
+
+const SAVE_INSTRUCTIONS =
+  'In Excel, choose File, Save As, then "CSV UTF-8". In Google Sheets or Numbers, download or export it as CSV.';
+
+/** User text for each cause for which a whole file is refused. */
+export const REFUSALS = {
+  fileTooLarge: {
+    title: 'This file is too large',
+    message: `The limit is ${MAX_FILE_MEGABYTES} MB. Split it into smaller files and import them one at a time.`,
+  },
+  tooManyRows: {
+    title: 'This file has too many rows',
+    message: `The limit is ${formatCount(MAX_ROW_COUNT, 'row')}. Split it into smaller files and import them one at a time.`,
+  },
+  tooManyColumns: {
+    title: 'This file has too many columns',
+    message: `The limit is ${formatCount(MAX_COLUMN_COUNT, 'column')}. Remove the ones you don't need and choose it again.`,
+  },
+  workbook: { title: 'This is a workbook, not a CSV file', message: SAVE_INSTRUCTIONS },
+  notUtf8: { title: "This file isn't saved as UTF-8 text", message: SAVE_INSTRUCTIONS },
+  notTabular: { title: "This isn't a CSV file", message: SAVE_INSTRUCTIONS },
+  noRows: {
+    title: 'This file has no items',
+    message: 'It is empty or has only headings. Add one row for each item and choose it again.',
+  },
+  unreadable: {
+    title: "Couldn't open this file",
+    message: 'Check that it has finished downloading to this phone, then choose it again.',
+  },
+};
+
+export type RefusalCause = keyof typeof REFUSALS;

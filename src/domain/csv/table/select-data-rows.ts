@@ -1,0 +1,97 @@
+import { isKnownHeader } from '../mapping/headers';
+import { isCategoryName } from '../values/categories';
+import { isPlaceholder } from './cell-text';
+import { createSkipWarning } from './row-warnings';
+import { findSectionTitles } from './section-rows';
+import { listFilledCells, type DataRow, type ImportWarning, type SourceRow } from './table';
+
+const TOTAL_WORD = /\b(?:(?:sub-?)?totals?|sum|average|avg|count)\b/i;
+const TOTAL_LABEL_PARTS =
+  /\b(?:(?:sub-?)?totals?|sum|average|avg|count|grand|of|all|per|number|items?|pieces?|costs?|price|spent|spend|value|worth|wears?|cpw|wardrobe|closet)\b|[\d\s:=().,$£€-]+/gi;
+const DIVIDER_PATTERN = /^[-=_*~`#:+\s]*$/;
+
+/** True for "Total spent, 1944" and "Tops total, 12", but not for "Total eclipse tee, 25". */
+function isTotalRow({ cells }: SourceRow): boolean {
+  const label = cells.find((cell) => TOTAL_WORD.test(cell));
+  if (label === undefined) return false;
+  const subject = label.replace(TOTAL_LABEL_PARTS, ' ').trim();
+  return (
+    (subject === '' || isCategoryName(subject)) &&
+    cells.every(
+      (cell) => TOTAL_WORD.test(cell) || isPlaceholder(cell) || /^(?:\D{0,4}\d|=)/.test(cell),
+    )
+  );
+}
+
+function isRepeatedHeaderRow(row: SourceRow, lowercaseHeaders: ReadonlySet<string>): boolean {
+  const cells = listFilledCells(row);
+  const repeatedCells = cells.filter((cell) => lowercaseHeaders.has(cell.toLowerCase()));
+  return repeatedCells.length > cells.length / 2 && repeatedCells.some(isKnownHeader);
+}
+
+/**
+ * Returns the index in `headers` of each cell of a repeated header row, which can list its columns
+ * in another order. Appends the columns that are new to `headers`.
+ */
+function mergeHeaders(headers: string[], { cells }: SourceRow): number[] {
+  const unmatchedHeaders: (string | null)[] = headers.map((header) => header.toLowerCase());
+  const lowercaseCells = cells.map((cell) => cell.toLowerCase());
+  return cells.map((cell, cellIndex) => {
+    let columnIndex = unmatchedHeaders.indexOf(cell.toLowerCase());
+    if (columnIndex === -1) {
+      const replacedHeader = unmatchedHeaders[cellIndex];
+      const isRenamed =
+        typeof replacedHeader === 'string' && !lowercaseCells.includes(replacedHeader);
+      columnIndex = isRenamed ? cellIndex : headers.push(cell) - 1;
+    }
+    unmatchedHeaders[columnIndex] = null;
+    return columnIndex;
+  });
+}
+
+function reorderCells(
+  cells: readonly string[],
+  columnIndexes: readonly number[],
+  columnCount: number,
+): string[] {
+  const orderedCells = new Array<string>(columnCount).fill('');
+  cells.forEach((cell, cellIndex) => {
+    orderedCells[columnIndexes[cellIndex] ?? orderedCells.length] = cell;
+  });
+  return orderedCells;
+}
+
+/** Removes section titles, totals, dividers and repeated headers from `bodyRows`, with a warning for each. */
+export function selectDataRows(
+  bodyRows: readonly SourceRow[],
+  firstHeaders: readonly string[],
+): { headers: string[]; rows: DataRow[]; warnings: ImportWarning[] } {
+  const headers = [...firstHeaders];
+  const lowercaseHeaders = new Set(headers.map((header) => header.toLowerCase()));
+  const sectionTitles = findSectionTitles(bodyRows);
+  const rows: DataRow[] = [];
+  const warnings: ImportWarning[] = [];
+  let sectionTitle = '';
+  let columnIndexes: number[] | null = null;
+
+  for (const row of bodyRows) {
+    const title = sectionTitles.get(row);
+    if (row.cells.every((cell) => DIVIDER_PATTERN.test(cell))) {
+      warnings.push(createSkipWarning(row, 'is a dividing line'));
+    } else if (isTotalRow(row)) {
+      warnings.push(createSkipWarning(row, 'is a total'));
+    } else if (title !== undefined) {
+      sectionTitle = title;
+      warnings.push(createSkipWarning(row, 'is a heading'));
+    } else if (isRepeatedHeaderRow(row, lowercaseHeaders)) {
+      columnIndexes = mergeHeaders(headers, row);
+      warnings.push(createSkipWarning(row, 'repeats the column names'));
+    } else {
+      const cells = columnIndexes
+        ? reorderCells(row.cells, columnIndexes, headers.length)
+        : row.cells;
+      rows.push({ rowNumber: row.rowNumber, cells, sectionTitle });
+    }
+  }
+  return { headers, rows, warnings };
+}

@@ -1,0 +1,66 @@
+import type { Category } from '../../items/category';
+import { GARMENT_INDEX, isModifierKey } from './garments';
+import {
+  createPhraseIndex,
+  findPhrases,
+  hasOnlyPhrases,
+  splitSegments,
+  type PhraseIndex,
+} from './phrases';
+
+export interface CategoryTerm {
+  category: Category;
+  /** "Footwear" is a `category`, "Boots" a `garment` and "Denim" a `modifier`. */
+  kind: 'category' | 'garment' | 'modifier';
+}
+
+const CATEGORY_INDEX = createPhraseIndex<Category>({
+  tops: 'tops, topwear, upper, upper body',
+  bottoms: 'bottoms, bottomwear, lower, lower body',
+  dresses: 'dresses, full body, whole body, one piece, onepiece, all in one',
+  outerwear: 'outerwear, outer wear, outwear, outer, outer layer',
+  shoes: 'shoes, footwear, foot wear',
+  bags: 'bags',
+  accessories: 'accessories, acc, headwear, headgear, neckwear',
+  activewear: `activewear, active wear, active, workout, work out, sportswear, sports, athletic,
+    athleisure, gym, gymwear, fitness, exercise, yoga, running`,
+  sleepwear:
+    'sleepwear, sleep wear, sleep, loungewear, lounge, intimates, undergarments, innerwear',
+  swimwear: 'swimwear, swim wear, swim, swimming, beachwear',
+});
+
+/** Categories of use, whose words precede the garment: "Workout tops". */
+const PURPOSE_CATEGORIES: readonly Category[] = ['activewear', 'sleepwear', 'swimwear'];
+
+function createTermIndex(): PhraseIndex<CategoryTerm> {
+  const index = new Map<string, CategoryTerm>();
+  for (const [key, { category }] of GARMENT_INDEX) {
+    index.set(key, { category, kind: isModifierKey(key) ? 'modifier' : 'garment' });
+  }
+  for (const [key, category] of CATEGORY_INDEX) index.set(key, { category, kind: 'category' });
+  return index;
+}
+
+const TERM_INDEX = createTermIndex();
+
+/** Returns the head noun of each segment of `text`, and the purpose words before it. */
+export function findCategoryTerms(text: string): CategoryTerm[] {
+  return splitSegments(text).flatMap((segment) =>
+    findPhrases(segment, TERM_INDEX)
+      .map(({ value }) => value)
+      .filter(
+        (term, index, terms) =>
+          index === terms.length - 1 || PURPOSE_CATEGORIES.includes(term.category),
+      ),
+  );
+}
+
+/** True for "Tops" and "Shoes & bags"; false for "Boots". */
+export function isCategoryName(text: string): boolean {
+  return hasOnlyPhrases(text, CATEGORY_INDEX);
+}
+
+/** True for "Tops" and "Boots"; false for "Dad's old boots". */
+export function isCategoryOrGarmentName(text: string): boolean {
+  return hasOnlyPhrases(text, TERM_INDEX);
+}

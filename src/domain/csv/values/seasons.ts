@@ -1,0 +1,43 @@
+import { SEASONS, type Season } from '../../dates/season';
+import { createPhraseIndex, findPhrases, hasOnlyPhrases } from './phrases';
+
+const SEASONS_BY_TERM = {
+  spring: ['spring'],
+  summer: ['summer'],
+  autumn: ['autumn'],
+  winter: ['winter'],
+  warm: ['spring', 'summer'],
+  cold: ['autumn', 'winter'],
+  mild: ['spring', 'autumn'],
+  notWinter: ['spring', 'summer', 'autumn'],
+  notSummer: ['spring', 'autumn', 'winter'],
+  allYear: [],
+} satisfies Record<string, Season[]>;
+
+const SEASON_INDEX = createPhraseIndex<keyof typeof SEASONS_BY_TERM>({
+  spring: 'spring, spr, sp',
+  summer: 'summer, sum, su, hot, hot weather',
+  autumn: 'autumn, fall, aut, fa',
+  winter: 'winter, win, wi',
+  warm: 'ss, s/s, warm, warm weather',
+  cold: 'aw, a/w, fw, f/w, cold, cold weather, cool, cool weather',
+  mild: 'transitional, mid season, mild',
+  notWinter: `spring to autumn, spring to fall, spring through autumn, spring through fall, not winter,
+    except winter, all but winter, all except winter`,
+  notSummer: `autumn to spring, fall to spring, autumn through spring, fall through spring, not summer,
+    except summer, all but summer, all except summer`,
+  allYear: `all, any, all year, all year round, year round, yearround, all seasons, any season,
+    every season, four seasons, 4 seasons, seasonless, always`,
+});
+
+/** Returns an empty array for all year, and null when `text` names no season. */
+export function parseSeasons(text: string): Season[] | null {
+  const terms = findPhrases(text, SEASON_INDEX).map(({ value }) => value);
+  if (terms.length === 0) return null;
+  if (terms.includes('allYear')) return [];
+  return [...new Set(terms.flatMap<Season>((term) => SEASONS_BY_TERM[term]))];
+}
+
+export function isSeasonName(text: string): boolean {
+  return hasOnlyPhrases(text, SEASON_INDEX);
+}
