@@ -1,3 +1,4 @@
+import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { selectMainItems, type BodySlot } from '../domain/flat-lay/body-slot';
 import { calculateFlatLayLayout } from '../domain/flat-lay/flat-lay-layout';
 import { MAX_OUTFIT_ITEM_COUNT } from '../domain/outfits/outfit';
 import { AppText } from './app-text';
+import { Icon } from './icon';
 import { ItemImage, type ItemAppearance } from './item-image';
 import { getThumbnailRadius } from './item-thumbnail';
 import { createThemedStyles, useTheme } from './theme/theme';
@@ -71,6 +73,11 @@ export function FlatLay({
           />
         </View>
       ))}
+      {items.length === 0 && (
+        <View style={styles.placeholder}>
+          <Icon icon={Shirt} size={Math.min(width / 4, 56)} color="textSecondary" />
+        </View>
+      )}
       {hiddenItemCount > 0 && width >= MIN_WIDTH_FOR_BADGE && (
         <View aria-hidden style={styles.badge}>
           <AppText variant="captionMedium" maxFontSizeMultiplier={1.2}>
@@ -85,6 +92,7 @@ export function FlatLay({
 
 const useStyles = createThemedStyles((colors) => ({
   image: { position: 'absolute', pointerEvents: 'none' },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.5 },
   badge: {
     position: 'absolute',
     right: 6,

@@ -1,30 +1,15 @@
-import { indexRecords, mapRecords, removeRecord } from '../wardrobe/records';
+import { indexRecords, removeRecord } from '../wardrobe/records';
 import { acceptTransition, type TransitionResult } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { filterExistingItemIds } from '../wear/calendar-change';
-import type { WearEntry } from '../wear/wear-entry';
 import type { Outfit } from './outfit';
+import { setOutfitLinks } from './outfit-links';
 import { OUTFIT_NOT_FOUND } from './outfit-transitions';
 
 interface OutfitDeletion {
   outfit: Outfit;
   /** The wear entries and planned outfits that referenced `outfit`. */
   linkedRecordIds: ReadonlySet<string>;
-}
-
-function setOutfitLinks(
-  wardrobe: Wardrobe,
-  recordIds: ReadonlySet<string>,
-  outfitId: string | null,
-): Wardrobe {
-  function setLink<Entry extends WearEntry>(record: Entry): Entry {
-    return recordIds.has(record.id) ? { ...record, outfitId } : record;
-  }
-  return {
-    ...wardrobe,
-    wearEntries: mapRecords(wardrobe.wearEntries, setLink),
-    plannedOutfits: mapRecords(wardrobe.plannedOutfits, setLink),
-  };
 }
 
 /** Deletes an outfit. Its wear entries and plans keep their items. */

@@ -10,6 +10,8 @@ import {
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { filterExistingItemIds } from '../wear/calendar-change';
 import { MAX_OUTFIT_ITEM_COUNT, type Outfit, type OutfitFields } from './outfit';
+import { BLANK_OUTFIT_FIELDS, NO_ITEMS_MESSAGE } from './outfit-form';
+import { setOutfitLinks } from './outfit-links';
 import { createUniqueOutfitName, proposeOutfitName } from './outfit-name';
 
 export const OUTFIT_NOT_FOUND = rejectTransition('outfitNotFound', 'That outfit no longer exists');
@@ -17,7 +19,7 @@ export const TOO_MANY_ITEMS = rejectTransition(
   'tooManyItems',
   `An outfit holds up to ${MAX_OUTFIT_ITEM_COUNT} items`,
 );
-const NO_ITEMS = rejectTransition('noItems', 'Choose at least one item');
+const NO_ITEMS = rejectTransition('noItems', NO_ITEMS_MESSAGE);
 
 type NewOutfitFields = Partial<Omit<OutfitFields, 'itemIds'>> & { itemIds: readonly string[] };
 
@@ -37,14 +39,12 @@ export function createOutfit(
   if (rejection) return rejection;
 
   const outfit: Outfit = {
+    ...BLANK_OUTFIT_FIELDS,
+    ...fields,
     id: context.generateId(),
     name:
       fields.name ?? proposeOutfitName(selectRecords(wardrobe.items, itemIds), wardrobe.outfits),
     itemIds,
-    occasions: fields.occasions ?? [],
-    season: fields.season ?? null,
-    favorite: fields.favorite ?? false,
-    notes: fields.notes ?? '',
     createdAt: context.now,
   };
   const outfits = [...wardrobe.outfits, outfit];
@@ -54,21 +54,17 @@ export function createOutfit(
   );
 }
 
-/** Creates an outfit whose first wear is the entry `wearEntryId`, if that entry has no outfit. */
-export function createOutfitFromWearEntry(
+/** Creates an outfit and links the wear entry or planned outfit `recordId` to it. */
+export function createOutfitFromRecord(
   wardrobe: Wardrobe,
-  wearEntryId: string,
+  recordId: string,
   fields: NewOutfitFields,
   context: TransitionContext,
 ): TransitionResult<Outfit> {
   const result = createOutfit(wardrobe, fields, context);
   if (result.status === 'rejected') return result;
-
-  const outfitId = result.value.id;
-  const wearEntries = mapRecords(wardrobe.wearEntries, (entry) =>
-    entry.id === wearEntryId && entry.outfitId === null ? { ...entry, outfitId } : entry,
-  );
-  return acceptTransition({ ...result.wardrobe, wearEntries }, result.value);
+  const outfit = result.value;
+  return acceptTransition(setOutfitLinks(result.wardrobe, new Set([recordId]), outfit.id), outfit);
 }
 
 export function duplicateOutfit(

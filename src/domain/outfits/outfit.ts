@@ -42,3 +42,7 @@ export type Outfit = v.InferOutput<typeof outfitSchema>;
 
 /** An outfit without its id and timestamp. */
 export type OutfitFields = Omit<Outfit, 'id' | 'createdAt'>;
+
+export function isIncomplete(outfit: Outfit): boolean {
+  return outfit.itemIds.length === 0;
+}

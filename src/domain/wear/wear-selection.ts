@@ -1,5 +1,6 @@
 import type { LocalDate } from '../dates/local-date';
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
+import { isIncomplete } from '../outfits/outfit';
 import { OUTFIT_NOT_FOUND } from '../outfits/outfit-transitions';
 import { indexRecords } from '../wardrobe/records';
 import {
@@ -34,7 +35,7 @@ export function createWearEntry(
 
   const outfit = indexRecords(wardrobe.outfits).get(selection.outfitId);
   if (!outfit) return OUTFIT_NOT_FOUND;
-  if (outfit.itemIds.length === 0) return OUTFIT_INCOMPLETE;
+  if (isIncomplete(outfit)) return OUTFIT_INCOMPLETE;
   return { ...fields, itemIds: outfit.itemIds, outfitId: outfit.id };
 }
 

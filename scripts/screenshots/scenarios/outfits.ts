@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+import { scrollDown } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const DETAIL_PATH = '/outfits/outfit-rainy-saturday';
+const TWELVE_ITEM_KEYS =
+  'trench-coat cardigan oxford-shirt straight-jeans chelsea-boots tote-bag ' +
+  'wool-scarf beanie belt watch sunglasses hoop-earrings';
+
+function getBuilderPath(itemKeys: string): string {
+  return `/outfits/new?itemIds=${itemKeys
+    .split(' ')
+    .map((key) => `item-${key}`)
+    .join()}`;
+}
+
+function pressButtons(...names: string[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+  };
+}
+
+function searchOutfits(query: string): (page: Page) => Promise<void> {
+  return (page) => page.getByRole('searchbox', { name: 'Search outfits' }).fill(query);
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'outfits-full', path: '/outfits' },
+  { name: 'outfits-empty', path: '/outfits', fixture: 'empty' },
+  { name: 'outfits-long-text', path: '/outfits', fixture: 'long-text' },
+  { name: 'outfits-occasion', path: '/outfits', steps: pressButtons('See all 7, Casual') },
+  { name: 'outfits-search', path: '/outfits', steps: searchOutfits('dress') },
+  { name: 'outfits-no-results', path: '/outfits', steps: searchOutfits('tuxedo') },
+  { name: 'outfit-detail-full', path: DETAIL_PATH },
+  { name: 'outfit-detail-history', path: DETAIL_PATH, steps: (page) => scrollDown(page, 900) },
+  {
+    name: 'outfit-detail-worn',
+    path: DETAIL_PATH,
+    steps: pressButtons('Wore this today', 'Wore this today'),
+  },
+  { name: 'outfit-detail-plan', path: DETAIL_PATH, steps: pressButtons('Plan') },
+  { name: 'outfit-detail-menu', path: DETAIL_PATH, steps: pressButtons('More actions') },
+  {
+    name: 'outfit-detail-delete',
+    path: DETAIL_PATH,
+    steps: pressButtons('More actions', 'Delete outfit'),
+  },
+  { name: 'outfit-detail-long-text', path: DETAIL_PATH, fixture: 'long-text' },
+  { name: 'outfit-detail-not-found', path: '/outfits/deleted', fixture: 'empty' },
+  {
+    name: 'outfit-detail-twelve-items',
+    path: getBuilderPath(TWELVE_ITEM_KEYS),
+    steps: pressButtons('Save outfit'),
+  },
+  { name: 'outfit-builder-start', path: '/outfits/new' },
+  { name: 'outfit-builder-empty-closet', path: '/outfits/new', fixture: 'empty' },
+  {
+    name: 'outfit-builder-items',
+    path: `${DETAIL_PATH}/edit`,
+    steps: pressButtons('Change items'),
+  },
+  { name: 'outfit-builder-details', path: getBuilderPath('midi-dress ankle-boots') },
+  {
+    name: 'outfit-builder-failed-save',
+    path: getBuilderPath('oxford-shirt chinos'),
+    fault: 'failed-write',
+    steps: async (page) => {
+      await scrollDown(page, 900);
+      await pressButtons('Save outfit')(page);
+    },
+  },
+];

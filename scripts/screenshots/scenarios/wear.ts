@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+
+import type { Scenario } from '../scenario';
+
+/** Opens the calendar, then presses the buttons whose names contain `names`. */
+function openCalendar(...names: string[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    for (const name of names) await page.getByRole('button', { name }).click();
+  };
+}
+
+async function showSavedOutfits(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Saved outfits' }).click();
+}
+
+async function selectFirstItem(page: Page): Promise<void> {
+  await page.getByRole('checkbox').first().click();
+}
+
+async function planOutfitForToday(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Plan' }).click();
+  await page.getByRole('button', { name: '22', exact: true }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'calendar-full', path: '/outfits', steps: openCalendar() },
+  { name: 'calendar-empty', path: '/outfits', fixture: 'empty', steps: openCalendar() },
+  { name: 'calendar-past-month', path: '/outfits', steps: openCalendar('Previous month') },
+  { name: 'calendar-day', path: '/outfits', steps: openCalendar('January 21') },
+  { name: 'calendar-day-removed', path: '/outfits', steps: openCalendar('January 25', 'Remove') },
+  {
+    name: 'calendar-day-long-text',
+    path: '/outfits',
+    fixture: 'long-text',
+    steps: openCalendar('January 25'),
+  },
+  {
+    name: 'calendar-due-plan',
+    path: '/outfits/outfit-client-day',
+    steps: async (page) => {
+      await planOutfitForToday(page);
+      await page.getByRole('tab', { name: 'Outfits' }).click();
+      await openCalendar()(page);
+      await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+    },
+  },
+  { name: 'wear-log-start', path: '/wear/log' },
+  { name: 'wear-log-selected', path: '/wear/log', steps: selectFirstItem },
+  { name: 'wear-log-outfits', path: '/wear/log?date=2027-01-28', steps: showSavedOutfits },
+  { name: 'wear-log-empty-closet', path: '/wear/log', fixture: 'empty' },
+  {
+    name: 'wear-log-due-plan',
+    path: '/outfits/outfit-client-day',
+    steps: async (page) => {
+      await planOutfitForToday(page);
+      await page.getByRole('button', { name: 'Log what you wore' }).click();
+    },
+  },
+  { name: 'wear-edit-entry', path: '/outfits', steps: openCalendar('January 21', 'Edit') },
+  { name: 'wear-edit-not-found', path: '/wear/deleted/edit', fixture: 'empty' },
+];

@@ -1,0 +1,1 @@
+export { EditOutfitScreen as default } from '../../../../screens/outfits/builder/edit-outfit-screen';

@@ -1,0 +1,1 @@
+export { OutfitDetailScreen as default } from '../../../../screens/outfits/detail/outfit-detail-screen';

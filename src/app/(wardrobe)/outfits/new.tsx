@@ -1,0 +1,1 @@
+export { NewOutfitScreen as default } from '../../../screens/outfits/builder/new-outfit-screen';

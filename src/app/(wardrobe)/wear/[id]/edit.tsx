@@ -1,0 +1,1 @@
+export { WearEditScreen as default } from '../../../../screens/wear/wear-edit-screen';

@@ -1,0 +1,1 @@
+export { WearLogScreen as default } from '../../../screens/wear/wear-log-screen';

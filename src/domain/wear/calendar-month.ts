@@ -1,0 +1,74 @@
+import { addMonths } from 'date-fns/addMonths';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import { addDays, parseLocalDate, toLocalDate, type LocalDate } from '../dates/local-date';
+
+export const DAYS_PER_WEEK = 7;
+
+const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
+export function shiftMonth(monthStart: LocalDate, monthCount: number): LocalDate {
+  return toLocalDate(addMonths(parseLocalDate(monthStart), monthCount));
+}
+
+/** `firstWeekday` is 0 for Sunday. */
+export function listWeekdayNames(firstWeekday: number): string[] {
+  return [...WEEKDAY_NAMES.slice(firstWeekday), ...WEEKDAY_NAMES.slice(0, firstWeekday)];
+}
+
+/** Returns rows of seven days that start on `firstWeekday`. A day of another month is null. */
+export function listMonthWeeks(
+  monthStart: LocalDate,
+  firstWeekday: number,
+): (LocalDate | null)[][] {
+  const firstDay = parseLocalDate(monthStart);
+  const leadingCount = (firstDay.getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const dayCount = getDaysInMonth(firstDay);
+  const weekCount = Math.ceil((leadingCount + dayCount) / DAYS_PER_WEEK);
+
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, columnIndex) => {
+      const dayIndex = weekIndex * DAYS_PER_WEEK + columnIndex - leadingCount;
+      return dayIndex >= 0 && dayIndex < dayCount ? addDays(monthStart, dayIndex) : null;
+    }),
+  );
+}
+
+interface MonthDates {
+  monthStart: LocalDate;
+  dates: LocalDate[];
+}
+
+/** Groups ascending `dates` by month, with the latest month first. */
+export function groupDatesByMonth(dates: readonly LocalDate[]): MonthDates[] {
+  const months: MonthDates[] = [];
+  for (const date of dates) {
+    const monthStart = getMonthStart(date);
+    const lastMonth = months.at(-1);
+    if (lastMonth?.monthStart === monthStart) lastMonth.dates.push(date);
+    else months.push({ monthStart, dates: [date] });
+  }
+  return months.reverse();
+}
+
+/** Counts the distinct `dates` in the month of `monthStart`. */
+export function countDatesInMonth(dates: readonly LocalDate[], monthStart: LocalDate): number {
+  const nextMonthStart = shiftMonth(monthStart, 1);
+  return new Set(dates.filter((date) => date >= monthStart && date < nextMonthStart)).size;
+}

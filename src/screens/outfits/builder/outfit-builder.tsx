@@ -1,0 +1,104 @@
+import { useIsFocused } from 'expo-router';
+import Shirt from 'lucide-react-native/icons/shirt';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '../../../components/controls/button';
+import { FlatLay } from '../../../components/flat-lay';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { useBackButton } from '../../../components/use-back-button';
+import type { Outfit, OutfitFields } from '../../../domain/outfits/outfit';
+import type { OutfitFormValues } from '../../../domain/outfits/outfit-form';
+import type { CommitResult } from '../../../state/commit-transition';
+import { ItemPicker } from '../../shared/item-picker/item-picker';
+import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
+import { useWearActions } from '../../shared/use-wear-actions';
+import { OutfitDetailsFields } from './outfit-details-fields';
+import { OutfitPreview } from './outfit-preview';
+import { useOutfitForm } from './use-outfit-form';
+
+const DETAILS_FLAT_LAY_HEIGHT = 220;
+
+type BuilderStep = 'items' | 'details';
+
+interface OutfitBuilderProps {
+  title: string;
+  initialFields: OutfitFields;
+  initialStep: BuilderStep;
+  commitOutfit: (fields: OutfitFields) => Promise<CommitResult<Outfit>>;
+  onSaved: (outfit: Outfit) => void;
+}
+
+/** One form in two steps: the items with a live flat lay, then the name and other details. */
+export function OutfitBuilder({
+  title,
+  initialFields,
+  initialStep,
+  commitOutfit,
+  onSaved,
+}: OutfitBuilderProps): ReactNode {
+  const { control, handleSubmit, isDirty, items, proposedName, name, toggleItem } =
+    useOutfitForm(initialFields);
+  const { discardSheet, disableGuard } = useUnsavedChangesGuard(isDirty);
+  const { logWear } = useWearActions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const contentWidth = useColumnWidth(1);
+  const [step, setStep] = useState(initialStep);
+
+  const canStepBack = step !== initialStep && items.length > 0;
+  const showInitialStep = (): void => setStep(initialStep);
+  useBackButton(useIsFocused() && canStepBack, showInitialStep);
+
+  async function saveOutfit({ isWornToday, ...fields }: OutfitFormValues): Promise<void> {
+    const result = await commitOutfit({ ...fields, name });
+    if (result.status !== 'committed') return;
+    if (isWornToday) await logWear({ outfitId: result.value.id });
+    disableGuard();
+    onSaved(result.value);
+  }
+
+  const footer =
+    step === 'items' ? (
+      <Button label="Next" isDisabled={items.length === 0} onPress={() => setStep('details')} />
+    ) : (
+      <Button label="Save outfit" onPress={handleSubmit(saveOutfit)} />
+    );
+
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader
+        title={title}
+        backButton={canStepBack ? 'back' : 'close'}
+        onBack={canStepBack ? showInitialStep : undefined}
+      />
+      {step === 'items' ? (
+        <>
+          {!isKeyboardVisible && (
+            <OutfitPreview items={items} name={name} onItemRemove={toggleItem} />
+          )}
+          <ItemPicker selectedItemIds={items.map((item) => item.id)} onItemPress={toggleItem} />
+        </>
+      ) : (
+        <ScreenScrollView>
+          <View style={styles.preview}>
+            <FlatLay items={items} width={contentWidth} height={DETAILS_FLAT_LAY_HEIGHT} />
+            <Button
+              icon={Shirt}
+              label="Change items"
+              variant="secondary"
+              isCompact
+              onPress={() => setStep('items')}
+            />
+          </View>
+          <OutfitDetailsFields control={control} proposedName={proposedName} />
+        </ScreenScrollView>
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { gap: 8 } });

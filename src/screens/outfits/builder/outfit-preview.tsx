@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { FlatLay } from '../../../components/flat-lay';
+import { ItemButtonRow } from '../../../components/item-button-row';
+import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import type { Item } from '../../../domain/items/item';
+import { MAX_OUTFIT_ITEM_COUNT } from '../../../domain/outfits/outfit';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+
+interface OutfitPreviewProps {
+  items: readonly Item[];
+  name: string;
+  onItemRemove: (item: Item) => void;
+}
+
+/** The live flat lay above the item picker. */
+export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps): ReactNode {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isEmpty = items.length === 0;
+
+  return (
+    <View style={styles.preview}>
+      <FlatLay items={items} width={isCompact ? 100 : 168} />
+      <View style={styles.summary}>
+        <AppText variant="heading" numberOfLines={isCompact ? 1 : 3} maxFontSizeMultiplier={1.2}>
+          {isEmpty ? 'Start with any piece' : name}
+        </AppText>
+        <AppText
+          variant="small"
+          color="textSecondary"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+        >
+          {isEmpty
+            ? 'Tap items below to add them.'
+            : `${items.length} of ${MAX_OUTFIT_ITEM_COUNT} items`}
+        </AppText>
+        <ItemButtonRow
+          items={[...items].reverse()}
+          action="remove"
+          thumbnailSize={44}
+          onItemPress={onItemRemove}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 12,
+  },
+  summary: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,57 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useAtomValue } from 'jotai';
+import {
+  useController,
+  useForm,
+  useFormState,
+  useWatch,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import type { Item } from '../../../domain/items/item';
+import { MAX_OUTFIT_ITEM_COUNT, type OutfitFields } from '../../../domain/outfits/outfit';
+import { outfitFormSchema, type OutfitFormValues } from '../../../domain/outfits/outfit-form';
+import { proposeOutfitName } from '../../../domain/outfits/outfit-name';
+import { TOO_MANY_ITEMS } from '../../../domain/outfits/outfit-transitions';
+import { selectRecords } from '../../../domain/wardrobe/records';
+import { toggleValue } from '../../../domain/wardrobe/toggle-value';
+import { useAppActions } from '../../../state/use-app-actions';
+import { itemsAtom, outfitsAtom } from '../../../state/wardrobe-atoms';
+
+interface OutfitForm extends Pick<UseFormReturn<OutfitFormValues>, 'control' | 'handleSubmit'> {
+  isDirty: boolean;
+  items: Item[];
+  proposedName: string;
+  /** The typed name, else `proposedName`. */
+  name: string;
+  /** Refuses, with a toast, to add an item past the limit. */
+  toggleItem: (item: Item) => void;
+}
+
+export function useOutfitForm(initialFields: OutfitFields): OutfitForm {
+  const { showToast, playHaptic } = useAppActions();
+  const { control, handleSubmit } = useForm<OutfitFormValues>({
+    resolver: valibotResolver(outfitFormSchema),
+    defaultValues: { ...initialFields, isWornToday: false },
+  });
+  const { isDirty } = useFormState({ control });
+  const typedName = useWatch({ control, name: 'name' });
+  const {
+    field: { value: itemIds, onChange: setItemIds },
+  } = useController({ control, name: 'itemIds' });
+
+  const items = selectRecords(useAtomValue(itemsAtom), itemIds);
+  const otherOutfits = useAtomValue(outfitsAtom).filter(({ name }) => name !== initialFields.name);
+  const proposedName = proposeOutfitName(items, otherOutfits);
+
+  function toggleItem(item: Item): void {
+    const nextItemIds = toggleValue(itemIds, item.id);
+    const isOverLimit = nextItemIds.length > MAX_OUTFIT_ITEM_COUNT;
+    playHaptic(isOverLimit ? 'warning' : 'selection');
+    if (isOverLimit) showToast({ message: TOO_MANY_ITEMS.message });
+    else setItemIds(nextItemIds);
+  }
+
+  const name = typedName.trim() || proposedName;
+  return { control, handleSubmit, isDirty, items, proposedName, name, toggleItem };
+}

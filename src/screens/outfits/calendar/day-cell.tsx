@@ -1,0 +1,115 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Touchable } from '../../../components/controls/touchable';
+import { FlatLay } from '../../../components/flat-lay';
+import { createThemedStyles } from '../../../components/theme/theme';
+import { RADII } from '../../../components/theme/tokens';
+import { formatDate } from '../../../domain/dates/format-date';
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { selectRecords } from '../../../domain/wardrobe/records';
+import { getDayOfMonth } from '../../../domain/wear/calendar-month';
+import type { WearEntry } from '../../../domain/wear/wear-entry';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
+
+export const CELL_PADDING = 2;
+const NUMBER_HEIGHT = 19;
+const FLAT_LAY_HEIGHT_RATIO = 1.1;
+
+interface DayCellProps {
+  date: LocalDate;
+  width: number;
+  isToday: boolean;
+  wearEntryCount: number;
+  planCount: number;
+  /** The entry or plan that the cell draws. */
+  coverRecord: WearEntry | undefined;
+  onPress: (date: LocalDate, hasRecords: boolean) => void;
+}
+
+export function DayCell({
+  date,
+  width,
+  isToday,
+  wearEntryCount,
+  planCount,
+  coverRecord,
+  onPress,
+}: DayCellProps): ReactNode {
+  const styles = useStyles();
+  const items = selectRecords(useAtomValue(itemsAtom), coverRecord?.itemIds ?? []);
+  const flatLayWidth = width - 2 * CELL_PADDING;
+  const flatLayHeight = Math.round(flatLayWidth * FLAT_LAY_HEIGHT_RATIO);
+  const labelParts = [
+    formatDate(date, 'EEEE, MMMM d'),
+    isToday && 'today',
+    wearEntryCount > 0 && `${wearEntryCount} logged`,
+    planCount > 0 && `${planCount} planned`,
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(date, coverRecord !== undefined)}
+      style={[styles.touchTarget, { width }]}
+    >
+      <View
+        style={[
+          styles.cell,
+          { height: NUMBER_HEIGHT + flatLayHeight },
+          wearEntryCount > 0 && styles.loggedCell,
+        ]}
+      >
+        <AppText
+          variant="captionMedium"
+          color={isToday ? 'accent' : 'textSecondary'}
+          align="center"
+          maxFontSizeMultiplier={1.1}
+          style={styles.number}
+        >
+          {getDayOfMonth(date)}
+        </AppText>
+        {coverRecord && (
+          <FlatLay
+            items={items}
+            width={flatLayWidth}
+            height={flatLayHeight}
+            background={null}
+            isSummary
+          />
+        )}
+        {wearEntryCount + planCount > 1 && <View style={styles.multipleRecordsDot} />}
+        {(isToday || planCount > 0) && (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.cell,
+              planCount > 0 && styles.plannedOutline,
+              isToday && styles.todayOutline,
+            ]}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  touchTarget: { padding: CELL_PADDING },
+  cell: { borderRadius: RADII.thumbnail },
+  loggedCell: { backgroundColor: colors.imageBackground },
+  number: { height: NUMBER_HEIGHT, paddingTop: 2 },
+  plannedOutline: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
+  todayOutline: { borderWidth: 2, borderColor: colors.accent },
+  multipleRecordsDot: {
+    position: 'absolute',
+    top: 8,
+    right: 5,
+    width: 5,
+    height: 5,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
+import { IconButton } from '../../../components/controls/icon-button';
+import { FlatLay } from '../../../components/flat-lay';
+import { Card } from '../../../components/layout/card';
+import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { isPlannedOutfit, type PlannedOutfit } from '../../../domain/wear/planned-outfit';
+import type { WearEntry } from '../../../domain/wear/wear-entry';
+import { todayAtom } from '../../../state/app-store';
+import { useWearActions } from '../../shared/use-wear-actions';
+import { useRecordSummary } from '../../shared/wear/use-record-summary';
+
+/** One wear entry or plan in the day sheet, with its actions. */
+export function DayRecordCard({ record }: { record: WearEntry | PlannedOutfit }): ReactNode {
+  const router = useRouter();
+  const today = useAtomValue(todayAtom);
+  const { confirmPlan, removeRecord } = useWearActions();
+  const { items, outfit, title } = useRecordSummary(record);
+  const flatLayWidth = useColumnWidth(2.5);
+
+  function openOutfit(): void {
+    if (outfit) return router.navigate(`/outfits/${outfit.id}`);
+    const params = { itemIds: record.itemIds.join(), recordId: record.id };
+    router.navigate({ pathname: '/outfits/new', params });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <FlatLay items={items} width={flatLayWidth} />
+        <View style={styles.text}>
+          <AppText variant="captionMedium" color="accent">
+            {isPlannedOutfit(record) ? 'Planned' : 'Worn'}
+          </AppText>
+          <AppText variant="heading" numberOfLines={3}>
+            {title}
+          </AppText>
+          {items.length > 1 && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+              {items.map((item) => item.name).join(', ')}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {isPlannedOutfit(record) && record.date <= today && (
+        <Button icon={Check} label="Wore it" isCompact onPress={() => confirmPlan(record)} />
+      )}
+      <View style={styles.actions}>
+        <Button
+          label={outfit ? 'View outfit' : 'Save as outfit'}
+          variant="secondary"
+          isCompact
+          onPress={openOutfit}
+          style={styles.outfitButton}
+        />
+        <IconButton
+          icon={Pencil}
+          label={`Edit ${title}`}
+          onPress={() => router.navigate(`/wear/${record.id}/edit`)}
+        />
+        <IconButton icon={Trash} label={`Remove ${title}`} onPress={() => removeRecord(record)} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 12 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  text: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  outfitButton: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
+import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
+import { Sheet } from '../../../components/overlays/sheet';
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { formatDayTitle } from '../../../domain/wear/format-day';
+import { todayAtom } from '../../../state/app-store';
+import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
+import { DayRecordCard } from './day-record-card';
+
+interface DaySheetProps {
+  date: LocalDate;
+  onAdd: () => void;
+  onClose: () => void;
+}
+
+export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
+  const today = useAtomValue(todayAtom);
+  const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(date) ?? [];
+  const plans = useAtomValue(plannedOutfitsAtom).filter((plan) => plan.date === date);
+  const records = [...plans, ...wearEntries];
+  const hasDuePlan = plans.length > 0 && date <= today;
+
+  return (
+    <Sheet
+      title={formatDayTitle(date, today)}
+      onClose={onClose}
+      footer={
+        <Button
+          icon={Plus}
+          label="Add to this day"
+          variant={hasDuePlan ? 'secondary' : 'primary'}
+          onPress={onAdd}
+        />
+      }
+    >
+      {records.map((record) => (
+        <DayRecordCard key={record.id} record={record} />
+      ))}
+      {records.length === 0 && (
+        <View style={styles.emptyState}>
+          <AppText color="textSecondary" align="center">
+            {date > today ? 'Nothing planned for this day.' : 'Nothing logged for this day.'}
+          </AppText>
+          <EmptyClosetArtwork size={140} />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ emptyState: { minHeight: 220, alignItems: 'center', gap: 12 } });

@@ -1,0 +1,36 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { formatCount } from '../../../domain/text/format-count';
+import { countDatesInMonth, getMonthStart } from '../../../domain/wear/calendar-month';
+import { formatMonthTitle } from '../../../domain/wear/format-day';
+import { todayAtom } from '../../../state/app-store';
+import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
+
+interface CalendarMonth {
+  monthStart: LocalDate;
+  selectMonth: (monthStart: LocalDate) => void;
+  /** For example, "18 days logged this month". */
+  summary: string;
+}
+
+/** The month that the calendar shows. It follows today until the user selects another month. */
+export function useCalendarMonth(): CalendarMonth {
+  const today = useAtomValue(todayAtom);
+  const { loggedDates } = useAtomValue(wearStatisticsAtom);
+  const plannedDates = useAtomValue(plannedOutfitsAtom).map((plan) => plan.date);
+  const [otherMonthStart, setOtherMonthStart] = useState<LocalDate | null>(null);
+  const currentMonthStart = getMonthStart(today);
+  const monthStart = otherMonthStart ?? currentMonthStart;
+
+  const isFuture = monthStart > today;
+  const dayCount = countDatesInMonth(isFuture ? plannedDates : loggedDates, monthStart);
+  const period =
+    monthStart === currentMonthStart ? 'this month' : `in ${formatMonthTitle(monthStart, today)}`;
+  return {
+    monthStart,
+    selectMonth: (date) => setOtherMonthStart(date === currentMonthStart ? null : date),
+    summary: `${formatCount(dayCount, 'day')} ${isFuture ? 'planned' : 'logged'} ${period}`,
+  };
+}

@@ -1,0 +1,46 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScreenScrollView } from '../../../components/layout/screen';
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { todayAtom } from '../../../state/app-store';
+import { DaySheet } from './day-sheet';
+import { MonthGrid } from './month-grid';
+import { MonthHeader, type MonthSelectionProps } from './month-header';
+import { TodaySummary } from './today-summary';
+
+export function WearCalendar({ monthStart, onMonthChange }: MonthSelectionProps): ReactNode {
+  const router = useRouter();
+  const today = useAtomValue(todayAtom);
+  const [openDate, setOpenDate] = useState<LocalDate | null>(null);
+
+  function openWearLog(date: LocalDate): void {
+    router.navigate({ pathname: '/wear/log', params: { date } });
+  }
+
+  function handleDayPress(date: LocalDate, hasRecords: boolean): void {
+    if (hasRecords) setOpenDate(date);
+    else openWearLog(date);
+  }
+
+  return (
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      <View>
+        <MonthHeader monthStart={monthStart} onMonthChange={onMonthChange} />
+        <MonthGrid monthStart={monthStart} onDayPress={handleDayPress} />
+      </View>
+      <TodaySummary onOpen={() => setOpenDate(today)} onLog={() => openWearLog(today)} />
+      {openDate !== null && (
+        <DaySheet
+          date={openDate}
+          onAdd={() => openWearLog(openDate)}
+          onClose={() => setOpenDate(null)}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 0, paddingBottom: 12, gap: 10 } });

@@ -1,0 +1,73 @@
+import { useRouter } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/controls/button';
+import { IconButton } from '../../../components/controls/icon-button';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen } from '../../../components/layout/screen';
+import { useGoBack } from '../../../components/use-go-back';
+import { deleteOutfit, restoreOutfit } from '../../../domain/outfits/delete-outfit';
+import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
+import { updateOutfit } from '../../../domain/outfits/outfit-transitions';
+import { useAppActions } from '../../../state/use-app-actions';
+import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteOutfit } from '../use-route-outfit';
+import { OutfitMenu } from './outfit-menu';
+import { OutfitOverview } from './outfit-overview';
+import { OutfitWearButtons } from './outfit-wear-buttons';
+
+export function OutfitDetailScreen(): ReactNode {
+  const outfit = useRouteOutfit();
+  return outfit ? <OutfitDetail outfit={outfit} /> : <NotFoundScreen subject="Outfit" />;
+}
+
+function OutfitDetail({ outfit }: { outfit: Outfit }): ReactNode {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { commitTransition, commitWithUndo } = useAppActions();
+
+  function handleEditPress(): void {
+    router.navigate(`/outfits/${outfit.id}/edit`);
+  }
+
+  async function handleFavoritePress(): Promise<void> {
+    const changes = { favorite: !outfit.favorite };
+    await commitTransition((wardrobe, context) =>
+      updateOutfit(wardrobe, outfit.id, changes, context),
+    );
+  }
+
+  async function handleDelete(): Promise<void> {
+    // Leaving first keeps the not-found state from appearing during the transition.
+    goBack();
+    await commitWithUndo((wardrobe) => deleteOutfit(wardrobe, outfit.id), {
+      message: 'Outfit deleted',
+      undo: restoreOutfit,
+    });
+  }
+
+  const footer = isIncomplete(outfit) ? (
+    <Button icon={Plus} label="Add items" onPress={handleEditPress} />
+  ) : (
+    <OutfitWearButtons outfitId={outfit.id} />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader>
+        <IconButton
+          icon={Heart}
+          label="Favorite"
+          isChecked={outfit.favorite}
+          onPress={handleFavoritePress}
+        />
+        <IconButton icon={Pencil} label="Edit outfit" onPress={handleEditPress} />
+        <OutfitMenu outfit={outfit} onDelete={handleDelete} />
+      </NavigationHeader>
+      <OutfitOverview outfit={outfit} />
+    </Screen>
+  );
+}

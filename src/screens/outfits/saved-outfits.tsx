@@ -1,0 +1,124 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useIsFocused, useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '../../components/layout/headers';
+import { useListScrollReset } from '../../components/layout/use-list-scroll-reset';
+import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { useBackButton } from '../../components/use-back-button';
+import type { Outfit } from '../../domain/outfits/outfit';
+import {
+  groupOutfitsByOccasion,
+  sortOutfitsByNewest,
+  type OutfitFilter,
+  type OutfitGroup,
+} from '../../domain/outfits/outfit-filter';
+import { outfitsAtom } from '../../state/wardrobe-atoms';
+import { OutfitCarousel } from '../shared/outfits/outfit-carousel';
+import { OutfitGrid } from '../shared/outfits/outfit-grid';
+import { OutfitSearch } from '../shared/outfits/outfit-search';
+import { TodayPlans } from './today-plans';
+
+const COLUMN_COUNT = 2;
+const ESTIMATED_GROUP_HEIGHT = 276;
+
+export function SavedOutfits(): ReactNode {
+  return (
+    <OutfitSearch
+      outfits={sortOutfitsByNewest(useAtomValue(outfitsAtom))}
+      renderResults={(outfits, filter) => <OutfitResults outfits={outfits} filter={filter} />}
+    />
+  );
+}
+
+/** One carousel for each occasion. Search results and an expanded occasion are a grid. */
+function OutfitResults({
+  outfits,
+  filter,
+}: {
+  outfits: readonly Outfit[];
+  filter: OutfitFilter;
+}): ReactNode {
+  const router = useRouter();
+  const [expandedGroupId, setExpandedGroupId] = useState<OutfitGroup['id'] | null>(null);
+  const groups = groupOutfitsByOccasion(outfits);
+  const hasQuery = filter.query.trim() !== '';
+  const expandedGroup = hasQuery ? undefined : groups.find(({ id }) => id === expandedGroupId);
+  const collapseGroup = (): void => setExpandedGroupId(null);
+  useBackButton(useIsFocused() && expandedGroup !== undefined, collapseGroup);
+
+  if (!hasQuery && !expandedGroup)
+    return <GroupList groups={groups} filter={filter} onExpand={setExpandedGroupId} />;
+  return (
+    <>
+      {expandedGroup && (
+        <View style={styles.margins}>
+          <SectionHeader
+            title={expandedGroup.title}
+            action={{ label: 'All occasions', onPress: collapseGroup }}
+          />
+        </View>
+      )}
+      <OutfitGrid
+        outfits={expandedGroup?.outfits ?? outfits}
+        columnCount={COLUMN_COUNT}
+        filter={filter}
+        onOutfitPress={(outfit) => router.navigate(`/outfits/${outfit.id}`)}
+      />
+    </>
+  );
+}
+
+interface GroupListProps {
+  groups: readonly OutfitGroup[];
+  filter: OutfitFilter;
+  onExpand: (groupId: OutfitGroup['id']) => void;
+}
+
+function GroupList({ groups, filter, onExpand }: GroupListProps): ReactNode {
+  const listRef = useListScrollReset(filter);
+
+  function renderGroup({ item: { id, title, outfits } }: { item: OutfitGroup }): ReactNode {
+    const expandAction = {
+      label: `See all ${outfits.length}`,
+      accessibilityLabel: `See all ${outfits.length}, ${title}`,
+      onPress: () => onExpand(id),
+    };
+    return (
+      <View style={[styles.margins, styles.group]}>
+        <SectionHeader
+          title={title}
+          action={outfits.length > COLUMN_COUNT ? expandAction : undefined}
+        />
+        <OutfitCarousel outfits={outfits} columnCount={COLUMN_COUNT} />
+      </View>
+    );
+  }
+
+  return (
+    <LegendList
+      ref={listRef}
+      data={groups}
+      keyExtractor={(group) => group.id}
+      renderItem={renderGroup}
+      estimatedItemSize={ESTIMATED_GROUP_HEIGHT}
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
+      ListHeaderComponent={TodayPlans}
+      ListHeaderComponentStyle={styles.margins}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  listContent: { paddingBottom: SCREEN_MARGIN },
+  margins: { paddingHorizontal: SCREEN_MARGIN },
+  group: { paddingBottom: 6 },
+});

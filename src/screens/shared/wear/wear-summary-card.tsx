@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
+import { FlatLay } from '../../../components/flat-lay';
+import { Card } from '../../../components/layout/card';
+import type { WearEntry } from '../../../domain/wear/wear-entry';
+import { useRecordSummary } from './use-record-summary';
+
+interface WearSummaryCardProps {
+  record: WearEntry;
+  caption: string;
+  /** Shown at the end of the row. */
+  children: ReactNode;
+}
+
+export function WearSummaryCard({ record, caption, children }: WearSummaryCardProps): ReactNode {
+  const { items, title } = useRecordSummary(record);
+  return (
+    <Card style={styles.card}>
+      <FlatLay items={items} width={68} height={72} isSummary />
+      <View style={styles.text}>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+        <AppText variant="bodyMedium" numberOfLines={2}>
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+interface DuePlanCardProps extends Omit<WearSummaryCardProps, 'children'> {
+  onConfirm: () => unknown;
+}
+
+/** A plan whose day has come, with the button that confirms it. */
+export function DuePlanCard({ onConfirm, ...cardProps }: DuePlanCardProps): ReactNode {
+  return (
+    <WearSummaryCard {...cardProps}>
+      <Button label="Wore it" isCompact onPress={onConfirm} />
+    </WearSummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 10, paddingRight: 14, flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,109 @@
+import { useAtomValue } from 'jotai';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { DatePickerSheet } from '../../components/calendar/date-picker-sheet';
+import { IconButton } from '../../components/controls/icon-button';
+import { Touchable } from '../../components/controls/touchable';
+import { Icon } from '../../components/icon';
+import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { useGoBack } from '../../components/use-go-back';
+import { addDays, type LocalDate } from '../../domain/dates/local-date';
+import { formatDayTitle } from '../../domain/wear/format-day';
+import { todayAtom } from '../../state/app-store';
+
+interface DayHeaderProps {
+  caption: string;
+  date: LocalDate;
+  minDate?: LocalDate;
+  maxDate?: LocalDate;
+  onDateChange: (date: LocalDate) => void;
+}
+
+/** The top bar of the wear screens: a close button, and the day with its controls. */
+export function DayHeader({
+  caption,
+  date,
+  minDate,
+  maxDate,
+  onDateChange,
+}: DayHeaderProps): ReactNode {
+  const goBack = useGoBack();
+  const today = useAtomValue(todayAtom);
+  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+  const dayTitle = formatDayTitle(date, today);
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon={X} label="Close" onPress={goBack} />
+      <Touchable
+        aria-label={`${dayTitle}, change the day`}
+        accessibilityHint={caption}
+        onPress={() => setIsDatePickerOpen(true)}
+        style={styles.dayButton}
+      >
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {caption}
+        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="heading"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.2}
+            style={styles.title}
+          >
+            {dayTitle}
+          </AppText>
+          <Icon icon={ChevronDown} size={16} color="textSecondary" />
+        </View>
+      </Touchable>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous day"
+        isDisabled={minDate !== undefined && date <= minDate}
+        onPress={() => onDateChange(addDays(date, -1))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label="Next day"
+        isDisabled={maxDate !== undefined && date >= maxDate}
+        onPress={() => onDateChange(addDays(date, 1))}
+      />
+      {isDatePickerOpen && (
+        <DatePickerSheet
+          title="Choose a day"
+          today={today}
+          value={date}
+          minDate={minDate}
+          maxDate={maxDate}
+          onSelect={onDateChange}
+          onClose={() => setIsDatePickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: 12,
+  },
+  dayButton: { flex: 1, alignSelf: 'stretch', paddingLeft: 4 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  title: { flexShrink: 1 },
+});

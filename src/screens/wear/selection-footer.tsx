@@ -1,0 +1,95 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { AppText } from '../../components/app-text';
+import { Button } from '../../components/controls/button';
+import { ItemButtonRow } from '../../components/item-button-row';
+import { createThemedStyles } from '../../components/theme/theme';
+import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { selectRecords } from '../../domain/wardrobe/records';
+import { rankItemsWornTogether } from '../../domain/wear/wear-ranking';
+import { wardrobeAtom } from '../../state/wardrobe-atoms';
+import type { ItemSelectionProps } from './recent-item-picker';
+
+const MAX_RELATED_ITEM_COUNT = 8;
+
+interface SelectionFooterProps extends ItemSelectionProps {
+  saveLabel: string;
+  onSave: () => unknown;
+}
+
+/**
+ * The selected items and the save button, under the items usually worn with them. Those have their
+ * own row so that the grid never reorders between two taps.
+ */
+export function SelectionFooter({
+  selectedItemIds,
+  onItemToggle,
+  saveLabel,
+  onSave,
+}: SelectionFooterProps): ReactNode {
+  const styles = useStyles();
+  const wardrobe = useAtomValue(wardrobeAtom);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const selectedItems = selectRecords(wardrobe.items, selectedItemIds).reverse();
+  const relatedItems = rankItemsWornTogether(wardrobe, selectedItems).slice(
+    0,
+    MAX_RELATED_ITEM_COUNT,
+  );
+
+  return (
+    <>
+      {relatedItems.length > 0 && !isKeyboardVisible && (
+        <View style={[styles.row, styles.relatedRow]}>
+          <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.2}>
+            {'Often\nworn with'}
+          </AppText>
+          <View style={styles.items}>
+            <ItemButtonRow
+              items={relatedItems}
+              action="add"
+              thumbnailSize={56}
+              onItemPress={onItemToggle}
+            />
+          </View>
+        </View>
+      )}
+      <View style={styles.row}>
+        <View style={styles.items}>
+          {selectedItems.length === 0 ? (
+            <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              Tap each piece to add it.
+            </AppText>
+          ) : (
+            <ItemButtonRow
+              items={selectedItems}
+              action="remove"
+              thumbnailSize={44}
+              onItemPress={onItemToggle}
+            />
+          )}
+        </View>
+        <Button
+          label={saveLabel}
+          isDisabled={selectedItems.length === 0}
+          onPress={onSave}
+          style={styles.saveButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  relatedRow: {
+    marginRight: -SCREEN_MARGIN,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  items: { flex: 1 },
+  saveButton: { minWidth: 128, maxWidth: '60%' },
+}));

@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactNode } from 'react';
+
+import { Screen } from '../../components/layout/screen';
+import { indexRecords } from '../../domain/wardrobe/records';
+import { isPlannedOutfit, type PlannedOutfit } from '../../domain/wear/planned-outfit';
+import type { WearEntry } from '../../domain/wear/wear-entry';
+import { todayAtom } from '../../state/app-store';
+import { plannedOutfitsAtom, wearEntriesAtom } from '../../state/wardrobe-atoms';
+import { NotFoundScreen } from '../shared/not-found-screen';
+import { useWearActions } from '../shared/use-wear-actions';
+import { DayHeader } from './day-header';
+import { RecentItemPicker } from './recent-item-picker';
+import { SelectionFooter } from './selection-footer';
+import { useWearDraft } from './use-wear-draft';
+
+/** Changes the items or the date of the wear entry or planned outfit with the route's `id`. */
+export function WearEditScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const wearEntries = useAtomValue(wearEntriesAtom);
+  const plannedOutfits = useAtomValue(plannedOutfitsAtom);
+  const record = indexRecords(wearEntries).get(id) ?? indexRecords(plannedOutfits).get(id);
+  return record ? <WearEditor record={record} /> : <NotFoundScreen subject="Entry" />;
+}
+
+function WearEditor({ record }: { record: WearEntry | PlannedOutfit }): ReactNode {
+  const today = useAtomValue(todayAtom);
+  const { updateRecord } = useWearActions();
+  const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft(record.itemIds);
+  const [date, setDate] = useState(record.date);
+
+  const footer = (
+    <SelectionFooter
+      selectedItemIds={itemIds}
+      onItemToggle={toggleItem}
+      saveLabel="Save"
+      onSave={() => closeAfterCommit(updateRecord(record, { date, itemIds }))}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      {isPlannedOutfit(record) ? (
+        <DayHeader caption="Edit plan" date={date} minDate={today} onDateChange={setDate} />
+      ) : (
+        <DayHeader caption="Edit entry" date={date} maxDate={today} onDateChange={setDate} />
+      )}
+      <RecentItemPicker selectedItemIds={itemIds} onItemToggle={toggleItem} />
+      {discardSheet}
+    </Screen>
+  );
+}

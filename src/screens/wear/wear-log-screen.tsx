@@ -1,0 +1,85 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '../../components/controls/segmented-control';
+import { Screen } from '../../components/layout/screen';
+import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { isLocalDate } from '../../domain/dates/local-date';
+import { formatCount } from '../../domain/text/format-count';
+import { todayAtom } from '../../state/app-store';
+import { plannedOutfitsAtom } from '../../state/wardrobe-atoms';
+import { OutfitPicker } from '../shared/outfits/outfit-picker';
+import { useWearActions } from '../shared/use-wear-actions';
+import { DuePlanCard } from '../shared/wear/wear-summary-card';
+import { DayHeader } from './day-header';
+import { RecentItemPicker } from './recent-item-picker';
+import { SelectionFooter } from './selection-footer';
+import { useWearDraft } from './use-wear-draft';
+
+const SOURCES = ['items', 'outfits'] as const;
+const SOURCE_LABELS = { items: 'Items', outfits: 'Saved outfits' };
+
+/** Logs clothes for the route's `date`, which defaults to today, or plans them for a future day. */
+export function WearLogScreen(): ReactNode {
+  const { date: routeDate = '' } = useLocalSearchParams<{ date?: string }>();
+  const today = useAtomValue(todayAtom);
+  const plannedOutfits = useAtomValue(plannedOutfitsAtom);
+  const { addToCalendar, confirmPlan } = useWearActions();
+  const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft();
+  const [source, setSource] = useState<(typeof SOURCES)[number]>('items');
+  const [selectedDate, setSelectedDate] = useState(isLocalDate(routeDate) ? routeDate : null);
+
+  const date = selectedDate ?? today;
+  const isFuture = date > today;
+  const verb = isFuture ? 'Plan' : 'Log';
+  const duePlan = isFuture ? undefined : plannedOutfits.find((plan) => plan.date === date);
+
+  const footer = source === 'items' && (
+    <SelectionFooter
+      selectedItemIds={itemIds}
+      onItemToggle={toggleItem}
+      saveLabel={itemIds.length === 0 ? verb : `${verb} ${formatCount(itemIds.length, 'item')}`}
+      onSave={() => closeAfterCommit(addToCalendar({ itemIds }, date))}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <DayHeader
+        caption={isFuture ? "What you'll wear" : 'What you wore'}
+        date={date}
+        onDateChange={setSelectedDate}
+      />
+      <View style={styles.controls}>
+        {duePlan && (
+          <DuePlanCard
+            record={duePlan}
+            caption="You planned"
+            onConfirm={() => closeAfterCommit(confirmPlan(duePlan))}
+          />
+        )}
+        <SegmentedControl
+          label="Choose from"
+          options={SOURCES}
+          optionLabels={SOURCE_LABELS}
+          value={source}
+          onChange={setSource}
+        />
+      </View>
+      {source === 'items' ? (
+        <RecentItemPicker selectedItemIds={itemIds} onItemToggle={toggleItem} />
+      ) : (
+        <OutfitPicker
+          onSelect={(outfit) => closeAfterCommit(addToCalendar({ outfitId: outfit.id }, date))}
+        />
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10, gap: 10 },
+});
