@@ -20,6 +20,7 @@ interface ItemImageProps {
   item: ItemAppearance;
   width: number;
   height?: number;
+  onLoadError?: (fileName: string) => void;
   /** The position of an image that is shorter than `height`. */
   verticalAlignment?: 'flex-start' | 'center' | 'flex-end';
 }
@@ -33,6 +34,7 @@ export function ItemImage({
   width,
   height = width,
   verticalAlignment = 'center',
+  onLoadError,
 }: ItemImageProps): ReactNode {
   const [failedFileNames, setFailedFileNames] = useState<readonly string[]>([]);
   const fileName = [getDisplayedFileName(item), item.photoFileName].find(
@@ -47,7 +49,10 @@ export function ItemImage({
           fileName={fileName}
           width={width}
           height={height}
-          onError={() => setFailedFileNames([...failedFileNames, fileName])}
+          onError={() => {
+            setFailedFileNames([...failedFileNames, fileName]);
+            onLoadError?.(fileName);
+          }}
         />
       ) : (
         <GarmentIllustration

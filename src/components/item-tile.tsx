@@ -12,6 +12,8 @@ interface ItemTileProps {
   item: ItemAppearance & { name: string };
   size: number;
   caption?: string;
+  /** Describes a badge to screen readers. The default is `caption`. */
+  accessibilityHint?: string;
   onPress: () => unknown;
   onLongPress?: () => void;
   /** When defined, the tile is a checkbox. */
@@ -25,6 +27,7 @@ export function ItemTile({
   item,
   size,
   caption,
+  accessibilityHint,
   onPress,
   onLongPress,
   isChecked,
@@ -36,7 +39,7 @@ export function ItemTile({
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-label={item.name}
       aria-checked={isChecked}
-      accessibilityHint={caption}
+      accessibilityHint={accessibilityHint ?? caption}
       onPress={onPress}
       onLongPress={onLongPress}
       style={{ width: size }}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
@@ -46,10 +46,17 @@ export function Chip({
 }
 
 /** One line of chips that scrolls from edge to edge. Its parent must have no side padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollViewInstance>;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

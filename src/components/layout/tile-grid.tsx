@@ -1,13 +1,14 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRID_GAP, SCREEN_MARGIN } from '../theme/tokens';
 import { useScrollEndPadding } from './screen';
 import { useColumnWidth } from './use-column-width';
+import { useListScrollReset } from './use-list-scroll-reset';
 
 const CELL_PADDING = GRID_GAP / 2;
+const LIST_PADDING = SCREEN_MARGIN - CELL_PADDING;
 const ESTIMATED_LABEL_HEIGHT = 50;
 
 interface TileGridProps<Entry> {
@@ -17,6 +18,9 @@ interface TileGridProps<Entry> {
   /** The grid scrolls to its start whenever this value changes. */
   scrollResetKey?: unknown;
   header?: ReactElement;
+  footer?: ReactElement;
+  /** The default suits a square image above two lines of text. */
+  estimatedRowHeight?: number;
 }
 
 /** A virtualized grid with screen margins. A tile re-renders when its record or `renderTile` changes. */
@@ -26,14 +30,12 @@ export function TileGrid<Entry extends { readonly id: string }>({
   renderTile,
   scrollResetKey,
   header,
+  footer,
+  estimatedRowHeight,
 }: TileGridProps<Entry>): ReactNode {
-  const listRef = useRef<LegendListRef>(null);
+  const listRef = useListScrollReset(scrollResetKey);
   const size = useColumnWidth(columnCount);
   const paddingBottom = useScrollEndPadding();
-  useScrollToTop(listRef);
-  useEffect(() => {
-    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
 
   const renderCell = ({ item }: { item: Entry }): ReactNode => (
     <View style={styles.cell}>{renderTile(item, size)}</View>
@@ -47,20 +49,25 @@ export function TileGrid<Entry extends { readonly id: string }>({
       keyExtractor={(record) => record.id}
       renderItem={renderCell}
       extraData={renderCell}
-      estimatedItemSize={size + ESTIMATED_LABEL_HEIGHT}
+      estimatedItemSize={estimatedRowHeight ?? size + ESTIMATED_LABEL_HEIGHT}
       recycleItems
       maintainVisibleContentPosition={false}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={<View style={styles.section}>{header}</View>}
+      ListFooterComponent={<View style={styles.section}>{footer}</View>}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN - CELL_PADDING, paddingBottom }}
+      contentContainerStyle={{
+        paddingLeft: LIST_PADDING,
+        paddingRight: LIST_PADDING,
+        paddingBottom,
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  header: { paddingHorizontal: CELL_PADDING },
+  section: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: GRID_GAP },
 });

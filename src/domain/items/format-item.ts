@@ -1,6 +1,9 @@
 import { PALETTE, type ColorKey } from '../colors/palette';
+import { formatDate } from '../dates/format-date';
+import { countDaysBetween, type LocalDate } from '../dates/local-date';
 import { SEASON_LABELS, SEASONS, type Season } from '../dates/season';
 import { formatCount } from '../text/format-count';
+import { AVAILABILITY_LABELS, type AvailabilityStatus } from './item-attributes';
 
 /** Joins capitalized `labels` in sentence case: "Black, white, olive". */
 function joinLabels(labels: readonly string[]): string {
@@ -21,4 +24,18 @@ export function formatSeasons(seasons: readonly Season[]): string {
 export function formatWearCount(wearCount: number): string {
   if (wearCount === 0) return 'Never worn';
   return wearCount === 1 ? 'Worn once' : `Worn ${formatCount(wearCount, 'time')}`;
+}
+
+/** Returns "Never", "Today", "Tue" within a week, "Nov 3" within a year, or else the year. */
+export function formatLastWornOn(lastWornOn: LocalDate | null, today: LocalDate): string {
+  if (lastWornOn === null) return 'Never';
+  const dayCount = countDaysBetween(lastWornOn, today);
+  if (dayCount <= 0) return 'Today';
+  if (dayCount < 7) return formatDate(lastWornOn, 'EEE');
+  return formatDate(lastWornOn, dayCount < 365 ? 'MMM d' : 'yyyy');
+}
+
+/** Returns undefined for `available`, which needs no mention. */
+export function formatAvailabilityHint(status: AvailabilityStatus): string | undefined {
+  return status === 'available' ? undefined : AVAILABILITY_LABELS[status];
 }

@@ -9,6 +9,7 @@ import {
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { Item, ItemFields } from './item';
+import type { AvailabilityStatus } from './item-attributes';
 
 export const ITEM_NOT_FOUND = rejectTransition(
   'itemNotFound',
@@ -45,4 +46,21 @@ export function updateItems(
     targetIds.has(item.id) ? { ...item, ...getChanges(item), updatedAt: context.now } : item,
   );
   return items === wardrobe.items ? ITEM_NOT_FOUND : acceptTransition({ ...wardrobe, items });
+}
+
+export function toggleItemFavorite(
+  wardrobe: Wardrobe,
+  itemId: string,
+  context: TransitionContext,
+): TransitionResult {
+  return updateItems(wardrobe, [itemId], (item) => ({ favorite: !item.favorite }), context);
+}
+
+export function setItemAvailability(
+  wardrobe: Wardrobe,
+  itemId: string,
+  availabilityStatus: AvailabilityStatus,
+  context: TransitionContext,
+): TransitionResult {
+  return updateItems(wardrobe, [itemId], () => ({ availabilityStatus }), context);
 }

@@ -11,6 +11,7 @@ export interface UsedValue {
   itemCount: number;
 }
 
+const COMMON_MATERIALS = ['Cotton', 'Wool', 'Denim', 'Linen', 'Leather', 'Polyester', 'Silk'];
 const FIBER_SEPARATOR = /\d+\s*%|[,/;&+]/;
 
 /** Splits a blend such as "80% wool, 20% nylon" into `['wool', 'nylon']`. */
@@ -48,9 +49,22 @@ function createValueCollector(
 }
 
 export const listBrands = createValueCollector((item) => [item.brand]);
-export const listMaterials = createValueCollector((item) => [item.material]);
 export const listFibers = createValueCollector((item) => splitFibers(item.material));
 export const listTags = createValueCollector((item) => item.tags);
+
+const listUsedMaterials = createValueCollector((item) => [item.material]);
+
+/** Lists the user's materials, then the common ones that they have not used. */
+export function listMaterialSuggestions(items: readonly Item[]): UsedValue[] {
+  const usedMaterials = listUsedMaterials(items);
+  const usedKeys = new Set(usedMaterials.map(({ normalizedText }) => normalizedText));
+  const unusedMaterials = COMMON_MATERIALS.map((text) => ({
+    text,
+    normalizedText: normalizeSearchText(text),
+    itemCount: 0,
+  })).filter(({ normalizedText }) => !usedKeys.has(normalizedText));
+  return [...usedMaterials, ...unusedMaterials];
+}
 
 /** Returns the texts that contain every word of `query` and are not in `excludedTexts`. */
 export function searchUsedValues(

@@ -15,8 +15,10 @@ export const ITEM_SORT_LABELS: Record<ItemSortOrder, string> = {
 
 const getNameSortKey = memoizeByReference((item: Item) => createSortKey(item.name));
 
+type DatedRecord = Pick<Item, 'id' | 'createdAt'>;
+
 /** Orders by descending `createdAt`, then by `id`. */
-function compareByNewest(first: Item, second: Item): number {
+export function compareByNewest(first: DatedRecord, second: DatedRecord): number {
   return (
     compareCodeUnits(second.createdAt, first.createdAt) || compareCodeUnits(first.id, second.id)
   );

@@ -1,6 +1,6 @@
 import type { Category } from '../items/category';
 import type { Item } from '../items/item';
-import type { ItemTraits } from './template';
+import type { ItemTraits, Template } from './template';
 import { findTemplate } from './templates';
 
 const CATEGORY_TRAITS: Record<Category, ItemTraits> = {
@@ -37,15 +37,19 @@ const CATEGORY_TRAITS: Record<Category, ItemTraits> = {
   swimwear: { illustrationId: 'swimsuit', outfitSlot: 'none', warmthLevel: 1, formalityLevel: 1 },
 };
 
-/**
- * Resolves each trait from the item's override, then its template, then its category. A template
- * of another category than `item.category` is ignored.
- */
+/** Returns the item's template, unless it belongs to another category than `item.category`. */
+export function findItemTemplate(
+  item: Pick<Item, 'templateId' | 'category'>,
+): Template | undefined {
+  const template = findTemplate(item.templateId);
+  return template?.category === item.category ? template : undefined;
+}
+
+/** Resolves each trait from the item's override, then its template, then its category. */
 export function getItemTraits(
   item: Pick<Item, 'templateId' | 'category' | 'warmthLevel' | 'formalityLevel'>,
 ): ItemTraits {
-  const template = findTemplate(item.templateId);
-  const defaults = template?.category === item.category ? template : CATEGORY_TRAITS[item.category];
+  const defaults = findItemTemplate(item) ?? CATEGORY_TRAITS[item.category];
   return {
     illustrationId: defaults.illustrationId,
     outfitSlot: defaults.outfitSlot,

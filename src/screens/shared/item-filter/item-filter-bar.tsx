@@ -2,16 +2,17 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/controls/chip';
+import { ChipRow } from '../../../components/controls/chip';
 import { IconButton } from '../../../components/controls/icon-button';
 import { RemovableChip } from '../../../components/controls/removable-chip';
 import { SearchField } from '../../../components/controls/search-field';
 import { TextButton } from '../../../components/controls/text-button';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
-import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/items/category';
+import { CATEGORIES } from '../../../domain/items/category';
 import { listFilterCriteria } from '../../../domain/items/filter-criteria';
 import type { Item } from '../../../domain/items/item';
 import { EMPTY_ITEM_FILTER, type ItemFilter } from '../../../domain/items/item-filter';
+import { CategoryChips } from './category-chips';
 import { ItemFilterSheet } from './item-filter-sheet';
 
 interface ItemFilterBarProps {
@@ -45,23 +46,11 @@ export function ItemFilterBar({ items, filter, onChange }: ItemFilterBarProps): 
           onPress={() => setIsSheetOpen(true)}
         />
       </View>
-      <ChipRow>
-        <Chip
-          role="radio"
-          label="All"
-          isSelected={filter.categories.length === 0}
-          onPress={() => onChange({ ...filter, categories: [] })}
-        />
-        {categoryOptions.map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            label={CATEGORY_LABELS[category]}
-            isSelected={filter.categories.includes(category)}
-            onPress={() => onChange({ ...filter, categories: [category] })}
-          />
-        ))}
-      </ChipRow>
+      <CategoryChips
+        options={categoryOptions}
+        values={filter.categories}
+        onChange={(categories) => onChange({ ...filter, categories })}
+      />
       {criteria.length > 0 && (
         <ChipRow>
           {criteria.map(({ fieldName, label, remainingFilter }) => (

@@ -8,6 +8,7 @@ import { ItemTile } from '../../../components/item-tile';
 import { EmptyState } from '../../../components/layout/empty-state';
 import { ScreenScrollView } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
+import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
 import { EMPTY_ITEM_FILTER, filterItems, type ItemFilter } from '../../../domain/items/item-filter';
 import { sortItemsByNewest } from '../../../domain/items/sort-items';
@@ -60,6 +61,7 @@ export function ItemPicker({
               item={item}
               size={size}
               caption={getCaption?.(item)}
+              accessibilityHint={formatAvailabilityHint(item.availabilityStatus)}
               isChecked={selectedItemIds?.includes(item.id)}
               onPress={() => onItemPress(item)}
             >

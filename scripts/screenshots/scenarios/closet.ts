@@ -1,0 +1,152 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { createGarmentPhoto } from '../../browser/garment-photo';
+import { pickFiles, scrollDown } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const DETAIL_PATH = '/items/item-trench-coat';
+const EDIT_PATH = `${DETAIL_PATH}/edit`;
+const PHOTO_PATH = `${DETAIL_PATH}/photo`;
+const TEMPLATES_PATH = '/items/templates';
+const NEW_ITEM = { path: '/items/new?templateId=shirt', fixture: 'empty' } as const;
+
+function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function pressButtons(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names) await getButton(page, name).click();
+}
+
+async function selectFilters(page: Page): Promise<void> {
+  await pressButtons(page, 'Filters');
+  for (const name of ['Navy', 'Black', 'Winter']) {
+    await page.getByRole('checkbox', { name, exact: true }).click();
+  }
+}
+
+async function addPhoto(page: Page): Promise<void> {
+  await pressButtons(page, 'Add photo');
+  await pickFiles(getButton(page, 'Choose from library'), await createGarmentPhoto('teal'));
+  await getButton(page, 'Rotate photo').waitFor();
+}
+
+const gridScenarios: Scenario[] = [
+  { name: 'closet-empty', fixture: 'empty' },
+  { name: 'closet-full' },
+  { name: 'closet-long-text', fixture: 'long-text' },
+  {
+    name: 'closet-one-item',
+    ...NEW_ITEM,
+    steps: async (page) => {
+      await addPhoto(page);
+      await pressButtons(page, 'Save', 'Back');
+    },
+  },
+  {
+    name: 'closet-three-columns',
+    steps: async (page) => {
+      await pressButtons(page, 'Sort and view');
+      await page.getByRole('radio', { name: '3 columns' }).click();
+    },
+  },
+  { name: 'closet-add-menu', steps: (page) => pressButtons(page, 'Add items') },
+  { name: 'closet-sort-sheet', steps: (page) => pressButtons(page, 'Sort and view') },
+  { name: 'closet-filter-sheet', steps: selectFilters },
+  {
+    name: 'closet-filtered',
+    steps: async (page) => {
+      await selectFilters(page);
+      await page.getByRole('button', { name: /^Show \d+/ }).click();
+    },
+  },
+  { name: 'closet-no-results', steps: (page) => page.getByRole('searchbox').fill('mini skirt') },
+  {
+    name: 'closet-all-archived',
+    ...NEW_ITEM,
+    steps: (page) => pressButtons(page, 'Save', 'Delete item', 'Archive instead'),
+  },
+];
+
+const editorScenarios: Scenario[] = [
+  { name: 'template-picker-full', path: TEMPLATES_PATH, fixture: 'empty' },
+  {
+    name: 'template-picker-no-results',
+    path: TEMPLATES_PATH,
+    fixture: 'empty',
+    steps: (page) => page.getByRole('searchbox').fill('spacesuit'),
+  },
+  { name: 'item-editor-new', ...NEW_ITEM },
+  { name: 'item-editor-edit', path: EDIT_PATH },
+  { name: 'item-editor-scrolled', path: EDIT_PATH, steps: (page) => scrollDown(page, 620) },
+  {
+    name: 'item-editor-more-details',
+    path: EDIT_PATH,
+    steps: async (page) => {
+      await pressButtons(page, 'More details');
+      await getButton(page, 'More details').evaluate((element) => element.scrollIntoView());
+    },
+  },
+  {
+    name: 'item-editor-garment-type',
+    path: EDIT_PATH,
+    steps: (page) => pressButtons(page, 'Garment type'),
+  },
+  { name: 'item-editor-error', path: '/items/new', steps: (page) => pressButtons(page, 'Save') },
+  {
+    name: 'item-editor-photo-source',
+    ...NEW_ITEM,
+    steps: (page) => pressButtons(page, 'Add photo'),
+  },
+  { name: 'item-editor-photo', ...NEW_ITEM, steps: addPhoto },
+  {
+    name: 'item-editor-camera-denied',
+    ...NEW_ITEM,
+    fault: 'denied',
+    steps: (page) => pressButtons(page, 'Add photo', 'Take photo'),
+  },
+  {
+    name: 'item-editor-discard',
+    ...NEW_ITEM,
+    steps: async (page) => {
+      await page.getByRole('checkbox', { name: 'Olive' }).click();
+      await pressButtons(page, 'Close');
+    },
+  },
+  {
+    name: 'item-editor-failed-save',
+    ...NEW_ITEM,
+    fault: 'failed-write',
+    steps: (page) => pressButtons(page, 'Save'),
+  },
+];
+
+const detailScenarios: Scenario[] = [
+  { name: 'item-detail-full', path: DETAIL_PATH },
+  { name: 'item-detail-scrolled', path: DETAIL_PATH, steps: (page) => scrollDown(page, 2000) },
+  { name: 'item-detail-long-text', path: DETAIL_PATH, fixture: 'long-text' },
+  { name: 'item-detail-archived', path: '/items/item-mini-skirt' },
+  {
+    name: 'item-detail-photo',
+    ...NEW_ITEM,
+    steps: async (page) => {
+      await addPhoto(page);
+      await pressButtons(page, 'Save');
+    },
+  },
+  {
+    name: 'item-detail-availability',
+    path: DETAIL_PATH,
+    steps: (page) => pressButtons(page, 'Availability, Available'),
+  },
+  {
+    name: 'item-detail-delete',
+    path: DETAIL_PATH,
+    steps: (page) => pressButtons(page, 'Delete item'),
+  },
+  { name: 'item-detail-not-found', path: '/items/deleted', fixture: 'empty' },
+  { name: 'item-photo-empty', path: PHOTO_PATH },
+  { name: 'item-photo-full', path: PHOTO_PATH, steps: addPhoto },
+];
+
+export const scenarios: Scenario[] = [...gridScenarios, ...editorScenarios, ...detailScenarios];

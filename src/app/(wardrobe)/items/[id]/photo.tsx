@@ -1,0 +1,1 @@
+export { ItemPhotoScreen as default } from '../../../../screens/closet/item-photo-screen';

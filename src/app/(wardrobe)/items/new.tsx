@@ -1,0 +1,1 @@
+export { NewItemScreen as default } from '../../../screens/closet/editor/new-item-screen';

@@ -1,0 +1,1 @@
+export { TemplatePickerScreen as default } from '../../../screens/closet/template-picker-screen';

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './app-text';
+import { Touchable } from './controls/touchable';
+import type { ArtworkGarment } from './garment-artwork';
+import { GarmentIllustration } from './garment-illustration';
+import { createThemedStyles } from './theme/theme';
+import { RADII } from './theme/tokens';
+
+const ILLUSTRATION_FRACTION = 0.82;
+
+export interface IllustrationTileProps {
+  label: string;
+  garment: ArtworkGarment;
+  size: number;
+  onPress: () => unknown;
+  /** When defined, the tile is a radio button. */
+  isSelected?: boolean;
+}
+
+/** A pressable illustration above a centered label. */
+export function IllustrationTile({
+  label,
+  garment,
+  size,
+  onPress,
+  isSelected,
+}: IllustrationTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, { width: size }]}
+    >
+      <View style={[styles.frame, { height: size }, isSelected && styles.selectedFrame]}>
+        <GarmentIllustration {...garment} size={size * ILLUSTRATION_FRACTION} />
+      </View>
+      <AppText variant="smallMedium" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: { gap: 6 },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.image,
+    borderWidth: 2,
+    borderColor: colors.imageBackground,
+    backgroundColor: colors.imageBackground,
+  },
+  selectedFrame: { borderColor: colors.textPrimary },
+}));

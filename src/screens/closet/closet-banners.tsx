@@ -1,0 +1,64 @@
+import { atom, useAtom, useAtomValue } from 'jotai';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WashingMachine from 'lucide-react-native/icons/washing-machine';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/layout/banner';
+import { GRID_GAP } from '../../components/theme/tokens';
+import { finishLaundry, isInLaundry, revertFinishLaundry } from '../../domain/items/laundry';
+import { formatCount } from '../../domain/text/format-count';
+import { useAppActions } from '../../state/use-app-actions';
+import { invalidRecordCountAtom, itemsAtom } from '../../state/wardrobe-atoms';
+
+/** Lasts until the next launch. */
+const isInvalidRecordBannerDismissedAtom = atom(false);
+
+/** The notices above the Closet's content. Each supplies its own bottom margin. */
+export function ClosetBanners(): ReactNode {
+  return (
+    <>
+      <InvalidRecordBanner />
+      <LaundryBanner />
+    </>
+  );
+}
+
+function InvalidRecordBanner(): ReactNode {
+  const invalidRecordCount = useAtomValue(invalidRecordCountAtom);
+  const [isDismissed, setIsDismissed] = useAtom(isInvalidRecordBannerDismissedAtom);
+  if (invalidRecordCount === 0 || isDismissed) return null;
+  return (
+    <View style={styles.banner}>
+      <Banner
+        icon={TriangleAlert}
+        tone="error"
+        message={`Skipped ${formatCount(invalidRecordCount, 'saved record')} that couldn't be read. Nothing was deleted.`}
+        onDismiss={() => setIsDismissed(true)}
+      />
+    </View>
+  );
+}
+
+function LaundryBanner(): ReactNode {
+  const { commitWithUndo } = useAppActions();
+  const laundryCount = useAtomValue(itemsAtom).filter(isInLaundry).length;
+  if (laundryCount === 0) return null;
+
+  const countText = formatCount(laundryCount, 'item');
+  const undoOptions = { message: `${countText} back in your closet`, undo: revertFinishLaundry };
+  return (
+    <View style={styles.banner}>
+      <Banner
+        icon={WashingMachine}
+        message={`${countText} in laundry`}
+        action={{
+          label: 'Laundry done',
+          onPress: () => commitWithUndo(finishLaundry, undoOptions),
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: GRID_GAP } });

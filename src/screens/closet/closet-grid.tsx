@@ -1,0 +1,34 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+
+import { TileGrid } from '../../components/layout/tile-grid';
+import type { Item } from '../../domain/items/item';
+import type { ItemFilter } from '../../domain/items/item-filter';
+import { getItemWearCount } from '../../domain/wear/wear-statistics';
+import { useViewPreference } from '../../state/view-preferences';
+import { wearStatisticsAtom } from '../../state/wardrobe-atoms';
+import { ClosetBanners } from './closet-banners';
+import { ItemCard } from './item-card';
+
+interface ClosetGridProps {
+  /** The sorted items that match `filter`. */
+  items: readonly Item[];
+  filter: ItemFilter;
+}
+
+export function ClosetGrid({ items, filter }: ClosetGridProps): ReactNode {
+  const statistics = useAtomValue(wearStatisticsAtom);
+  const [columnCount] = useViewPreference('closetColumnCount');
+  const [sortOrder] = useViewPreference('closetSortOrder');
+  return (
+    <TileGrid
+      records={items}
+      columnCount={columnCount}
+      scrollResetKey={JSON.stringify([filter, sortOrder])}
+      header={<ClosetBanners />}
+      renderTile={(item, size) => (
+        <ItemCard item={item} size={size} wearCount={getItemWearCount(item, statistics)} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { IconButton } from '../../components/controls/icon-button';
+import { TabHeader } from '../../components/layout/headers';
+import { AddItemsSheet } from './add-items-sheet';
+import { ClosetViewSheet } from './closet-view-sheet';
+
+interface ClosetHeaderProps {
+  subtitle?: string;
+  /** Hides the buttons that need items. */
+  isEmpty?: boolean;
+}
+
+export function ClosetHeader({ subtitle, isEmpty = false }: ClosetHeaderProps): ReactNode {
+  const router = useRouter();
+  const [openSheet, setOpenSheet] = useState<'add' | 'view' | null>(null);
+  return (
+    <>
+      <TabHeader title="Closet" subtitle={subtitle}>
+        {!isEmpty && (
+          <>
+            <IconButton
+              icon={CalendarCheck}
+              label="Log what you wore"
+              onPress={() => router.navigate('/wear/log')}
+            />
+            <IconButton
+              icon={ArrowUpDown}
+              label="Sort and view"
+              onPress={() => setOpenSheet('view')}
+            />
+          </>
+        )}
+        <IconButton
+          icon={Plus}
+          label="Add items"
+          variant="primary"
+          onPress={() => setOpenSheet('add')}
+        />
+      </TabHeader>
+      {openSheet === 'add' && <AddItemsSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'view' && <ClosetViewSheet onClose={() => setOpenSheet(null)} />}
+    </>
+  );
+}

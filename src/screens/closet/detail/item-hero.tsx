@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Touchable } from '../../../components/controls/touchable';
+import { Icon } from '../../../components/icon';
+import { ItemImage } from '../../../components/item-image';
+import { createThemedStyles } from '../../../components/theme/theme';
+import { RADII, SCREEN_MARGIN } from '../../../components/theme/tokens';
+import type { Item } from '../../../domain/items/item';
+
+const IMAGE_HEIGHT_FRACTION = 0.34;
+/** A photo can fill its corners, so it starts below the header buttons. An illustration cannot. */
+const TOP_PADDINGS = { photo: 56, illustration: 28 };
+
+/** The picture at the top of Item detail. It extends behind the status bar and opens the photo screen. */
+export function ItemHero({ item }: { item: Item }): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const hasPhoto = item.photoFileName !== null;
+  const paddingTop = insets.top + (hasPhoto ? TOP_PADDINGS.photo : TOP_PADDINGS.illustration);
+  return (
+    <View style={[styles.hero, { paddingTop }]}>
+      <Touchable
+        aria-label={hasPhoto ? 'View photo' : 'Add a photo'}
+        onPress={() => router.navigate(`/items/${item.id}/photo`)}
+      >
+        <ItemImage
+          item={item}
+          width={width - 2 * SCREEN_MARGIN}
+          height={height * IMAGE_HEIGHT_FRACTION}
+        />
+        {!hasPhoto && (
+          <View style={styles.cameraBadge}>
+            <Icon icon={Camera} />
+          </View>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: {
+    marginHorizontal: -SCREEN_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 16,
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+    backgroundColor: colors.imageBackground,
+  },
+  cameraBadge: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: 12,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,38 @@
+import { useAtomValue } from 'jotai';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/controls/button';
+import { isArchived, type Item } from '../../../domain/items/item';
+import { getItemLastWornOn } from '../../../domain/wear/wear-statistics';
+import { todayAtom } from '../../../state/app-store';
+import { wearStatisticsAtom } from '../../../state/wardrobe-atoms';
+import { useWearActions } from '../../shared/use-wear-actions';
+import { useItemActions } from '../use-item-actions';
+
+/** Logs a wear, or brings an archived item back. */
+export function ItemPrimaryButton({ item }: { item: Item }): ReactNode {
+  const { logWear } = useWearActions();
+  const { setAvailability } = useItemActions(item);
+  const lastWornOn = getItemLastWornOn(item, useAtomValue(wearStatisticsAtom));
+  const isWornToday = lastWornOn === useAtomValue(todayAtom);
+
+  if (isArchived(item)) {
+    return (
+      <Button
+        icon={ArchiveRestore}
+        label="Return to closet"
+        onPress={() => setAvailability('available')}
+      />
+    );
+  }
+  return (
+    <Button
+      icon={Check}
+      label="Mark worn today"
+      variant={isWornToday ? 'secondary' : 'primary'}
+      onPress={() => logWear({ itemIds: [item.id] })}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { useRouter } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../../components/controls/button';
+import { IconButton } from '../../../components/controls/icon-button';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import type { Item } from '../../../domain/items/item';
+import { saveEditedItem } from '../../../domain/items/save-item';
+import { NotFoundScreen } from '../../shared/not-found-screen';
+import { DeleteItemSheet } from '../delete-item-sheet';
+import { useRouteItem } from '../use-route-item';
+import { ItemFormFields } from './item-form-fields';
+import { useItemEditor } from './use-item-editor';
+
+/** The editor, and the item's detail screen below it. */
+const ITEM_SCREEN_COUNT = 2;
+
+export function EditItemScreen(): ReactNode {
+  // The form is compared with the item as it was when the editor opened.
+  const [originalItem] = useState(useRouteItem());
+  return originalItem ? (
+    <EditItemForm originalItem={originalItem} />
+  ) : (
+    <NotFoundScreen subject="Item" />
+  );
+}
+
+function EditItemForm({ originalItem }: { originalItem: Item }): ReactNode {
+  const router = useRouter();
+  const editor = useItemEditor(originalItem, originalItem.id);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+
+  function handleSavePress(): Promise<void> {
+    return editor.submitForm(
+      (fields) => (wardrobe, context) => saveEditedItem(wardrobe, originalItem, fields, context),
+      () => router.dismissTo(`/items/${originalItem.id}`),
+    );
+  }
+
+  function handleRemove(): void {
+    editor.disableGuard();
+    router.dismiss(ITEM_SCREEN_COUNT);
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Save"
+          isDisabled={editor.photoPicker.isWritingPhoto}
+          onPress={handleSavePress}
+        />
+      }
+    >
+      <NavigationHeader title="Edit item" backButton="close">
+        <IconButton icon={Trash} label="Delete item" onPress={() => setIsDeleteSheetOpen(true)} />
+      </NavigationHeader>
+      <ScreenScrollView>
+        <ItemFormFields editor={editor} savedItem={originalItem} />
+      </ScreenScrollView>
+      {isDeleteSheetOpen && (
+        <DeleteItemSheet
+          item={originalItem}
+          onRemove={handleRemove}
+          onClose={() => setIsDeleteSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { useAtomValue } from 'jotai';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { MultipleChoiceField, SingleChoiceField } from '../../../components/forms/choice-fields';
+import { ControlledTextField } from '../../../components/forms/text-field';
+import { ListCard } from '../../../components/layout/card';
+import { SwitchRow } from '../../../components/layout/list-row';
+import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
+import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/items/category';
+import type { Item } from '../../../domain/items/item';
+import { listBrands, listMaterialSuggestions } from '../../../domain/items/item-values';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
+import { GarmentTypeField } from './garment-type-field';
+import { ItemColorsField } from './item-colors-field';
+import { MoreDetailsSection } from './more-details-section';
+import { PhotoField } from './photo-field';
+import { SuggestedTextField } from './suggested-text-field';
+import type { ItemEditor } from './use-item-editor';
+
+interface ItemFormFieldsProps {
+  editor: ItemEditor;
+  /** Absent for a new item. */
+  savedItem?: Item;
+}
+
+export function ItemFormFields({ editor, savedItem }: ItemFormFieldsProps): ReactNode {
+  const items = useAtomValue(itemsAtom);
+  const { control } = editor;
+  return (
+    <>
+      <PhotoField editor={editor} savedItem={savedItem} />
+      <ControlledTextField
+        control={control}
+        name="name"
+        label="Name"
+        selectTextOnFocus={!savedItem}
+        enterKeyHint="done"
+      />
+      <ItemColorsField editor={editor} />
+      <ListCard>
+        <GarmentTypeField editor={editor} />
+      </ListCard>
+      <Controller
+        control={control}
+        name="category"
+        render={({ field: { value, onChange } }) => (
+          <SingleChoiceField
+            label="Category"
+            options={CATEGORIES}
+            optionLabels={CATEGORY_LABELS}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="seasons"
+        render={({ field: { value, onChange } }) => (
+          <MultipleChoiceField
+            label="Seasons"
+            hint="Choose none for all year"
+            options={SEASONS}
+            optionLabels={SEASON_LABELS}
+            values={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      <SuggestedTextField
+        control={control}
+        name="material"
+        label="Material"
+        usedValues={listMaterialSuggestions(items)}
+      />
+      <SuggestedTextField
+        control={control}
+        name="brand"
+        label="Brand"
+        usedValues={listBrands(items)}
+      />
+      <ControlledTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Fit, care, what it goes with"
+        multiline
+      />
+      <ListCard>
+        <Controller
+          control={control}
+          name="favorite"
+          render={({ field: { value, onChange } }) => (
+            <SwitchRow icon={Heart} label="Favorite" value={value} onChange={onChange} />
+          )}
+        />
+      </ListCard>
+      <MoreDetailsSection control={control} />
+      {editor.discardSheet}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Touchable } from '../../../components/controls/touchable';
+import { Icon } from '../../../components/icon';
+import { createThemedStyles } from '../../../components/theme/theme';
+import { OptionalFields } from './optional-fields';
+import type { ItemFormControl } from './use-item-editor';
+
+const SUMMARY = 'Size, price, tags, pattern and more';
+
+export function MoreDetailsSection({ control }: { control: ItemFormControl }): ReactNode {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { errors } = useFormState({ control });
+  // An error that blocks saving must stay visible.
+  if (!isExpanded && (errors.size || errors.price || errors.tags)) setIsExpanded(true);
+
+  return (
+    <>
+      <Touchable
+        aria-label="More details"
+        aria-expanded={isExpanded}
+        accessibilityHint={SUMMARY}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
+        <View style={styles.text}>
+          <AppText variant="heading">More details</AppText>
+          <AppText variant="small" color="textSecondary">
+            {SUMMARY}
+          </AppText>
+        </View>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
+      </Touchable>
+      {isExpanded && <OptionalFields control={control} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toggle: {
+    paddingTop: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  text: { flex: 1 },
+}));

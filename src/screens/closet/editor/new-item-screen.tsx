@@ -1,0 +1,79 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/controls/button';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { BLANK_ITEM_FIELDS, type ItemFields } from '../../../domain/items/item';
+import { saveNewItem } from '../../../domain/items/save-item';
+import { createItemFields } from '../../../domain/templates/item-fields';
+import { findTemplate } from '../../../domain/templates/templates';
+import { useAppActions } from '../../../state/use-app-actions';
+import { itemsByIdAtom } from '../../../state/wardrobe-atoms';
+import { ItemFormFields } from './item-form-fields';
+import { useItemEditor } from './use-item-editor';
+
+/** Starts from the item `sourceItemId` (a duplicate), else from `templateId`, else blank. */
+function useInitialFields(): ItemFields {
+  const { templateId, sourceItemId } = useLocalSearchParams<{
+    templateId?: string;
+    sourceItemId?: string;
+  }>();
+  const sourceItem = useAtomValue(itemsByIdAtom).get(sourceItemId ?? '');
+  if (sourceItem) return { ...sourceItem, availabilityStatus: 'available' };
+  const template = findTemplate(templateId ?? null);
+  return template ? createItemFields(template, null) : BLANK_ITEM_FIELDS;
+}
+
+export function NewItemScreen(): ReactNode {
+  const router = useRouter();
+  const { showToast } = useAppActions();
+  const editor = useItemEditor(useInitialFields(), null);
+  const { isWritingPhoto } = editor.photoPicker;
+
+  function saveItem(onSave: (itemId: string) => void): Promise<void> {
+    return editor.submitForm(
+      (fields) => (wardrobe, context) => saveNewItem(wardrobe, fields, context),
+      onSave,
+    );
+  }
+
+  function startNextItem(): void {
+    showToast({ message: 'Added to your closet' });
+    router.replace('/items/templates');
+  }
+
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        label="Save and add another"
+        variant="secondary"
+        isDisabled={isWritingPhoto}
+        onPress={() => saveItem(startNextItem)}
+        style={styles.secondaryButton}
+      />
+      <Button
+        label="Save"
+        isDisabled={isWritingPhoto}
+        onPress={() => saveItem((itemId) => router.replace(`/items/${itemId}`))}
+        style={styles.primaryButton}
+      />
+    </View>
+  );
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader title="New item" backButton="close" />
+      <ScreenScrollView>
+        <ItemFormFields editor={editor} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: 8 },
+  secondaryButton: { flexShrink: 1 },
+  primaryButton: { flexGrow: 1, minWidth: 100 },
+});

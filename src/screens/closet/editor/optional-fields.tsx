@@ -1,0 +1,115 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { DateField } from '../../../components/calendar/date-field';
+import { SingleChoiceField } from '../../../components/forms/choice-fields';
+import { ControlledTextField } from '../../../components/forms/text-field';
+import {
+  AVAILABILITY_LABELS,
+  AVAILABILITY_STATUSES,
+  FORMALITY_LABELS,
+  FORMALITY_LEVELS,
+  WARMTH_LABELS,
+  WARMTH_LEVELS,
+} from '../../../domain/items/item-attributes';
+import { todayAtom } from '../../../state/app-store';
+import { settingsAtom } from '../../../state/wardrobe-atoms';
+import { PatternField } from './pattern-field';
+import { TagsField } from './tags-field';
+import type { ItemFormControl } from './use-item-editor';
+
+const LEVEL_FIELDS = [
+  { name: 'warmthLevel', label: 'Warmth', options: WARMTH_LEVELS, optionLabels: WARMTH_LABELS },
+  {
+    name: 'formalityLevel',
+    label: 'Formality',
+    options: FORMALITY_LEVELS,
+    optionLabels: FORMALITY_LABELS,
+  },
+] as const;
+
+/** The fields behind "More details". */
+export function OptionalFields({ control }: { control: ItemFormControl }): ReactNode {
+  const { currency } = useAtomValue(settingsAtom);
+  const today = useAtomValue(todayAtom);
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <ControlledTextField
+            control={control}
+            name="size"
+            label="Size"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </View>
+        <View style={styles.column}>
+          <ControlledTextField
+            control={control}
+            name="price"
+            label={`Price (${currency})`}
+            inputMode="decimal"
+          />
+        </View>
+      </View>
+      <Controller
+        control={control}
+        name="purchasedOn"
+        render={({ field: { value, onChange } }) => (
+          <DateField
+            label="Purchased on"
+            today={today}
+            maxDate={today}
+            value={value}
+            onChange={onChange}
+            onClear={() => onChange(null)}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="tags"
+        render={({ field, fieldState }) => (
+          <TagsField {...field} errorMessage={fieldState.error?.message} />
+        )}
+      />
+      <PatternField control={control} />
+      <Controller
+        control={control}
+        name="availabilityStatus"
+        render={({ field: { value, onChange } }) => (
+          <SingleChoiceField
+            label="Availability"
+            options={AVAILABILITY_STATUSES}
+            optionLabels={AVAILABILITY_LABELS}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      {LEVEL_FIELDS.map(({ name, ...choiceProps }) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field: { value, onChange } }) => (
+            <SingleChoiceField
+              {...choiceProps}
+              value={value}
+              onChange={onChange}
+              nullOption={{ label: 'Automatic', onSelect: () => onChange(null) }}
+            />
+          )}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12 },
+  column: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import { useRouter } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AvailabilityBadge } from '../../components/availability-badge';
+import { Touchable } from '../../components/controls/touchable';
+import { Icon } from '../../components/icon';
+import { ItemTile } from '../../components/item-tile';
+import { createThemedStyles } from '../../components/theme/theme';
+import { MIN_TOUCH_SIZE, RADII } from '../../components/theme/tokens';
+import { hasOpaquePhoto } from '../../domain/items/displayed-photo';
+import { formatAvailabilityHint, formatWearCount } from '../../domain/items/format-item';
+import type { Item } from '../../domain/items/item';
+import { useItemActions } from './use-item-actions';
+
+/** The smallest card with room for the availability badge's label. */
+const MIN_LABELED_SIZE = 130;
+
+interface ItemCardProps {
+  item: Item;
+  size: number;
+  wearCount: number;
+}
+
+export function ItemCard({ item, size, wearCount }: ItemCardProps): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const { toggleFavorite } = useItemActions(item);
+  const isCompact = size < MIN_LABELED_SIZE;
+  return (
+    <View style={{ width: size }}>
+      <ItemTile
+        item={item}
+        size={size}
+        caption={formatWearCount(wearCount)}
+        accessibilityHint={formatAvailabilityHint(item.availabilityStatus)}
+        onPress={() => router.navigate(`/items/${item.id}`)}
+      >
+        <AvailabilityBadge status={item.availabilityStatus} hasLabel={!isCompact} />
+      </ItemTile>
+      <Touchable
+        role="checkbox"
+        aria-label={`Favorite ${item.name}`}
+        aria-checked={item.favorite}
+        onPress={toggleFavorite}
+        style={[styles.favoriteButton, isCompact && styles.compactFavoriteButton]}
+      >
+        <View style={[styles.heart, hasOpaquePhoto(item) && styles.heartOverPhoto]}>
+          <Icon
+            icon={Heart}
+            size={isCompact ? 16 : 19}
+            color={item.favorite ? 'accent' : 'textSecondary'}
+            isFilled={item.favorite}
+          />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  favoriteButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    padding: 5,
+    alignItems: 'flex-end',
+  },
+  compactFavoriteButton: { padding: 2 },
+  heart: { padding: 6, borderRadius: RADII.pill },
+  heartOverPhoto: { backgroundColor: colors.imageBackground },
+}));

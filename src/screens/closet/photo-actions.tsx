@@ -1,0 +1,107 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { Chip } from '../../components/controls/chip';
+import { ActionSheet } from '../../components/overlays/action-sheet';
+import { useTheme } from '../../components/theme/theme';
+import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
+import type { PhotoPickerControls } from '../shared/photos/use-photo-picker';
+
+interface PhotoActionsProps {
+  photoFileName: string | null;
+  photoPicker: PhotoPickerControls;
+  onChange: (photoFileName: string | null) => unknown;
+}
+
+/** The buttons that add, rotate, replace and remove a photo. */
+export function PhotoActions({
+  photoFileName,
+  photoPicker,
+  onChange,
+}: PhotoActionsProps): ReactNode {
+  const { colors } = useTheme();
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const { pickPhoto, rotatePhoto, isWritingPhoto, permissionSheet } = photoPicker;
+
+  async function applyPhoto(pendingFileName: Promise<string | null>): Promise<void> {
+    const fileName = await pendingFileName;
+    if (fileName !== null) await onChange(fileName);
+  }
+
+  if (isWritingPhoto) {
+    return (
+      <View style={styles.row}>
+        <ActivityIndicator aria-label="Preparing photo" color={colors.accent} />
+        <AppText aria-hidden variant="small" color="textSecondary">
+          Preparing photo
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      {photoFileName === null ? (
+        <Chip icon={Camera} label="Add photo" onPress={() => setIsSourceSheetOpen(true)} />
+      ) : (
+        <>
+          <Chip
+            icon={RotateCw}
+            label="Rotate"
+            accessibilityLabel="Rotate photo"
+            onPress={() => applyPhoto(rotatePhoto(photoFileName))}
+          />
+          <Chip
+            icon={Camera}
+            label="Replace"
+            accessibilityLabel="Replace photo"
+            onPress={() => setIsSourceSheetOpen(true)}
+          />
+          <Chip
+            icon={Trash}
+            label="Remove"
+            accessibilityLabel="Remove photo"
+            onPress={() => onChange(null)}
+          />
+        </>
+      )}
+      {isSourceSheetOpen && (
+        <ActionSheet
+          title={photoFileName === null ? 'Add a photo' : 'Replace the photo'}
+          actions={[
+            {
+              icon: Camera,
+              label: 'Take photo',
+              description: 'Lay it flat on a plain background',
+              onPress: () => applyPhoto(pickPhoto('camera')),
+            },
+            {
+              icon: Images,
+              label: 'Choose from library',
+              onPress: () => applyPhoto(pickPhoto('library')),
+            },
+          ]}
+          onClose={() => setIsSourceSheetOpen(false)}
+        />
+      )}
+      {permissionSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: 8,
+  },
+});

@@ -1,0 +1,63 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchField } from '../../../components/controls/search-field';
+import { IconArtwork } from '../../../components/icon-artwork';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { ScreenScrollView } from '../../../components/layout/screen';
+import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { CATEGORIES, type Category } from '../../../domain/items/category';
+import { searchTemplates } from '../../../domain/templates/search-templates';
+import type { Template } from '../../../domain/templates/template';
+import { CategoryChips } from '../item-filter/category-chips';
+import { TemplateGrid } from './template-grid';
+
+interface TemplateBrowserProps {
+  renderTile: (template: Template, size: number) => ReactNode;
+}
+
+/** Search and category chips above the template grid. It fills a parent that has no side padding. */
+export function TemplateBrowser({ renderTile }: TemplateBrowserProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const [categories, setCategories] = useState<readonly Category[]>([]);
+  const templates = searchTemplates(query).filter(
+    (template) => categories.length === 0 || categories.includes(template.category),
+  );
+
+  function handleQueryChange(newQuery: string): void {
+    setQuery(newQuery);
+    setCategories([]);
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchField
+          label="Search garments"
+          value={query}
+          onChange={handleQueryChange}
+          style={styles.searchField}
+        />
+        <CategoryChips options={CATEGORIES} values={categories} onChange={setCategories} />
+      </View>
+      {templates.length > 0 ? (
+        <TemplateGrid templates={templates} renderTile={renderTile} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            artwork={<IconArtwork icon={SearchX} />}
+            title="No garments match"
+            message="Try another word, or pick the closest shape and give it your own name."
+            action={{ label: 'Show all garments', onPress: () => handleQueryChange('') }}
+          />
+        </ScreenScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 10, paddingVertical: 4 },
+  searchField: { marginHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '../../../components/layout/headers';
+import { TileGrid } from '../../../components/layout/tile-grid';
+import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { GRID_GAP } from '../../../components/theme/tokens';
+import { CATEGORY_LABELS } from '../../../domain/items/category';
+import type { Template } from '../../../domain/templates/template';
+
+const COLUMN_COUNT = 3;
+const ESTIMATED_LABEL_HEIGHT = 40;
+
+interface TemplateRow {
+  id: string;
+  /** Set on the first row of a category. */
+  heading: string | null;
+  templates: readonly Template[];
+}
+
+/** Groups by category in order of first appearance, so the best search match stays first. */
+function createTemplateRows(templates: readonly Template[]): TemplateRow[] {
+  const categories = new Set(templates.map((template) => template.category));
+  return [...categories].flatMap((category) => {
+    const group = templates.filter((template) => template.category === category);
+    return Array.from({ length: Math.ceil(group.length / COLUMN_COUNT) }, (_, rowIndex) => ({
+      id: `${category}-${rowIndex}`,
+      heading: rowIndex === 0 ? CATEGORY_LABELS[category] : null,
+      templates: group.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+    }));
+  });
+}
+
+interface TemplateGridProps {
+  templates: readonly Template[];
+  renderTile: (template: Template, size: number) => ReactNode;
+}
+
+/** A virtualized grid of templates under category headings. */
+export function TemplateGrid({ templates, renderTile }: TemplateGridProps): ReactNode {
+  const size = useColumnWidth(COLUMN_COUNT);
+  // Each cell is a whole row, so that a heading can span the columns.
+  return (
+    <TileGrid
+      records={createTemplateRows(templates)}
+      columnCount={1}
+      estimatedRowHeight={size + ESTIMATED_LABEL_HEIGHT}
+      scrollResetKey={templates}
+      renderTile={(row) => (
+        <>
+          {row.heading !== null && <SectionHeader title={row.heading} />}
+          <View style={styles.row}>
+            {row.templates.map((template, columnIndex) => (
+              <View key={columnIndex}>{renderTile(template, size)}</View>
+            ))}
+          </View>
+        </>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: GRID_GAP } });
