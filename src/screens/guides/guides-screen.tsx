@@ -1,0 +1,136 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip, ChipRow } from '../../components/controls/chip';
+import { SearchField } from '../../components/controls/search-field';
+import { IconArtwork } from '../../components/icon-artwork';
+import { EmptyState } from '../../components/layout/empty-state';
+import { NavigationHeader } from '../../components/layout/headers';
+import { Screen, ScreenScrollView, useScrollEndPadding } from '../../components/layout/screen';
+import { useListScrollReset } from '../../components/layout/use-list-scroll-reset';
+import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import type { Guide } from '../../domain/guides/guide';
+import {
+  GUIDE_IDS_BY_TOPIC,
+  GUIDE_TOPIC_LABELS,
+  GUIDE_TOPICS,
+  type GuideTopic,
+} from '../../domain/guides/guide-topics';
+import { GUIDES } from '../../domain/guides/guides';
+import { getReadGuideIds } from '../../domain/guides/read-guides';
+import { searchGuides } from '../../domain/guides/search-guides';
+import { guideProgressAtom } from '../../state/wardrobe-atoms';
+import { GuideRow } from './guide-row';
+import { TopicBanner } from './topic-banner';
+
+const ESTIMATED_ROW_HEIGHT = 128;
+
+export function GuidesScreen(): ReactNode {
+  const [query, setQuery] = useState('');
+  const [selectedTopic, setSelectedTopic] = useState<GuideTopic | null>(null);
+  const hasQuery = query.trim() !== '';
+  const topicGuides = GUIDES.filter(
+    ({ topic }) => selectedTopic === null || topic === selectedTopic,
+  );
+  const guides = hasQuery ? searchGuides(topicGuides, query) : topicGuides;
+  const emptyStateAction =
+    selectedTopic === null
+      ? { label: 'Show all guides', onPress: () => setQuery('') }
+      : { label: 'Search all topics', onPress: () => setSelectedTopic(null) };
+
+  return (
+    <Screen>
+      <NavigationHeader title="Guides" />
+      <SearchField label="Search guides" value={query} onChange={setQuery} style={styles.search} />
+      <ChipRow>
+        <Chip
+          role="radio"
+          label="All"
+          isSelected={selectedTopic === null}
+          onPress={() => setSelectedTopic(null)}
+        />
+        {GUIDE_TOPICS.map((topic) => (
+          <Chip
+            key={topic}
+            role="radio"
+            label={GUIDE_TOPIC_LABELS[topic]}
+            isSelected={topic === selectedTopic}
+            onPress={() => setSelectedTopic(topic)}
+          />
+        ))}
+      </ChipRow>
+      {guides.length > 0 ? (
+        <GuideList
+          guides={guides}
+          hasTopicBanners={!hasQuery}
+          scrollResetKey={`${selectedTopic}:${query}`}
+        />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            artwork={<IconArtwork icon={SearchX} />}
+            title="No guides found"
+            message="Try a fabric, a garment or a problem, like wool, jeans or stains."
+            action={emptyStateAction}
+          />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
+
+interface GuideListProps {
+  guides: readonly Guide[];
+  /** Shows a banner above the first guide of each topic. */
+  hasTopicBanners: boolean;
+  scrollResetKey: string;
+}
+
+function GuideList({ guides, hasTopicBanners, scrollResetKey }: GuideListProps): ReactNode {
+  const router = useRouter();
+  const readGuideIds = getReadGuideIds(useAtomValue(guideProgressAtom));
+  const listRef = useListScrollReset(scrollResetKey);
+  const paddingBottom = useScrollEndPadding();
+
+  const renderGuide = ({ item: guide }: { item: Guide }): ReactNode => (
+    <>
+      {hasTopicBanners && guide.id === GUIDE_IDS_BY_TOPIC[guide.topic][0] && (
+        <TopicBanner topic={guide.topic} readGuideIds={readGuideIds} />
+      )}
+      <GuideRow
+        guide={guide}
+        isRead={readGuideIds.has(guide.id)}
+        onPress={() => router.navigate(`/guides/${guide.id}`)}
+      />
+    </>
+  );
+  return (
+    <LegendList
+      ref={listRef}
+      data={guides}
+      keyExtractor={(guide) => guide.id}
+      renderItem={renderGuide}
+      extraData={renderGuide}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      recycleItems
+      maintainVisibleContentPosition={false}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={{
+        paddingLeft: SCREEN_MARGIN,
+        paddingRight: SCREEN_MARGIN,
+        paddingBottom,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 8 },
+  list: { flex: 1 },
+});
