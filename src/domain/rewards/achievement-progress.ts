@@ -1,3 +1,5 @@
+import { formatDate } from '../dates/format-date';
+import { toLocalDate, type LocalDate } from '../dates/local-date';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { ACHIEVEMENT_RULES } from './achievement-rules';
 import { ACHIEVEMENTS, type Achievement } from './achievements';
@@ -5,7 +7,7 @@ import { ACHIEVEMENTS, type Achievement } from './achievements';
 export interface AchievementProgress {
   achievement: Achievement;
   /** Null while the achievement is locked. */
-  unlockedAt: string | null;
+  unlockedOn: LocalDate | null;
   /** The rule's value, limited to `threshold`; always `threshold` after the unlock. */
   currentValue: number;
   /** `currentValue / threshold`. */
@@ -13,16 +15,20 @@ export interface AchievementProgress {
 }
 
 export function listAchievementProgress(wardrobe: Wardrobe): AchievementProgress[] {
-  const unlockTimesById = new Map(
-    wardrobe.unlocks.map((unlock) => [unlock.achievementId, unlock.unlockedAt]),
+  const unlockDatesById = new Map(
+    wardrobe.unlocks.map((unlock) => [unlock.achievementId, toLocalDate(unlock.unlockedAt)]),
   );
   return ACHIEVEMENTS.map((achievement) => {
     const { id, ruleKey, threshold } = achievement;
-    const unlockedAt = unlockTimesById.get(id) ?? null;
+    const unlockedOn = unlockDatesById.get(id) ?? null;
     const currentValue =
-      unlockedAt === null ? Math.min(ACHIEVEMENT_RULES[ruleKey](wardrobe), threshold) : threshold;
-    return { achievement, unlockedAt, currentValue, fraction: currentValue / threshold };
+      unlockedOn === null ? Math.min(ACHIEVEMENT_RULES[ruleKey](wardrobe), threshold) : threshold;
+    return { achievement, unlockedOn, currentValue, fraction: currentValue / threshold };
   });
+}
+
+export function countUnlockedAchievements(progressList: readonly AchievementProgress[]): number {
+  return progressList.filter((progress) => progress.unlockedOn !== null).length;
 }
 
 /** Returns the locked achievement with the highest `fraction`; of equal ones, the first. */
@@ -30,6 +36,17 @@ export function findNextAchievement(
   progressList: readonly AchievementProgress[],
 ): AchievementProgress | undefined {
   return progressList
-    .filter((progress) => progress.unlockedAt === null)
+    .filter((progress) => progress.unlockedOn === null)
     .sort((first, second) => second.fraction - first.fraction)[0];
+}
+
+/** Returns "7 of 10" while locked, and the unlock date afterward. */
+export function formatAchievementStatus({
+  achievement,
+  unlockedOn,
+  currentValue,
+}: AchievementProgress): string {
+  return unlockedOn === null
+    ? `${currentValue} of ${achievement.threshold}`
+    : formatDate(unlockedOn);
 }

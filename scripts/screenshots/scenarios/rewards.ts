@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test';
+
+import { scrollDown } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const END_OFFSET = 20_000;
+
+function createScrolledScenario(name: string, path: string, distancePixels: number): Scenario {
+  return { name, path, steps: (page) => scrollDown(page, distancePixels) };
+}
+
+function createSheetScenario(name: string, buttonName: RegExp): Scenario {
+  return {
+    name,
+    path: '/achievements',
+    steps: (page) => page.getByRole('button', { name: buttonName }).click(),
+  };
+}
+
+function createSearchScenario(name: string, query: string): Scenario {
+  return {
+    name,
+    path: '/guides',
+    steps: (page) => page.getByRole('searchbox', { name: 'Search guides' }).fill(query),
+  };
+}
+
+async function finishGuide(page: Page, expectedText: string): Promise<void> {
+  await scrollDown(page, END_OFFSET);
+  await page.getByText(expectedText).waitFor();
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'achievements-empty', path: '/achievements', fixture: 'empty' },
+  { name: 'achievements-full', path: '/achievements' },
+  createScrolledScenario('achievements-wear', '/achievements', 850),
+  createScrolledScenario('achievements-repeat-wear', '/achievements', 1550),
+  createScrolledScenario('achievements-end', '/achievements', END_OFFSET),
+  createSheetScenario('achievements-unlocked-sheet', /^Old friend/),
+  createSheetScenario('achievements-locked-sheet', /^Frequent flyer/),
+  createSheetScenario('achievements-levels-sheet', /^Level/),
+  {
+    name: 'achievements-unlock-toast',
+    path: '/guides/first-capsule',
+    fixture: 'empty',
+    steps: (page) => finishGuide(page, 'Achievement unlocked'),
+  },
+  { name: 'guides-full', path: '/guides' },
+  createScrolledScenario('guides-scrolled', '/guides', 2500),
+  createSearchScenario('guides-search', 'wool'),
+  createSearchScenario('guides-no-results', 'spacesuit'),
+  { name: 'guide-start', path: '/guides/first-capsule' },
+  createScrolledScenario('guide-garments', '/guides/carry-on-week', 560),
+  createScrolledScenario('guide-swatches', '/guides/neutrals', 480),
+  createScrolledScenario('guide-care-symbols', '/guides/care-labels', 480),
+  { name: 'guide-end', path: '/guides/ironing', steps: (page) => finishGuide(page, 'Guide read') },
+  {
+    name: 'guide-failed-write',
+    path: '/guides/ironing',
+    fault: 'failed-write',
+    steps: (page) => finishGuide(page, 'Mark as read'),
+  },
+  { name: 'guide-not-found', path: '/guides/unknown', fixture: 'empty' },
+];

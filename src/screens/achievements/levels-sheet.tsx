@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { ListCard } from '../../components/layout/card';
+import { Sheet } from '../../components/overlays/sheet';
+import { LevelEmblem } from '../../components/rewards/level-emblem';
+import { LEVELS } from '../../domain/rewards/levels';
+import { ACTION_POINTS } from '../../domain/rewards/points';
+import { formatCount } from '../../domain/text/format-count';
+
+const POINTS_BY_ACTION_LABEL = {
+  'Create an outfit': ACTION_POINTS.createOutfit,
+  'Finish a capsule': ACTION_POINTS.finishCapsule,
+  'Add an item': ACTION_POINTS.addItem,
+  'Complete a packing list': ACTION_POINTS.completePackingList,
+  'Read a guide': ACTION_POINTS.readGuide,
+};
+
+interface LevelsSheetProps {
+  points: number;
+  onClose: () => void;
+}
+
+export function LevelsSheet({ points, onClose }: LevelsSheetProps): ReactNode {
+  return (
+    <Sheet title="Levels and points" onClose={onClose}>
+      <ListCard>
+        {LEVELS.map((level) => (
+          <View key={level.number} accessible style={styles.row}>
+            <LevelEmblem level={level} size={36} isLocked={points < level.minPoints} />
+            <View style={styles.columns}>
+              <AppText variant="bodyMedium">{level.name}</AppText>
+              <AppText variant="small" color="textSecondary">
+                {formatCount(level.minPoints, 'point')}
+              </AppText>
+            </View>
+          </View>
+        ))}
+      </ListCard>
+      <ListCard>
+        {Object.entries(POINTS_BY_ACTION_LABEL).map(([label, actionPoints]) => (
+          <View key={label} accessible style={styles.row}>
+            <AppText style={styles.label}>{label}</AppText>
+            <AppText variant="bodyStrong" color="accent">
+              +{actionPoints}
+            </AppText>
+          </View>
+        ))}
+      </ListCard>
+      <AppText variant="small" color="textSecondary">
+        Achievements add points of their own, mostly for wearing and planning. Whatever you earn is
+        yours to keep.
+      </AppText>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 44, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  label: { flex: 1 },
+});
