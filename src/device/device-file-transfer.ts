@@ -1,0 +1,114 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+import type { ExportFile, FilePickResult, FileTransfer } from '../services/file-transfer';
+import { createUniqueDirectory, deleteIfExists } from './directories';
+
+const COPY_CHUNK_BYTE_COUNT = 4 * 1024 * 1024;
+/** The codes with which `pickDirectoryAsync` rejects on iOS and on Android. */
+const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+
+function getTransferDirectory(): Directory {
+  return new Directory(Paths.cache, 'transfers');
+}
+
+async function readFileBytes(file: File, offset: number, length: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+async function pickFile(): Promise<FilePickResult> {
+  // Android providers disagree on MIME types, so the caller validates the content instead.
+  const { result: pickedFile } = await File.pickFileAsync({ mimeTypes: '*/*' });
+  if (!pickedFile) return { status: 'cancelled' };
+
+  // iOS returns a temporary copy. Android returns the user's own document, under an opaque URI:
+  // only a copy into a directory has the document's name.
+  const directory = createUniqueDirectory(getTransferDirectory());
+  await (Platform.OS === 'ios' ? pickedFile.move(directory) : pickedFile.copy(directory));
+  const [file] = directory.list();
+  if (!(file instanceof File)) throw new Error(`${pickedFile.uri} is not a file`);
+
+  return {
+    status: 'picked',
+    file: {
+      name: file.name,
+      byteCount: file.size,
+      readBytes: (offset, length) => readFileBytes(file, offset, length),
+    },
+  };
+}
+
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (CANCELLATION_CODES.includes((error as { code?: unknown }).code)) return null;
+    throw error;
+  }
+}
+
+/** Returns `fileName`, numbered as in `name (2).zip` when `directory` already contains it. */
+function findUnusedFileName(directory: Directory, fileName: string): string {
+  const usedNames = new Set(directory.list().map((entry) => entry.name));
+  let candidateName = fileName;
+  for (let copyNumber = 2; usedNames.has(candidateName); copyNumber += 1) {
+    candidateName = fileName.replace(/(\.\w+)?$/, ` (${copyNumber})$1`);
+  }
+  return candidateName;
+}
+
+/** `File.copy` cannot write into an existing Android document, so this copies through handles. */
+async function copyFileContent(sourceFile: File, destinationFile: File): Promise<void> {
+  const handle = destinationFile.open(FileMode.WriteOnly);
+  try {
+    let offset = 0;
+    let chunk = await readFileBytes(sourceFile, offset, COPY_CHUNK_BYTE_COUNT);
+    while (chunk.length > 0) {
+      await handle.writeBytes(chunk);
+      offset += chunk.length;
+      chunk = await readFileBytes(sourceFile, offset, COPY_CHUNK_BYTE_COUNT);
+    }
+  } finally {
+    handle.close();
+  }
+}
+
+async function createExportFile(fileName: string, mimeType: string): Promise<ExportFile> {
+  const exportDirectory = createUniqueDirectory(getTransferDirectory());
+  const file = new File(exportDirectory, fileName);
+  file.create();
+
+  return {
+    appendBytes: (bytes) => file.write(bytes, { append: true }),
+    async saveToDirectory() {
+      const directory = await pickDirectory();
+      if (!directory) return 'cancelled';
+      const savedFile = directory.createFile(findUnusedFileName(directory, fileName), mimeType);
+      try {
+        await copyFileContent(file, savedFile);
+      } catch (error) {
+        deleteIfExists(savedFile);
+        throw error;
+      }
+      return 'saved';
+    },
+    shareFile: () => shareAsync(file.uri, { mimeType }),
+    deleteFile: async () => deleteIfExists(exportDirectory),
+  };
+}
+
+export const deviceFileTransfer: FileTransfer = {
+  pickFile,
+  createExportFile,
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  deleteCachedFiles: async () => deleteIfExists(getTransferDirectory()),
+};

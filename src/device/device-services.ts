@@ -1,0 +1,24 @@
+import { v4 as generateUuid } from 'uuid';
+
+import type { Services } from '../services/services';
+import { createDeviceDatabase } from './device-database';
+import { deviceFileTransfer } from './device-file-transfer';
+import { deviceHaptics } from './device-haptics';
+import { deviceOperatingSystem } from './device-operating-system';
+import { devicePhotoPicker } from './device-photo-picker';
+import { createDevicePhotoStore } from './device-photo-store';
+import { deviceReminderScheduler } from './device-reminder-scheduler';
+
+export function createDeviceServices(): Services {
+  return {
+    database: createDeviceDatabase(),
+    photoPicker: devicePhotoPicker,
+    photoStore: createDevicePhotoStore(),
+    fileTransfer: deviceFileTransfer,
+    reminderScheduler: deviceReminderScheduler,
+    haptics: deviceHaptics,
+    clock: { getCurrentTime: () => new Date() },
+    idGenerator: { generateId: () => generateUuid() },
+    operatingSystem: deviceOperatingSystem,
+  };
+}
