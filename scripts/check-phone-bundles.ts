@@ -1,0 +1,27 @@
+import { globSync, readFileSync } from 'node:fs';
+
+const PLATFORMS = ['ios', 'android'];
+const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|scripts|tests|node_modules\/(sql\.js|idb-keyval))\//;
+const APP_MODULE_PATTERN = /^\/?src\/wardrobe-app\.tsx$/;
+
+/** Returns the project-relative paths in the source maps that `npm run export:phone` wrote. */
+function readModulePaths(platform: string): string[] {
+  return globSync(`dist/_expo/static/js/${platform}/*.map`).flatMap(
+    (sourceMapPath) =>
+      (JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] }).sources,
+  );
+}
+
+for (const platform of PLATFORMS) {
+  const modulePaths = readModulePaths(platform);
+  if (!modulePaths.some((modulePath) => APP_MODULE_PATTERN.test(modulePath))) {
+    throw new Error(`No ${platform} source map in dist/ lists src/wardrobe-app.tsx`);
+  }
+  const developmentPaths = modulePaths.filter((modulePath) =>
+    DEVELOPMENT_MODULE_PATTERN.test(modulePath),
+  );
+  if (developmentPaths.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${developmentPaths.join(', ')}`);
+  }
+  console.log(`${platform}: ${modulePaths.length} modules, none from dev/, scripts/ or tests/`);
+}
