@@ -18,3 +18,8 @@ export async function scrollDown(page: Page, distancePixels: number): Promise<vo
   await page.mouse.move(width / 2, height * 0.65);
   await page.mouse.wheel(0, distancePixels);
 }
+
+/** Clicks the button with each exact accessible name, in order. */
+export async function pressButtons(page: Page, ...names: string[]): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+}
