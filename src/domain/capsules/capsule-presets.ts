@@ -10,6 +10,8 @@ export const CAPSULE_PRESET_LABELS: Record<CapsulePreset, string> = {
   travel: 'Travel',
 };
 
+const DEFAULT_DRESS_PERCENT = 10;
+
 const TARGETS_WITH_DRESSES: Record<CapsulePreset, CategoryTargets> = {
   everyday: { tops: 35, bottoms: 20, dresses: 10, outerwear: 15, shoes: 15, bags: 5 },
   work: { tops: 30, bottoms: 20, dresses: 15, outerwear: 15, shoes: 10, bags: 5, accessories: 5 },
@@ -38,4 +40,15 @@ export function findPreset(categoryTargets: CategoryTargets): CapsulePreset | un
       (category) => (presetTargets[category] ?? 0) === (categoryTargets[category] ?? 0),
     );
   });
+}
+
+/** A preset changes to its other variant. In custom targets, only `dresses` changes. */
+export function setDressTarget(
+  categoryTargets: CategoryTargets,
+  hasDresses: boolean,
+): CategoryTargets {
+  const preset = findPreset(categoryTargets);
+  return preset
+    ? getPresetTargets(preset, hasDresses)
+    : { ...categoryTargets, dresses: hasDresses ? DEFAULT_DRESS_PERCENT : 0 };
 }

@@ -1,4 +1,4 @@
-import { formatDate, formatDuration, formatElapsedTime } from '../dates/format-date';
+import { formatDate, formatDuration } from '../dates/format-date';
 import { countDaysBetween, type LocalDate } from '../dates/local-date';
 import { formatCount } from '../text/format-count';
 import type { PackingDates } from './generate-rows';
@@ -10,7 +10,6 @@ import {
   type PackingRow,
 } from './packing-list';
 import { countCheckedRows, groupRows } from './packing-rows';
-import { getScheduleStatus } from './packing-schedule';
 
 /** Returns "June 1–5" or "Jun 28 – Jul 3", with the year unless it is the year of `today`. */
 export function formatDateRange({ startDate, endDate }: PackingDates, today: LocalDate): string {
@@ -39,29 +38,23 @@ export function formatPackingSummary(packingList: PackingList, today: LocalDate)
   ].join(' · ');
 }
 
-/** Returns "In 10 days", "Tomorrow", "Day 2 of 5" or "3 months ago". */
-export function formatSchedule(dates: PackingDates, today: LocalDate): string {
-  const { startDate, endDate } = dates;
-  switch (getScheduleStatus(dates, today)) {
-    case 'upcoming': {
-      const dayCount = countDaysBetween(today, startDate);
-      return dayCount === 1 ? 'Tomorrow' : `In ${formatDuration(dayCount)}`;
-    }
-    case 'current': {
-      const dayNumber = countDaysBetween(startDate, today) + 1;
-      return `Day ${dayNumber} of ${countDaysBetween(startDate, endDate) + 1}`;
-    }
-    case 'past':
-      return formatElapsedTime(endDate, today);
-  }
+/** Returns "In 10 days", "Tomorrow" or "Day 2 of 5". `today` must not be after `endDate`. */
+export function formatSchedule({ startDate, endDate }: PackingDates, today: LocalDate): string {
+  const dayIndex = countDaysBetween(startDate, today);
+  if (dayIndex >= 0) return `Day ${dayIndex + 1} of ${countDaysBetween(startDate, endDate) + 1}`;
+  return dayIndex === -1 ? 'Tomorrow' : `In ${formatDuration(-dayIndex)}`;
 }
 
 export function formatPackingProgress(rows: readonly PackingRow[]): string {
   return `${countCheckedRows(rows)} of ${rows.length} packed`;
 }
 
-function formatRowLine({ checked, label, qty }: PackingRow): string {
-  return `[${checked ? 'x' : ' '}] ${label}${qty > 1 ? ` ×${qty}` : ''}`;
+export function formatRowLabel({ label, qty }: Pick<PackingRow, 'label' | 'qty'>): string {
+  return qty > 1 ? `${label} ×${qty}` : label;
+}
+
+function formatRowLine(row: PackingRow): string {
+  return `[${row.checked ? 'x' : ' '}] ${formatRowLabel(row)}`;
 }
 
 /** Returns the whole list as plain text, for sharing. */

@@ -92,7 +92,7 @@ export function updatePackingList(
   wardrobe: Wardrobe,
   packingListId: string,
   fields: PackingListFields,
-): TransitionResult {
+): TransitionResult<PackingList> {
   const packingList = findPackingList(wardrobe, packingListId);
   if (!packingList) return PACKING_LIST_NOT_FOUND;
   const dayOffset = countDaysBetween(packingList.startDate, fields.startDate);
@@ -102,8 +102,10 @@ export function updatePackingList(
     if (date > fields.endDate) return { ...plannedOutfit, date, packingListId: null };
     return dayOffset === 0 ? plannedOutfit : { ...plannedOutfit, date };
   });
+  const updatedList = { ...packingList, ...fields };
   return acceptTransition(
-    replacePackingList({ ...wardrobe, plannedOutfits }, { ...packingList, ...fields }),
+    replacePackingList({ ...wardrobe, plannedOutfits }, updatedList),
+    updatedList,
   );
 }
 

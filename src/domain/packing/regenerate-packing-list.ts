@@ -15,7 +15,7 @@ import { findPackingList, PACKING_LIST_NOT_FOUND, savePackingList } from './save
 export type RegenerationMode = 'keepCustomRows' | 'replaceAllRows';
 
 /** True for a row that the user typed, renamed, linked or added from the closet. */
-export function isCustomRow(row: PackingRow): boolean {
+function isCustomRow(row: PackingRow): boolean {
   return row.origin !== 'generated';
 }
 

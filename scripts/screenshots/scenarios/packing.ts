@@ -1,0 +1,113 @@
+import type { Page } from '@playwright/test';
+
+import { pressButtons, scrollDown } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const CHECKLIST_PATH = '/packing/packing-list-lisbon';
+const NEW_PATH = '/packing/new';
+
+async function openPackingSegment(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Packing' }).click();
+}
+
+async function fillBeachForm(page: Page): Promise<void> {
+  await page.getByRole('textbox', { name: 'Name' }).fill('Algarve');
+  for (const name of ['Beach', 'Hot']) await page.getByRole('radio', { name }).click();
+  await pressButtons(page, '23', '27');
+}
+
+function createChecklistScenario(state: string, ...buttonNames: string[]): Scenario {
+  return {
+    name: `checklist-${state}`,
+    path: CHECKLIST_PATH,
+    steps: (page) => pressButtons(page, ...buttonNames),
+  };
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'packing-full', path: '/plan', steps: openPackingSegment },
+  { name: 'packing-empty', path: '/plan', fixture: 'empty', steps: openPackingSegment },
+  {
+    name: 'packing-current',
+    path: '/plan',
+    steps: async (page) => {
+      await openPackingSegment(page);
+      await pressButtons(page, 'New trip');
+      await fillBeachForm(page);
+      await pressButtons(page, '21', 'Generate list', 'Back');
+    },
+  },
+  { name: 'packing-long-text', path: '/plan', fixture: 'long-text', steps: openPackingSegment },
+  { name: 'packing-form-new', path: NEW_PATH },
+  { name: 'packing-form-dates', path: NEW_PATH, steps: fillBeachForm },
+  {
+    name: 'packing-form-date-error',
+    path: NEW_PATH,
+    steps: (page) => pressButtons(page, '27', '25'),
+  },
+  {
+    name: 'packing-form-years',
+    path: `${CHECKLIST_PATH}/duplicate`,
+    steps: (page) => pressButtons(page, 'Year, 2027'),
+  },
+  { name: 'packing-form-duplicate', path: `${CHECKLIST_PATH}/duplicate` },
+  {
+    name: 'packing-form-regenerate',
+    path: `${CHECKLIST_PATH}/edit`,
+    steps: async (page) => {
+      await page.getByRole('radio', { name: 'Cold' }).click();
+      await pressButtons(page, 'Save trip');
+    },
+  },
+  createChecklistScenario('partial'),
+  { name: 'checklist-scrolled', path: CHECKLIST_PATH, steps: (page) => scrollDown(page, 620) },
+  {
+    name: 'checklist-generated',
+    path: NEW_PATH,
+    steps: async (page) => {
+      await fillBeachForm(page);
+      await pressButtons(page, 'Generate list');
+    },
+  },
+  { name: 'checklist-complete', path: '/packing/packing-list-vermont' },
+  {
+    name: 'checklist-empty',
+    path: '/packing/packing-list-vermont',
+    steps: async (page) => {
+      await pressButtons(page, 'Edit clothes');
+      const deleteButtons = page.getByRole('button', { name: /^Delete / });
+      while ((await deleteButtons.count()) > 0) await deleteButtons.first().dispatchEvent('click');
+      await pressButtons(page, 'Done editing');
+    },
+  },
+  { name: 'checklist-long-text', path: CHECKLIST_PATH, fixture: 'long-text' },
+  { name: 'checklist-not-found', path: '/packing/missing' },
+  createChecklistScenario('editing', 'Edit clothes', 'Delete Pleated skirt'),
+  createChecklistScenario('row-menu', 'Options for Oxford shirt'),
+  createChecklistScenario('menu', 'Trip options'),
+  createChecklistScenario('delete', 'Trip options', 'Delete trip'),
+  createChecklistScenario('add-menu', 'Add to list'),
+  createChecklistScenario('add-items', 'Add to list', 'Closet items'),
+  createChecklistScenario('add-outfit', 'Add to list', 'An outfit'),
+  createChecklistScenario('add-capsule', 'Add to list', 'A capsule'),
+  {
+    name: 'packing-row-error',
+    path: `${CHECKLIST_PATH}/row`,
+    steps: (page) => pressButtons(page, 'Save row'),
+  },
+  { name: 'packing-row-linked', path: `${CHECKLIST_PATH}/row?rowId=packing-list-lisbon-row-0` },
+  { name: 'default-rows-empty', path: '/packing/defaults' },
+  {
+    name: 'default-rows-full',
+    path: '/packing/defaults',
+    steps: async (page) => {
+      const labelInput = page.getByRole('textbox', { name: 'What to pack' });
+      await pressButtons(page, 'Add a row');
+      await labelInput.fill('Running kit');
+      await pressButtons(page, 'Add another');
+      await page.getByRole('radio', { name: 'Toiletries' }).click();
+      await labelInput.fill('Contact lenses');
+      await pressButtons(page, 'Increase quantity', 'Save row');
+    },
+  },
+];

@@ -1,0 +1,1 @@
+export { EditCapsuleScreen as default } from '../../../../screens/plan/capsules/capsule-editor-screen';

@@ -1,0 +1,1 @@
+export { NewCapsuleScreen as default } from '../../../screens/plan/capsules/capsule-editor-screen';

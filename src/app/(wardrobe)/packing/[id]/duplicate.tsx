@@ -1,0 +1,1 @@
+export { DuplicatePackingListScreen as default } from '../../../../screens/plan/packing/packing-form-screens';

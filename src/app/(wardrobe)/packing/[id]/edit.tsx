@@ -1,0 +1,1 @@
+export { EditPackingListScreen as default } from '../../../../screens/plan/packing/packing-form-screens';

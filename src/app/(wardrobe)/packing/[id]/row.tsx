@@ -1,0 +1,1 @@
+export { PackingRowEditorScreen as default } from '../../../../screens/plan/packing/row-editor-screens';

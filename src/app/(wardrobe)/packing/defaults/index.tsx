@@ -1,0 +1,1 @@
+export { DefaultRowsScreen as default } from '../../../../screens/plan/packing/default-rows-screen';

@@ -1,0 +1,1 @@
+export { DefaultRowEditorScreen as default } from '../../../../screens/plan/packing/row-editor-screens';

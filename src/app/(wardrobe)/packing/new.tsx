@@ -1,0 +1,1 @@
+export { NewPackingListScreen as default } from '../../../screens/plan/packing/packing-form-screens';

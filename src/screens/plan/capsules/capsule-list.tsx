@@ -1,0 +1,41 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '../../../components/layout/empty-state';
+import { ScreenScrollView } from '../../../components/layout/screen';
+import type { Capsule } from '../../../domain/capsules/capsule';
+import { compareByNewest } from '../../../domain/items/sort-items';
+import { CardList } from '../card-list';
+import { CapsuleArtwork } from './capsule-artwork';
+import { CapsuleCard } from './capsule-card';
+
+interface CapsuleListProps {
+  capsules: readonly Capsule[];
+  emptyTitle: string;
+  onCapsulePress: (capsule: Capsule) => unknown;
+}
+
+export function CapsuleList({ capsules, emptyTitle, onCapsulePress }: CapsuleListProps): ReactNode {
+  const router = useRouter();
+  if (capsules.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          artwork={<CapsuleArtwork />}
+          title={emptyTitle}
+          message="A capsule is a small set of your clothes that all go together."
+          action={{ label: 'Plan a capsule', onPress: () => router.navigate('/capsules/new') }}
+        />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <CardList
+      entries={[...capsules].sort(compareByNewest)}
+      estimatedEntryHeight={300}
+      renderEntry={(capsule) => (
+        <CapsuleCard capsule={capsule} onPress={() => onCapsulePress(capsule)} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Stepper } from '../../../components/controls/stepper';
+import { FieldError, FormField } from '../../../components/forms/form-field';
+import { calculateTargetItemCounts } from '../../../domain/capsules/capsule-balance';
+import {
+  calculateRemainingPercent,
+  type CategoryTargets,
+} from '../../../domain/capsules/capsule-fields';
+import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/items/category';
+import { formatCount } from '../../../domain/text/format-count';
+import { CategoryIllustration } from './category-illustration';
+
+const PERCENT_STEP = 5;
+
+interface CategoryTargetsFieldProps {
+  targetCount: number;
+  categoryTargets: CategoryTargets;
+  onChange: (categoryTargets: CategoryTargets) => void;
+}
+
+export function CategoryTargetsField({
+  targetCount,
+  categoryTargets,
+  onChange,
+}: CategoryTargetsFieldProps): ReactNode {
+  const itemCounts = calculateTargetItemCounts({ targetCount, categoryTargets });
+  return (
+    <FormField label="Category targets">
+      {CATEGORIES.map((category) => {
+        const itemCount = itemCounts.get(category) ?? 0;
+        return (
+          <View key={category} style={styles.row}>
+            <CategoryIllustration category={category} />
+            <View style={styles.text}>
+              <AppText variant="smallMedium">{CATEGORY_LABELS[category]}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {itemCount === 0 ? 'None' : formatCount(itemCount, 'piece')}
+              </AppText>
+            </View>
+            <Stepper
+              label={`${category} target`}
+              value={categoryTargets[category] ?? 0}
+              minValue={0}
+              maxValue={100}
+              step={PERCENT_STEP}
+              unit="%"
+              onChange={(percent) => onChange({ ...categoryTargets, [category]: percent })}
+            />
+          </View>
+        );
+      })}
+    </FormField>
+  );
+}
+
+function formatRemainingPercent(remainingPercent: number): string {
+  if (remainingPercent === 0) return 'Targets add up to 100%';
+  return remainingPercent > 0
+    ? `${remainingPercent}% left to assign`
+    : `${-remainingPercent}% too much`;
+}
+
+interface TargetRemainderProps {
+  categoryTargets: CategoryTargets;
+  errorMessage?: string;
+}
+
+export function TargetRemainder({
+  categoryTargets,
+  errorMessage,
+}: TargetRemainderProps): ReactNode {
+  const remainingPercent = calculateRemainingPercent(categoryTargets);
+  const remainderText = formatRemainingPercent(remainingPercent);
+  if (errorMessage !== undefined)
+    return <FieldError message={`${errorMessage}: ${remainderText}`} />;
+  return (
+    <AppText
+      aria-live="polite"
+      variant={remainingPercent === 0 ? 'small' : 'smallStrong'}
+      color={remainingPercent === 0 ? 'textSecondary' : 'error'}
+      align="center"
+    >
+      {remainderText}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  text: { flexGrow: 1, paddingLeft: 10 },
+});

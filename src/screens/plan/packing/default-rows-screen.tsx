@@ -1,0 +1,118 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
+import { IconButton } from '../../../components/controls/icon-button';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { ListRow } from '../../../components/layout/list-row';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { createThemedStyles } from '../../../components/theme/theme';
+import {
+  deleteDefaultRow,
+  insertDefaultRow,
+} from '../../../domain/packing/default-row-transitions';
+import { formatRowLabel } from '../../../domain/packing/format-packing-list';
+import {
+  PACKING_SECTION_LABELS,
+  type DefaultPackingRow,
+} from '../../../domain/packing/packing-list';
+import { useAppActions } from '../../../state/use-app-actions';
+import { defaultPackingRowsAtom } from '../../../state/wardrobe-atoms';
+import { CardList } from '../card-list';
+import { PackingArtwork } from './packing-artwork';
+
+export function DefaultRowsScreen(): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const rows = useAtomValue(defaultPackingRowsAtom);
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="display">
+        Always pack
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        These join every new packing list.
+      </AppText>
+    </View>
+  );
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Add a row"
+          icon={Plus}
+          onPress={() => router.navigate('/packing/defaults/row')}
+        />
+      }
+    >
+      <NavigationHeader />
+      {rows.length === 0 ? (
+        <ScreenScrollView>
+          <EmptyState
+            artwork={<PackingArtwork />}
+            title="Always pack"
+            message="Add what you never travel without, and it joins every new packing list."
+          />
+        </ScreenScrollView>
+      ) : (
+        <CardList
+          entries={rows}
+          header={header}
+          estimatedEntryHeight={64}
+          renderEntry={(row) => <DefaultRow row={row} />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function DefaultRow({ row }: { row: DefaultPackingRow }): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const { commitWithUndo } = useAppActions();
+
+  function handleDeletePress(): Promise<unknown> {
+    return commitWithUndo((wardrobe) => deleteDefaultRow(wardrobe, row.id), {
+      message: `Deleted ${row.label}`,
+      undo: insertDefaultRow,
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.rowContent}>
+        <ListRow
+          label={formatRowLabel(row)}
+          description={PACKING_SECTION_LABELS[row.section]}
+          hasChevron={false}
+          onPress={() => router.navigate(`/packing/defaults/row?rowId=${row.id}`)}
+        />
+      </View>
+      <IconButton
+        icon={Trash}
+        label={`Delete ${row.label}`}
+        variant="plain"
+        onPress={handleDeletePress}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { paddingBottom: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  rowContent: { flex: 1 },
+}));

@@ -1,0 +1,130 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+
+import { AppText } from '../../../components/app-text';
+import { DateRangeField } from '../../../components/calendar/date-range-field';
+import { Button } from '../../../components/controls/button';
+import { SegmentedControl } from '../../../components/controls/segmented-control';
+import { FormField } from '../../../components/forms/form-field';
+import { ControlledTextField } from '../../../components/forms/text-field';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { formatDateRange, formatNightCount } from '../../../domain/packing/format-packing-list';
+import {
+  DATE_ORDER_MESSAGE,
+  isDateOrderValid,
+  packingListFieldsSchema,
+  type PackingListFields,
+  type PackingListInput,
+} from '../../../domain/packing/packing-fields';
+import { CLIMATE_LABELS, CLIMATES, type PackingList } from '../../../domain/packing/packing-list';
+import { MAX_NAME_LENGTH } from '../../../domain/wardrobe/field-schemas';
+import type { Transition } from '../../../domain/wardrobe/transition';
+import { todayAtom } from '../../../state/app-store';
+import { useAppActions } from '../../../state/use-app-actions';
+import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
+import { TripTypeField } from './trip-type-field';
+
+interface PackingListFormProps {
+  title: string;
+  submitLabel: string;
+  defaultValues: PackingListInput;
+  /** False hides the `tripType` and `climate` fields. */
+  hasTemplateFields?: boolean;
+  createTransition: (fields: PackingListFields) => Transition<PackingList>;
+  onSaved: (packingList: PackingList) => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+export function PackingListForm({
+  title,
+  submitLabel,
+  defaultValues,
+  hasTemplateFields = true,
+  createTransition,
+  onSaved,
+  children,
+}: PackingListFormProps): ReactNode {
+  const today = useAtomValue(todayAtom);
+  const { commitTransition } = useAppActions();
+  const { control, handleSubmit } = useForm({
+    defaultValues,
+    resolver: valibotResolver(packingListFieldsSchema),
+  });
+  const { isDirty } = useFormState({ control });
+  const { discardSheet, disableGuard } = useUnsavedChangesGuard(isDirty);
+  const { field: tripType } = useController({ control, name: 'tripType' });
+  const { field: climate } = useController({ control, name: 'climate' });
+  const { field: startDate } = useController({ control, name: 'startDate' });
+  const { field: endDate } = useController({ control, name: 'endDate' });
+
+  const dates =
+    startDate.value !== null && endDate.value !== null
+      ? { startDate: startDate.value, endDate: endDate.value }
+      : null;
+  const hasValidDates = dates !== null && isDateOrderValid(dates);
+
+  async function saveFields(fields: PackingListFields): Promise<void> {
+    const result = await commitTransition(createTransition(fields));
+    if (result.status !== 'committed') return;
+    disableGuard();
+    onSaved(result.value);
+  }
+
+  const footer = (
+    <>
+      <AppText variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+        {hasValidDates
+          ? `${formatDateRange(dates, today)} · ${formatNightCount(dates)}`
+          : 'Pick the first and last day of your trip'}
+      </AppText>
+      <Button label={submitLabel} isDisabled={!hasValidDates} onPress={handleSubmit(saveFields)} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader title={title} backButton="close" />
+      <ScreenScrollView>
+        {children}
+        <ControlledTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Where are you going?"
+          autoCapitalize="words"
+          maxLength={MAX_NAME_LENGTH}
+          enterKeyHint="done"
+        />
+        {hasTemplateFields && (
+          <>
+            <TripTypeField value={tripType.value} onChange={tripType.onChange} />
+            <FormField label="Climate">
+              <SegmentedControl
+                label="Climate"
+                optionRole="radio"
+                options={CLIMATES}
+                optionLabels={CLIMATE_LABELS}
+                value={climate.value}
+                onChange={climate.onChange}
+              />
+            </FormField>
+          </>
+        )}
+        <DateRangeField
+          today={today}
+          value={{ startDate: startDate.value, endDate: endDate.value }}
+          errorMessage={dates !== null && !hasValidDates ? DATE_ORDER_MESSAGE : undefined}
+          onChange={(range) => {
+            startDate.onChange(range.startDate);
+            endDate.onChange(range.endDate);
+          }}
+        />
+      </ScreenScrollView>
+      {discardSheet}
+    </Screen>
+  );
+}

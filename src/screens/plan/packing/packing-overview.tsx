@@ -1,0 +1,77 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '../../../components/layout/card';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { SectionHeader } from '../../../components/layout/headers';
+import { ListRow } from '../../../components/layout/list-row';
+import { ScreenScrollView } from '../../../components/layout/screen';
+import { groupPackingLists, type ScheduleStatus } from '../../../domain/packing/packing-schedule';
+import { todayAtom } from '../../../state/app-store';
+import { packingListsAtom } from '../../../state/wardrobe-atoms';
+import { CardList } from '../card-list';
+import { PackingArtwork } from './packing-artwork';
+import { PackingListCard } from './packing-list-card';
+
+const STATUS_TITLES: Record<ScheduleStatus, string> = {
+  current: 'Traveling now',
+  upcoming: 'Upcoming',
+  past: 'Past trips',
+};
+
+export function PackingOverview(): ReactNode {
+  const router = useRouter();
+  const groups = groupPackingLists(useAtomValue(packingListsAtom), useAtomValue(todayAtom));
+  const openDefaultRows = (): void => router.navigate('/packing/defaults');
+
+  if (groups.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          artwork={<PackingArtwork />}
+          title="No trips yet"
+          message="Pick your dates and get a checklist made for the trip."
+          action={{ label: 'Plan a trip', onPress: () => router.navigate('/packing/new') }}
+          secondaryAction={{ label: 'Always pack', icon: Pin, onPress: openDefaultRows }}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  const entries = groups.flatMap(({ status, packingLists }) =>
+    packingLists.map((packingList, index) => ({
+      id: packingList.id,
+      groupTitle: index === 0 ? STATUS_TITLES[status] : null,
+      packingList,
+    })),
+  );
+  return (
+    <CardList
+      entries={entries}
+      estimatedEntryHeight={160}
+      renderEntry={({ groupTitle, packingList }) => (
+        <>
+          {groupTitle !== null && <SectionHeader title={groupTitle} />}
+          <PackingListCard packingList={packingList} />
+        </>
+      )}
+      footer={
+        <View style={styles.footer}>
+          <ListCard>
+            <ListRow
+              label="Always pack"
+              description="Things that join every new list"
+              icon={Pin}
+              onPress={openDefaultRows}
+            />
+          </ListCard>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingTop: 12 } });

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { CheckMark } from '../../components/check-mark';
+import { TextButton, type TextButtonProps } from '../../components/controls/text-button';
+import { ProgressBar } from '../../components/progress-bar';
+import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
+
+interface ProgressHeaderProps {
+  title: string;
+  subtitle: string;
+  progressText: string;
+  fraction: number;
+  action?: TextButtonProps;
+}
+
+/** The heading of a capsule or a packing list. */
+export function ProgressHeader({
+  title,
+  subtitle,
+  progressText,
+  fraction,
+  action,
+}: ProgressHeaderProps): ReactNode {
+  const isComplete = fraction === 1;
+  return (
+    <View>
+      <AppText role="heading" variant="display">
+        {title}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        {subtitle}
+      </AppText>
+      <View style={styles.progressRow}>
+        {isComplete && <CheckMark isChecked />}
+        <AppText
+          variant="smallStrong"
+          color={isComplete ? 'accent' : 'textPrimary'}
+          style={styles.progressText}
+        >
+          {progressText}
+        </AppText>
+        {action && <TextButton {...action} />}
+      </View>
+      <ProgressBar label={progressText} fraction={fraction} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  progressText: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+
+import { IconButton } from '../../components/controls/icon-button';
+import type { ListRowProps } from '../../components/layout/list-row';
+import { ActionSheet } from '../../components/overlays/action-sheet';
+import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
+import { useGoBack } from '../../components/use-go-back';
+import type { CommitResult } from '../../state/commit-transition';
+
+interface RecordMenuProps {
+  subject: 'Capsule' | 'Trip';
+  name: string;
+  /** Shown above the delete action. */
+  actions: readonly ListRowProps[];
+  deletionMessage: string;
+  onDelete: () => Promise<CommitResult<unknown>>;
+}
+
+/** The header menu of a capsule or a packing list. A confirmed deletion leaves the screen. */
+export function RecordMenu({
+  subject,
+  name,
+  actions,
+  deletionMessage,
+  onDelete,
+}: RecordMenuProps): ReactNode {
+  const goBack = useGoBack();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const noun = subject.toLowerCase();
+
+  async function handleDeletePress(): Promise<void> {
+    const result = await onDelete();
+    if (result.status === 'committed') goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={`${subject} options`}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <ActionSheet
+          title={name}
+          onClose={closeSheet}
+          actions={[
+            ...actions,
+            {
+              label: `Delete ${noun}`,
+              icon: Trash,
+              isDestructive: true,
+              onPress: () => setOpenSheet('deletion'),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'deletion' && (
+        <ConfirmationSheet
+          title={`Delete this ${noun}?`}
+          message={deletionMessage}
+          actions={[{ label: 'Delete', variant: 'destructive', onPress: handleDeletePress }]}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
