@@ -21,8 +21,8 @@ export interface ImportOptions extends ValueFormats {
 }
 
 export interface PreviewItem {
-  /** Index into `Table.rows`. Unlike `rowNumber`, it is unique in a sheet with one list per column. */
-  rowIndex: number;
+  /** Stable across mappings. `rowNumber` is not unique in a sheet with one list per column. */
+  id: string;
   rowNumber: number;
   fields: ItemFields;
 }
@@ -99,7 +99,11 @@ export function* convertTableInSteps(
     }
     const { rowNumber, sectionTitle } = row;
     const reader = new RowReader(texts);
-    items.push({ rowIndex, rowNumber, fields: readItem(reader, sectionTitle, context) });
+    items.push({
+      id: String(rowIndex),
+      rowNumber,
+      fields: readItem(reader, sectionTitle, context),
+    });
     for (const message of reader.warningMessages) warnings.push({ rowNumber, message });
   }
 

@@ -1,5 +1,5 @@
 import { compareCodeUnits, createSortKey } from '../../text/compare-text';
-import { isKnownHeader, scoreHeader } from '../mapping/headers';
+import { isKnownHeader, scoreHeader, splitCamelCase } from '../mapping/headers';
 import type { ColumnMapping, ImportField } from '../mapping/import-field';
 import { isCheckboxColumn } from '../mapping/score-values';
 import { isPlaceholder } from '../table/cell-text';
@@ -15,7 +15,7 @@ const ABBREVIATION = /\b(?:cpw|id|sku|url|rrp|msrp|usd|eur|gbp|uk|eu)\b|^./g;
 /** Returns "Store: " for a column named "STORE", and nothing for a column of notes. */
 function formatNotePrefix({ header }: Column): string {
   if (header === '' || (isKnownHeader(header) && scoreHeader(header, 'notes') > 0)) return '';
-  const label = header
+  const label = splitCamelCase(header)
     .toLowerCase()
     .replace(/[\s_]+/g, ' ')
     .replace(ABBREVIATION, (letters) => letters.toUpperCase());

@@ -13,6 +13,8 @@ interface Identity extends Garment {
   name: string;
 }
 
+const DEFAULT_GARMENT: Garment = { category: BLANK_ITEM_FIELDS.category, template: null };
+
 const SINGULAR_CATEGORY_NOUNS: Partial<Record<Category, string>> = {
   tops: 'top',
   dresses: 'dress',
@@ -79,9 +81,11 @@ export function readIdentity(
   }
   if (garment) return { name, ...garment };
 
-  const { category } = BLANK_ITEM_FIELDS;
+  const fallbackGarment =
+    resolveGarment({ name: reader.getText('notes'), categoryText: '', typeText: '' }) ??
+    DEFAULT_GARMENT;
   reader.addWarning(
-    `Couldn't tell the category of ${quoteExcerpt(name)}, so it goes in ${CATEGORY_LABELS[category]}.`,
+    `Couldn't be sure of the category of ${quoteExcerpt(name)}, so it goes in ${CATEGORY_LABELS[fallbackGarment.category]}.`,
   );
-  return { name, category, template: null };
+  return { name, ...fallbackGarment };
 }

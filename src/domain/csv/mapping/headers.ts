@@ -13,10 +13,10 @@ const HEADER_PHRASES: Record<ImportField, string> = {
   pattern: 'pattern, print, muster, motif',
   seasons: 'season, seasonality, weather, time of year, saison, temporada',
   material: `material, fabric, composition, fiber, fibre, textile, made of, stoff, matiere`,
-  brand:
-    'brand, brand name, designer, maker, make, manufacturer, label, marke, marque, marca, merk',
+  brand: `brand, brand name, brand/store, store/brand, brand/shop, shop/brand, brand/retailer, designer,
+    maker, make, manufacturer, label, marke, marque, marca, merk`,
   size: 'size, sz, größe, taille, talla, maat',
-  price: `price paid, purchase price, amount paid, paid, price, cost, spent, amount, value, retail, rrp,
+  price: `price paid, purchase price, amount paid, paid, bought for, price, cost, spent, amount, value, retail, rrp,
     msrp, preis, prix, precio, prezzo, prijs`,
   purchasedOn: `purchase date, date purchased, date of purchase, date bought, date acquired, purchased on,
     bought on, purchased, bought, acquired, acquisition, purchase, order date, owned since, date, year,
@@ -46,14 +46,13 @@ const HEADER_KEYS = new Map(
 );
 const KNOWN_HEADER_KEYS = new Set([...HEADER_KEYS.values()].flat());
 
-/** Ignores a unit in brackets, and splits camel case: "purchasePrice (€)" gives "purchase price". */
+export function splitCamelCase(header: string): string {
+  return header.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2');
+}
+
+/** Ignores a unit in brackets: "purchasePrice (€)" gives "purchase price". */
 function createHeaderKey(header: string): string {
-  return createPhraseKey(
-    header
-      .normalize('NFKC')
-      .replace(/(.)[([].*/, '$1')
-      .replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'),
-  );
+  return createPhraseKey(splitCamelCase(header.normalize('NFKC').replace(/(.)[([].*/, '$1')));
 }
 
 function containsKey(headerKey: string, key: string): boolean {
@@ -66,15 +65,17 @@ export function isKnownHeader(header: string): boolean {
 
 export function isDecoyHeader(header: string): boolean {
   const headerKey = createHeaderKey(header.replace(/[([]/g, ' '));
+  if (KNOWN_HEADER_KEYS.has(headerKey)) return false;
   return DECOY_KEYS.some((key) => containsKey(headerKey, key));
 }
 
-/** Returns 2 to 3 when `header` is a header of `field`, 1 to 2 when it contains one, and else 0. */
+/** Returns 2 to 3 when `header` is a header of `field`, 1 to 2 when it is unknown but contains one, else 0. */
 export function scoreHeader(header: string, field: ImportField): number {
   const headerKey = createHeaderKey(header);
   const keys = HEADER_KEYS.get(field) ?? [];
   const exactIndex = keys.indexOf(headerKey);
   if (exactIndex !== -1) return 3 - exactIndex / keys.length;
+  if (KNOWN_HEADER_KEYS.has(headerKey)) return 0;
   const partialIndex = keys.findIndex((key) => containsKey(headerKey, key));
   return partialIndex === -1 ? 0 : 2 - partialIndex / keys.length;
 }

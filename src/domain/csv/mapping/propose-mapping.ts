@@ -37,6 +37,15 @@ function findFixedField(column: Column): ImportField | null {
   return null;
 }
 
+/** Separates the fields that share headers such as "Item", "Type" and "Category". */
+function calculateTieBreaker(column: Column, field: ImportField): number {
+  // "Item" is the name even when it holds only garment words; "Color name" is not.
+  if (field === 'name') return isKnownHeader(column.header) ? 1 : -0.5;
+  return field === 'category' || field === 'garmentType'
+    ? calculateDistinctiveShare(column, field)
+    : 0;
+}
+
 /** Returns 0 when `column` cannot be `field`. Any match of the header outranks one of values only. */
 function scoreField(column: Column, field: ImportField): number {
   const { header } = column;
@@ -49,10 +58,7 @@ function scoreField(column: Column, field: ImportField): number {
   if (headerScore > 0) {
     const compatibleShare = calculateCompatibleShare(column, field);
     if (compatibleShare < MIN_COMPATIBLE_SHARE) return 0;
-    // A name needs no typical values: "Item" is the name even when it holds only garment words.
-    const distinctiveShare =
-      field === 'name' ? Number(isKnownHeader(header)) : calculateDistinctiveShare(column, field);
-    return headerScore + compatibleShare + distinctiveShare;
+    return headerScore + compatibleShare + calculateTieBreaker(column, field);
   }
   if (isKnownHeader(header)) return 0;
   if (/[a-z]/i.test(header) && HEADER_DEPENDENT_FIELDS.includes(field)) return 0;

@@ -1,6 +1,7 @@
+import type { DecimalSeparator } from '../../items/price-input';
 import type { Table } from '../table/table';
 import { detectDateOrder, type DateOrder } from '../values/dates';
-import { detectDecimalSeparator, findCurrency, type DecimalSeparator } from '../values/numbers';
+import { detectDecimalSeparator, findCurrency } from '../values/numbers';
 import type { ColumnMapping, ImportField } from './import-field';
 
 /** How to read ambiguous values. A member is null while it is unknown. */
@@ -56,4 +57,11 @@ export function detectValueFormats(table: Table, mapping: ColumnMapping): Detect
     ambiguousPrice: prices.ambiguousValue,
     hasMixedCurrencies: new Set(priceValues.map(findCurrency).filter(Boolean)).size > 1,
   };
+}
+
+export function hasUnresolvedFormat(formats: DetectedFormats): boolean {
+  return (
+    (formats.ambiguousDate !== null && formats.dateOrder === null) ||
+    (formats.ambiguousPrice !== null && formats.decimalSeparator === null)
+  );
 }

@@ -11,7 +11,7 @@ const MIN_CATEGORY_COLUMN_COUNT = 3;
  */
 export function unpivotCategoryColumns(splitRows: SplitRows): SplitRows {
   const [firstRow] = splitRows.bodyRows;
-  if (!firstRow || splitRows.headers.length > 0) return splitRows;
+  if (!firstRow || splitRows.headerRow) return splitRows;
   const titles = listFilledCells(firstRow);
   const hasCategoryColumns =
     titles.every(isCategoryOrGarmentName) &&
@@ -25,5 +25,5 @@ export function unpivotCategoryColumns(splitRows: SplitRows): SplitRows {
         isPlaceholder(name) ? [] : [{ rowNumber, cells: [name, firstRow.cells[index] ?? ''] }],
       ),
     );
-  return { ...splitRows, headers: ['Name', 'Category'], bodyRows };
+  return { ...splitRows, headerRow: { ...firstRow, cells: ['Name', 'Category'] }, bodyRows };
 }

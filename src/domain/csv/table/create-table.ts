@@ -56,12 +56,11 @@ export function createTable(sourceRows: readonly SourceRow[], delimiter: Delimit
 
   const cleanRows = sourceRows.map((row) => ({ ...row, cells: row.cells.map(cleanCellText) }));
   const splitRows = unpivotCategoryColumns(splitHeader(cleanRows));
-  const { headers, rows, warnings } = selectDataRows(splitRows.bodyRows, splitRows.headers);
+  const { headers, rows, warnings } = selectDataRows(splitRows);
   return {
     columns: listColumns(headers, rows, isPlaceholder),
     rows,
     warnings: [
-      ...splitRows.warnings,
       ...warnings,
       ...rows.flatMap((row) => checkRowStructure(row, delimiter, headers.length)),
     ],

@@ -3,12 +3,12 @@ import { findGarment } from '../values/garments';
 import { isSeasonName } from '../values/seasons';
 import { listFilledCells, type SourceRow } from './table';
 
+const ITEM_COUNT_SUFFIX = / ?\(\d+[^)]*\)$/;
 const DECORATED_TITLE = /:$|^[-=*#]{2}/;
 const SINGULAR_CATEGORY_NAME = /\b(?:top|dress|bag)$|\S\s+shoes$/i;
 
-/** True for text that cannot be the name of one item: "Tops (12)", "Sweaters", "Winter", "Work:". */
-function isDefiniteTitle(cell: string): boolean {
-  const text = cell.replace(/\s*\(\d+[^)]*\)$/, '');
+/** True for text that cannot be the name of one item: "Tops", "Sweaters", "Winter", "Work:". */
+function isDefiniteTitle(text: string): boolean {
   if (DECORATED_TITLE.test(text) || isSeasonName(text)) return true;
   if (isCategoryName(text)) return !SINGULAR_CATEGORY_NAME.test(text);
   return (
@@ -29,7 +29,7 @@ export function findSectionTitles(rows: readonly SourceRow[]): ReadonlyMap<Sourc
   let hasDefiniteTitle = false;
   rows.forEach((row, index) => {
     const cells = listFilledCells(row);
-    const [text] = cells;
+    const text = cells[0]?.replace(ITEM_COUNT_SUFFIX, '');
     if (text === undefined || cells.length > 1) return;
 
     const nextRow = rows[index + 1];
@@ -41,4 +41,10 @@ export function findSectionTitles(rows: readonly SourceRow[]): ReadonlyMap<Sourc
     }
   });
   return hasDefiniteTitle ? titles : new Map();
+}
+
+/** Returns "Shoes" for the header row "Shoes, Brand, Color", whose first column lists the names. */
+export function findHeaderTitle(headers: readonly string[]): string | undefined {
+  const firstHeader = headers.find((header) => header !== '');
+  return firstHeader !== undefined && isCategoryName(firstHeader) ? firstHeader : undefined;
 }

@@ -2,7 +2,8 @@ import { isKnownHeader } from '../mapping/headers';
 import { isCategoryName } from '../values/categories';
 import { isPlaceholder } from './cell-text';
 import { createSkipWarning } from './row-warnings';
-import { findSectionTitles } from './section-rows';
+import { findHeaderTitle, findSectionTitles } from './section-rows';
+import type { SplitRows } from './split-header';
 import { listFilledCells, type DataRow, type ImportWarning, type SourceRow } from './table';
 
 const TOTAL_WORD = /\b(?:(?:sub-?)?totals?|sum|average|avg|count)\b/i;
@@ -61,17 +62,22 @@ function reorderCells(
   return orderedCells;
 }
 
-/** Removes section titles, totals, dividers and repeated headers from `bodyRows`, with a warning for each. */
-export function selectDataRows(
-  bodyRows: readonly SourceRow[],
-  firstHeaders: readonly string[],
-): { headers: string[]; rows: DataRow[]; warnings: ImportWarning[] } {
-  const headers = [...firstHeaders];
+/** Returns the item rows, and a warning for each title, total, divider and repeated header. */
+export function selectDataRows({ titleRows, headerRow, bodyRows }: SplitRows): {
+  headers: string[];
+  rows: DataRow[];
+  warnings: ImportWarning[];
+} {
+  const headers = [...(headerRow?.cells ?? [])];
   const lowercaseHeaders = new Set(headers.map((header) => header.toLowerCase()));
   const sectionTitles = findSectionTitles(bodyRows);
   const rows: DataRow[] = [];
-  const warnings: ImportWarning[] = [];
-  let sectionTitle = '';
+  const warnings = titleRows.map((row) => createSkipWarning(row, 'is above the table'));
+  if (headerRow && !headers.some(isKnownHeader)) {
+    warnings.push(createSkipWarning(headerRow, 'looks like column names'));
+  }
+  const [titleAboveHeader = ''] = findSectionTitles(titleRows.slice(-1)).values();
+  let sectionTitle = findHeaderTitle(headers) ?? titleAboveHeader;
   let columnIndexes: number[] | null = null;
 
   for (const row of bodyRows) {
@@ -85,6 +91,7 @@ export function selectDataRows(
       warnings.push(createSkipWarning(row, 'is a heading'));
     } else if (isRepeatedHeaderRow(row, lowercaseHeaders)) {
       columnIndexes = mergeHeaders(headers, row);
+      sectionTitle = findHeaderTitle(row.cells) ?? sectionTitle;
       warnings.push(createSkipWarning(row, 'repeats the column names'));
     } else {
       const cells = columnIndexes

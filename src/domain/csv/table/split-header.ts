@@ -1,15 +1,14 @@
 import { isKnownHeader } from '../mapping/headers';
-import { findCategoryTerms } from '../values/categories';
+import { findCategoryTerms, isCategoryName } from '../values/categories';
 import { findColors } from '../values/colors';
 import { isSeasonName } from '../values/seasons';
-import { createSkipWarning } from './row-warnings';
-import { listFilledCells, type ImportWarning, type SourceRow } from './table';
+import { listFilledCells, type SourceRow } from './table';
 
 export interface SplitRows {
-  /** Empty when the file has no header row. */
-  headers: readonly string[];
+  /** The rows above the header, or above the first item when there is no header. */
+  titleRows: readonly SourceRow[];
+  headerRow: SourceRow | null;
   bodyRows: readonly SourceRow[];
-  warnings: ImportWarning[];
 }
 
 const SEARCHED_ROW_COUNT = 30;
@@ -20,8 +19,13 @@ function isItemText(cell: string): boolean {
   );
 }
 
+function isNumericText(cell: string): boolean {
+  return /^\W*\d[\d\W]*$/.test(cell);
+}
+
 function scoreHeaderRow({ cells }: SourceRow): number {
-  return cells.filter(isKnownHeader).length - cells.filter(isItemText).length;
+  const itemCells = cells.filter((cell) => isItemText(cell) && !isCategoryName(cell));
+  return cells.filter(isKnownHeader).length - itemCells.length;
 }
 
 function calculateMedianWidth(rows: readonly SourceRow[]): number {
@@ -31,62 +35,53 @@ function calculateMedianWidth(rows: readonly SourceRow[]): number {
   return widths[Math.floor(widths.length / 2)] ?? 0;
 }
 
-/** Returns the row with the most known column names. With only one, it must precede every item. */
-function findKnownHeaderRow(
-  rows: readonly SourceRow[],
-  leadingRows: readonly SourceRow[],
-  itemWidth: number,
-): SourceRow | undefined {
+/** Returns the first row with several known column names; a later table can have more of them. */
+function findKnownHeaderRow(rows: readonly SourceRow[]): SourceRow | undefined {
   const scores = rows.map(scoreHeaderRow);
   const maxScore = Math.max(...scores);
-  // A later table can have more columns, so the first row that is clearly a header wins.
-  const requiredScore = Math.min(maxScore, Math.max(3, maxScore / 2));
-  if (maxScore >= 2) return rows[scores.findIndex((score) => score >= requiredScore)];
-  return leadingRows.findLast(
-    (row) => scoreHeaderRow(row) === 1 && listFilledCells(row).length > itemWidth / 2,
-  );
+  const requiredScore = maxScore <= 2 ? 2 : Math.max(3, maxScore / 2);
+  return rows[scores.findIndex((score) => score >= requiredScore)];
 }
 
-/** Separates the header row, and any title rows above it, from the rest of `rows`. */
+/** True when `row` has plain words above a column of numbers, or above two of garments or colors. */
+function isUnknownHeaderRow({ cells }: SourceRow, followingRows: readonly SourceRow[]): boolean {
+  function countColumns(isMatch: (cell: string) => boolean): number {
+    return cells.filter((cell, index) => {
+      const matchingRows = followingRows.filter((row) => isMatch(row.cells[index] ?? ''));
+      return cell !== '' && matchingRows.length > followingRows.length * 0.75;
+    }).length;
+  }
+  if (cells.some((cell) => /\d/.test(cell) || isSeasonName(cell))) return false;
+  return countColumns(isNumericText) >= 1 || countColumns(isItemText) >= 2;
+}
+
+function splitAtHeader(rows: readonly SourceRow[], headerRow: SourceRow): SplitRows {
+  const index = rows.indexOf(headerRow);
+  return { titleRows: rows.slice(0, index), headerRow, bodyRows: rows.slice(index + 1) };
+}
+
 export function splitHeader(rows: readonly SourceRow[]): SplitRows {
   const searchedRows = rows.slice(0, SEARCHED_ROW_COUNT);
+  const knownHeaderRow = findKnownHeaderRow(searchedRows);
+  if (knownHeaderRow) return splitAtHeader(rows, knownHeaderRow);
+
+  // Any other header precedes the first recognizable item and, unlike a title, is about as wide.
   const medianWidth = calculateMedianWidth(searchedRows);
   const itemRows = searchedRows.filter(
     (row) => row.cells.some(isItemText) && listFilledCells(row).length >= medianWidth / 2,
   );
   const itemWidth = itemRows.length > 0 ? calculateMedianWidth(itemRows) : medianWidth;
   const leadingRows = rows.slice(0, itemRows[0] ? rows.indexOf(itemRows[0]) : 1);
+  const wideRows = leadingRows.filter((row) => listFilledCells(row).length > itemWidth / 2);
+  const headerRow =
+    wideRows.findLast((row) => scoreHeaderRow(row) > 0) ??
+    wideRows.find((row) => isUnknownHeaderRow(row, searchedRows.slice(leadingRows.length)));
+  if (headerRow) return splitAtHeader(rows, headerRow);
 
-  function splitAtRow(startIndex: number, headers: readonly string[]): SplitRows {
-    return {
-      headers,
-      bodyRows: rows.slice(headers.length > 0 ? startIndex + 1 : startIndex),
-      warnings: rows
-        .slice(0, startIndex)
-        .map((row) => createSkipWarning(row, 'is above the table')),
-    };
-  }
-
-  const headerRow = findKnownHeaderRow(searchedRows, leadingRows, itemWidth);
-  if (headerRow) return splitAtRow(rows.indexOf(headerRow), headerRow.cells);
-
-  const firstRow = leadingRows.find((row) => listFilledCells(row).length > itemWidth / 2);
-  if (!firstRow) return splitAtRow(leadingRows.length, []);
-
-  // Unknown names are a header only when they are words above a column of numbers or dates.
-  const startIndex = rows.indexOf(firstRow);
-  const followingRows = searchedRows.slice(startIndex + 1);
-  const isHeaderRow =
-    !firstRow.cells.some((cell) => /\d/.test(cell) || isSeasonName(cell)) &&
-    firstRow.cells.some((cell, index) => cell !== '' && isNumericColumn(followingRows, index));
-  if (!isHeaderRow) return splitAtRow(startIndex, []);
-
-  const result = splitAtRow(startIndex, firstRow.cells);
-  result.warnings.push(createSkipWarning(firstRow, 'looks like column names'));
-  return result;
-}
-
-function isNumericColumn(rows: readonly SourceRow[], columnIndex: number): boolean {
-  const numericRows = rows.filter((row) => /^\W*\d[\d\W]*$/.test(row.cells[columnIndex] ?? ''));
-  return numericRows.length > rows.length * 0.75;
+  const startIndex = wideRows[0] ? rows.indexOf(wideRows[0]) : leadingRows.length;
+  return {
+    titleRows: rows.slice(0, startIndex),
+    headerRow: null,
+    bodyRows: rows.slice(startIndex),
+  };
 }

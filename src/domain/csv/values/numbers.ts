@@ -1,6 +1,5 @@
 import { MAX_PRICE } from '../../items/item';
-
-export type DecimalSeparator = '.' | ',';
+import type { DecimalSeparator } from '../../items/price-input';
 
 const CURRENCY_WORDS = `usd eur gbp cad aud nzd chf jpy cny rmb inr krw sek nok dkk pln czk huf ron try
   brl mxn zar sgd hkd php thb idr myr aed ils rub uah dollars? euros? pounds? yen kr zł kč ft fr rs rp rm r 円 元`;

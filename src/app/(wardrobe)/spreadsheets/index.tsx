@@ -1,0 +1,1 @@
+export { SpreadsheetsScreen as default } from '../../../screens/spreadsheets/spreadsheets-screen';

@@ -1,0 +1,97 @@
+import { useAtomValue } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '../../../components/controls/segmented-control';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen } from '../../../components/layout/screen';
+import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { proposeOptions } from '../../../domain/csv/conversion/convert-table';
+import { hasUnresolvedFormat } from '../../../domain/csv/mapping/value-formats';
+import type { Table } from '../../../domain/csv/table/table';
+import { toggleValue } from '../../../domain/wardrobe/toggle-value';
+import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
+import { pastImportsAtom } from '../past-imports-atom';
+import { ColumnsSegment } from './columns-segment';
+import { FormatQuestions } from './format-questions';
+import { ImportFooter } from './import-footer';
+import { ItemsSegment } from './items-segment';
+import { ReadingProgress } from './reading-progress';
+import { RepeatedImportBanner } from './repeated-import';
+import { useImportPreview } from './use-import-preview';
+import { WarningsSegment } from './warnings-segment';
+
+const SEGMENTS = ['items', 'columns', 'warnings'] as const;
+const SEGMENT_LABELS = { items: 'Items', columns: 'Columns', warnings: 'Warnings' };
+
+/** Shows what importing `table` would add, and lets the user change it. Nothing is stored until then. */
+export function ImportEditor({ fileName, table }: { fileName: string; table: Table }): ReactNode {
+  const [proposedOptions] = useState(() => proposeOptions(table));
+  const [options, setOptions] = useState(proposedOptions);
+  const [excludedItemIds, setExcludedItemIds] = useState<readonly string[]>([]);
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('items');
+  const { preview, pendingFraction } = useImportPreview(table, options);
+  const { discardSheet, disableGuard } = useUnsavedChangesGuard(
+    options.mapping !== proposedOptions.mapping || excludedItemIds.length > 0,
+  );
+  const previousBatch = useAtomValue(pastImportsAtom).find(
+    ({ batch }) => batch.contentHash === table.contentHash,
+  )?.batch;
+
+  if (preview === null)
+    return <ReadingProgress fileName={fileName} fraction={pendingFraction ?? 0} />;
+
+  const footer = (
+    <ImportFooter
+      source={{ fileName, contentHash: table.contentHash }}
+      items={preview.items.filter(({ id }) => !excludedItemIds.includes(id))}
+      previousBatch={previousBatch}
+      pendingFraction={pendingFraction}
+      hasOpenQuestion={hasUnresolvedFormat(preview.formats)}
+      onImported={disableGuard}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader title={fileName} backButton="close" />
+      <View style={styles.segments}>
+        <SegmentedControl
+          label="Preview"
+          options={SEGMENTS}
+          optionLabels={SEGMENT_LABELS}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      {segment === 'items' && (
+        <ItemsSegment
+          preview={preview}
+          excludedItemIds={excludedItemIds}
+          onToggleItem={(id) => setExcludedItemIds(toggleValue(excludedItemIds, id))}
+          onShowWarnings={() => setSegment('warnings')}
+        >
+          {previousBatch && <RepeatedImportBanner batch={previousBatch} />}
+          <FormatQuestions
+            formats={preview.formats}
+            answers={options}
+            onAnswer={(answer) => setOptions({ ...options, ...answer })}
+          />
+        </ItemsSegment>
+      )}
+      {segment === 'columns' && (
+        <ColumnsSegment
+          columns={table.columns}
+          mapping={options.mapping}
+          onChange={(mapping) => setOptions({ ...options, mapping })}
+        />
+      )}
+      {segment === 'warnings' && <WarningsSegment preview={preview} />}
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+});

@@ -1,0 +1,70 @@
+import { useAtomValue, useStore } from 'jotai';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { IconArtwork } from '../../../components/icon-artwork';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import type { TableResult } from '../../../domain/csv/table/read-table';
+import { REFUSALS } from '../../../domain/csv/table/refusals';
+import type { ReadableFile } from '../../../services/file-transfer';
+import { pickedFileAtom, pickSpreadsheet, readPickedFile } from '../picked-file';
+import { SpreadsheetArtwork } from '../spreadsheet-artwork';
+import { ImportEditor } from './import-editor';
+import { ReadingProgress } from './reading-progress';
+
+export function ImportScreen(): ReactNode {
+  const pickedFile = useAtomValue(pickedFileAtom);
+  if (pickedFile) return <FileImport key={pickedFile.pickId} file={pickedFile.file} />;
+  return (
+    <FilePrompt
+      screenTitle="Import"
+      artwork={<SpreadsheetArtwork />}
+      title="Turn a list into a closet"
+      message="Choose a CSV or TSV file with one row for each item."
+      actionLabel="Choose a file"
+    />
+  );
+}
+
+function FileImport({ file }: { file: ReadableFile }): ReactNode {
+  const [result, setResult] = useState<TableResult | null>(null);
+  useEffect(() => {
+    void readPickedFile(file).then(setResult);
+  }, [file]);
+
+  if (result === null) return <ReadingProgress fileName={file.name} fraction={0} />;
+  if (result.status === 'read') return <ImportEditor fileName={file.name} table={result.table} />;
+  return (
+    <FilePrompt
+      screenTitle={file.name}
+      artwork={<IconArtwork icon={FileX} tone="error" />}
+      {...REFUSALS[result.cause]}
+      actionLabel="Choose another file"
+    />
+  );
+}
+
+interface FilePromptProps {
+  screenTitle: string;
+  artwork: ReactNode;
+  title: string;
+  message: string;
+  actionLabel: string;
+}
+
+function FilePrompt({ screenTitle, actionLabel, ...content }: FilePromptProps): ReactNode {
+  const store = useStore();
+  return (
+    <Screen>
+      <NavigationHeader title={screenTitle} backButton="close" />
+      <ScreenScrollView>
+        <EmptyState
+          {...content}
+          action={{ label: actionLabel, onPress: () => pickSpreadsheet(store) }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
