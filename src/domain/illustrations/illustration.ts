@@ -15,8 +15,8 @@ type AreaRole =
   | 'leather'
   | 'lens'
   | 'glass'
-  | 'corkSole'
-  | 'lightSole'
+  | 'corkSole' // Also jute, wood and fur trim.
+  | 'lightSole' // Also any other piece that is always off-white.
   | 'darkSole';
 
 /** Roles whose path is a center line. `width` is the line width. */
