@@ -54,12 +54,12 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-/** Returns `fileName`, numbered as in `name (2).zip` when `directory` already contains it. */
+/** Returns `fileName`, numbered as in `name_2.zip` when `directory` already contains it. */
 function findUnusedFileName(directory: Directory, fileName: string): string {
   const usedNames = new Set(directory.list().map((entry) => entry.name));
   let candidateName = fileName;
   for (let copyNumber = 2; usedNames.has(candidateName); copyNumber += 1) {
-    candidateName = fileName.replace(/(\.\w+)?$/, ` (${copyNumber})$1`);
+    candidateName = fileName.replace(/(\.\w+)?$/, `_${copyNumber}$1`);
   }
   return candidateName;
 }

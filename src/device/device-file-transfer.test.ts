@@ -1,0 +1,123 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
+
+import {
+  listFileNames,
+  resetFileSystem,
+  writeFile,
+} from '../../tests/support/expo-mocks/file-system';
+import { deviceFileTransfer } from './device-file-transfer';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const userDirectory = new Directory(Paths.document, 'Downloads');
+
+beforeEach(() => {
+  resetFileSystem();
+  userDirectory.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(userDirectory);
+});
+afterEach(() => jest.restoreAllMocks());
+
+function pickUserFile() {
+  const result = writeFile(userDirectory, 'closet.csv', Uint8Array.of(1, 2, 3, 4, 5));
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result });
+  return deviceFileTransfer.pickFile();
+}
+
+async function createExportFile(...chunks) {
+  const exportFile = await deviceFileTransfer.createExportFile('backup.zip', 'application/zip');
+  for (const chunk of chunks) await exportFile.appendBytes(chunk);
+  return exportFile;
+}
+
+describe('pickFile', () => {
+  it("returns the file's name and size", async () => {
+    expect(await pickUserFile()).toMatchObject({
+      status: 'picked',
+      file: { name: 'closet.csv', byteCount: 5 },
+    });
+  });
+
+  it('accepts every MIME type', async () => {
+    await pickUserFile();
+    expect(File.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: '*/*' });
+  });
+
+  it('reads a range that extends past the end of the file', async () => {
+    const { file } = await pickUserFile();
+    expect([...(await file.readBytes(3, 10))]).toEqual([4, 5]);
+  });
+
+  it("moves iOS's temporary copy, and keeps Android's original", async () => {
+    await pickUserFile();
+    expect(listFileNames(userDirectory)).toEqual(
+      Platform.select({ ios: [], android: ['closet.csv'] }),
+    );
+  });
+
+  it('returns cancelled when the picker is dismissed', async () => {
+    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: true, result: null });
+    expect(await deviceFileTransfer.pickFile()).toEqual({ status: 'cancelled' });
+  });
+});
+
+describe('saveToDirectory', () => {
+  it('copies a file that is larger than one chunk', async () => {
+    const exportFile = await createExportFile(new Uint8Array(5_000_000).fill(7), Uint8Array.of(8));
+    expect(await exportFile.saveToDirectory()).toBe('saved');
+    const bytes = await new File(userDirectory, 'backup.zip').bytes();
+    expect([bytes.length, bytes.at(0), bytes.at(-1)]).toEqual([5_000_001, 7, 8]);
+  });
+
+  it('never replaces a file with the same name', async () => {
+    const earlierFile = writeFile(userDirectory, 'backup.zip', 'earlier');
+    await (await createExportFile(Uint8Array.of(1))).saveToDirectory();
+    expect(listFileNames(userDirectory)).toEqual(['backup.zip', 'backup_2.zip']);
+    expect(await earlierFile.text()).toBe('earlier');
+  });
+
+  it('leaves no partial file when a write fails', async () => {
+    const handlePrototype = Object.getPrototypeOf(writeFile(Paths.cache, 'empty', '').open());
+    jest.spyOn(handlePrototype, 'writeBytes').mockRejectedValue(new Error('No space'));
+    const exportFile = await createExportFile(Uint8Array.of(1));
+    await expect(exportFile.saveToDirectory()).rejects.toThrow('No space');
+    expect(listFileNames(userDirectory)).toEqual([]);
+  });
+
+  it('returns cancelled when the picker is dismissed', async () => {
+    const code = Platform.select({
+      ios: 'ERR_FILE_PICKING_CANCELLED',
+      android: 'ERR_PICKER_CANCELLED',
+    });
+    Directory.pickDirectoryAsync.mockRejectedValue(Object.assign(new Error(), { code }));
+    expect(await (await createExportFile()).saveToDirectory()).toBe('cancelled');
+  });
+
+  it('rejects when the picker fails for another reason', async () => {
+    Directory.pickDirectoryAsync.mockRejectedValue(new Error('No activity found'));
+    await expect((await createExportFile()).saveToDirectory()).rejects.toThrow('No activity found');
+  });
+});
+
+it('shares an export file with its name and MIME type', async () => {
+  await (await createExportFile()).shareFile();
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/backup\.zip$/), {
+    mimeType: 'application/zip',
+  });
+});
+
+it('shares text as a message', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await deviceFileTransfer.shareText('Socks × 5');
+  expect(Share.share).toHaveBeenCalledWith({ message: 'Socks × 5' });
+});
+
+it('deletes picked and exported files from the cache, and nothing else', async () => {
+  writeFile(Paths.cache, 'ExponentAsset-1.ttf', 'font');
+  await pickUserFile();
+  await createExportFile();
+  await deviceFileTransfer.deleteCachedFiles();
+  expect(listFileNames(Paths.cache)).toEqual(['ExponentAsset-1.ttf']);
+});

@@ -1,0 +1,37 @@
+import { render, screen } from '@testing-library/react-native';
+import 'expo-router/testing-library';
+import * as SplashScreen from 'expo-splash-screen';
+import { AppRegistry } from 'react-native';
+
+import { saveWardrobe } from '../dev/fixtures/save-wardrobe';
+import { createDeviceDatabase } from '../src/device/device-database';
+import { buildItem, buildWardrobe } from './support/builders';
+
+jest.mock('expo-sqlite', () => jest.requireActual('./support/expo-mocks/sqlite'));
+jest.mock('expo-notifications', () => jest.requireActual('./support/expo-mocks/notifications'));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+// The runtime connects to Metro on import.
+jest.mock('@expo/metro-runtime', () => ({}));
+
+let PhoneApp;
+
+beforeAll(async () => {
+  const items = [buildItem({ name: 'Trench coat' })];
+  await saveWardrobe(createDeviceDatabase(), buildWardrobe({ items }));
+  jest.spyOn(AppRegistry, 'registerComponent').mockImplementation((_appKey, getComponent) => {
+    PhoneApp = getComponent();
+  });
+  jest.requireActual('../index');
+  jest.useFakeTimers();
+});
+
+it('holds the splash screen on import', () => {
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
+});
+
+it("hides the splash screen and shows the wardrobe in the device's database", async () => {
+  await render(<PhoneApp />);
+  expect(await screen.findByText('Trench coat')).toBeOnTheScreen();
+  expect(SplashScreen.hide).toHaveBeenCalled();
+});

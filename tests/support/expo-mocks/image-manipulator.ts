@@ -1,0 +1,51 @@
+import { File, Paths } from 'expo-file-system';
+import sharp from 'sharp';
+import { v4 as generateUuid } from 'uuid';
+
+import { writeFile } from './file-system';
+
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
+
+/** The contexts and images on which `release` has not been called. */
+export const retainedObjects = new Set();
+
+function createSharedObject(methods) {
+  const sharedObject = { ...methods, release: () => retainedObjects.delete(sharedObject) };
+  retainedObjects.add(sharedObject);
+  return sharedObject;
+}
+
+async function readSource(uri) {
+  if (uri.startsWith('data:')) return Buffer.from(uri.split(',')[1], 'base64');
+  return Buffer.from(await new File(uri).bytes());
+}
+
+function createImage(pngBytes) {
+  return createSharedObject({
+    async saveAsync({ format }) {
+      const bytes = new Uint8Array(await sharp(pngBytes).toFormat(format).toBuffer());
+      return { uri: writeFile(Paths.cache, `ImageManipulator/${generateUuid()}`, bytes).uri };
+    },
+  });
+}
+
+/** As on a phone: applies the orientation, drops metadata, and turns transparency black in a JPEG. */
+export const ImageManipulator = {
+  manipulate(uri, { maxWidth, maxHeight }) {
+    let rotationDegrees = 0;
+    return createSharedObject({
+      rotate(degrees) {
+        rotationDegrees += degrees;
+      },
+      async renderAsync() {
+        const pngBytes = await sharp(await readSource(uri))
+          .autoOrient()
+          .rotate(rotationDegrees)
+          .resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true })
+          .png()
+          .toBuffer();
+        return createImage(pngBytes);
+      },
+    });
+  },
+};
