@@ -69,4 +69,7 @@ const unitProject = {
 module.exports = {
   projects: [unitProject, ...['ios', 'android'].map(createPlatformProject)],
   testTimeout: 120000,
+  maxWorkers: '100%',
+  // A worker retains the module graph of each screen test file that it has run.
+  workerIdleMemoryLimit: '1.5GB',
 };
