@@ -96,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     position: 'absolute',
     right: 6,
-    bottom: 6,
+    top: 6,
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: RADII.pill,

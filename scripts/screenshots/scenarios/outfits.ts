@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { scrollDown } from '../../browser/page-actions';
+import { pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const DETAIL_PATH = '/outfits/outfit-rainy-saturday';
@@ -15,12 +15,6 @@ function getBuilderPath(itemKeys: string): string {
     .join()}`;
 }
 
-function pressButtons(...names: string[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-  };
-}
-
 function searchOutfits(query: string): (page: Page) => Promise<void> {
   return (page) => page.getByRole('searchbox', { name: 'Search outfits' }).fill(query);
 }
@@ -29,7 +23,11 @@ export const scenarios: Scenario[] = [
   { name: 'outfits-full', path: '/outfits' },
   { name: 'outfits-empty', path: '/outfits', fixture: 'empty' },
   { name: 'outfits-long-text', path: '/outfits', fixture: 'long-text' },
-  { name: 'outfits-occasion', path: '/outfits', steps: pressButtons('See all 7, Casual') },
+  {
+    name: 'outfits-occasion',
+    path: '/outfits',
+    steps: (page) => pressButtons(page, 'See all 7, Casual'),
+  },
   { name: 'outfits-search', path: '/outfits', steps: searchOutfits('dress') },
   { name: 'outfits-no-results', path: '/outfits', steps: searchOutfits('tuxedo') },
   { name: 'outfit-detail-full', path: DETAIL_PATH },
@@ -37,28 +35,32 @@ export const scenarios: Scenario[] = [
   {
     name: 'outfit-detail-worn',
     path: DETAIL_PATH,
-    steps: pressButtons('Wore this today', 'Wore this today'),
+    steps: (page) => pressButtons(page, 'Wore this today', 'Wore this today'),
   },
-  { name: 'outfit-detail-plan', path: DETAIL_PATH, steps: pressButtons('Plan') },
-  { name: 'outfit-detail-menu', path: DETAIL_PATH, steps: pressButtons('More actions') },
+  { name: 'outfit-detail-plan', path: DETAIL_PATH, steps: (page) => pressButtons(page, 'Plan') },
+  {
+    name: 'outfit-detail-menu',
+    path: DETAIL_PATH,
+    steps: (page) => pressButtons(page, 'More actions'),
+  },
   {
     name: 'outfit-detail-delete',
     path: DETAIL_PATH,
-    steps: pressButtons('More actions', 'Delete outfit'),
+    steps: (page) => pressButtons(page, 'More actions', 'Delete outfit'),
   },
   { name: 'outfit-detail-long-text', path: DETAIL_PATH, fixture: 'long-text' },
   { name: 'outfit-detail-not-found', path: '/outfits/deleted', fixture: 'empty' },
   {
     name: 'outfit-detail-twelve-items',
     path: getBuilderPath(TWELVE_ITEM_KEYS),
-    steps: pressButtons('Save outfit'),
+    steps: (page) => pressButtons(page, 'Save outfit'),
   },
   { name: 'outfit-builder-start', path: '/outfits/new' },
   { name: 'outfit-builder-empty-closet', path: '/outfits/new', fixture: 'empty' },
   {
     name: 'outfit-builder-items',
     path: `${DETAIL_PATH}/edit`,
-    steps: pressButtons('Change items'),
+    steps: (page) => pressButtons(page, 'Change items'),
   },
   { name: 'outfit-builder-details', path: getBuilderPath('midi-dress ankle-boots') },
   {
@@ -67,7 +69,7 @@ export const scenarios: Scenario[] = [
     fault: 'failed-write',
     steps: async (page) => {
       await scrollDown(page, 900);
-      await pressButtons('Save outfit')(page);
+      await pressButtons(page, 'Save outfit');
     },
   },
 ];

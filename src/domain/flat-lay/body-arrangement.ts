@@ -3,25 +3,29 @@ import {
   BOX_GAP,
   distributeGroups,
   getGroupHeight,
+  getGroupWidth,
   joinGroups,
   stackGroups,
   translateGroup,
   type BoxGroup,
 } from './box-groups';
-import type { ItemBox } from './item-box';
+import type { ItemBox, Size } from './item-box';
 
 /** From the innermost layer to the outermost. */
 const TORSO_SLOTS: readonly BodySlot[] = ['onePiece', 'top', 'midLayer', 'outerwear'];
 const GARMENT_SLOTS: readonly BodySlot[] = [...TORSO_SLOTS, 'bottom'];
 
 const MAX_LAYER_COUNT = 3;
-const MAX_ROW_LENGTH = 5;
+const MAX_ROW_LENGTH = 6;
 
-const WAISTBAND_OVERLAP = 9;
 const SLEEVE_OVERLAP = 10;
 /** The fraction of its width by which a layer covers the layer behind it. */
 const LAYER_OVERLAP_FRACTION = 0.55;
 const ACCESSORY_GAP = 14;
+/** How much wider than the layers the row under them can be. */
+const FLOOR_ROW_OVERHANG = 32;
+/** A column can grow to this height beside a shorter body. */
+const MIN_COLUMN_CAPACITY = 220;
 
 function selectBoxes(boxes: BoxGroup, slots: readonly BodySlot[]): ItemBox[] {
   return slots.flatMap((slot) => boxes.filter((box) => box.slot === slot));
@@ -46,15 +50,28 @@ function createRow(boxes: BoxGroup, getGap: typeof getLayerGap): BoxGroup {
   return boxes.reduce<BoxGroup>((row, box) => joinGroups(row, [box], getGap), []);
 }
 
-/** Splits `boxes` after the last one that fits into a column of `height`. */
-function splitByHeight(boxes: BoxGroup, height: number): [fitting: BoxGroup, remaining: BoxGroup] {
-  let columnHeight = -BOX_GAP;
+/** Splits `boxes` after the last one that fits into a row or column of `maxLength`. */
+function splitAtLength(
+  boxes: BoxGroup,
+  dimension: keyof Size,
+  maxLength: number,
+): [fitting: BoxGroup, remaining: BoxGroup] {
+  let length = -BOX_GAP;
   let fittingCount = 0;
   for (const box of boxes) {
-    columnHeight += BOX_GAP + box.height;
-    if (columnHeight <= height) fittingCount += 1;
+    length += BOX_GAP + box[dimension];
+    if (length <= maxLength) fittingCount += 1;
   }
   return [boxes.slice(0, fittingCount), boxes.slice(fittingCount)];
+}
+
+/** Places `boxes` side by side on one baseline. */
+function createFloorRow(boxes: BoxGroup): BoxGroup {
+  const rowHeight = getGroupHeight(boxes);
+  return createRow(
+    boxes.map((box) => ({ ...box, y: rowHeight - box.height })),
+    getColumnGap,
+  );
 }
 
 /** Spreads `boxes` from the bottom upward, between `header` and `footer`. */
@@ -69,7 +86,7 @@ function createColumn(
 
 /** Uses the space beside the legs when all of `boxes` fit there, else the full `height`. */
 function createRightColumn(boxes: BoxGroup, waistY: number, height: number): BoxGroup {
-  const [, overflow] = splitByHeight(boxes, height - waistY);
+  const [, overflow] = splitAtLength(boxes, 'height', height - waistY);
   const offsetY = overflow.length === 0 ? waistY : 0;
   return translateGroup(createColumn([], boxes, [], height - offsetY), 0, offsetY);
 }
@@ -77,10 +94,7 @@ function createRightColumn(boxes: BoxGroup, waistY: number, height: number): Box
 function createOverflowRows(boxes: BoxGroup): BoxGroup[] {
   const rows: BoxGroup[] = [];
   for (let index = 0; index < boxes.length; index += MAX_ROW_LENGTH) {
-    const rowBoxes = boxes.slice(index, index + MAX_ROW_LENGTH);
-    const rowHeight = getGroupHeight(rowBoxes);
-    const centeredBoxes = rowBoxes.map((box) => ({ ...box, y: (rowHeight - box.height) / 2 }));
-    rows.push(createRow(centeredBoxes, () => ACCESSORY_GAP));
+    rows.push(createFloorRow(boxes.slice(index, index + MAX_ROW_LENGTH)));
   }
   return rows;
 }
@@ -92,33 +106,52 @@ function selectBodyBoxes(boxes: BoxGroup): BoxGroup {
   return [...torso, ...selectBoxes(boxes, ['bottom']).slice(0, 1)];
 }
 
+/** Puts `layers` at the top and the shoes at the bottom, with as many `smallBoxes` as fit. */
+function createLeftColumn(
+  layers: BoxGroup,
+  smallBoxes: BoxGroup,
+  bodyHeight: number,
+): [column: BoxGroup, remaining: BoxGroup] {
+  const floorWidth = layers.length > 0 ? getGroupWidth(layers) + FLOOR_ROW_OVERHANG : 0;
+  const [fittingBoxes] = splitAtLength(smallBoxes, 'width', floorWidth);
+  const floorCount = Math.max(fittingBoxes.length, smallBoxes[0]?.slot === 'shoes' ? 1 : 0);
+  const floorRow = createFloorRow(smallBoxes.slice(0, floorCount).reverse());
+
+  const capacity = Math.max(bodyHeight, MIN_COLUMN_CAPACITY);
+  const freeHeight = capacity - getGroupHeight(createColumn(layers, [], floorRow, 0)) - BOX_GAP;
+  const [middleBoxes, remainingBoxes] = splitAtLength(
+    smallBoxes.slice(floorCount),
+    'height',
+    freeHeight,
+  );
+  return [createColumn(layers, middleBoxes, floorRow, bodyHeight), remainingBoxes];
+}
+
 /**
  * Arranges `boxes` as they are worn: the top meets the bottom, with layers and shoes to their left.
- * Bags and accessories fill the left column, then a right column, then rows below. Returns null
+ * Bags and accessories fill the left column, then a right column, then rows above. Returns null
  * when `boxes` has no garment, or more garments than one person wears.
  */
 export function arrangeInBodyOrder(boxes: BoxGroup): BoxGroup | null {
   const bodyBoxes = selectBodyBoxes(boxes);
   const layerBoxes = selectBoxes(boxes, GARMENT_SLOTS).filter((box) => !bodyBoxes.includes(box));
-  if (bodyBoxes.length === 0 || layerBoxes.length > MAX_LAYER_COUNT) return null;
+  const [upperBox] = bodyBoxes;
+  if (!upperBox || layerBoxes.length > MAX_LAYER_COUNT) return null;
 
   const body = stackGroups(
     bodyBoxes.map((box) => [box]),
-    bodyBoxes.every(canOverlap) ? -WAISTBAND_OVERLAP : BOX_GAP,
+    bodyBoxes.every(canOverlap) ? -upperBox.tuckedHeight : BOX_GAP,
   );
   const layers = createRow(layerBoxes.reverse(), getLayerGap);
-  const shoes = selectBoxes(boxes, ['shoes']).slice(0, 1);
-  const accessories = selectBoxes(boxes, ['shoes', 'bag', 'accessory']).slice(shoes.length);
+  const smallBoxes = selectBoxes(boxes, ['shoes', 'bag', 'accessory']);
+  const [leftColumn, remainingBoxes] = createLeftColumn(layers, smallBoxes, getGroupHeight(body));
+  const height = Math.max(getGroupHeight(body), getGroupHeight(leftColumn));
+  // Several layers already make the arrangement wide, so it grows upward instead.
+  const rightCapacity = layerBoxes.length > 1 ? 0 : height;
+  const [rightBoxes, overflowBoxes] = splitAtLength(remainingBoxes, 'height', rightCapacity);
 
-  const occupiedHeight = getGroupHeight(createColumn(layers, [], shoes, 0));
-  const height = Math.max(getGroupHeight(body), occupiedHeight);
-  const [leftBoxes, remainingBoxes] = splitByHeight(accessories, height - occupiedHeight - BOX_GAP);
-  const [rightBoxes, overflowBoxes] = splitByHeight(remainingBoxes, height);
-
-  const columns = [
-    createColumn(layers, leftBoxes, shoes, height),
-    body,
-    createRightColumn(rightBoxes, body[1]?.y ?? 0, height),
-  ].reduce((left, right) => joinGroups(left, right, getColumnGap));
-  return stackGroups([columns, ...createOverflowRows(overflowBoxes)], ACCESSORY_GAP);
+  const columns = [leftColumn, body, createRightColumn(rightBoxes, body[1]?.y ?? 0, height)].reduce(
+    (left, right) => joinGroups(left, right, getColumnGap),
+  );
+  return stackGroups([...createOverflowRows(overflowBoxes), columns], ACCESSORY_GAP);
 }

@@ -40,7 +40,8 @@ function arrangeInGrid(boxes: BoxGroup, frame: BoundingBox): BoxGroup {
       width: cellSize,
       height: cellSize,
     };
-    return fitGroup([box], insetFrame(cell));
+    const contentFrame = insetFrame(cell);
+    return box.isOpaque ? [{ ...box, ...contentFrame }] : fitGroup([box], contentFrame);
   });
 }
 

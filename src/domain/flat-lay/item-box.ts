@@ -23,38 +23,45 @@ export interface ItemBox extends BoundingBox {
   itemIndex: number;
   slot: BodySlot;
   isOpaque: boolean;
+  /** The height of the hem that a waistband covers. */
+  tuckedHeight: number;
 }
 
 /** Every drawing fills its view box; these factors restore the relative sizes of real garments. */
 const ILLUSTRATION_SCALES: Record<BodySlot, number> = {
   top: 0.8,
   midLayer: 0.88,
-  outerwear: 1,
-  onePiece: 1.4,
+  outerwear: 1.04,
+  onePiece: 1.36,
   bottom: 1,
   shoes: 0.5,
   bag: 0.5,
-  accessory: 0.34,
+  accessory: 0.37,
 };
 
 /** Bottoms drawn shorter than this are shorts or short skirts, which their drawings magnify. */
 const LONG_BOTTOM_HEIGHT = 165;
 const MIN_BOTTOM_SCALE = 0.72;
 
-const CUTOUT_SIZES: Record<BodySlot, Size> = {
+const TUCKED_HEIGHT = 9;
+const BODYSUIT_TUCKED_HEIGHT = 48;
+
+/** The box of a cut-out. Its width also limits an illustration. */
+const SLOT_SIZES: Record<BodySlot, Size> = {
   top: { width: 136, height: 130 },
   midLayer: { width: 140, height: 145 },
   outerwear: { width: 145, height: 180 },
-  onePiece: { width: 150, height: 255 },
+  onePiece: { width: 170, height: 255 },
   bottom: { width: 100, height: 180 },
   shoes: { width: 80, height: 76 },
-  bag: { width: 76, height: 80 },
-  accessory: { width: 56, height: 56 },
+  bag: { width: 68, height: 80 },
+  accessory: { width: 58, height: 58 },
 };
 
 /** Records do not store a photo's dimensions, so tiles have the 3:4 ratio of a phone camera. */
-const LARGE_TILE_SIZE: Size = { width: 114, height: 152 };
-const SMALL_TILE_SIZE: Size = { width: 54, height: 72 };
+const TILE_ASPECT_RATIO = 3 / 4;
+const DEFAULT_TILE_HEIGHT = 152;
+const TILE_HEIGHTS: Partial<Record<BodySlot, number>> = { onePiece: 256, bag: 96, accessory: 64 };
 
 function getDrawingBounds(item: FlatLayItem): BoundingBox {
   return getBoundingBox(ILLUSTRATIONS[getItemTraits(item).illustrationId]);
@@ -62,20 +69,23 @@ function getDrawingBounds(item: FlatLayItem): BoundingBox {
 
 function getItemSize(item: FlatLayItem, slot: BodySlot): Size {
   if (hasOpaquePhoto(item)) {
-    return slot === 'bag' || slot === 'accessory' ? SMALL_TILE_SIZE : LARGE_TILE_SIZE;
+    const tileHeight = TILE_HEIGHTS[slot] ?? DEFAULT_TILE_HEIGHT;
+    return { width: tileHeight * TILE_ASPECT_RATIO, height: tileHeight };
   }
-  if (getDisplayedFileName(item) !== null) return CUTOUT_SIZES[slot];
+  if (getDisplayedFileName(item) !== null) return SLOT_SIZES[slot];
 
   const { width, height } = getDrawingBounds(item);
-  const isShortBottom = slot === 'bottom' && height < LONG_BOTTOM_HEIGHT;
-  const scale = isShortBottom
-    ? Math.max(MIN_BOTTOM_SCALE, height / LONG_BOTTOM_HEIGHT)
-    : ILLUSTRATION_SCALES[slot];
+  const maxScale =
+    slot === 'bottom'
+      ? Math.max(MIN_BOTTOM_SCALE, height / LONG_BOTTOM_HEIGHT)
+      : SLOT_SIZES[slot].width / width;
+  const scale = Math.min(ILLUSTRATION_SCALES[slot], maxScale);
   return { width: width * scale, height: height * scale };
 }
 
 export function createItemBox(item: FlatLayItem, itemIndex: number): ItemBox {
   const slot = getBodySlot(item);
+  const tuckedHeight = item.templateId === 'bodysuit' ? BODYSUIT_TUCKED_HEIGHT : TUCKED_HEIGHT;
   return {
     x: 0,
     y: 0,
@@ -83,6 +93,7 @@ export function createItemBox(item: FlatLayItem, itemIndex: number): ItemBox {
     itemIndex,
     slot,
     isOpaque: hasOpaquePhoto(item),
+    tuckedHeight,
   };
 }
 

@@ -9,7 +9,11 @@ import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { isLocalDate } from '../../domain/dates/local-date';
 import { formatCount } from '../../domain/text/format-count';
 import { todayAtom } from '../../state/app-store';
-import { plannedOutfitsAtom } from '../../state/wardrobe-atoms';
+import {
+  activeItemsAtom,
+  plannedOutfitsAtom,
+  wearStatisticsAtom,
+} from '../../state/wardrobe-atoms';
 import { OutfitPicker } from '../shared/outfits/outfit-picker';
 import { useWearActions } from '../shared/use-wear-actions';
 import { DuePlanCard } from '../shared/wear/wear-summary-card';
@@ -26,6 +30,8 @@ export function WearLogScreen(): ReactNode {
   const { date: routeDate = '' } = useLocalSearchParams<{ date?: string }>();
   const today = useAtomValue(todayAtom);
   const plannedOutfits = useAtomValue(plannedOutfitsAtom);
+  const { entriesByDate } = useAtomValue(wearStatisticsAtom);
+  const hasCandidates = useAtomValue(activeItemsAtom).length > 0;
   const { addToCalendar, confirmPlan } = useWearActions();
   const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft();
   const [source, setSource] = useState<(typeof SOURCES)[number]>('items');
@@ -34,9 +40,10 @@ export function WearLogScreen(): ReactNode {
   const date = selectedDate ?? today;
   const isFuture = date > today;
   const verb = isFuture ? 'Plan' : 'Log';
+  const logCaption = entriesByDate.has(date) ? 'What else you wore' : 'What you wore';
   const duePlan = isFuture ? undefined : plannedOutfits.find((plan) => plan.date === date);
 
-  const footer = source === 'items' && (
+  const footer = source === 'items' && hasCandidates && (
     <SelectionFooter
       selectedItemIds={itemIds}
       onItemToggle={toggleItem}
@@ -48,7 +55,7 @@ export function WearLogScreen(): ReactNode {
   return (
     <Screen footer={footer}>
       <DayHeader
-        caption={isFuture ? "What you'll wear" : 'What you wore'}
+        caption={isFuture ? "What you'll wear" : logCaption}
         date={date}
         onDateChange={setSelectedDate}
       />

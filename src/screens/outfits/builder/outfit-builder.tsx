@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import { useBackButton } from '../../../components/use-back-button';
 import type { Outfit, OutfitFields } from '../../../domain/outfits/outfit';
 import type { OutfitFormValues } from '../../../domain/outfits/outfit-form';
 import type { CommitResult } from '../../../state/commit-transition';
+import { activeItemsAtom } from '../../../state/wardrobe-atoms';
 import { ItemPicker } from '../../shared/item-picker/item-picker';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { useWearActions } from '../../shared/use-wear-actions';
@@ -45,6 +47,7 @@ export function OutfitBuilder({
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(isDirty);
   const { logWear } = useWearActions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasCandidates = useAtomValue(activeItemsAtom).length > 0;
   const contentWidth = useColumnWidth(1);
   const [step, setStep] = useState(initialStep);
 
@@ -76,7 +79,7 @@ export function OutfitBuilder({
       />
       {step === 'items' ? (
         <>
-          {!isKeyboardVisible && (
+          {hasCandidates && !isKeyboardVisible && (
             <OutfitPreview items={items} name={name} onItemRemove={toggleItem} />
           )}
           <ItemPicker selectedItemIds={items.map((item) => item.id)} onItemPress={toggleItem} />

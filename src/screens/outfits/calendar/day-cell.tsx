@@ -15,7 +15,8 @@ import type { WearEntry } from '../../../domain/wear/wear-entry';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
 
 export const CELL_PADDING = 2;
-const NUMBER_HEIGHT = 19;
+/** The height of a week without flat lays. */
+const MIN_CELL_HEIGHT = 48;
 const FLAT_LAY_HEIGHT_RATIO = 1.1;
 
 interface DayCellProps {
@@ -55,13 +56,7 @@ export function DayCell({
       onPress={() => onPress(date, coverRecord !== undefined)}
       style={[styles.touchTarget, { width }]}
     >
-      <View
-        style={[
-          styles.cell,
-          { height: NUMBER_HEIGHT + flatLayHeight },
-          wearEntryCount > 0 && styles.loggedCell,
-        ]}
-      >
+      <View style={[styles.cell, wearEntryCount > 0 && styles.loggedCell]}>
         <AppText
           variant="captionMedium"
           color={isToday ? 'accent' : 'textSecondary'}
@@ -97,10 +92,10 @@ export function DayCell({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { padding: CELL_PADDING },
-  cell: { borderRadius: RADII.thumbnail },
+  touchTarget: { minHeight: MIN_CELL_HEIGHT, padding: CELL_PADDING },
+  cell: { flexGrow: 1, borderRadius: RADII.thumbnail },
   loggedCell: { backgroundColor: colors.imageBackground },
-  number: { height: NUMBER_HEIGHT, paddingTop: 2 },
+  number: { paddingTop: 2 },
   plannedOutline: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
   todayOutline: { borderWidth: 2, borderColor: colors.accent },
   multipleRecordsDot: {

@@ -18,13 +18,15 @@ import { todayAtom } from '../../../state/app-store';
 import { useWearActions } from '../../shared/use-wear-actions';
 import { useRecordSummary } from '../../shared/wear/use-record-summary';
 
+const FLAT_LAY_WIDTH_FRACTION = 0.38;
+
 /** One wear entry or plan in the day sheet, with its actions. */
 export function DayRecordCard({ record }: { record: WearEntry | PlannedOutfit }): ReactNode {
   const router = useRouter();
   const today = useAtomValue(todayAtom);
   const { confirmPlan, removeRecord } = useWearActions();
   const { items, outfit, title } = useRecordSummary(record);
-  const flatLayWidth = useColumnWidth(2.5);
+  const flatLayWidth = Math.round(useColumnWidth(1) * FLAT_LAY_WIDTH_FRACTION);
 
   function openOutfit(): void {
     if (outfit) return router.navigate(`/outfits/${outfit.id}`);

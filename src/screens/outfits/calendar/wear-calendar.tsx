@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenScrollView } from '../../../components/layout/screen';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { todayAtom } from '../../../state/app-store';
+import { TodayPlans } from '../today-plans';
 import { DaySheet } from './day-sheet';
 import { MonthGrid } from './month-grid';
 import { MonthHeader, type MonthSelectionProps } from './month-header';
@@ -27,6 +28,7 @@ export function WearCalendar({ monthStart, onMonthChange }: MonthSelectionProps)
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
+      <TodayPlans />
       <View>
         <MonthHeader monthStart={monthStart} onMonthChange={onMonthChange} />
         <MonthGrid monthStart={monthStart} onDayPress={handleDayPress} />

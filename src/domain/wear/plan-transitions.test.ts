@@ -1,0 +1,79 @@
+import { buildContext, buildPlannedOutfit, buildWearEntry } from '../../../tests/support/builders';
+import { buildOutfitWardrobe, OFFICE_RECORD } from '../../../tests/support/outfit-wardrobe';
+import { confirmPlannedOutfit, planWear, updatePlannedOutfit } from './plan-transitions';
+
+const PLAN_DATE = '2027-01-25';
+const plannedWardrobe = buildOutfitWardrobe({
+  plannedOutfits: [buildPlannedOutfit({ ...OFFICE_RECORD, id: 'plan', date: PLAN_DATE })],
+});
+
+describe('planWear', () => {
+  it('adds a plan and no wear', () => {
+    const { wardrobe } = planWear(
+      buildOutfitWardrobe(),
+      { outfitId: 'office' },
+      PLAN_DATE,
+      buildContext(),
+    );
+
+    expect(wardrobe.plannedOutfits).toMatchObject([{ ...OFFICE_RECORD, date: PLAN_DATE }]);
+    expect(wardrobe.wearEntries).toEqual([]);
+  });
+
+  it.each([
+    [PLAN_DATE, 'alreadyPlanned'],
+    ['2027-01-21', 'pastDate'],
+  ])('rejects %s with reason %s', (date, expectedReason) => {
+    expect(planWear(plannedWardrobe, { outfitId: 'office' }, date, buildContext()).reason).toBe(
+      expectedReason,
+    );
+  });
+});
+
+describe('confirmPlannedOutfit', () => {
+  it.each([PLAN_DATE, '2027-02-02'])('logs the planned date when today is %s', (today) => {
+    const { wardrobe } = confirmPlannedOutfit(plannedWardrobe, 'plan', buildContext({ today }));
+
+    expect(wardrobe.wearEntries).toMatchObject([{ ...OFFICE_RECORD, date: PLAN_DATE }]);
+    expect(wardrobe.plannedOutfits).toEqual([]);
+  });
+
+  it('rejects a plan that is not due', () => {
+    expect(confirmPlannedOutfit(plannedWardrobe, 'plan', buildContext()).reason).toBe('futureDate');
+  });
+
+  it('adds no second entry when the outfit is already logged', () => {
+    const wearEntries = [buildWearEntry({ ...OFFICE_RECORD, date: PLAN_DATE })];
+
+    const result = confirmPlannedOutfit(
+      { ...plannedWardrobe, wearEntries },
+      'plan',
+      buildContext({ today: PLAN_DATE }),
+    );
+
+    expect(result.wardrobe).toMatchObject({ wearEntries, plannedOutfits: [] });
+  });
+});
+
+describe('updatePlannedOutfit', () => {
+  it('changes the items of an overdue plan', () => {
+    const edit = { date: PLAN_DATE, itemIds: ['shirt'] };
+
+    const result = updatePlannedOutfit(
+      plannedWardrobe,
+      'plan',
+      edit,
+      buildContext({ today: '2027-02-02' }),
+    );
+
+    expect(result.wardrobe.plannedOutfits).toMatchObject([edit]);
+  });
+
+  it('rejects a move into the past', () => {
+    const edit = { date: '2027-01-21', itemIds: ['shirt'] };
+
+    expect(updatePlannedOutfit(plannedWardrobe, 'plan', edit, buildContext()).reason).toBe(
+      'pastDate',
+    );
+  });
+});

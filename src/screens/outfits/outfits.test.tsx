@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItem, buildOutfit, buildWardrobe } from '../../../tests/support/builders';
+import { buildOutfitWardrobe } from '../../../tests/support/outfit-wardrobe';
+import { renderApp } from '../../../tests/support/render-app';
+import { enterText, pressButtons, pressControl } from '../../../tests/support/user-actions';
+
+function renderRoute(initialUrl, overrides = {}) {
+  return renderApp({ wardrobe: buildOutfitWardrobe(overrides), initialUrl });
+}
+
+describe('outfit builder', () => {
+  it('saves the first outfit under its proposed name', async () => {
+    const app = await renderRoute('/outfits', { outfits: [] });
+
+    await pressButtons('Create an outfit');
+    await pressControl('checkbox', 'Blue jeans');
+    await pressControl('checkbox', 'Oxford shirt');
+    await pressButtons('Next');
+    await pressControl('checkbox', 'Work');
+    await pressButtons('Save outfit');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Oxford shirt and jeans' }),
+    ).toBeOnTheScreen();
+    expect((await app.readWardrobe()).outfits).toMatchObject([
+      { itemIds: ['jeans', 'shirt'], occasions: ['work'] },
+    ]);
+  });
+
+  it('refuses a 13th item with a message', async () => {
+    const items = Array.from({ length: 12 }, () => buildItem());
+    const newestItem = buildItem({ name: 'Wool scarf', createdAt: '2027-01-22T13:00:00.000Z' });
+    await renderApp({
+      wardrobe: buildWardrobe({ items: [...items, newestItem] }),
+      initialUrl: `/outfits/new?itemIds=${items.map((item) => item.id).join()}`,
+    });
+
+    await pressButtons('Change items');
+    await pressControl('checkbox', 'Wool scarf');
+
+    expect(await screen.findByText('An outfit holds up to 12 items')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Wool scarf' })).not.toBeChecked();
+  });
+
+  it('logs the outfit when "Wore this today" is on', async () => {
+    await renderRoute('/outfits/new?itemIds=dress,boots');
+
+    await pressControl('switch', 'Wore this today');
+    await pressButtons('Save outfit');
+
+    expect(await screen.findByLabelText('Today last worn')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed name after a failed save', async () => {
+    const app = await renderRoute('/outfits/office/edit');
+    await enterText('Name', 'Client day');
+    await app.services.database.setWriteFailure(true);
+
+    await pressButtons('Save outfit');
+
+    expect(await screen.findByText("Couldn't save, try again")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Client day');
+  });
+});
+
+describe('outfit detail', () => {
+  it('offers "Wore this today" on an incomplete outfit only after an item is added', async () => {
+    await renderRoute('/outfits/empty', { outfits: [buildOutfit({ id: 'empty' })] });
+    await screen.findByText(/This outfit is incomplete/);
+    expect(screen.queryByRole('button', { name: 'Wore this today' })).toBeNull();
+
+    await pressButtons('Add items');
+    await pressControl('checkbox', 'Midi dress');
+    await pressButtons('Next', 'Save outfit');
+
+    expect(await screen.findByRole('button', { name: 'Wore this today' })).toBeOnTheScreen();
+  });
+
+  it('deletes an outfit after confirmation and restores it with Undo', async () => {
+    await renderRoute('/outfits');
+
+    await pressButtons('Office', 'More actions', 'Delete outfit', 'Delete');
+    await screen.findByText('1 saved');
+    await pressButtons('Undo');
+
+    expect(await screen.findByText('2 saved')).toBeOnTheScreen();
+  });
+});
