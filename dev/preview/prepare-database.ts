@@ -4,7 +4,7 @@ import { createEmptyWardrobe, type Wardrobe } from '../../src/domain/wardrobe/wa
 import { migrateDatabase, SCHEMA_VERSION } from '../../src/storage/migrations';
 import { upsertRecordRows } from '../../src/storage/record-rows';
 import type { FakeDatabase } from '../fakes/fake-database';
-import { createLargeWardrobe } from '../fixtures/large-wardrobe';
+import { createLargeWardrobe, createMediumWardrobe } from '../fixtures/large-wardrobe';
 import { createLongTextWardrobe } from '../fixtures/long-text-wardrobe';
 import { createSampleWardrobe } from '../fixtures/sample-wardrobe';
 import { saveWardrobe } from '../fixtures/save-wardrobe';
@@ -17,6 +17,7 @@ const FIXTURE_FACTORIES: Record<FixtureName, (today: LocalDate) => Wardrobe> = {
       tutorialDone: true,
     }),
   sample: createSampleWardrobe,
+  medium: createMediumWardrobe,
   large: (today) =>
     createLargeWardrobe(today, { itemCount: 3000, outfitCount: 1000, wearDayCount: 3650 }),
   'long-text': createLongTextWardrobe,
