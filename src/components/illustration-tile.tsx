@@ -9,6 +9,8 @@ import { createThemedStyles } from './theme/theme';
 import { RADII } from './theme/tokens';
 
 const ILLUSTRATION_FRACTION = 0.82;
+/** Keeps "T-shirt" on one line. */
+const NON_BREAKING_HYPHEN = '\u2011';
 
 export interface IllustrationTileProps {
   label: string;
@@ -40,7 +42,7 @@ export function IllustrationTile({
         <GarmentIllustration {...garment} size={size * ILLUSTRATION_FRACTION} />
       </View>
       <AppText variant="smallMedium" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-        {label}
+        {label.replace('T-', `T${NON_BREAKING_HYPHEN}`)}
       </AppText>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { createGarmentPhoto } from '../../browser/garment-photo';
-import { pickFiles, scrollDown } from '../../browser/page-actions';
+import { pickFiles, pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const DETAIL_PATH = '/items/item-trench-coat';
@@ -14,10 +14,6 @@ function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await getButton(page, name).click();
-}
-
 async function selectFilters(page: Page): Promise<void> {
   await pressButtons(page, 'Filters');
   for (const name of ['Navy', 'Black', 'Winter']) {
@@ -25,10 +21,14 @@ async function selectFilters(page: Page): Promise<void> {
   }
 }
 
-async function addPhoto(page: Page): Promise<void> {
-  await pressButtons(page, 'Add photo');
+async function pickLibraryPhoto(page: Page): Promise<void> {
   await pickFiles(getButton(page, 'Choose from library'), await createGarmentPhoto('teal'));
   await getButton(page, 'Rotate photo').waitFor();
+}
+
+async function addPhoto(page: Page): Promise<void> {
+  await pressButtons(page, 'Add photo');
+  await pickLibraryPhoto(page);
 }
 
 const gridScenarios: Scenario[] = [
@@ -146,7 +146,7 @@ const detailScenarios: Scenario[] = [
   },
   { name: 'item-detail-not-found', path: '/items/deleted', fixture: 'empty' },
   { name: 'item-photo-empty', path: PHOTO_PATH },
-  { name: 'item-photo-full', path: PHOTO_PATH, steps: addPhoto },
+  { name: 'item-photo-full', path: PHOTO_PATH, steps: pickLibraryPhoto },
 ];
 
 export const scenarios: Scenario[] = [...gridScenarios, ...editorScenarios, ...detailScenarios];

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -18,18 +17,19 @@ import { createThemedStyles } from '../../components/theme/theme';
 import { GRID_GAP, RADII } from '../../components/theme/tokens';
 import { formatCount } from '../../domain/text/format-count';
 import { activeItemsAtom } from '../../state/wardrobe-atoms';
+import { useOpenAddRoute } from './use-open-add-route';
 
 const ARTWORK_SIZE = 88;
 
 export function AddItemsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
-  const router = useRouter();
+  const openAddRoute = useOpenAddRoute();
   const activeItems = useAtomValue(activeItemsAtom);
   const missingPhotoCount = activeItems.filter((item) => item.photoFileName === null).length;
 
   function openRoute(path: string): void {
     onClose();
-    router.navigate(path);
+    openAddRoute(path);
   }
 
   return (

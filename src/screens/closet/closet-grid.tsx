@@ -25,7 +25,7 @@ export function ClosetGrid({ items, filter }: ClosetGridProps): ReactNode {
       records={items}
       columnCount={columnCount}
       scrollResetKey={JSON.stringify([filter, sortOrder])}
-      header={<ClosetBanners />}
+      header={filter.query === '' ? <ClosetBanners /> : undefined}
       renderTile={(item, size) => (
         <ItemCard item={item} size={size} wearCount={getItemWearCount(item, statistics)} />
       )}

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 
@@ -9,12 +8,13 @@ import { EMPTY_ITEM_FILTER } from '../../domain/items/item-filter';
 import { formatCount } from '../../domain/text/format-count';
 import { closetFilterAtom } from '../../state/closet-filter';
 import { ClosetBanners } from './closet-banners';
+import { useOpenAddRoute } from './use-open-add-route';
 
 /** The Closet without any active item. */
 export function EmptyCloset({ archivedCount }: { archivedCount: number }): ReactNode {
-  const router = useRouter();
+  const openAddRoute = useOpenAddRoute();
   const setFilter = useSetAtom(closetFilterAtom);
-  const openTemplatePicker = (): void => router.navigate('/items/templates');
+  const openTemplatePicker = (): void => openAddRoute('/items/templates');
   return (
     <ScreenScrollView>
       <ClosetBanners />
@@ -26,7 +26,7 @@ export function EmptyCloset({ archivedCount }: { archivedCount: number }): React
           action={{ label: 'Add first item', onPress: openTemplatePicker }}
           secondaryAction={{
             label: 'Quick add the basics',
-            onPress: () => router.navigate('/items/quick-add'),
+            onPress: () => openAddRoute('/items/quick-add'),
           }}
         />
       ) : (

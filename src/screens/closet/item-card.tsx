@@ -71,5 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compactFavoriteButton: { padding: 2 },
   heart: { padding: 6, borderRadius: RADII.pill },
-  heartOverPhoto: { backgroundColor: colors.imageBackground },
+  heartOverPhoto: { backgroundColor: colors.surface },
 }));

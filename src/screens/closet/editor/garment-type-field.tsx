@@ -41,6 +41,7 @@ export function GarmentTypeField({ editor }: { editor: ItemEditor }): ReactNode 
       {isSheetOpen && (
         <FullScreenSheet title="Garment type" onClose={() => setIsSheetOpen(false)}>
           <TemplateBrowser
+            initialCategory={selectedTemplate?.category}
             renderTile={(template, size) => (
               <TemplateTile
                 template={template}

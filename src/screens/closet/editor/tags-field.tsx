@@ -32,7 +32,7 @@ export function TagsField({ value, onChange, errorMessage, ref }: TagsFieldProps
       <TextField
         ref={ref}
         label="Tags"
-        placeholder="Office, vintage, gift"
+        placeholder="Add a tag"
         value={pendingText}
         onChangeText={(text) => onChange({ addedTags, pendingText: text })}
         onSubmitEditing={() => addTags(pendingText)}

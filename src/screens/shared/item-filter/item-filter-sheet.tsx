@@ -71,6 +71,7 @@ export function ItemFilterSheet({
       </ChipGroup>
       <ColorField
         label="Color"
+        hint="Any color"
         values={filter.colors}
         onChange={(colors) => onChange({ ...filter, colors })}
       />

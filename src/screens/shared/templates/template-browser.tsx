@@ -14,13 +14,14 @@ import { CategoryChips } from '../item-filter/category-chips';
 import { TemplateGrid } from './template-grid';
 
 interface TemplateBrowserProps {
+  initialCategory?: Category;
   renderTile: (template: Template, size: number) => ReactNode;
 }
 
 /** Search and category chips above the template grid. It fills a parent that has no side padding. */
-export function TemplateBrowser({ renderTile }: TemplateBrowserProps): ReactNode {
+export function TemplateBrowser({ initialCategory, renderTile }: TemplateBrowserProps): ReactNode {
   const [query, setQuery] = useState('');
-  const [categories, setCategories] = useState<readonly Category[]>([]);
+  const [categories, setCategories] = useState(initialCategory ? [initialCategory] : []);
   const templates = searchTemplates(query).filter(
     (template) => categories.length === 0 || categories.includes(template.category),
   );

@@ -1,0 +1,85 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createGarmentPixels } from '../../../../dev/fakes/fake-image';
+import { buildItem, buildWardrobe } from '../../../../tests/support/builders';
+import { renderApp } from '../../../../tests/support/render-app';
+import { enterText, pressButtons, pressControl } from '../../../../tests/support/user-actions';
+
+const photo = createGarmentPixels('#222F4F');
+
+function openNewItem() {
+  return renderApp({ initialUrl: '/items/new?templateId=shirt' });
+}
+
+async function openSavedItem() {
+  const wardrobe = buildWardrobe({ items: [buildItem({ id: 'shirt' })] });
+  const app = await renderApp({ wardrobe, initialUrl: '/items/shirt' });
+  await pressButtons('Edit item');
+  return app;
+}
+
+it('shows an edited price and tag on Item detail', async () => {
+  await openSavedItem();
+  await pressButtons('More details');
+  await enterText('Price (USD)', '49,90');
+  await enterText('Tags', 'Office');
+  await pressButtons('Save');
+  expect(await screen.findByLabelText('Price, $49.90')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tags, Office')).toBeOnTheScreen();
+});
+
+it('returns to the Closet after a deletion', async () => {
+  await openSavedItem();
+  await enterText('Name', 'Unsaved name');
+  await pressButtons('Delete item', 'Delete');
+  expect(await screen.findByRole('heading', { name: 'Your closet is empty' })).toBeOnTheScreen();
+});
+
+it('opens the template picker after "Save and add another"', async () => {
+  const app = await openNewItem();
+  await pressControl('checkbox', 'Navy');
+  await pressButtons('Save and add another');
+  await waitFor(() => expect(app.getPathname()).toBe('/items/templates'));
+  expect((await app.readWardrobe()).items).toMatchObject([{ name: 'Navy shirt' }]);
+});
+
+it('asks before discarding an added photo', async () => {
+  const app = await openNewItem();
+  app.services.photoPicker.queuePhotos([photo]);
+  await pressButtons('Add photo', 'Choose from library');
+  await screen.findByRole('button', { name: 'Remove photo' });
+  await pressButtons('Close');
+  expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+});
+
+it('keeps the form for another attempt when the write fails', async () => {
+  const app = await openNewItem();
+  await enterText('Name', 'Band tee');
+  app.services.database.setWriteFailure(true);
+  await pressButtons('Save');
+  await screen.findByText("Couldn't save, try again");
+  app.services.database.setWriteFailure(false);
+  await pressButtons('Save');
+  expect((await app.readWardrobe()).items).toMatchObject([{ name: 'Band tee' }]);
+});
+
+it('reports an unreadable photo', async () => {
+  const app = await openNewItem();
+  app.services.photoPicker.queueResult({ status: 'picked', sourceUris: ['file:///corrupt.jpg'] });
+  await pressButtons('Add photo', 'Choose from library');
+  expect(await screen.findByText(/^Couldn't add that photo/)).toBeOnTheScreen();
+});
+
+it('recovers the form and the photo after the app is destroyed behind the camera', async () => {
+  const app = await openNewItem();
+  app.services.photoPicker.takePhoto = () => new Promise(() => {});
+  await enterText('Name', 'Band tee');
+  await pressButtons('Add photo', 'Take photo');
+  await app.restart({
+    prepareServices: ({ photoPicker }) => photoPicker.setPendingPhotos([photo]),
+  });
+  await pressButtons('Save');
+  expect((await app.readWardrobe()).items).toMatchObject([
+    { name: 'Band tee', templateId: 'shirt', photoFileName: expect.stringMatching(/\.jpg$/) },
+  ]);
+});
