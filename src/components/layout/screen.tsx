@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/theme';
@@ -44,7 +48,7 @@ export function useScrollEndPadding(): number {
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps): ReactNode {
+}: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }): ReactNode {
   const styles = useStyles();
   const paddingBottom = useScrollEndPadding();
   return (
