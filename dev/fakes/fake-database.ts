@@ -82,6 +82,13 @@ export function createFakeDatabase(
       replaceFile(null);
       await reportChange();
     },
+    async reinstateQuarantinedFile() {
+      const lastFile = quarantinedFiles.at(-1);
+      if (!lastFile) throw new Error('quarantinedFiles is empty');
+      quarantinedFiles = quarantinedFiles.slice(0, -1);
+      replaceFile(lastFile);
+      await reportChange();
+    },
     async deleteQuarantinedFiles() {
       quarantinedFiles = [];
       await reportChange();

@@ -45,7 +45,8 @@ export function createFakeFileTransfer(): FakeFileTransfer {
   return {
     async pickFile() {
       const file = queuedFiles.shift();
-      return file ? { status: 'picked', file } : { status: 'cancelled' };
+      if (!file) return { status: 'cancelled' };
+      return { status: 'picked', file: { ...file, async deleteCopy() {} } };
     },
     async createExportFile(name, mimeType) {
       const chunks: Uint8Array[] = [];

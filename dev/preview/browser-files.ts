@@ -54,6 +54,7 @@ export function createBrowserFileTransfer(isWriteFailing: boolean): FileTransfer
           byteCount: file.size,
           readBytes: async (offset, length) =>
             new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+          async deleteCopy() {},
         },
       };
     },

@@ -75,3 +75,22 @@ it('reports quarantined files until they are deleted', async () => {
   expect(await database.hasQuarantinedFiles()).toBe(false);
   expect(listFileNames(Paths.document)).toEqual([]);
 });
+
+it('reinstates the file that was quarantined last', async () => {
+  await (await createDatabaseWithNote('first')).quarantineFile();
+  const database = await createDatabaseWithNote('second');
+  await database.quarantineFile();
+  await database.getConnection();
+
+  await database.reinstateQuarantinedFile();
+
+  const connection = await database.getConnection();
+  expect(await connection.queryRows('SELECT text FROM notes')).toEqual([{ text: 'second' }]);
+});
+
+it('reports no quarantined file after reinstating the only one', async () => {
+  const database = await createDatabaseWithNote();
+  await database.quarantineFile();
+  await database.reinstateQuarantinedFile();
+  expect(await database.hasQuarantinedFiles()).toBe(false);
+});

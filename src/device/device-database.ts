@@ -2,11 +2,14 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Database, DatabaseConnection } from '../services/database';
-import { createUniqueDirectory, deleteIfExists } from './directories';
+import { deleteIfExists, ensureDirectory } from './directories';
 
 const DATABASE_FILE_NAME = 'wardrobe.db';
-/** A journal can hold committed records, so it is quarantined with its database. */
-const DATABASE_FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
+
+/** Returns a new object each time, because `move` changes the `uri` of its source. */
+function getDatabaseDirectory(): Directory {
+  return new Directory(Paths.document, 'SQLite');
+}
 
 function createConnection(sqlite: SQLiteDatabase): DatabaseConnection {
   return {
@@ -18,14 +21,27 @@ function createConnection(sqlite: SQLiteDatabase): DatabaseConnection {
   };
 }
 
+/**
+ * Quarantine renames the whole directory to `quarantine/<index>`. One rename is atomic, so a
+ * database is never separated from its journal.
+ */
 export function createDeviceDatabase(): Database {
-  const databaseDirectory = new Directory(Paths.document, 'SQLite');
   const quarantineDirectory = new Directory(Paths.document, 'quarantine');
   let sqlitePromise: Promise<SQLiteDatabase> | null = null;
 
+  function countQuarantinedFiles(): number {
+    return quarantineDirectory.exists ? quarantineDirectory.list().length : 0;
+  }
+
+  async function closeConnection(): Promise<void> {
+    const sqlite = await sqlitePromise;
+    sqlitePromise = null;
+    await sqlite?.closeAsync();
+  }
+
   return {
     async getConnection() {
-      sqlitePromise ??= openDatabaseAsync(DATABASE_FILE_NAME, {}, databaseDirectory.uri);
+      sqlitePromise ??= openDatabaseAsync(DATABASE_FILE_NAME, {}, getDatabaseDirectory().uri);
       try {
         return createConnection(await sqlitePromise);
       } catch (error) {
@@ -35,17 +51,20 @@ export function createDeviceDatabase(): Database {
       }
     },
     async quarantineFile() {
-      const sqlite = await sqlitePromise;
-      sqlitePromise = null;
-      await sqlite?.closeAsync();
-
-      const destinationDirectory = createUniqueDirectory(quarantineDirectory);
-      for (const suffix of DATABASE_FILE_SUFFIXES) {
-        const file = new File(databaseDirectory, DATABASE_FILE_NAME + suffix);
-        if (file.exists) await file.move(destinationDirectory);
-      }
+      await closeConnection();
+      const name = String(countQuarantinedFiles());
+      await ensureDirectory(getDatabaseDirectory()).move(
+        new Directory(ensureDirectory(quarantineDirectory), name),
+      );
+    },
+    async reinstateQuarantinedFile() {
+      const lastDirectory = new Directory(quarantineDirectory, String(countQuarantinedFiles() - 1));
+      if (!lastDirectory.exists) throw new Error(`${lastDirectory.uri} does not exist`);
+      await closeConnection();
+      deleteIfExists(getDatabaseDirectory());
+      await lastDirectory.move(getDatabaseDirectory());
     },
     deleteQuarantinedFiles: async () => deleteIfExists(quarantineDirectory),
-    hasQuarantinedFiles: async () => quarantineDirectory.exists,
+    hasQuarantinedFiles: async () => countQuarantinedFiles() > 0,
   };
 }

@@ -41,6 +41,7 @@ async function pickFile(): Promise<FilePickResult> {
       name: file.name,
       byteCount: file.size,
       readBytes: (offset, length) => readFileBytes(file, offset, length),
+      deleteCopy: async () => deleteIfExists(directory),
     },
   };
 }

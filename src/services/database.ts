@@ -13,6 +13,8 @@ export interface Database {
   getConnection: () => Promise<DatabaseConnection>;
   /** Closes the connection and renames the file, so `getConnection` creates an empty one. */
   quarantineFile: () => Promise<void>;
+  /** Closes the connection and replaces the file with the one that was quarantined last. */
+  reinstateQuarantinedFile: () => Promise<void>;
   deleteQuarantinedFiles: () => Promise<void>;
   hasQuarantinedFiles: () => Promise<boolean>;
 }

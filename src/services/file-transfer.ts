@@ -5,7 +5,12 @@ export interface ReadableFile {
   readBytes: (offset: number, length: number) => Promise<Uint8Array>;
 }
 
-export type FilePickResult = { status: 'picked'; file: ReadableFile } | { status: 'cancelled' };
+/** A cached copy of the user's file. */
+export interface PickedFile extends ReadableFile {
+  deleteCopy: () => Promise<void>;
+}
+
+export type FilePickResult = { status: 'picked'; file: PickedFile } | { status: 'cancelled' };
 
 /** A file in the cache directory that is written in chunks and then handed to the user. */
 export interface ExportFile {

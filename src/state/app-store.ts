@@ -16,6 +16,9 @@ const servicesAtom = atom<Services | null>(null);
 
 export const loadStateAtom = atom<LoadState>({ status: 'loading' });
 
+/** Increases each time the wardrobe is read from the database: at launch, restore and erase. */
+export const loadCountAtom = atom(0);
+
 /** Set only by `commitTransition` and `reloadWardrobe`. Screens read `wardrobe-atoms.ts`. */
 export const committedWardrobeAtom = atom(
   createEmptyWardrobe(createDefaultSettings('unloaded', { regionCode: null, currencyCode: null })),

@@ -9,6 +9,7 @@ import {
   todayAtom,
   type AppStore,
 } from './app-store';
+import { markBackupOutdated } from './backup-status';
 import { enqueueDatabaseTask } from './database-queue';
 import { playHaptic } from './play-haptic';
 import { showToast, unlockToastAtom, type ToastContent } from './toasts';
@@ -52,6 +53,7 @@ async function applyTransition<Value>(
   const { wardrobe, unlockedAchievements } = unlockAchievements(result.wardrobe, context);
   const connection = await getServices(store).database.getConnection();
   await writeWardrobeChanges(connection, previousWardrobe, wardrobe);
+  if (wardrobe !== previousWardrobe) await markBackupOutdated(store, context.now);
 
   store.set(committedWardrobeAtom, wardrobe);
   if (unlockedAchievements.length > 0) {

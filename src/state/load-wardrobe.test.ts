@@ -1,4 +1,5 @@
 import { createFakeServices } from '../../dev/fakes/fake-services';
+import { saveWardrobe } from '../../dev/fixtures/save-wardrobe';
 import { buildItem, buildWardrobe } from '../../tests/support/builders';
 import {
   createSeededServices,
@@ -135,6 +136,7 @@ describe('photo cleanup at launch', () => {
   it('deletes nothing while a quarantined database exists', async () => {
     const services = await createServicesWithPhoto();
     await services.database.quarantineFile();
+    await saveWardrobe(services.database, buildWardrobe());
     expect(await listPhotosAfterLaunch(services)).toEqual(['coat.png']);
   });
 });

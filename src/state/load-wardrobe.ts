@@ -1,10 +1,18 @@
 import { EMPTY_ITEM_FILTER } from '../domain/items/item-filter';
 import { createDefaultSettings } from '../domain/settings/settings';
 import { deleteUnreferencedPhotos } from '../storage/delete-unreferenced-photos';
-import { migrateDatabase, NewerSchemaError } from '../storage/migrations';
+import { NewerSchemaError } from '../storage/migrations';
+import { openDatabase } from '../storage/open-database';
 import { parseRecordRows, type ParsedWardrobe } from '../storage/parse-record-rows';
 import { readRecordRows } from '../storage/record-rows';
-import { committedWardrobeAtom, getServices, loadStateAtom, type AppStore } from './app-store';
+import {
+  committedWardrobeAtom,
+  getServices,
+  loadCountAtom,
+  loadStateAtom,
+  type AppStore,
+} from './app-store';
+import { reloadBackupStatus } from './backup-status';
 import { closetFilterAtom } from './closet-filter';
 import { enqueueDatabaseTask } from './database-queue';
 import { dismissAllToasts } from './toasts';
@@ -18,15 +26,16 @@ export async function reloadWardrobe(store: AppStore): Promise<ParsedWardrobe | 
   dismissAllToasts(store);
   store.set(closetFilterAtom, EMPTY_ITEM_FILTER);
   try {
-    const connection = await database.getConnection();
-    await migrateDatabase(connection);
+    const connection = await openDatabase(database);
     // A new id keeps the first write from replacing a stored settings record that is invalid.
     const defaultSettings = createDefaultSettings(
       idGenerator.generateId(),
       operatingSystem.getRegion(),
     );
     const parsed = parseRecordRows(await readRecordRows(connection), defaultSettings);
+    await reloadBackupStatus(store);
     store.set(committedWardrobeAtom, parsed.wardrobe);
+    store.set(loadCountAtom, (loadCount) => loadCount + 1);
     store.set(loadStateAtom, { status: 'loaded', invalidRecordCount: parsed.invalidRecordCount });
     return parsed;
   } catch (error) {

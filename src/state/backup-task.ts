@@ -1,0 +1,24 @@
+import { BackupRefusalError, type RefusalCause } from '../domain/backup/refusal';
+import type { TaskOptions } from '../storage/backup/progress';
+
+export type BackupTaskOptions = TaskOptions;
+
+export type BackupTaskResult<Value> =
+  | { status: 'completed'; value: Value }
+  | { status: 'cancelled' }
+  /** `refusalCause` is null after an I/O failure. */
+  | { status: 'failed'; refusalCause: RefusalCause | null; error: unknown };
+
+/** Converts the outcome of `task` to a value. It never rejects. */
+export async function runBackupTask<Value>(
+  { signal }: BackupTaskOptions,
+  task: () => Promise<Value>,
+): Promise<BackupTaskResult<Value>> {
+  try {
+    return { status: 'completed', value: await task() };
+  } catch (error) {
+    if (signal?.aborted) return { status: 'cancelled' };
+    const refusalCause = error instanceof BackupRefusalError ? error.refusalCause : null;
+    return { status: 'failed', refusalCause, error };
+  }
+}

@@ -1,0 +1,87 @@
+import { INITIAL_BACKUP_STATUS } from '../domain/backup/backup-status';
+import { hasRecords } from '../domain/backup/wardrobe-summary';
+import type { Wardrobe } from '../domain/wardrobe/wardrobe';
+import { PREVIOUS_WARDROBE_FIELD } from '../storage/backup/device-state-fields';
+import { replaceStoredWardrobe, swapStoredWardrobes } from '../storage/backup/replace-wardrobe';
+import { restorePhotos } from '../storage/backup/restore-photos';
+import { readDeviceStateRow } from '../storage/device-state';
+import { parseRecordRows } from '../storage/parse-record-rows';
+import { readRecordRows } from '../storage/record-rows';
+import { getServices, loadStateAtom, type AppStore } from './app-store';
+import { runBackupTask, type BackupTaskOptions, type BackupTaskResult } from './backup-task';
+import type { CheckedBackup } from './check-backup';
+import { enqueueDatabaseTask } from './database-queue';
+import { reloadWardrobe } from './load-wardrobe';
+import { isReminderDeniedAtom, synchronizeReminder } from './reminder';
+import { settingsAtom } from './wardrobe-atoms';
+
+/** The wardrobe that the last restore or revert replaced. */
+export interface PreviousWardrobe {
+  wardrobe: Wardrobe;
+  replacedAt: string;
+}
+
+/** Runs `replaceRows` in the queue, then makes the atoms and the reminder follow the database. */
+async function replaceWardrobe(
+  store: AppStore,
+  replaceRows: (replacedAt: string) => Promise<void>,
+): Promise<void> {
+  await enqueueDatabaseTask(store, async () => {
+    try {
+      await replaceRows(getServices(store).clock.getCurrentTime().toISOString());
+      store.set(isReminderDeniedAtom, false);
+    } finally {
+      // After a failure, this reinstates a database file that `replaceRows` quarantined.
+      await reloadWardrobe(store);
+    }
+  });
+  if (store.get(loadStateAtom).status === 'loaded') await synchronizeReminder(store);
+}
+
+/** Replaces the wardrobe with `backup`, or changes no record. An abort after the last photo is ignored. */
+export function restoreBackup(
+  store: AppStore,
+  backup: CheckedBackup,
+  options: BackupTaskOptions = {},
+): Promise<BackupTaskResult<void>> {
+  const services = getServices(store);
+  const { database, reminderScheduler } = services;
+  const backupStatus = { ...INITIAL_BACKUP_STATUS, lastBackupAt: backup.createdAt };
+
+  return runBackupTask(options, async () => {
+    // A new phone has no notification permission yet. Without it, the reminder is turned off.
+    if (backup.wardrobe.settings.notificationsOn) {
+      await reminderScheduler.requestPermission().catch(() => undefined);
+    }
+    await replaceWardrobe(store, async (replacedAt) => {
+      const rows = await restorePhotos(services, backup, options);
+      if (store.get(loadStateAtom).status === 'failed') await database.quarantineFile();
+      const connection = await database.getConnection();
+      await replaceStoredWardrobe(connection, { rows, backupStatus }, replacedAt);
+    });
+  });
+}
+
+/** Swaps the current and the previous wardrobe, so changes since the restore are kept. */
+export function revertRestore(store: AppStore): Promise<BackupTaskResult<void>> {
+  const { database } = getServices(store);
+  return runBackupTask({}, () =>
+    replaceWardrobe(store, async (replacedAt) =>
+      swapStoredWardrobes(await database.getConnection(), replacedAt),
+    ),
+  );
+}
+
+/** Returns null when no wardrobe with records has been replaced. */
+export function readPreviousWardrobe(store: AppStore): Promise<PreviousWardrobe | null> {
+  return enqueueDatabaseTask(store, async () => {
+    if (store.get(loadStateAtom).status !== 'loaded') return null;
+    const connection = await getServices(store).database.getConnection();
+    const state = await readDeviceStateRow(connection, PREVIOUS_WARDROBE_FIELD);
+    if (state === null) return null;
+    const rows = await readRecordRows(connection, 'previous_records');
+    const { wardrobe, invalidRecordCount } = parseRecordRows(rows, store.get(settingsAtom));
+    if (!hasRecords(wardrobe) && invalidRecordCount === 0) return null;
+    return { wardrobe, replacedAt: state.replacedAt };
+  });
+}
