@@ -26,14 +26,31 @@ export function createRectanglePath(
   );
 }
 
+type Point = readonly [x: number, y: number];
+
+/** Returns the point at `radius` from `center`, `turnFraction` of a turn clockwise from the top. */
+export function getPointOnCircle(
+  [centerX, centerY]: Point,
+  radius: number,
+  turnFraction: number,
+): Point {
+  const angle = 2 * Math.PI * turnFraction;
+  return [centerX + radius * Math.sin(angle), centerY - radius * Math.cos(angle)];
+}
+
+export function createStarPath(center: Point, radius: number): string {
+  const vertexCount = 10;
+  const vertices = Array.from({ length: vertexCount }, (_, index) =>
+    getPointOnCircle(center, index % 2 === 0 ? radius : radius / 2, index / vertexCount).join(' '),
+  );
+  return `M${vertices.join('L')}Z`;
+}
+
 function createScallopedPath(arcCount: number, radius: number, arcRadius: number): string {
-  const points = Array.from({ length: arcCount + 1 }, (_, index) => {
-    const angle = (2 * Math.PI * (index + 0.5)) / arcCount;
-    const x = CENTER + radius * Math.sin(angle);
-    const y = CENTER - radius * Math.cos(angle);
-    return `${x.toFixed(2)} ${y.toFixed(2)}`;
-  });
-  return `M${points.join(`A${arcRadius} ${arcRadius} 0 0 1 `)}Z`;
+  const vertices = Array.from({ length: arcCount + 1 }, (_, index) =>
+    getPointOnCircle([CENTER, CENTER], radius, (index + 0.5) / arcCount).join(' '),
+  );
+  return `M${vertices.join(`A${arcRadius} ${arcRadius} 0 0 1 `)}Z`;
 }
 
 export interface EmblemShape {

@@ -5,10 +5,10 @@ import { PALETTE, type ColorKey } from '../../domain/colors/palette';
 import { useTheme } from '../theme/theme';
 import { EMBLEM_VIEW_BOX_SIZE, type EmblemShape } from './emblem-shapes';
 
-const MOTIF_SIZE = 48;
+export const MOTIF_SIZE = 48;
 const MOTIF_OFFSET = (EMBLEM_VIEW_BOX_SIZE - MOTIF_SIZE) / 2;
 
-export const THREAD_COLORS = { light: '#FBF4E2', accent: '#E6BC5C' };
+const THREAD_COLORS = { light: '#FBF4E2', accent: '#E6BC5C' };
 const LIGHT_LOCKED_COLORS = { fabric: '#F0EDE6', light: '#B9B3A6', accent: '#D3CEC2' };
 const DARK_LOCKED_COLORS = { fabric: '#22211F', light: '#615D56', accent: '#46433E' };
 
@@ -23,7 +23,7 @@ interface EmblemProps {
   shape: EmblemShape;
   colorKey: ColorKey;
   size: number;
-  motifLayers?: readonly MotifLayer[];
+  motifLayers: readonly MotifLayer[];
   isLocked?: boolean;
 }
 
@@ -32,7 +32,7 @@ export function Emblem({
   shape,
   colorKey,
   size,
-  motifLayers = [],
+  motifLayers,
   isLocked = false,
 }: EmblemProps): ReactNode {
   const { isDark, colors: themeColors } = useTheme();

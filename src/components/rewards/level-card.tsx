@@ -35,7 +35,12 @@ export function LevelCard({ points, onPress }: LevelCardProps): ReactNode {
             <AppText variant="smallMedium" color="accent">
               Level {level.number}
             </AppText>
-            <AppText variant="title" maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="title"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
               {level.name}
             </AppText>
           </View>

@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Level } from '../../domain/rewards/levels';
-import { AppText } from '../app-text';
-import { useTheme } from '../theme/theme';
-import { Emblem, THREAD_COLORS } from './emblem';
-import { EMBLEM_SHAPES } from './emblem-shapes';
+import { Emblem, MOTIF_SIZE, type MotifLayer } from './emblem';
+import { createStarPath, EMBLEM_SHAPES, getPointOnCircle } from './emblem-shapes';
+
+const MOTIF_CENTER = [MOTIF_SIZE / 2, MOTIF_SIZE / 2] as const;
+const MOTIF_RADIUS = 29;
+
+/** Returns one central star, or a ring of `starCount` stars whose bounding circles touch. */
+function createStarLayers(starCount: number): MotifLayer[] {
+  if (starCount === 1) return [['fill', 'accent', createStarPath(MOTIF_CENTER, MOTIF_SIZE / 2)]];
+
+  const ringRadius = MOTIF_RADIUS / (1 + Math.sin(Math.PI / starCount));
+  return Array.from({ length: starCount }, (_, index) => {
+    const starCenter = getPointOnCircle(MOTIF_CENTER, ringRadius, index / starCount);
+    return ['fill', 'accent', createStarPath(starCenter, MOTIF_RADIUS - ringRadius)];
+  });
+}
 
 interface LevelEmblemProps {
   level: Level;
@@ -13,24 +24,13 @@ interface LevelEmblemProps {
   isLocked?: boolean;
 }
 
-export function LevelEmblem({ level, size, isLocked = false }: LevelEmblemProps): ReactNode {
-  const { colors } = useTheme();
-  const color = isLocked ? colors.textSecondary : THREAD_COLORS.light;
+export function LevelEmblem({ level, ...emblemProps }: LevelEmblemProps): ReactNode {
   return (
-    <View aria-hidden style={styles.container}>
-      <Emblem shape={EMBLEM_SHAPES.scalloped} colorKey="green" size={size} isLocked={isLocked} />
-      <AppText
-        variant="display"
-        allowFontScaling={false}
-        style={[styles.number, { color, fontSize: size * 0.46, lineHeight: size * 0.6 }]}
-      >
-        {level.number}
-      </AppText>
-    </View>
+    <Emblem
+      {...emblemProps}
+      shape={EMBLEM_SHAPES.scalloped}
+      colorKey="green"
+      motifLayers={createStarLayers(level.number)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
-  number: { position: 'absolute' },
-});

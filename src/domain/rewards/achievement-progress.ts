@@ -1,8 +1,14 @@
 import { formatDate } from '../dates/format-date';
 import { toLocalDate, type LocalDate } from '../dates/local-date';
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import { ACHIEVEMENT_RULES } from './achievement-rules';
+import { ACHIEVEMENT_RULES, type AchievementRuleKey } from './achievement-rules';
 import { ACHIEVEMENTS, type Achievement } from './achievements';
+
+/** A high `fraction` of these implies no early unlock: a streak can end, and a season takes months. */
+const UNRANKED_RULE_KEYS: readonly AchievementRuleKey[] = [
+  'longestStreakLength',
+  'loggedSeasonCount',
+];
 
 export interface AchievementProgress {
   achievement: Achievement;
@@ -37,6 +43,7 @@ export function findNextAchievement(
 ): AchievementProgress | undefined {
   return progressList
     .filter((progress) => progress.unlockedOn === null)
+    .filter((progress) => !UNRANKED_RULE_KEYS.includes(progress.achievement.ruleKey))
     .sort((first, second) => second.fraction - first.fraction)[0];
 }
 

@@ -75,7 +75,7 @@ function UnlockCard({ achievements }: { achievements: readonly Achievement[] }):
         ))}
       </View>
       <View accessible role="status" style={styles.text}>
-        <AppText variant="captionMedium" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.3}>
           {caption}
         </AppText>
         <AppText
@@ -109,7 +109,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raisedSurface,
     boxShadow: '0 8px 28px rgba(0, 0, 0, 0.18)',
   },
   emblems: { flexDirection: 'row' },
