@@ -1,9 +1,13 @@
-import { toLocalDate, type LocalDate } from '../../src/domain/dates/local-date';
+import { INITIAL_BACKUP_STATUS } from '../../src/domain/backup/backup-status';
+import { addDays, toLocalDate, type LocalDate } from '../../src/domain/dates/local-date';
 import { createDefaultSettings } from '../../src/domain/settings/settings';
 import { createEmptyWardrobe, type Wardrobe } from '../../src/domain/wardrobe/wardrobe';
+import { BACKUP_STATUS_FIELD } from '../../src/storage/backup/device-state-fields';
+import { writeDeviceStateRow } from '../../src/storage/device-state';
 import { migrateDatabase, SCHEMA_VERSION } from '../../src/storage/migrations';
 import { upsertRecordRows } from '../../src/storage/record-rows';
 import type { FakeDatabase } from '../fakes/fake-database';
+import { createTimestamp } from '../fixtures/fixture-records';
 import { createLargeWardrobe, createMediumWardrobe } from '../fixtures/large-wardrobe';
 import { createLongTextWardrobe } from '../fixtures/long-text-wardrobe';
 import { createSampleWardrobe } from '../fixtures/sample-wardrobe';
@@ -22,6 +26,14 @@ const FIXTURE_FACTORIES: Record<FixtureName, (today: LocalDate) => Wardrobe> = {
     createLargeWardrobe(today, { itemCount: 3000, outfitCount: 1000, wearDayCount: 3650 }),
   'long-text': createLongTextWardrobe,
 };
+
+async function recordRecentBackup(database: FakeDatabase, today: LocalDate): Promise<void> {
+  await writeDeviceStateRow(await database.getConnection(), BACKUP_STATUS_FIELD, {
+    ...INITIAL_BACKUP_STATUS,
+    lastBackupAt: createTimestamp(addDays(today, -19)),
+    firstChangeAt: createTimestamp(addDays(today, -18)),
+  });
+}
 
 async function injectFault(database: FakeDatabase, fault: Fault): Promise<void> {
   const connection = await database.getConnection();
@@ -43,5 +55,6 @@ export async function prepareDatabase(
   { fixture, fault, now = new Date() }: PreviewOptions,
 ): Promise<void> {
   if (fixture) await saveWardrobe(database, FIXTURE_FACTORIES[fixture](toLocalDate(now)));
+  if (fixture === 'sample') await recordRecentBackup(database, toLocalDate(now));
   if (fault) await injectFault(database, fault);
 }

@@ -1,4 +1,6 @@
-import { atom, useAtom, useAtomValue } from 'jotai';
+import { useRouter } from 'expo-router';
+import { atom, useAtom, useAtomValue, useStore } from 'jotai';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WashingMachine from 'lucide-react-native/icons/washing-machine';
 import type { ReactNode } from 'react';
@@ -8,6 +10,7 @@ import { Banner } from '../../components/layout/banner';
 import { GRID_GAP } from '../../components/theme/tokens';
 import { finishLaundry, isInLaundry, revertFinishLaundry } from '../../domain/items/laundry';
 import { formatCount } from '../../domain/text/format-count';
+import { backupPromptMessageAtom, dismissBackupPrompt } from '../../state/backup-status';
 import { useAppActions } from '../../state/use-app-actions';
 import { invalidRecordCountAtom, itemsAtom } from '../../state/wardrobe-atoms';
 
@@ -19,6 +22,7 @@ export function ClosetBanners(): ReactNode {
   return (
     <>
       <InvalidRecordBanner />
+      <BackupBanner />
       <LaundryBanner />
     </>
   );
@@ -40,6 +44,23 @@ function InvalidRecordBanner(): ReactNode {
   );
 }
 
+function BackupBanner(): ReactNode {
+  const router = useRouter();
+  const store = useStore();
+  const message = useAtomValue(backupPromptMessageAtom);
+  if (message === null) return null;
+  return (
+    <View style={styles.banner}>
+      <Banner
+        icon={HardDriveDownload}
+        message={message}
+        action={{ label: 'Back up', onPress: () => router.navigate('/backup') }}
+        onDismiss={() => dismissBackupPrompt(store)}
+      />
+    </View>
+  );
+}
+
 function LaundryBanner(): ReactNode {
   const { commitWithUndo } = useAppActions();
   const laundryCount = useAtomValue(itemsAtom).filter(isInLaundry).length;
@@ -51,7 +72,7 @@ function LaundryBanner(): ReactNode {
     <View style={styles.banner}>
       <Banner
         icon={WashingMachine}
-        message={`${countText} in laundry`}
+        message={`${laundryCount} in the laundry`}
         action={{
           label: 'Laundry done',
           onPress: () => commitWithUndo(finishLaundry, undoOptions),

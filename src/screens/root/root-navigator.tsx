@@ -34,6 +34,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={status === 'failed'}>
         <Stack.Screen name="load-failure" />
       </Stack.Protected>
+      {/* Last, because a closed guard redirects to the first available screen. */}
+      <Stack.Screen name="restore" />
     </Stack>
   );
 }

@@ -1,16 +1,18 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useAtomValue } from 'jotai';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Shirt from 'lucide-react-native/icons/shirt';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
 import { createThemedStyles } from '../../components/theme/theme';
+import { loadCountAtom } from '../../state/app-store';
 
 const TABS = [
   { name: 'index', label: 'Closet', icon: Shirt },
@@ -21,8 +23,14 @@ const TABS = [
 ];
 
 export function TabsLayout(): ReactNode {
+  const loadCount = useAtomValue(loadCountAtom);
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      // The key discards each tab's search, filters and selection when the wardrobe is replaced.
+      screenLayout={({ children }) => <Fragment key={loadCount}>{children}</Fragment>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name, label }) => (
         <Tabs.Screen key={name} name={name} options={{ title: label }} />
       ))}

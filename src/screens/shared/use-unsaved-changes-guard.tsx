@@ -3,6 +3,12 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
 
+const DEFAULT_TEXTS = {
+  title: 'Discard changes?',
+  message: "What you entered here hasn't been saved.",
+  cancelLabel: 'Keep editing',
+};
+
 interface UnsavedChangesGuard {
   /** Render it anywhere in the screen. */
   discardSheet: ReactNode;
@@ -11,7 +17,10 @@ interface UnsavedChangesGuard {
 }
 
 /** Asks for confirmation before the screen is left while `hasUnsavedChanges` is true. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  texts = DEFAULT_TEXTS,
+): UnsavedChangesGuard {
   const [isDisabled, setIsDisabled] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const disablePrevention = usePreventRemove(
@@ -32,10 +41,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
 
   const discardSheet = blockedNavigation && (
     <ConfirmationSheet
-      title="Discard changes?"
-      message="What you entered here hasn't been saved."
+      {...texts}
       actions={[{ label: 'Discard', variant: 'destructive', onPress: handleDiscardPress }]}
-      cancelLabel="Keep editing"
       onClose={() => setBlockedNavigation(null)}
     />
   );

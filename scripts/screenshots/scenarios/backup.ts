@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+import { strToU8, zipSync } from 'fflate';
+
+import { createBackupBytes } from '../../../dev/fixtures/backup-file';
+import { createSampleWardrobe } from '../../../dev/fixtures/sample-wardrobe';
+import type { Wardrobe } from '../../../src/domain/wardrobe/wardrobe';
+import { createGarmentPhoto } from '../../browser/garment-photo';
+import { pickFiles, pressButtons, scrollDown } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const PHOTO_FILE_NAMES: Record<string, string> = {
+  'item-breton-sweater': 'sweater.jpg',
+  'item-wool-blazer': 'missing.jpg',
+};
+
+function createEarlierWardrobe(): Wardrobe {
+  const wardrobe = createSampleWardrobe('2027-01-22');
+  return {
+    ...wardrobe,
+    items: wardrobe.items
+      .filter((item, index) => item.favorite || item.id in PHOTO_FILE_NAMES || index % 9 !== 4)
+      .map((item) => ({ ...item, photoFileName: PHOTO_FILE_NAMES[item.id] ?? null })),
+    outfits: wardrobe.outfits.slice(3),
+    wearEntries: wardrobe.wearEntries.slice(0, -17),
+  };
+}
+
+async function createEarlierBackup(): Promise<Buffer> {
+  const { buffer } = await createGarmentPhoto('navy');
+  return createBackupBytes(createEarlierWardrobe(), { 'sweater.jpg': buffer });
+}
+
+async function pickBackup(page: Page, bytes?: Uint8Array): Promise<void> {
+  await pickFiles(page.getByRole('button', { name: 'Choose a backup file' }), {
+    name: 'wardrobe-backup-2027-01-03.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(bytes ?? (await createEarlierBackup())),
+  });
+}
+
+function waitForHeading(page: Page, name: string): Promise<void> {
+  return page.getByRole('heading', { name }).waitFor();
+}
+
+async function openReplaceSheet(page: Page): Promise<void> {
+  await pickBackup(page);
+  await pressButtons(page, 'Restore this backup');
+}
+
+async function replaceWardrobe(page: Page): Promise<void> {
+  await openReplaceSheet(page);
+  await pressButtons(page, 'Replace wardrobe');
+}
+
+async function openBackupAfterRestore(page: Page): Promise<void> {
+  await replaceWardrobe(page);
+  await pressButtons(page, 'Open my closet');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Backup/ }).click();
+  await waitForHeading(page, 'Your previous wardrobe');
+}
+
+/** Makes every later read of a picked file wait forever, which keeps a progress step on screen. */
+function suspendFileReads(page: Page): Promise<unknown> {
+  return page.evaluate('void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))');
+}
+
+function createScenario(name: string, steps?: Scenario['steps']): Scenario {
+  return { name, path: name.startsWith('backup') ? '/backup' : '/restore', steps };
+}
+
+export const scenarios: Scenario[] = [
+  createScenario('backup-full'),
+  { ...createScenario('backup-empty'), fixture: 'empty' },
+  { ...createScenario('backup-never'), fixture: 'medium' },
+  { name: 'closet-backup-prompt', fixture: 'medium' },
+  createScenario('backup-unsaved', async (page) => {
+    await pressButtons(page, 'Back up now');
+    await waitForHeading(page, 'Now choose');
+  }),
+  createScenario('backup-shared', (page) => pressButtons(page, 'Back up now', 'Share')),
+  createScenario('backup-saved', (page) => pressButtons(page, 'Back up now', 'Save to a folder')),
+  {
+    ...createScenario('backup-failed', (page) => pressButtons(page, 'Back up now')),
+    fault: 'failed-write',
+  },
+  createScenario('backup-missing-photo', async (page) => {
+    await openBackupAfterRestore(page);
+    await pressButtons(page, 'Back up now', 'Save to a folder');
+  }),
+  createScenario('backup-discard', async (page) => {
+    await openBackupAfterRestore(page);
+    await pressButtons(page, 'Back up now');
+    await waitForHeading(page, 'Now choose');
+    await pressButtons(page, 'Back');
+  }),
+  createScenario('backup-previous-wardrobe', async (page) => {
+    await openBackupAfterRestore(page);
+    await scrollDown(page, 1000);
+  }),
+  createScenario('backup-revert', async (page) => {
+    await openBackupAfterRestore(page);
+    await pressButtons(page, 'Bring it back');
+  }),
+  createScenario('restore-start'),
+  createScenario('restore-checking', async (page) => {
+    await suspendFileReads(page);
+    await pickBackup(page);
+  }),
+  ...(['sample', null] as const).map((fixture) => ({
+    ...createScenario(fixture ? 'restore-preview' : 'restore-new-phone', async (page) => {
+      await pickBackup(page);
+      await waitForHeading(page, 'Backup from');
+    }),
+    fixture,
+  })),
+  createScenario('restore-confirmation', openReplaceSheet),
+  createScenario('restore-repeated', async (page) => {
+    await openBackupAfterRestore(page);
+    await pressButtons(page, 'Restore a backup');
+    await openReplaceSheet(page);
+  }),
+  { ...createScenario('restore-newer-schema', openReplaceSheet), fault: 'newer-schema' },
+  createScenario('restore-progress', async (page) => {
+    await openReplaceSheet(page);
+    await suspendFileReads(page);
+    await pressButtons(page, 'Replace wardrobe');
+  }),
+  createScenario('restore-done', async (page) => {
+    await replaceWardrobe(page);
+    await waitForHeading(page, 'Your wardrobe is back');
+  }),
+  { ...createScenario('restore-failed', replaceWardrobe), fault: 'failed-write' },
+  createScenario('restore-truncated', async (page) =>
+    pickBackup(page, (await createEarlierBackup()).subarray(0, 5000)),
+  ),
+  createScenario('restore-foreign-archive', (page) =>
+    pickBackup(page, zipSync({ 'notes.txt': strToU8('Notes') })),
+  ),
+];

@@ -1,0 +1,50 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useState, type ReactNode } from 'react';
+
+import type { RefusalCause } from '../../domain/backup/refusal';
+import type { BackupTaskResult } from '../../state/backup-task';
+import { createBackup, type CreatedBackup } from '../../state/create-backup';
+import { itemsAtom } from '../../state/wardrobe-atoms';
+import { ItemMosaic } from './item-mosaic';
+import { OverviewStep } from './overview-step';
+import { ProgressStep } from './progress-step';
+import { REFUSAL_TEXTS } from './refusal-texts';
+import { SaveStep } from './save-step';
+import { useCancellableTask } from './use-cancellable-task';
+
+function formatFailureMessage(refusalCause: RefusalCause | null): string {
+  const advice =
+    refusalCause === null
+      ? 'Free up some space on this phone and try again.'
+      : REFUSAL_TEXTS[refusalCause].message;
+  return `Couldn't make the backup. ${advice}`;
+}
+
+export function BackupScreen(): ReactNode {
+  const store = useStore();
+  const items = useAtomValue(itemsAtom);
+  const { fraction, runTask, cancelTask } = useCancellableTask();
+  const [result, setResult] = useState<BackupTaskResult<CreatedBackup> | null>(null);
+
+  if (fraction !== null) {
+    return (
+      <ProgressStep
+        headerTitle="Backup"
+        artwork={<ItemMosaic items={items} checkedFraction={fraction} />}
+        title="Packing your wardrobe"
+        message="Every item, outfit and photo is going into one file. Keep the app open."
+        fraction={fraction}
+        onCancel={cancelTask}
+      />
+    );
+  }
+  if (result?.status === 'completed') return <SaveStep backup={result.value} />;
+  return (
+    <OverviewStep
+      failureMessage={
+        result?.status === 'failed' ? formatFailureMessage(result.refusalCause) : null
+      }
+      onBackUp={() => runTask(async (options) => setResult(await createBackup(store, options)))}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useAtomValue, useStore } from 'jotai';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/controls/button';
+import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
+import { formatDate } from '../../domain/dates/format-date';
+import { toLocalDate } from '../../domain/dates/local-date';
+import { formatCount } from '../../domain/text/format-count';
+import { revertRestore } from '../../state/restore-backup';
+import { showToast } from '../../state/toasts';
+import { wardrobeAtom } from '../../state/wardrobe-atoms';
+import { ItemGroupCard } from './item-group-card';
+import { usePreviousWardrobe } from './use-previous-wardrobe';
+import { WardrobeComparison } from './wardrobe-comparison';
+
+export function PreviousWardrobeCard(): ReactNode {
+  const store = useStore();
+  const currentWardrobe = useAtomValue(wardrobeAtom);
+  const previous = usePreviousWardrobe();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (previous === null) return null;
+
+  async function handleSwitchPress(): Promise<void> {
+    const { status } = await revertRestore(store);
+    setIsSheetOpen(false);
+    showToast(
+      store,
+      status === 'completed'
+        ? { message: 'Your previous wardrobe is back' }
+        : { message: "Couldn't switch. Free up some space and try again.", tone: 'error' },
+    );
+  }
+
+  const { items } = previous.wardrobe;
+  return (
+    <ItemGroupCard
+      title="Your previous wardrobe"
+      message={`${formatCount(items.length, 'item')}, replaced on ${formatDate(toLocalDate(previous.replacedAt))}. Kept until your next restore.`}
+      items={items}
+    >
+      <Button
+        icon={Undo2}
+        label="Bring it back"
+        variant="secondary"
+        isCompact
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ConfirmationSheet
+          title="Bring it back?"
+          message="The two wardrobes trade places. The one you have now is kept, with everything you've added, so you can switch again."
+          actions={[{ label: 'Switch wardrobes', onPress: handleSwitchPress }]}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <WardrobeComparison
+            columns={[
+              { label: 'Now', wardrobe: currentWardrobe },
+              { label: 'Previous', wardrobe: previous.wardrobe },
+            ]}
+          />
+        </ConfirmationSheet>
+      )}
+    </ItemGroupCard>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { TextButton } from '../../components/controls/text-button';
+import { Card } from '../../components/layout/card';
+import { ProgressBar } from '../../components/progress-bar';
+import { StepScreen, type StepScreenProps } from './step-screen';
+
+interface ProgressStepProps extends Omit<StepScreenProps, 'action' | 'children'> {
+  fraction: number;
+  onCancel: () => void;
+}
+
+/** Cancel is not in the footer, where the second tap of a double tap on the last step would land. */
+export function ProgressStep({ fraction, onCancel, ...stepProps }: ProgressStepProps): ReactNode {
+  return (
+    <StepScreen {...stepProps} onBack={onCancel}>
+      <Card>
+        <View style={styles.header}>
+          <AppText variant="display">{Math.round(fraction * 100)}%</AppText>
+          <TextButton label="Cancel" onPress={onCancel} />
+        </View>
+        <ProgressBar label={stepProps.title} fraction={fraction} />
+      </Card>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,34 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+
+import { Button, type ButtonProps } from '../../../components/controls/button';
+import { IconArtwork } from '../../../components/icon-artwork';
+import { Banner } from '../../../components/layout/banner';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { useAnnouncement } from '../../../components/use-announcement';
+
+interface FailureStepProps {
+  title: string;
+  message: string;
+  action: ButtonProps;
+}
+
+export function FailureStep({ title, message, action }: FailureStepProps): ReactNode {
+  useAnnouncement(title);
+  return (
+    <Screen footer={<Button {...action} />}>
+      <NavigationHeader title="Restore" />
+      <ScreenScrollView>
+        <EmptyState
+          artwork={<IconArtwork icon={FileX} tone="error" />}
+          title={title}
+          message={message}
+        />
+        <Banner icon={ShieldCheck} message="Nothing on this phone was changed." />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useAtomValue } from 'jotai';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactNode } from 'react';
+
+import { TextButton, type TextButtonProps } from '../../../components/controls/text-button';
+import { Banner } from '../../../components/layout/banner';
+import { hasRecords } from '../../../domain/backup/wardrobe-summary';
+import { formatDate } from '../../../domain/dates/format-date';
+import { toLocalDate } from '../../../domain/dates/local-date';
+import { formatCount } from '../../../domain/text/format-count';
+import { loadStateAtom } from '../../../state/app-store';
+import type { CheckedBackup } from '../../../state/check-backup';
+import type { PreviousWardrobe } from '../../../state/restore-backup';
+import { wardrobeAtom } from '../../../state/wardrobe-atoms';
+import { MissingPhotosCard } from '../missing-photos-card';
+import { StepScreen } from '../step-screen';
+import { WardrobeComparison } from '../wardrobe-comparison';
+import { BackupMosaic } from './backup-mosaic';
+import { ReplaceSheet } from './replace-sheet';
+
+interface PreviewStepProps {
+  backup: CheckedBackup;
+  previous: PreviousWardrobe | null;
+  pickAction: TextButtonProps;
+  onRestore: () => unknown;
+}
+
+export function PreviewStep({
+  backup,
+  previous,
+  pickAction,
+  onRestore,
+}: PreviewStepProps): ReactNode {
+  const currentWardrobe = useAtomValue(wardrobeAtom);
+  const isLoaded = useAtomValue(loadStateAtom).status === 'loaded';
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { wardrobe, invalidRecordCount } = backup;
+  const isComparable = isLoaded && hasRecords(currentWardrobe);
+  const needsConfirmation = isComparable || !isLoaded || previous !== null;
+
+  return (
+    <StepScreen
+      headerTitle="Restore"
+      artwork={<BackupMosaic backup={backup} />}
+      title={`Backup from ${formatDate(toLocalDate(backup.createdAt))}`}
+      message={
+        isComparable || !isLoaded
+          ? 'The file is intact. Restoring it replaces the wardrobe on this phone.'
+          : 'The file is intact and ready to restore.'
+      }
+      action={{
+        icon: ArchiveRestore,
+        label: 'Restore this backup',
+        isDisabled: pickAction.isDisabled,
+        onPress: needsConfirmation ? () => setIsSheetOpen(true) : onRestore,
+      }}
+    >
+      <WardrobeComparison
+        columns={[
+          ...(isComparable ? [{ label: 'This phone', wardrobe: currentWardrobe }] : []),
+          { label: 'Backup', wardrobe },
+        ]}
+      />
+      <MissingPhotosCard items={backup.itemsWithMissingPhotos} />
+      {invalidRecordCount > 0 && (
+        <Banner
+          icon={Info}
+          message={`The backup also keeps ${formatCount(invalidRecordCount, 'record')} that the app can't read.`}
+        />
+      )}
+      <TextButton {...pickAction} />
+      {isSheetOpen && (
+        <ReplaceSheet
+          replacement={wardrobe}
+          previous={previous}
+          onConfirm={onRestore}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { Redirect, useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+
+import { ListCard } from '../../../components/layout/card';
+import { useBackButton } from '../../../components/use-back-button';
+import { loadStateAtom } from '../../../state/app-store';
+import { wardrobeAtom } from '../../../state/wardrobe-atoms';
+import { FactRow } from '../fact-row';
+import { ItemMosaic } from '../item-mosaic';
+import { StepScreen } from '../step-screen';
+import { WardrobeStatistics } from '../wardrobe-statistics';
+
+export function RestoredStep({ canRevert }: { canRevert: boolean }): ReactNode {
+  const router = useRouter();
+  const wardrobe = useAtomValue(wardrobeAtom);
+  const { status } = useAtomValue(loadStateAtom);
+
+  function openWardrobe(): void {
+    router.dismissTo(wardrobe.settings.tutorialDone ? '/' : '/welcome');
+  }
+
+  useBackButton(true, openWardrobe);
+  if (status === 'failed') return <Redirect href="/load-failure" />;
+  return (
+    <StepScreen
+      headerTitle="Restore"
+      artwork={<ItemMosaic items={wardrobe.items} checkedFraction={1} />}
+      title="Your wardrobe is back"
+      message="Everything in the backup is on this phone, with its history, points and settings."
+      action={{ label: 'Open my closet', onPress: openWardrobe }}
+      onBack={openWardrobe}
+    >
+      <WardrobeStatistics wardrobe={wardrobe} />
+      {canRevert && (
+        <ListCard>
+          <FactRow
+            icon={Undo2}
+            title="Your previous wardrobe is kept"
+            description="To bring it back, open More, then Backup."
+          />
+        </ListCard>
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import Eye from 'lucide-react-native/icons/eye';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+
+import type { ButtonProps } from '../../../components/controls/button';
+import { ListCard } from '../../../components/layout/card';
+import { FactRow } from '../fact-row';
+import { StepScreen } from '../step-screen';
+import { RestoreArtwork } from './restore-artwork';
+
+export function StartStep({ pickAction }: { pickAction: ButtonProps }): ReactNode {
+  return (
+    <StepScreen
+      headerTitle="Restore"
+      artwork={<RestoreArtwork />}
+      title="Bring your wardrobe back"
+      message={'Choose a backup made with this app. Its name starts with "wardrobe-backup".'}
+      action={pickAction}
+    >
+      <ListCard>
+        <FactRow
+          icon={Smartphone}
+          title="iPhone or Android"
+          description="A backup from either works here."
+        />
+        <FactRow
+          icon={Eye}
+          title="You see it first"
+          description="Nothing changes until you say so."
+        />
+        <FactRow
+          icon={ShieldCheck}
+          title="All or nothing"
+          description="If it can't finish, nothing is replaced."
+        />
+      </ListCard>
+    </StepScreen>
+  );
+}

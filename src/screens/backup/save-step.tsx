@@ -1,0 +1,142 @@
+import { useStore } from 'jotai';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Share from 'lucide-react-native/icons/share';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { ListCard } from '../../components/layout/card';
+import { ListRow } from '../../components/layout/list-row';
+import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
+import { useGoBack } from '../../components/use-go-back';
+import { formatByteCount } from '../../domain/text/format-byte-count';
+import { recordSavedBackup } from '../../state/backup-status';
+import type { CreatedBackup } from '../../state/create-backup';
+import { useAppActions } from '../../state/use-app-actions';
+import { useUnsavedChangesGuard } from '../shared/use-unsaved-changes-guard';
+import { FactRow } from './fact-row';
+import { ItemMosaic } from './item-mosaic';
+import { MissingPhotosCard } from './missing-photos-card';
+import { StepScreen } from './step-screen';
+import { WardrobeStatistics } from './wardrobe-statistics';
+
+const STATUS_TEXTS = {
+  unsaved: {
+    title: 'Now choose where to keep it',
+    message: 'Pick a place that outlasts this phone: a cloud drive, a computer or a memory card.',
+    caption: 'Not saved yet',
+  },
+  saving: {
+    title: 'Saving your backup',
+    message: 'Keep the app open while the file is copied to the folder you chose.',
+    caption: 'Saving',
+  },
+  saved: {
+    title: 'Your wardrobe is backed up',
+    message:
+      'To bring it back, here or on a new phone, choose "Restore a backup" and pick this file.',
+    caption: 'Saved',
+  },
+};
+
+const DISCARD_TEXTS = {
+  title: 'Discard this backup?',
+  message: "It hasn't been saved anywhere yet, so it doesn't protect your wardrobe.",
+  cancelLabel: 'Keep it',
+};
+
+/** Hands `backup` to the user, and records its date once it has been saved. */
+export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
+  const store = useStore();
+  const goBack = useGoBack();
+  const { showToast, playHaptic } = useAppActions();
+  const [status, setStatus] = useState<keyof typeof STATUS_TEXTS>('unsaved');
+  const [isQuestionOpen, setIsQuestionOpen] = useState(false);
+  const wasShared = useRef(false);
+  const { discardSheet } = useUnsavedChangesGuard(status !== 'saved', DISCARD_TEXTS);
+  const { file, wardrobe } = backup;
+
+  useEffect(
+    () => () => {
+      // The receiving app can still be reading a shared file.
+      if (!wasShared.current) file.deleteFile().catch(() => undefined);
+    },
+    [file],
+  );
+
+  async function confirmSave(): Promise<void> {
+    await recordSavedBackup(store, backup);
+    setIsQuestionOpen(false);
+    setStatus('saved');
+    playHaptic('success');
+  }
+
+  async function handleSavePress(): Promise<void> {
+    setStatus('saving');
+    const result = await file.saveToDirectory().catch(() => 'failed');
+    if (result === 'saved') return confirmSave();
+    setStatus('unsaved');
+    if (result === 'failed') {
+      showToast({
+        message: "Couldn't save there. Try another folder, or share it.",
+        tone: 'error',
+      });
+    }
+  }
+
+  function handleSharePress(): Promise<void> {
+    wasShared.current = true;
+    return file.shareFile().then(
+      () => setIsQuestionOpen(true),
+      () => showToast({ message: "Couldn't share the backup, try again", tone: 'error' }),
+    );
+  }
+
+  const { title, message, caption } = STATUS_TEXTS[status];
+  return (
+    <StepScreen
+      headerTitle="Backup"
+      artwork={<ItemMosaic items={wardrobe.items} checkedFraction={status === 'saved' ? 1 : 0} />}
+      title={title}
+      message={message}
+      action={status === 'saved' ? { label: 'Done', onPress: goBack } : undefined}
+    >
+      <ListCard>
+        <FactRow
+          icon={FileArchive}
+          title={backup.fileName}
+          description={`${formatByteCount(backup.byteCount)} · ${caption}`}
+        />
+        {status === 'unsaved' && (
+          <ListRow
+            icon={FolderDown}
+            label="Save to a folder"
+            description="In your files or on a memory card"
+            onPress={handleSavePress}
+          />
+        )}
+        {status === 'unsaved' && (
+          <ListRow
+            icon={Share}
+            label="Share"
+            description="To a cloud drive or another device"
+            onPress={handleSharePress}
+          />
+        )}
+      </ListCard>
+      <MissingPhotosCard items={backup.itemsWithMissingPhotos} />
+      {status === 'saved' && backup.itemsWithMissingPhotos.length === 0 && (
+        <WardrobeStatistics wardrobe={wardrobe} />
+      )}
+      {isQuestionOpen && (
+        <ConfirmationSheet
+          title="Was the file saved?"
+          message="The app can't see what happened after sharing. Say yes only if the file arrived somewhere safe."
+          actions={[{ label: 'Yes, it was saved', onPress: confirmSave }]}
+          cancelLabel="Not yet"
+          onClose={() => setIsQuestionOpen(false)}
+        />
+      )}
+      {discardSheet}
+    </StepScreen>
+  );
+}

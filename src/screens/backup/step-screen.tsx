@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { Button, type ButtonProps } from '../../components/controls/button';
+import { NavigationHeader } from '../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { useAnnouncement } from '../../components/use-announcement';
+
+export interface StepScreenProps {
+  headerTitle: string;
+  artwork: ReactNode;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
+/** The layout of each step of a backup or a restore. */
+export function StepScreen({
+  headerTitle,
+  artwork,
+  title,
+  message,
+  action,
+  onBack,
+  children,
+}: StepScreenProps): ReactNode {
+  useAnnouncement(title);
+  return (
+    <Screen footer={action && <Button {...action} />}>
+      <NavigationHeader title={headerTitle} onBack={onBack} />
+      <ScreenScrollView>
+        {artwork}
+        <View style={styles.text}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+        </View>
+        {children}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ text: { gap: 6 } });

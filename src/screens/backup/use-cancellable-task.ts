@@ -1,0 +1,39 @@
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+
+import type { BackupTaskOptions } from '../../state/backup-task';
+
+interface CancellableTask {
+  /** Null while no task runs. */
+  fraction: number | null;
+  /** `task` must not reject. */
+  runTask: (task: (options: BackupTaskOptions) => Promise<void>) => Promise<void>;
+  cancelTask: () => void;
+}
+
+/** Tracks one task at a time. Navigating back while it runs cancels it and keeps the screen open. */
+export function useCancellableTask(): CancellableTask {
+  const controller = useRef<AbortController | null>(null);
+  const [percent, setPercent] = useState<number | null>(null);
+
+  function cancelTask(): void {
+    controller.current?.abort();
+  }
+
+  usePreventRemove(percent !== null, cancelTask);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  return {
+    fraction: percent === null ? null : percent / 100,
+    runTask: async (task) => {
+      controller.current = new AbortController();
+      setPercent(0);
+      await task({
+        signal: controller.current.signal,
+        onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+      });
+      setPercent(null);
+    },
+    cancelTask,
+  };
+}

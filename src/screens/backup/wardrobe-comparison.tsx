@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { ListCard } from '../../components/layout/card';
+import { countPhotos } from '../../domain/backup/wardrobe-summary';
+import { formatNumber } from '../../domain/text/format-count';
+import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
+import { getWearStatistics } from '../../domain/wear/wear-statistics';
+
+const MAX_FONT_SCALE = 1.3;
+
+const COUNTERS: Record<string, (wardrobe: Wardrobe) => number> = {
+  Items: (wardrobe) => wardrobe.items.length,
+  Photos: (wardrobe) => countPhotos(wardrobe.items),
+  Outfits: (wardrobe) => wardrobe.outfits.length,
+  'Days logged': (wardrobe) => getWearStatistics(wardrobe.wearEntries).loggedDates.length,
+  Capsules: (wardrobe) => wardrobe.capsules.length,
+  Trips: (wardrobe) => wardrobe.packingLists.length,
+};
+
+interface ComparisonColumn {
+  label: string;
+  wardrobe: Wardrobe;
+}
+
+/** A table of record counts. The last of `columns` is the wardrobe that replaces the others. */
+export function WardrobeComparison({
+  columns,
+}: {
+  columns: readonly ComparisonColumn[];
+}): ReactNode {
+  const isLastColumn = (index: number): boolean => index === columns.length - 1;
+  return (
+    <ListCard>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.label} />
+        {columns.map(({ label }, index) => (
+          <AppText
+            key={label}
+            variant="captionMedium"
+            color={isLastColumn(index) ? 'accent' : 'textSecondary'}
+            align="right"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.cell}
+          >
+            {label}
+          </AppText>
+        ))}
+      </View>
+      {Object.entries(COUNTERS).map(([rowLabel, countRecords]) => {
+        const cells = columns.map(({ label, wardrobe }) => ({
+          label,
+          text: formatNumber(countRecords(wardrobe)),
+        }));
+        const summary = cells.map(({ label, text }) => `${label} ${text}`).join(', ');
+        return (
+          <View
+            key={rowLabel}
+            accessible
+            role="group"
+            aria-label={`${rowLabel}: ${summary}`}
+            style={styles.row}
+          >
+            <AppText variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
+              {rowLabel}
+            </AppText>
+            {cells.map(({ label, text }, index) => (
+              <AppText
+                key={label}
+                variant="heading"
+                color={isLastColumn(index) ? 'textPrimary' : 'textSecondary'}
+                align="right"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.cell}
+              >
+                {text}
+              </AppText>
+            ))}
+          </View>
+        );
+      })}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 38, paddingVertical: 4, flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1.2 },
+  cell: { flex: 1 },
+});
