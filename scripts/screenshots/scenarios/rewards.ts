@@ -25,6 +25,14 @@ function createSearchScenario(name: string, query: string): Scenario {
   };
 }
 
+function createTopicScenario(chipLabel: string): Scenario {
+  return {
+    name: `guides-topic-${chipLabel.toLowerCase()}`,
+    path: '/guides',
+    steps: (page) => page.getByRole('radio', { name: chipLabel }).click(),
+  };
+}
+
 async function finishGuide(page: Page, expectedText: string): Promise<void> {
   await scrollDown(page, END_OFFSET);
   await page.getByText(expectedText).waitFor();
@@ -46,7 +54,9 @@ export const scenarios: Scenario[] = [
     steps: (page) => finishGuide(page, 'Achievement unlocked'),
   },
   { name: 'guides-full', path: '/guides' },
-  createScrolledScenario('guides-scrolled', '/guides', 2500),
+  ...['Color', 'Style', 'Care', 'Laundry', 'Storage', 'Seasons', 'Packing'].map(
+    createTopicScenario,
+  ),
   createSearchScenario('guides-search', 'wool'),
   createSearchScenario('guides-no-results', 'spacesuit'),
   { name: 'guide-start', path: '/guides/first-capsule' },

@@ -4,28 +4,39 @@ import type { Guide } from './guide';
 import { listBodyTexts } from './guide-text';
 import { GUIDE_TOPIC_LABELS } from './guide-topics';
 
+/** The extra weight of a match in the title, summary or topic, relative to one in the body. */
+const OVERVIEW_MATCH_WEIGHT = 20;
+
 /** Prefixes each word with a space, so "red" matches the start of a word and not "tailored". */
 function listPrefixedWords(text: string): string[] {
   const words = normalizeSearchText(text).match(/[^\s.,:;!?"()/°-]+/g) ?? [];
   return words.map((word) => ` ${word}`);
 }
 
-/** Returns the searchable texts of `guide` by descending rank. Each contains the one before it. */
-const getSearchTexts = memoizeByReference((guide: Guide): string[] => {
-  const overview = `${guide.title} ${guide.summary} ${GUIDE_TOPIC_LABELS[guide.topic]}`;
-  const fullText = `${overview} ${listBodyTexts(guide).join(' ')}`;
-  return [guide.title, overview, fullText].map((text) => listPrefixedWords(text).join(''));
+function createSearchText(texts: readonly string[]): string {
+  return listPrefixedWords(texts.join(' ')).join('');
+}
+
+const getSearchTexts = memoizeByReference((guide: Guide) => {
+  const overview = createSearchText([guide.title, guide.summary, GUIDE_TOPIC_LABELS[guide.topic]]);
+  return { overview, fullText: overview + createSearchText(listBodyTexts(guide)) };
 });
 
-/** Returns the `guides` that contain every word of `query`: title matches first, body matches last. */
+function countMatches(text: string, words: readonly string[]): number {
+  return words.reduce((matchCount, word) => matchCount + text.split(word).length - 1, 0);
+}
+
+function calculateRelevance(guide: Guide, words: readonly string[]): number {
+  const { overview, fullText } = getSearchTexts(guide);
+  return OVERVIEW_MATCH_WEIGHT * countMatches(overview, words) + countMatches(fullText, words);
+}
+
+/** Returns the `guides` that contain every word of `query`, by descending relevance. */
 export function searchGuides(guides: readonly Guide[], query: string): Guide[] {
   const words = listPrefixedWords(query);
   return guides
-    .map((guide) => ({
-      guide,
-      rank: getSearchTexts(guide).findIndex((text) => containsAllWords(text, words)),
-    }))
-    .filter(({ rank }) => rank !== -1)
-    .sort((first, second) => first.rank - second.rank)
+    .filter((guide) => containsAllWords(getSearchTexts(guide).fullText, words))
+    .map((guide) => ({ guide, relevance: calculateRelevance(guide, words) }))
+    .sort((first, second) => second.relevance - first.relevance)
     .map(({ guide }) => guide);
 }

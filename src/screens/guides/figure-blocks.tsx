@@ -12,6 +12,7 @@ import { GuideIllustration } from './guide-illustration';
 
 const PANEL_PADDING = 12;
 const GARMENT_COLUMN_COUNT = 3;
+const CELL_ROW_WIDTH_PERCENT = 96;
 
 const CARE_SYMBOL_PATHS = {
   Wash: 'M3 9L8 33H32L37 9M4.5 15q3.9 5 7.75 0t7.75 0t7.75 0t7.75 0',
@@ -33,9 +34,16 @@ function Figure({ caption, children }: { caption: string; children: ReactNode })
   );
 }
 
-function LabeledCell({ label, children }: { label: string; children: ReactNode }): ReactNode {
+interface LabeledCellProps {
+  label: string;
+  cellCount: number;
+  children: ReactNode;
+}
+
+/** `cellCount` cells share one row. A label that needs more width makes the row wrap. */
+function LabeledCell({ label, cellCount, children }: LabeledCellProps): ReactNode {
   return (
-    <View style={useStyles().cell}>
+    <View style={[useStyles().cell, { minWidth: `${CELL_ROW_WIDTH_PERCENT / cellCount}%` }]}>
       {children}
       <AppText variant="captionMedium" align="center">
         {label}
@@ -70,7 +78,7 @@ export function SwatchesBlock({ caption, colors }: SwatchesBlockProps): ReactNod
   return (
     <Figure caption={caption}>
       {colors.map((colorKey) => (
-        <LabeledCell key={colorKey} label={PALETTE[colorKey].label}>
+        <LabeledCell key={colorKey} label={PALETTE[colorKey].label} cellCount={colors.length}>
           <View style={[styles.swatch, { backgroundColor: PALETTE[colorKey].hex }]} />
         </LabeledCell>
       ))}
@@ -80,10 +88,11 @@ export function SwatchesBlock({ caption, colors }: SwatchesBlockProps): ReactNod
 
 export function CareSymbolsBlock({ caption }: { caption: string }): ReactNode {
   const { colors } = useTheme();
+  const symbols = Object.entries(CARE_SYMBOL_PATHS);
   return (
     <Figure caption={caption}>
-      {Object.entries(CARE_SYMBOL_PATHS).map(([label, path]) => (
-        <LabeledCell key={label} label={label}>
+      {symbols.map(([label, path]) => (
+        <LabeledCell key={label} label={label} cellCount={symbols.length}>
           <Svg aria-hidden width={48} height={48} viewBox="0 0 40 40">
             <Path
               d={path}
@@ -112,8 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.image,
     backgroundColor: colors.imageBackground,
   },
-  // Five cells share a row; with large text they widen and wrap.
-  cell: { flexGrow: 1, minWidth: '19%', paddingHorizontal: 1, alignItems: 'center', gap: 8 },
+  cell: { paddingHorizontal: 1, alignItems: 'center', gap: 8 },
   swatch: {
     alignSelf: 'stretch',
     height: 84,

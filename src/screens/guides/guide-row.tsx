@@ -7,6 +7,7 @@ import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
 import { createThemedStyles } from '../../components/theme/theme';
 import { RADII } from '../../components/theme/tokens';
+import { useHasLargeText } from '../../components/use-has-large-text';
 import type { Guide } from '../../domain/guides/guide';
 import { formatReadingTime } from '../../domain/guides/guide-text';
 import { GuideIllustration } from './guide-illustration';
@@ -19,6 +20,7 @@ interface GuideRowProps {
 
 export function GuideRow({ guide, isRead, onPress }: GuideRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const readingTime = formatReadingTime(guide);
   return (
     <Touchable
@@ -26,9 +28,11 @@ export function GuideRow({ guide, isRead, onPress }: GuideRowProps): ReactNode {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.thumbnail}>
-        <GuideIllustration garment={guide.coverGarment} size={64} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.thumbnail}>
+          <GuideIllustration garment={guide.coverGarment} size={64} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="bodyMedium">{guide.title}</AppText>
         <AppText variant="caption" color="textSecondary">

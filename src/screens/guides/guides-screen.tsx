@@ -16,7 +16,6 @@ import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import type { Guide } from '../../domain/guides/guide';
 import {
   GUIDE_IDS_BY_TOPIC,
-  GUIDE_TOPIC_LABELS,
   GUIDE_TOPICS,
   type GuideTopic,
 } from '../../domain/guides/guide-topics';
@@ -28,6 +27,17 @@ import { GuideRow } from './guide-row';
 import { TopicBanner } from './topic-banner';
 
 const ESTIMATED_ROW_HEIGHT = 128;
+
+const TOPIC_CHIP_LABELS: Record<GuideTopic, string> = {
+  capsules: 'Capsules',
+  colors: 'Color',
+  style: 'Style',
+  care: 'Care',
+  laundry: 'Laundry',
+  storage: 'Storage',
+  seasons: 'Seasons',
+  packing: 'Packing',
+};
 
 export function GuidesScreen(): ReactNode {
   const [query, setQuery] = useState('');
@@ -57,7 +67,7 @@ export function GuidesScreen(): ReactNode {
           <Chip
             key={topic}
             role="radio"
-            label={GUIDE_TOPIC_LABELS[topic]}
+            label={TOPIC_CHIP_LABELS[topic]}
             isSelected={topic === selectedTopic}
             onPress={() => setSelectedTopic(topic)}
           />

@@ -6,6 +6,7 @@ import { AppText } from '../../components/app-text';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { RADII } from '../../components/theme/tokens';
+import { useHasLargeText } from '../../components/use-has-large-text';
 import {
   GUIDE_IDS_BY_TOPIC,
   GUIDE_TOPIC_LABELS,
@@ -24,20 +25,21 @@ interface TopicBannerProps {
 
 export function TopicBanner({ topic, readGuideIds }: TopicBannerProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const artworkScale = Math.min(1, (useColumnWidth(1) - MIN_TEXT_WIDTH) / SCENE_WIDTH);
   const guideIds = GUIDE_IDS_BY_TOPIC[topic];
   const readCount = guideIds.filter((guideId) => readGuideIds.has(guideId)).length;
   return (
     <View style={styles.banner}>
       <View style={styles.text}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={hasLargeText ? 1.75 : 1}>
           {GUIDE_TOPIC_LABELS[topic]}
         </AppText>
-        <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.5}>
+        <AppText variant="small" color="textSecondary">
           {readCount} of {guideIds.length} read
         </AppText>
       </View>
-      <TopicArtwork topic={topic} scale={artworkScale} />
+      {!hasLargeText && <TopicArtwork topic={topic} scale={artworkScale} />}
     </View>
   );
 }

@@ -53,11 +53,9 @@ export const TOPIC_SCENES: Record<GuideTopic, TopicScene> = {
     ],
   },
   care: {
-    // A threaded needle and a button.
+    // A threaded needle.
     backgroundPath:
-      'M150 104L171 42q3-7 5-6t-1 8ZM173 41C150 0 120 34 96 18S30 6 22 36s24 30 20 10' +
-      createCirclePath(168, 116, 8) +
-      'M165 113l6 6M171 113l-6 6',
+      'M150 104L171 42q3-7 5-6t-1 8ZM173 41C150 0 120 34 96 18S30 6 22 36s24 30 20 10',
     garments: [
       [['cableKnit', 'burgundy'], 48, 22, 104],
       [['chelseaBoot', 'brown'], 4, 70, 64],

@@ -51,7 +51,7 @@ export const IRONING_GUIDE: GuideContent = {
     },
     {
       type: 'tip',
-      text: 'Look for marks before you start. Ironing over a stain, or over a shirt that has been worn, can fix the discoloration permanently.',
+      text: 'Look for marks before you start. Ironing over a stain, or over a shirt that has been worn, can make the discoloration permanent.',
     },
   ],
 };

@@ -16,7 +16,7 @@ export const CARRY_ON_WEEK_GUIDE: GuideContent = {
         'Five tops, including one that is smart enough for dinner',
         'Four small extras, such as a scarf, a belt, a hat and sunglasses',
         'Three bottoms, or two and a dress',
-        'Two pairs of shoes, both already broken in',
+        'Two pairs of shoes, both broken in',
         'One jacket, with a sweater if evenings will be cool',
       ],
     },
