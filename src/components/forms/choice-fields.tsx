@@ -4,7 +4,7 @@ import { toggleValue } from '../../domain/wardrobe/toggle-value';
 import { Chip, ChipGroup } from '../controls/chip';
 import { FormField, type FormFieldProps } from './form-field';
 
-interface ChoiceProps<Option extends string | number> extends FormFieldProps {
+export interface ChoiceProps<Option extends string | number> extends FormFieldProps {
   options: readonly Option[];
   /** Without it, each option is its own label. */
   optionLabels?: Record<Option, string>;

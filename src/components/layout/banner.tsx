@@ -68,5 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     columnGap: 12,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 12 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 104, paddingVertical: 12 },
 }));

@@ -6,25 +6,22 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { use, useLayoutEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import Animated, { Easing, FadeOut } from 'react-native-reanimated';
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../app-text';
 import { IconButton } from '../controls/icon-button';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { RADII, SCREEN_MARGIN } from '../theme/tokens';
-import { useBackButton } from '../use-back-button';
+import { ModalPortal } from './modal-portal';
 import { SheetContext } from './sheet-context';
-import { useSheetRegistration } from './sheet-host';
 
 const EDGE_PADDING = 12;
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   /** Must unmount the sheet. */
   onClose: () => void;
@@ -39,13 +36,10 @@ interface SheetProps {
  * input's state belongs in a component inside `children`.
  */
 export function Sheet(props: SheetProps): ReactNode {
-  const isScreenFocused = useIsFocused();
-  useLayoutEffect(() => Keyboard.dismiss(), []);
-  if (!isScreenFocused) return null;
   return (
-    <Portal>
+    <ModalPortal title={props.title} onClose={props.onClose}>
       <SheetOverlay {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -53,53 +47,42 @@ function SheetOverlay({ title, onClose, children, footer }: SheetProps): ReactNo
   const styles = useStyles();
   const { animationDuration } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isCovered } = useSheetRegistration();
   const [footerHeight, setFooterHeight] = useState(0);
-  useBackButton(true, onClose);
 
   return (
-    <Animated.View
-      role="dialog"
-      aria-label={title}
-      aria-hidden={isCovered}
-      onAccessibilityEscape={onClose}
-      exiting={animationDuration > 0 ? FadeOut.duration(animationDuration) : undefined}
-      style={StyleSheet.absoluteFill}
-    >
-      <SheetContext value={{ footer, onFooterLayout: setFooterHeight }}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          onClose={onClose}
-          topInset={insets.top + EDGE_PADDING}
-          animationConfigs={{ duration: animationDuration, easing: Easing.out(Easing.cubic) }}
-          keyboardBlurBehavior="restore"
-          backdropComponent={SheetBackdrop}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          footerComponent={footer ? SheetFooter : undefined}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              style={[
-                styles.content,
-                { paddingBottom: (footer ? footerHeight : insets.bottom) + EDGE_PADDING },
-              ]}
-            >
-              <View style={styles.header}>
-                <AppText role="heading" variant="title" style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton icon={X} label="Close" onPress={onClose} />
-              </View>
-              {children}
+    <SheetContext value={{ footer, onFooterLayout: setFooterHeight }}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        onClose={onClose}
+        topInset={insets.top + EDGE_PADDING}
+        animationConfigs={{ duration: animationDuration, easing: Easing.out(Easing.cubic) }}
+        keyboardBlurBehavior="restore"
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        footerComponent={footer ? SheetFooter : undefined}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: (footer ? footerHeight : insets.bottom) + EDGE_PADDING },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText role="heading" variant="title" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </SheetContext>
-    </Animated.View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetContext>
   );
 }
 

@@ -19,7 +19,7 @@ import { formatCount } from '../../domain/text/format-count';
 import { activeItemsAtom } from '../../state/wardrobe-atoms';
 import { useOpenAddRoute } from './use-open-add-route';
 
-const ARTWORK_SIZE = 88;
+const ARTWORK_SIZE = 80;
 
 export function AddItemsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();

@@ -41,9 +41,9 @@ describe('the grid', () => {
   it('undoes "Laundry done"', async () => {
     await renderApp({ wardrobe });
     await pressButtons('Laundry done');
-    await waitFor(() => expect(screen.queryByText('1 item in laundry')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1 in the laundry')).toBeNull());
     await pressButtons('Undo');
-    expect(await screen.findByText('1 item in laundry')).toBeOnTheScreen();
+    expect(await screen.findByText('1 in the laundry')).toBeOnTheScreen();
   });
 
   it('reaches the archive when every item is archived', async () => {

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { Chip } from '../../components/controls/chip';
@@ -11,6 +11,9 @@ import { ActionSheet } from '../../components/overlays/action-sheet';
 import { useTheme } from '../../components/theme/theme';
 import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
 import type { PhotoPickerControls } from '../shared/photos/use-photo-picker';
+
+/** In a narrower window, three buttons fit on one line only without their icons. */
+const MIN_WIDTH_WITH_ICONS = 380;
 
 interface PhotoActionsProps {
   photoFileName: string | null;
@@ -25,6 +28,7 @@ export function PhotoActions({
   onChange,
 }: PhotoActionsProps): ReactNode {
   const { colors } = useTheme();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const { pickPhoto, rotatePhoto, isWritingPhoto, permissionSheet } = photoPicker;
 
@@ -51,19 +55,19 @@ export function PhotoActions({
       ) : (
         <>
           <Chip
-            icon={RotateCw}
+            icon={hasIcons ? RotateCw : undefined}
             label="Rotate"
             accessibilityLabel="Rotate photo"
             onPress={() => applyPhoto(rotatePhoto(photoFileName))}
           />
           <Chip
-            icon={Camera}
+            icon={hasIcons ? Camera : undefined}
             label="Replace"
             accessibilityLabel="Replace photo"
             onPress={() => setIsSourceSheetOpen(true)}
           />
           <Chip
-            icon={Trash}
+            icon={hasIcons ? Trash : undefined}
             label="Remove"
             accessibilityLabel="Remove photo"
             onPress={() => onChange(null)}

@@ -3,7 +3,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { MultipleChoiceField, SingleChoiceField } from '../../../components/forms/choice-fields';
+import {
+  ControlledMultipleChoiceField,
+  ControlledSingleChoiceField,
+} from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { ListCard } from '../../../components/layout/card';
 import { SwitchRow } from '../../../components/layout/list-row';
@@ -42,32 +45,20 @@ export function ItemFormFields({ editor, savedItem }: ItemFormFieldsProps): Reac
       <ListCard>
         <GarmentTypeField editor={editor} />
       </ListCard>
-      <Controller
+      <ControlledSingleChoiceField
         control={control}
         name="category"
-        render={({ field: { value, onChange } }) => (
-          <SingleChoiceField
-            label="Category"
-            options={CATEGORIES}
-            optionLabels={CATEGORY_LABELS}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+        label="Category"
+        options={CATEGORIES}
+        optionLabels={CATEGORY_LABELS}
       />
-      <Controller
+      <ControlledMultipleChoiceField
         control={control}
         name="seasons"
-        render={({ field: { value, onChange } }) => (
-          <MultipleChoiceField
-            label="Seasons"
-            hint="Choose none for all year"
-            options={SEASONS}
-            optionLabels={SEASON_LABELS}
-            values={value}
-            onChange={onChange}
-          />
-        )}
+        label="Seasons"
+        hint="Choose none for all year"
+        options={SEASONS}
+        optionLabels={SEASON_LABELS}
       />
       <SuggestedTextField
         control={control}

@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '../../../components/calendar/date-field';
-import { SingleChoiceField } from '../../../components/forms/choice-fields';
+import { ControlledSingleChoiceField } from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import {
   AVAILABILITY_LABELS,
@@ -77,32 +77,20 @@ export function OptionalFields({ control }: { control: ItemFormControl }): React
         )}
       />
       <PatternField control={control} />
-      <Controller
+      <ControlledSingleChoiceField
         control={control}
         name="availabilityStatus"
-        render={({ field: { value, onChange } }) => (
-          <SingleChoiceField
-            label="Availability"
-            options={AVAILABILITY_STATUSES}
-            optionLabels={AVAILABILITY_LABELS}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+        label="Availability"
+        options={AVAILABILITY_STATUSES}
+        optionLabels={AVAILABILITY_LABELS}
       />
       {LEVEL_FIELDS.map(({ name, ...choiceProps }) => (
-        <Controller
+        <ControlledSingleChoiceField
           key={name}
           control={control}
           name={name}
-          render={({ field: { value, onChange } }) => (
-            <SingleChoiceField
-              {...choiceProps}
-              value={value}
-              onChange={onChange}
-              nullOption={{ label: 'Automatic', onSelect: () => onChange(null) }}
-            />
-          )}
+          {...choiceProps}
+          nullLabel="Automatic"
         />
       ))}
     </>

@@ -1,0 +1,48 @@
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+
+import { useTheme } from '../theme/theme';
+import { useBackButton } from '../use-back-button';
+import { useSheetRegistration } from './sheet-host';
+
+interface ModalPortalProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Renders `children` in a dialog above the app while the owning screen is focused. The Android back
+ * button and the screen reader's escape gesture call `onClose`.
+ */
+export function ModalPortal(props: ModalPortalProps): ReactNode {
+  const isScreenFocused = useIsFocused();
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  if (!isScreenFocused) return null;
+  return (
+    <Portal>
+      <Dialog {...props} />
+    </Portal>
+  );
+}
+
+function Dialog({ title, onClose, children }: ModalPortalProps): ReactNode {
+  const { animationDuration } = useTheme();
+  const { isCovered } = useSheetRegistration();
+  useBackButton(true, onClose);
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onClose}
+      exiting={animationDuration > 0 ? FadeOut.duration(animationDuration) : undefined}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </Animated.View>
+  );
+}
