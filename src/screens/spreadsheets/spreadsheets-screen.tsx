@@ -35,8 +35,8 @@ export function SpreadsheetsScreen(): ReactNode {
           Turn a list into a closet
         </AppText>
         <AppText color="textSecondary">
-          Save your sheet from Excel, Google Sheets, Numbers or Notion as a CSV file. Your own
-          columns are fine, and you check everything first.
+          Save your sheet from Excel, Google Sheets, Numbers or Notion as a CSV file. Any columns
+          work, and you see a preview first.
         </AppText>
       </View>
       <ExportSection />

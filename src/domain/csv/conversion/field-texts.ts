@@ -1,16 +1,17 @@
 import { compareCodeUnits, createSortKey } from '../../text/compare-text';
-import { isKnownHeader, scoreHeader, splitCamelCase } from '../mapping/headers';
+import { isKnownHeader, scoreHeader } from '../mapping/headers';
 import type { ColumnMapping, ImportField } from '../mapping/import-field';
 import { isCheckboxColumn } from '../mapping/score-values';
-import { isPlaceholder } from '../table/cell-text';
+import { isFormulaError, isPlaceholder } from '../table/cell-text';
 import type { Column, SourceRow, Table } from '../table/table';
 import { parseBoolean } from '../values/attributes';
+import { splitCamelCase } from '../values/phrases';
 import type { FieldTexts } from './row-reader';
 
 /** In a checkbox column of one of these fields, a yes stands for the header: "Summer", "Sold". */
 const CHECKBOX_FIELDS: readonly ImportField[] = ['seasons', 'tags', 'availabilityStatus'];
 const SINGLE_LINE_FIELDS: readonly ImportField[] = ['name', 'brand', 'material', 'size'];
-const ABBREVIATION = /\b(?:cpw|id|sku|url|rrp|msrp|usd|eur|gbp|uk|eu)\b|^./g;
+const UPPERCASE_LETTERS = /\b(?:i|cpw|id|sku|url|rrp|msrp|usd|eur|gbp|uk|eu)\b|^./g;
 
 /** Returns "Store: " for a column named "STORE", and nothing for a column of notes. */
 function formatNotePrefix({ header }: Column): string {
@@ -18,7 +19,7 @@ function formatNotePrefix({ header }: Column): string {
   const label = splitCamelCase(header)
     .toLowerCase()
     .replace(/[\s_]+/g, ' ')
-    .replace(ABBREVIATION, (letters) => letters.toUpperCase());
+    .replace(UPPERCASE_LETTERS, (letters) => letters.toUpperCase());
   return /[:?]$/.test(label) ? `${label} ` : `${label}: `;
 }
 
@@ -55,6 +56,7 @@ export function createFieldTextReader(
       if (isCheckbox) text = parseBoolean(text) ? header : '';
       if (isSingleLine) text = text.replace(/\s+/g, ' ');
       if (isItemExport ? text === '' : isPlaceholder(text)) continue;
+      if (prefix !== '' && isFormulaError(text)) continue;
 
       const previousText = texts[field];
       const separator = field === 'notes' ? '\n' : ', ';

@@ -8,7 +8,7 @@ import { findColors } from '../values/colors';
 import { splitSegments } from '../values/phrases';
 import type { RowReader } from './row-reader';
 
-function readColors(reader: RowReader): ColorKey[] {
+function readColors(reader: RowReader): readonly ColorKey[] {
   const text = reader.getText('colors');
   const colors = findColors(text);
   const unknownColor = splitSegments(text).find((segment) => findColors(segment).length === 0);

@@ -3,7 +3,7 @@ import { BLANK_ITEM_FIELDS } from '../../items/item';
 import { MAX_NAME_LENGTH } from '../../wardrobe/field-schemas';
 import { quoteExcerpt } from '../table/cell-text';
 import { isCategoryName, isCategoryOrGarmentName } from '../values/categories';
-import { GARMENT_INDEX } from '../values/garments';
+import { findGarment, GARMENT_INDEX } from '../values/garments';
 import { createPhraseKey, splitSegments } from '../values/phrases';
 import { parseTags } from '../values/tags';
 import { resolveGarment, type Garment } from './resolve-garment';
@@ -32,14 +32,21 @@ function readExportedGarment(reader: RowReader): Garment | null {
 
 /** Without a category cell, the tags state the category, or else the title of the section. */
 function readGarment(reader: RowReader, sectionTitle: string): Garment | null {
-  return resolveGarment({
+  const texts = {
     name: reader.getText('name'),
     typeText: reader.getText('garmentType'),
     categoryText:
       reader.getText('category') ||
-      parseTags(reader.getText('tags')).filter(isCategoryOrGarmentName).join(' / ') ||
-      sectionTitle,
-  });
+      parseTags(reader.getText('tags')).filter(isCategoryOrGarmentName).join(' / '),
+  };
+  const garment = resolveGarment(texts);
+  if (texts.categoryText !== '' || sectionTitle === '') return garment;
+
+  // Nothing marks the end of a section, so its title yields to a garment that cannot belong to it.
+  const sectionGarment = resolveGarment({ ...texts, categoryText: sectionTitle });
+  const belongsToSection =
+    findGarment([texts.name, texts.typeText], sectionGarment?.category) !== null;
+  return garment === null || belongsToSection ? sectionGarment : garment;
 }
 
 function formatGarmentNoun(text: string, garment: Garment | null): string {
@@ -49,7 +56,8 @@ function formatGarmentNoun(text: string, garment: Garment | null): string {
   const template = garment?.template;
   const isTemplateName =
     template && createPhraseKey(template.defaultName) === createPhraseKey(text);
-  return isTemplateName ? template.inlineName : text.toLowerCase() || 'item';
+  if (isTemplateName) return template.inlineName;
+  return isCategoryOrGarmentName(text) ? text.toLowerCase() : text || 'item';
 }
 
 /** Names an item from the user's own color and garment words: "Mustard cardigan". */

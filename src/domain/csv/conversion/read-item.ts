@@ -45,7 +45,7 @@ function readTags(reader: RowReader): string[] {
   return tags;
 }
 
-function readSeasons(reader: RowReader, labels: readonly string[]): Season[] | null {
+function readSeasons(reader: RowReader, labels: readonly string[]): readonly Season[] | null {
   return (
     reader.readValue('seasons', parseSeasons) ??
     parseSeasons(labels.filter(isSeasonName).join(', '))
@@ -67,6 +67,7 @@ export function readItem(
   context: TableContext,
 ): ItemFields {
   const { name, category, template } = readIdentity(reader, sectionTitle, context.isItemExport);
+  const description = context.isItemExport ? '' : reader.getText('name') || name;
   const tags = readTags(reader);
   const defaultSeasons = template && !context.hasSeasonColumn ? template.defaultSeasons : [];
   return {
@@ -74,8 +75,8 @@ export function readItem(
     name,
     category,
     templateId: template?.id ?? null,
-    ...readAppearance(reader, context.isItemExport ? '' : name, template),
-    seasons: readSeasons(reader, [...tags, sectionTitle]) ?? [...defaultSeasons],
+    ...readAppearance(reader, description, template),
+    seasons: [...(readSeasons(reader, [...tags, sectionTitle]) ?? defaultSeasons)],
     material: reader.readText('material', MAX_MATERIAL_LENGTH),
     brand: reader.readText('brand', MAX_BRAND_LENGTH),
     size: reader.readText('size', MAX_SIZE_LENGTH),

@@ -45,7 +45,7 @@ export class RowReader {
     if (text.length > maxLength) {
       this.copyToNotes(field, text);
       this.addWarning(
-        `The ${IMPORT_FIELD_LABELS[field].toLowerCase()} was cut to ${maxLength} characters. The full text is kept in the notes.`,
+        `The ${IMPORT_FIELD_LABELS[field].toLowerCase()} was cut to ${maxLength} characters. The full text goes in the notes.`,
       );
     }
     return text === '' ? null : truncateText(text, maxLength);

@@ -16,10 +16,11 @@ const HEADER_PHRASES: Record<ImportField, string> = {
   brand: `brand, brand name, brand/store, store/brand, brand/shop, shop/brand, brand/retailer, designer,
     maker, make, manufacturer, label, marke, marque, marca, merk`,
   size: 'size, sz, größe, taille, talla, maat',
-  price: `price paid, purchase price, amount paid, paid, bought for, price, cost, spent, amount, value, retail, rrp,
+  price: `price paid, purchase price, amount paid, paid, bought for, price, price per item, cost,
+    cost per item, spent, value, retail, rrp,
     msrp, preis, prix, precio, prezzo, prijs`,
   purchasedOn: `purchase date, date purchased, date of purchase, date bought, date acquired, purchased on,
-    bought on, purchased, bought, acquired, acquisition, purchase, order date, owned since, date, year,
+    bought on, purchased, bought, acquired, acquisition, purchase, buy, order date, owned since, date, year,
     kaufdatum, gekauft, datum, fecha`,
   wearCount: `times worn, wear count, total wears, number of wears, worn count, wears, worn, times used,
     uses, getragen`,
@@ -35,24 +36,20 @@ const HEADER_PHRASES: Record<ImportField, string> = {
 };
 
 /** Words that make a header mean something other than the field that it resembles: "Cost per wear". */
-const DECOY_KEYS =
-  createPhraseKeys(`per, cpw, cost wear, price wear, today, created, edited, modified,
+const DECOY_KEYS = createPhraseKeys(`per, cpw, today, created, edited, modified,
   updated, added, timestamp, sold, resale, resell, selling, current, estimated, replacement, shipping, tax,
   goal, target, days since, ago, age, id, sku, code, hex, url, link, quantity, qty, rating, store, shop,
-  retailer, where, from, location, owner, first, washed, cleaned, care, condition`);
+  retailer, where, from, location, owner, first, washed, cleaned, care, condition, savings, saved,
+  discount, profit, budget`);
 
 const HEADER_KEYS = new Map(
   IMPORT_FIELDS.map((field) => [field, createPhraseKeys(HEADER_PHRASES[field])]),
 );
 const KNOWN_HEADER_KEYS = new Set([...HEADER_KEYS.values()].flat());
 
-export function splitCamelCase(header: string): string {
-  return header.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2');
-}
-
 /** Ignores a unit in brackets: "purchasePrice (€)" gives "purchase price". */
 function createHeaderKey(header: string): string {
-  return createPhraseKey(splitCamelCase(header.normalize('NFKC').replace(/(.)[([].*/, '$1')));
+  return createPhraseKey(header.normalize('NFKC').replace(/(.)[([].*/, '$1'));
 }
 
 function containsKey(headerKey: string, key: string): boolean {
@@ -64,7 +61,9 @@ export function isKnownHeader(header: string): boolean {
 }
 
 export function isDecoyHeader(header: string): boolean {
-  const headerKey = createHeaderKey(header.replace(/[([]/g, ' '));
+  const headerKey = createHeaderKey(
+    header.replace(/[([]/g, ' ').replace(/\/ ?(?=wear|use)/i, ' per '),
+  );
   if (KNOWN_HEADER_KEYS.has(headerKey)) return false;
   return DECOY_KEYS.some((key) => containsKey(headerKey, key));
 }

@@ -13,6 +13,7 @@ import {
 import {
   calculateCompatibleShare,
   calculateDistinctiveShare,
+  hasCurrency,
   isCheckboxColumn,
 } from './score-values';
 
@@ -20,8 +21,6 @@ import {
 const MIN_COMPATIBLE_SHARE = 0.2;
 /** From this share on, values identify their field without a header. */
 const MIN_DISTINCTIVE_SHARE = 0.5;
-/** Any amount or date resembles these fields, so under an unknown header it is not one of them. */
-const HEADER_DEPENDENT_FIELDS: readonly ImportField[] = ['price', 'purchasedOn'];
 const ROW_NUMBER_HEADER = /^(?:(?:item )?(?:#|id|no\.?|number)|nr\.?|row|index)$/i;
 
 function isRowNumberColumn({ header, sampleValues }: Column): boolean {
@@ -46,6 +45,13 @@ function calculateTieBreaker(column: Column, field: ImportField): number {
     : 0;
 }
 
+function scoreValues(column: Column, field: ImportField): number {
+  if (field === 'price' && hasCurrency(column)) return calculateCompatibleShare(column, field);
+  // An English header that names neither a price nor a purchase is above other numbers or dates.
+  if ((field === 'price' || field === 'purchasedOn') && /[a-z]/i.test(column.header)) return 0;
+  return calculateDistinctiveShare(column, field);
+}
+
 /** Returns 0 when `column` cannot be `field`. Any match of the header outranks one of values only. */
 function scoreField(column: Column, field: ImportField): number {
   const { header } = column;
@@ -60,10 +66,8 @@ function scoreField(column: Column, field: ImportField): number {
     if (compatibleShare < MIN_COMPATIBLE_SHARE) return 0;
     return headerScore + compatibleShare + calculateTieBreaker(column, field);
   }
-  if (isKnownHeader(header)) return 0;
-  if (/[a-z]/i.test(header) && HEADER_DEPENDENT_FIELDS.includes(field)) return 0;
-  const distinctiveShare = calculateDistinctiveShare(column, field);
-  return distinctiveShare >= MIN_DISTINCTIVE_SHARE ? distinctiveShare : 0;
+  const valueScore = isKnownHeader(header) ? 0 : scoreValues(column, field);
+  return valueScore >= MIN_DISTINCTIVE_SHARE ? valueScore : 0;
 }
 
 function canHoldNames(column: Column): boolean {

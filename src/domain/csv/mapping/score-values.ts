@@ -54,8 +54,7 @@ const COMPATIBLE_VALUES: ValuePredicates = {
 const DISTINCTIVE_VALUES: ValuePredicates = {
   name: (value) => hasGarmentWord(value) && !isCategoryOrGarmentName(value),
   category: isCategoryName,
-  garmentType: (value) =>
-    hasGarmentWord(value) && isCategoryOrGarmentName(value) && !isCategoryName(value),
+  garmentType: (value) => hasGarmentWord(value) && isCategoryOrGarmentName(value),
   colors: (value) => findColors(value).length > 0 && isAttributeList(value),
   pattern: (value) =>
     findPattern(value) !== null && parseBoolean(value) === null && isAttributeList(value),
@@ -76,7 +75,7 @@ export function calculateCompatibleShare(column: Column, field: ImportField): nu
   return isCompatible ? calculateShare(column, isCompatible) : 1;
 }
 
-/** Returns the fraction of the values of `column` that are typical of `field` and of no other. */
+/** Returns the fraction of the values of `column` that are typical of `field`. */
 export function calculateDistinctiveShare(column: Column, field: ImportField): number {
   const isDistinctive = DISTINCTIVE_VALUES[field];
   return isDistinctive ? calculateShare(column, isDistinctive) : 0;
@@ -85,4 +84,9 @@ export function calculateDistinctiveShare(column: Column, field: ImportField): n
 /** True when every value is a yes or a no, as in a checkbox column named "Summer". */
 export function isCheckboxColumn(column: Column): boolean {
   return column.header !== '' && calculateCompatibleShare(column, 'favorite') === 1;
+}
+
+/** True when the header is a currency, such as "£", or a value has one. */
+export function hasCurrency({ header, sampleValues }: Column): boolean {
+  return [`${header}1`, ...sampleValues].some((value) => findCurrency(value) !== null);
 }

@@ -1,5 +1,5 @@
 const PLACEHOLDER_PATTERN =
-  /^(?:[-–—_?./]*|#?n[./]?a\.?|none|null|nil|nan|unknown|tb[acd]|no brand|unbranded|\(blank\)|#(?:div\/0|value|ref|num)!|#name\?)$/i;
+  /^(?:[-–—_?./]*|#?n[./]?a\.?|none|null|nil|nan|unknown|tb[acd]|no brand|unbranded|\(blank\))$/i;
 const NON_PRINTABLE_ASCII = /[^ -~]/;
 const INVISIBLE_CHARACTER = /(?![\n\t])[\p{Cc}\u200b\ufeff]/gu;
 /** Notion appends the page address to each value of a relation property. */
@@ -9,6 +9,10 @@ const MAX_EXCERPT_LENGTH = 48;
 /** True for an empty cell and for text that stands for one, such as "n/a". */
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(text);
+}
+
+export function isFormulaError(text: string): boolean {
+  return /^#(?:DIV\/0!|VALUE!|REF!|NUM!|NAME\?)$/i.test(text);
 }
 
 export function hasLetter(text: string): boolean {

@@ -1,6 +1,7 @@
 import { hasItemExportHeaders } from '../export/item-export';
 import { unpivotCategoryColumns } from './category-columns';
 import { cleanCellText, isPlaceholder } from './cell-text';
+import { applyMergedCategories } from './merged-cells';
 import type { Delimiter } from './parse-rows';
 import { checkRowStructure } from './row-warnings';
 import { selectDataRows } from './select-data-rows';
@@ -57,9 +58,10 @@ export function createTable(sourceRows: readonly SourceRow[], delimiter: Delimit
   const cleanRows = sourceRows.map((row) => ({ ...row, cells: row.cells.map(cleanCellText) }));
   const splitRows = unpivotCategoryColumns(splitHeader(cleanRows));
   const { headers, rows, warnings } = selectDataRows(splitRows);
+  const columns = listColumns(headers, rows, isPlaceholder);
   return {
-    columns: listColumns(headers, rows, isPlaceholder),
-    rows,
+    columns,
+    rows: applyMergedCategories(rows, columns[0]),
     warnings: [
       ...warnings,
       ...rows.flatMap((row) => checkRowStructure(row, delimiter, headers.length)),

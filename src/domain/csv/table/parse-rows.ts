@@ -6,13 +6,16 @@ import type { SourceRow } from './table';
 export const DELIMITERS = ['\t', ';', ',', '|'] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
 
+/** Bounds the backtracking stack of the pattern in `repairQuotes`. */
+const MAX_ESCAPED_QUOTE_COUNT = 5000;
+
 /**
  * Rewrites the two kinds of hand-typed field that papaparse misreads. Spaces before an opening quote
  * are removed. A quote that does not close at the end of a field becomes literal text, so that the
  * field cannot extend over the following rows.
  */
 function repairQuotes(text: string, delimiter: Delimiter): string {
-  const quotedField = `"[^"]*(?:""[^"]*)*"(?= *(?:[${delimiter}]|$))`;
+  const quotedField = `"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}"(?= *(?:[${delimiter}]|$))`;
   const malformedField = `"[^${delimiter}\\n]*`;
   return text.replace(
     new RegExp(`(^|[${delimiter}]) *(?:(${quotedField})|(${malformedField}))`, 'gm'),

@@ -2,6 +2,7 @@ import { createTable } from './create-table';
 import { detectDelimiter } from './detect-delimiter';
 import { DELIMITERS, parseRows } from './parse-rows';
 import {
+  MAX_CELL_LENGTH,
   MAX_COLUMN_COUNT,
   MAX_FILE_BYTE_COUNT,
   MAX_ROW_COUNT,
@@ -45,8 +46,10 @@ function parseTable(text: string): TableResult {
 
   const sourceRows = parseRows(body, delimiter, MAX_SOURCE_ROW_COUNT);
   if (sourceRows.length === MAX_SOURCE_ROW_COUNT) return refuseFile('tooManyRows');
-  if (sourceRows.some((row) => row.cells.length > MAX_COLUMN_COUNT))
-    return refuseFile('tooManyColumns');
+  for (const { cells } of sourceRows) {
+    if (cells.length > MAX_COLUMN_COUNT) return refuseFile('tooManyColumns');
+    if (cells.some((cell) => cell.length > MAX_CELL_LENGTH)) return refuseFile('cellTooLong');
+  }
 
   const table = createTable(sourceRows, delimiter);
   if (table.rows.length > MAX_ROW_COUNT) return refuseFile('tooManyRows');

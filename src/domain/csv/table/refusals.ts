@@ -4,6 +4,7 @@ const MAX_FILE_MEGABYTES = 10;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 10_000;
 export const MAX_COLUMN_COUNT = 500;
+export const MAX_CELL_LENGTH = 50_000;
 
 const SAVE_INSTRUCTIONS =
   'In Excel, choose File, Save As, then "CSV UTF-8". In Google Sheets or Numbers, download or export it as CSV.';
@@ -21,6 +22,10 @@ export const REFUSALS = {
   tooManyColumns: {
     title: 'This file has too many columns',
     message: `The limit is ${formatCount(MAX_COLUMN_COUNT, 'column')}. Remove the ones you don't need and choose it again.`,
+  },
+  cellTooLong: {
+    title: 'A cell in this file is too long',
+    message: `The limit is ${formatCount(MAX_CELL_LENGTH, 'character')} in one cell. Shorten it and choose the file again.`,
   },
   workbook: { title: 'This is a workbook, not a CSV file', message: SAVE_INSTRUCTIONS },
   notUtf8: { title: "This file isn't saved as UTF-8 text", message: SAVE_INSTRUCTIONS },

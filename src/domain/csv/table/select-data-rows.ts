@@ -9,6 +9,8 @@ import { listFilledCells, type DataRow, type ImportWarning, type SourceRow } fro
 const TOTAL_WORD = /\b(?:(?:sub-?)?totals?|sum|average|avg|count)\b/i;
 const TOTAL_LABEL_PARTS =
   /\b(?:(?:sub-?)?totals?|sum|average|avg|count|grand|of|all|per|number|items?|pieces?|costs?|price|spent|spend|value|worth|wears?|cpw|wardrobe|closet)\b|[\d\s:=().,$£€-]+/gi;
+/** An amount, a formula or a formula error. */
+const CALCULATED_VALUE = /^(?:\D{0,4}\d|[=#])/;
 const DIVIDER_PATTERN = /^[-=_*~`#:+\s]*$/;
 
 /** True for "Total spent, 1944" and "Tops total, 12", but not for "Total eclipse tee, 25". */
@@ -19,7 +21,7 @@ function isTotalRow({ cells }: SourceRow): boolean {
   return (
     (subject === '' || isCategoryName(subject)) &&
     cells.every(
-      (cell) => TOTAL_WORD.test(cell) || isPlaceholder(cell) || /^(?:\D{0,4}\d|=)/.test(cell),
+      (cell) => TOTAL_WORD.test(cell) || isPlaceholder(cell) || CALCULATED_VALUE.test(cell),
     )
   );
 }

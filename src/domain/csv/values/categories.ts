@@ -1,5 +1,6 @@
 import type { Category } from '../../items/category';
 import { GARMENT_INDEX, isModifierKey } from './garments';
+import { memoizeByText } from './memoize-by-text';
 import {
   createPhraseIndex,
   findPhrases,
@@ -44,7 +45,7 @@ function createTermIndex(): PhraseIndex<CategoryTerm> {
 const TERM_INDEX = createTermIndex();
 
 /** Returns the head noun of each segment of `text`, and the purpose words before it. */
-export function findCategoryTerms(text: string): CategoryTerm[] {
+export const findCategoryTerms = memoizeByText((text): readonly CategoryTerm[] => {
   return splitSegments(text).flatMap((segment) =>
     findPhrases(segment, TERM_INDEX)
       .map(({ value }) => value)
@@ -53,14 +54,14 @@ export function findCategoryTerms(text: string): CategoryTerm[] {
           index === terms.length - 1 || PURPOSE_CATEGORIES.includes(term.category),
       ),
   );
-}
+});
 
 /** True for "Tops" and "Shoes & bags"; false for "Boots". */
-export function isCategoryName(text: string): boolean {
-  return hasOnlyPhrases(text, CATEGORY_INDEX);
-}
+export const isCategoryName = memoizeByText((text): boolean =>
+  hasOnlyPhrases(text, CATEGORY_INDEX),
+);
 
 /** True for "Tops" and "Boots"; false for "Dad's old boots". */
-export function isCategoryOrGarmentName(text: string): boolean {
-  return hasOnlyPhrases(text, TERM_INDEX);
-}
+export const isCategoryOrGarmentName = memoizeByText((text): boolean =>
+  hasOnlyPhrases(text, TERM_INDEX),
+);

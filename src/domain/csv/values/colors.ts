@@ -1,4 +1,5 @@
 import { PALETTE, type ColorKey } from '../../colors/palette';
+import { memoizeByText } from './memoize-by-text';
 import {
   createPhraseIndex,
   createPhraseKey,
@@ -59,10 +60,10 @@ function findSegmentColors(segment: string): PhraseMatch<ColorKey>[] {
 }
 
 /** Returns the distinct palette colors that `text` names, in reading order. */
-export function findColors(text: string): ColorKey[] {
+export const findColors = memoizeByText((text): readonly ColorKey[] => {
   const matches = splitSegments(text).flatMap(findSegmentColors);
   const statedMatches = matches.filter(({ key }) => !FABRIC_KEYS.has(key));
   return [
     ...new Set((statedMatches.length > 0 ? statedMatches : matches).map(({ value }) => value)),
   ];
-}
+});

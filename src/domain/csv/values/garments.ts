@@ -31,7 +31,8 @@ const TEMPLATE_SHORTHAND: Record<string, string> = {
   'snow-boots': 'uggs',
   clogs: 'crocs',
   'hair-bow': 'scrunchie, headband',
-  'workout-t-shirt': 'tee',
+  'workout-t-shirt': 'tee, top',
+  'swim-trunks': 'shorts',
   swimsuit: 'one piece',
 };
 
@@ -57,8 +58,8 @@ function listShorthandKeys(template: Template): string[] {
 
 /** Returns "vest" for "Puffer vest", which is what "vest" means among outerwear. */
 function listHeadNounKeys(template: Template): string[] {
-  return listTemplateKeys(template)
-    .map((key) => key.slice(key.lastIndexOf(' ') + 1))
+  return splitWords(template.defaultName)
+    .slice(-1)
     .filter((key) => GARMENT_INDEX.has(key));
 }
 

@@ -9,7 +9,16 @@ const CURRENCY = `(?:[a-z]{0,3}[$£¥฿\\u20a0-\\u20bf]|${CURRENCY_WORDS.split(
 const PRICE_PATTERN = new RegExp(
   `^(${CURRENCY})?([\\d.,]*\\d(?:e[+-]?\\d+)?)(?:[.,:][-–]*)?(${CURRENCY})?\\.?$`,
 );
-const CURRENCY_SYMBOLS: Record<string, string> = { usd: '$', us$: '$', eur: '€', gbp: '£' };
+const CURRENCY_SYMBOLS: Record<string, string> = {
+  usd: '$',
+  us$: '$',
+  dollars: '$',
+  eur: '€',
+  euro: '€',
+  euros: '€',
+  gbp: '£',
+  pounds: '£',
+};
 
 /** One separator before exactly three digits: "1,250" is 1250 or 1.25. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../../text/search-text';
+import { memoizeByText } from './memoize-by-text';
 
 /** Maps a phrase key, from `createPhraseKey`, to its meaning. */
 export type PhraseIndex<Value> = ReadonlyMap<string, Value>;
@@ -15,15 +16,19 @@ const MAX_PHRASE_WORD_COUNT = 4;
 const MAX_SEARCHED_LENGTH = 200;
 const PLURAL_ENDING = /(ss|ch|sh|x)es\b|([a-rt-z])s\b/g;
 
+export function splitCamelCase(text: string): string {
+  return text.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2');
+}
+
 /** Returns the stems of the English words in `text`: "Hoodies" and "hoody" give the same stem. */
-export function splitWords(text: string): string[] {
+export const splitWords = memoizeByText((text): readonly string[] => {
   return (
-    normalizeSearchText(text.slice(0, MAX_SEARCHED_LENGTH).normalize('NFKC'))
+    normalizeSearchText(splitCamelCase(text.slice(0, MAX_SEARCHED_LENGTH).normalize('NFKC')))
       .replace(PLURAL_ENDING, '$1$2')
       .replace(/ie\b/g, 'y')
       .match(/[a-z]+|\d+/g) ?? []
   );
-}
+});
 
 export function createPhraseKey(text: string): string {
   return splitWords(text).join(' ');
@@ -91,9 +96,9 @@ export function hasOnlyPhrases<Value>(text: string, index: PhraseIndex<Value>): 
 const SEGMENT_SEPARATOR = /[,;:|/&+>()\n]|\s[-–—]\s|\s(?:and|with|in|for|by|from)\s/i;
 
 /** Splits a list or a qualified name into its parts: "Skirt with belt" gives "Skirt" and "belt". */
-export function splitSegments(text: string): string[] {
+export const splitSegments = memoizeByText((text): readonly string[] => {
   return text
     .split(SEGMENT_SEPARATOR)
     .map((segment) => segment.trim())
     .filter((segment) => segment !== '');
-}
+});

@@ -1,4 +1,5 @@
-import { SEASONS, type Season } from '../../dates/season';
+import type { Season } from '../../dates/season';
+import { memoizeByText } from './memoize-by-text';
 import { createPhraseIndex, findPhrases, hasOnlyPhrases } from './phrases';
 
 const SEASONS_BY_TERM = {
@@ -31,12 +32,12 @@ const SEASON_INDEX = createPhraseIndex<keyof typeof SEASONS_BY_TERM>({
 });
 
 /** Returns an empty array for all year, and null when `text` names no season. */
-export function parseSeasons(text: string): Season[] | null {
+export const parseSeasons = memoizeByText((text): readonly Season[] | null => {
   const terms = findPhrases(text, SEASON_INDEX).map(({ value }) => value);
   if (terms.length === 0) return null;
   if (terms.includes('allYear')) return [];
   return [...new Set(terms.flatMap<Season>((term) => SEASONS_BY_TERM[term]))];
-}
+});
 
 export function isSeasonName(text: string): boolean {
   return hasOnlyPhrases(text, SEASON_INDEX);

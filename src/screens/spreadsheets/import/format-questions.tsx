@@ -30,7 +30,7 @@ function createPriceChoice(text: string, value: DecimalSeparator): Choice<Decima
   return {
     value,
     // A formatted amount would repeat the ambiguous separator.
-    label: Number.isInteger(price) ? String(price) : `About ${Math.round(price)}`,
+    label: Number.isInteger(price) ? String(price) : price.toFixed(2),
     description: value === '.' ? 'Decimals follow a point' : 'Decimals follow a comma',
   };
 }

@@ -52,7 +52,6 @@ function formatDetails(
     availabilityStatus: formatAvailabilityHint(fields.availabilityStatus),
     warmthLevel: fields.warmthLevel && WARMTH_LABELS[fields.warmthLevel],
     formalityLevel: fields.formalityLevel && FORMALITY_LABELS[fields.formalityLevel],
-    notes: fields.notes,
   };
 }
 
@@ -108,6 +107,14 @@ export function PreviewItemSheet({
             </AppText>
           </View>
         ))}
+        {fields.notes !== '' && (
+          <View style={styles.notes}>
+            <AppText variant="small" color="textSecondary">
+              {IMPORT_FIELD_LABELS.notes}
+            </AppText>
+            <AppText variant="small">{fields.notes}</AppText>
+          </View>
+        )}
       </ListCard>
     </Sheet>
   );
@@ -117,5 +124,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   summaryText: { flex: 1, gap: 2 },
   detailRow: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 12, columnGap: 16 },
+  notes: { paddingVertical: 12, gap: 2 },
   detailValue: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -1,0 +1,28 @@
+import { scoreHeader } from '../mapping/headers';
+import type { Column, DataRow } from './table';
+
+/** A cell that is merged over several rows is saved in the first of them only. */
+function hasMergedCategoryCells(
+  { header, index, sampleValues }: Column,
+  rows: readonly DataRow[],
+): boolean {
+  return (
+    scoreHeader(header, 'category') > 0 &&
+    rows[0]?.cells[index] === sampleValues[0] &&
+    sampleValues.length <= rows.length * 0.75 &&
+    new Set(sampleValues).size === sampleValues.length
+  );
+}
+
+/** When `firstColumn` names each category once, makes that the section title of the rows below it. */
+export function applyMergedCategories(
+  rows: readonly DataRow[],
+  firstColumn: Column | undefined,
+): readonly DataRow[] {
+  if (!firstColumn || !hasMergedCategoryCells(firstColumn, rows)) return rows;
+  let sectionTitle = '';
+  return rows.map((row) => {
+    sectionTitle = row.cells[firstColumn.index] || sectionTitle;
+    return { ...row, sectionTitle };
+  });
+}

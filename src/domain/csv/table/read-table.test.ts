@@ -1,0 +1,183 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { importSheet } from '../../../../tests/support/import-sheet';
+import { readTable } from './read-table';
+
+const ROWS = [
+  ['Name', 'Category', 'Color', 'Price'],
+  ['Café shirt', 'Tops', 'Blue, white', '12,50'],
+  ['Chinos', 'Bottoms', 'Tan', '40,00'],
+];
+const CLEAN_SHEET = Papa.unparse(ROWS);
+
+function listWarnedRows(text) {
+  return importSheet(text).warnings.map((warning) => warning.rowNumber);
+}
+
+describe('file layout', () => {
+  it('gives the same items for any delimiter, line end, quoting, padding and title', () => {
+    const layouts = fc.record({
+      delimiter: fc.constantFrom(',', ';', '\t', '|', ', '),
+      newline: fc.constantFrom('\n', '\r\n', '\r'),
+      quotes: fc.constantFrom(true, (cell) => cell.includes(',')),
+      byteOrderMark: fc.constantFrom('', '\ufeff'),
+      leadingCells: fc.constantFrom([], ['', '']),
+      titleRows: fc.subarray([['My closet'], ['Exported Jan 3, 2027'], ['']]),
+    });
+    const expectedItems = importSheet(CLEAN_SHEET).items;
+    expect(expectedItems).toMatchObject([
+      { name: 'Café shirt', price: 12.5 },
+      { name: 'Chinos', price: 40 },
+    ]);
+    fc.assert(
+      fc.property(layouts, ({ byteOrderMark, leadingCells, titleRows, ...config }) => {
+        const rows = [...titleRows, ...ROWS.flatMap((row) => [[...leadingCells, ...row], ['']])];
+        expect(importSheet(byteOrderMark + Papa.unparse(rows, config)).items).toEqual(
+          expectedItems,
+        );
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('uses the delimiter of a sep= line', () => {
+    expect(importSheet('sep=;\nShirt, blue, linen\nJeans, black, slim').listValues('name')).toEqual(
+      ['Shirt, blue, linen', 'Jeans, black, slim'],
+    );
+  });
+
+  it('keeps the first row of a sheet without a header', () => {
+    expect(importSheet('top,hoodie,sage\nshoes,loafers,brown').listValues('name')).toEqual([
+      'Sage hoodie',
+      'Brown loafers',
+    ]);
+  });
+
+  it('reports a header whose names are all unknown', () => {
+    const { warnings } = importSheet(
+      'Thing,Sort,Tone\nOld faithful,jacket,olive\nStompers,boots,black',
+    );
+    expect(warnings).toEqual([
+      { rowNumber: 1, message: 'Skipped "Thing, Sort, Tone" because it looks like column names.' },
+    ]);
+  });
+
+  it('reads one item from each cell of a sheet with a column for each category', () => {
+    expect(importSheet('Tops,Bottoms,Shoes\nBoxy,Wedgie,Campo\nRibbed,,').items).toMatchObject([
+      { name: 'Boxy', category: 'tops' },
+      { name: 'Wedgie', category: 'bottoms' },
+      { name: 'Campo', category: 'shoes' },
+      { name: 'Ribbed', category: 'tops' },
+    ]);
+  });
+
+  it('applies a merged category cell to the rows below it', () => {
+    expect(
+      importSheet('Category,Item\nShoes,Campo\n,Arizona\nPants,Clyde\n,Florence').listValues(
+        'category',
+      ),
+    ).toEqual(['shoes', 'shoes', 'bottoms', 'bottoms']);
+  });
+
+  it('realigns the rows below a repeated header that has another column order', () => {
+    const { items } = importSheet(
+      'Item,Color,Price\nShirt,White,30\nItem,Size,Price,Color\nBoots,39,80,Tan',
+    );
+    expect(items[1]).toMatchObject({ name: 'Boots', size: '39', price: 80, colors: ['tan'] });
+  });
+});
+
+describe('rows that are not items', () => {
+  const SECTIONED_SHEET =
+    'Capsule\n\nItem,Cost\nSHOES\nCampo,90\nSubtotal,90\nItem,Cost\nBags (1)\nLe Pliage,70\nTotal spent,160';
+
+  it('warns about each skipped row by its spreadsheet row number', () => {
+    expect(listWarnedRows(SECTIONED_SHEET)).toEqual([1, 4, 6, 7, 8, 10]);
+  });
+
+  it('uses a section title as the category', () => {
+    expect(importSheet(SECTIONED_SHEET).listValues('category')).toEqual(['shoes', 'bags']);
+  });
+
+  it('ignores a section title that contradicts the name', () => {
+    expect(importSheet('Item,Cost\nShoes\nCampo,90\nWool scarf,20').listValues('category')).toEqual(
+      ['shoes', 'accessories'],
+    );
+  });
+
+  it.each(['Total eclipse tee,25', 'Jeans', 'Dress', 'Running shoes'])(
+    'imports the row %j',
+    (row) => {
+      expect(importSheet(`Item,Cost\n${row}\nShirt,10`).items).toHaveLength(2);
+    },
+  );
+});
+
+describe('malformed rows', () => {
+  const UNCLOSED_QUOTE_SHEET = 'Name,Notes\nShirt,"soft\nJeans,"long, blue"\nCoat,warm';
+
+  it('keeps the rows after an unclosed quote', () => {
+    expect(importSheet(UNCLOSED_QUOTE_SHEET).listValues('notes')).toEqual([
+      '"soft',
+      'long, blue',
+      'warm',
+    ]);
+  });
+
+  it('warns about an unclosed quote', () => {
+    expect(listWarnedRows(UNCLOSED_QUOTE_SHEET)).toEqual([2]);
+  });
+
+  it('warns when two stray quotes enclose whole rows', () => {
+    expect(
+      listWarnedRows('Name,Color,Notes\nShirt,red,"soft\nJeans,blue,ok\nBoots,tan,heel 3"'),
+    ).toEqual([2]);
+  });
+
+  it('accepts a quoted line break without a warning', () => {
+    expect(listWarnedRows('Name,Color,Notes\nShirt,red,"Soft, thin\nHand wash"')).toEqual([]);
+  });
+
+  it('keeps a cell beyond the header in the notes', () => {
+    expect(importSheet('Name,Color\nShirt,red,needs a button').listValues('notes')).toEqual([
+      'needs a button',
+    ]);
+  });
+});
+
+describe('refusals', () => {
+  it.each([
+    ['workbook', Buffer.from('PK\u0003\u0004')],
+    ['workbook', Buffer.from([0xd0, 0xcf, 0x11, 0xe0])],
+    ['notUtf8', Buffer.from('Name\nCafé shirt', 'latin1')],
+    ['notUtf8', Buffer.from('Name\nShirt', 'utf16le')],
+    ['notTabular', Buffer.from('[{"name": "Shirt"}]')],
+    ['noRows', Buffer.from('')],
+    ['noRows', Buffer.from('Name,Color\n,\n')],
+    ['fileTooLarge', Buffer.alloc(10 * 1024 * 1024 + 1)],
+    ['tooManyRows', Buffer.from(`Name,Size\n${'Shirt,M\n'.repeat(10_001)}`)],
+    ['tooManyColumns', Buffer.from('a,'.repeat(501))],
+    ['cellTooLong', Buffer.from('a'.repeat(50_001))],
+  ])('refuses a file with cause %s', (cause, bytes) => {
+    expect(readTable(bytes)).toEqual({ status: 'refused', cause });
+  });
+
+  it('accepts exactly 10,000 rows', () => {
+    expect(
+      readTable(Buffer.from(`Name,Size\n${'Shirt,M\n'.repeat(10_000)}`)).table.rows,
+    ).toHaveLength(10_000);
+  });
+});
+
+describe('contentHash', () => {
+  const cleanHash = importSheet(CLEAN_SHEET).table.contentHash;
+
+  it('is the same for the same rows with another delimiter', () => {
+    expect(importSheet(Papa.unparse(ROWS, { delimiter: ';' })).table.contentHash).toBe(cleanHash);
+  });
+
+  it('differs when one cell differs', () => {
+    expect(importSheet(CLEAN_SHEET.replace('Tan', 'Red')).table.contentHash).not.toBe(cleanHash);
+  });
+});
