@@ -7,7 +7,7 @@ import { GRID_GAP } from '../theme/tokens';
 import { DateButton } from './date-button';
 import { DatePicker } from './date-picker';
 
-export interface DateRangeInput {
+interface DateRangeInput {
   startDate: LocalDate | null;
   endDate: LocalDate | null;
 }
@@ -20,6 +20,8 @@ interface DateRangeFieldProps {
   value: DateRangeInput;
   /** Can receive an `endDate` before `startDate`; the form validates the order. */
   onChange: (value: DateRangeInput) => void;
+  /** Called when one of the two dates is pressed, so the parent can scroll to the calendar. */
+  onActivate: () => void;
   errorMessage?: string;
 }
 
@@ -28,10 +30,17 @@ export function DateRangeField({
   today,
   value,
   onChange,
+  onActivate,
   errorMessage,
 }: DateRangeFieldProps): ReactNode {
   const [activeBound, setActiveBound] = useState<keyof DateRangeInput>('startDate');
   const { startDate, endDate } = value;
+
+  function handleBoundPress(bound: keyof DateRangeInput): void {
+    Keyboard.dismiss();
+    setActiveBound(bound);
+    onActivate();
+  }
 
   function handleDatePress(date: LocalDate): void {
     Keyboard.dismiss();
@@ -55,7 +64,7 @@ export function DateRangeField({
                 value={value[bound]}
                 isActive={bound === activeBound}
                 isInvalid={bound === 'endDate' && errorMessage !== undefined}
-                onPress={() => setActiveBound(bound)}
+                onPress={() => handleBoundPress(bound)}
               />
             </FormField>
           </View>

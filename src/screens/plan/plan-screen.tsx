@@ -18,6 +18,12 @@ import { PackingOverview } from './packing/packing-overview';
 const SEGMENTS = ['capsules', 'packing'] as const;
 const SEGMENT_LABELS = { capsules: 'Capsules', packing: 'Packing' };
 
+function formatSubtitle(capsuleCount: number, packingListCount: number): string {
+  return capsuleCount + packingListCount === 0
+    ? 'For the season and the suitcase'
+    : `${formatCount(capsuleCount, 'capsule')} · ${formatCount(packingListCount, 'trip')}`;
+}
+
 export function PlanScreen(): ReactNode {
   const router = useRouter();
   const capsules = useAtomValue(capsulesAtom);
@@ -27,10 +33,7 @@ export function PlanScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader
-        title="Plan"
-        subtitle={`${formatCount(capsules.length, 'capsule')} · ${formatCount(packingListCount, 'trip')}`}
-      >
+      <TabHeader title="Plan" subtitle={formatSubtitle(capsules.length, packingListCount)}>
         <IconButton
           icon={Plus}
           variant="primary"

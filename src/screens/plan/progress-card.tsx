@@ -11,6 +11,8 @@ import { RADII } from '../../components/theme/tokens';
 interface ProgressCardProps {
   title: string;
   subtitle: string;
+  /** Shown over the picture. */
+  badgeText?: string;
   progressText: string;
   fraction: number;
   onPress: () => unknown;
@@ -22,6 +24,7 @@ interface ProgressCardProps {
 export function ProgressCard({
   title,
   subtitle,
+  badgeText,
   progressText,
   fraction,
   onPress,
@@ -30,7 +33,7 @@ export function ProgressCard({
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={`${title}, ${subtitle}, ${progressText}`}
+      aria-label={[title, subtitle, progressText, badgeText].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.card}
     >
@@ -50,6 +53,13 @@ export function ProgressCard({
         </View>
         <ProgressBar label={progressText} fraction={fraction} />
       </View>
+      {badgeText !== undefined && (
+        <View style={styles.badge}>
+          <AppText variant="captionMedium" maxFontSizeMultiplier={1.4}>
+            {badgeText}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -64,6 +74,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
     borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  badge: {
+    position: 'absolute',
+    top: 12,
+    left: 12,
+    paddingVertical: 4,
+    paddingHorizontal: 10,
+    borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },

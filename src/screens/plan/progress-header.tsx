@@ -7,6 +7,8 @@ import { TextButton, type TextButtonProps } from '../../components/controls/text
 import { ProgressBar } from '../../components/progress-bar';
 import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
 
+const MAX_DISPLAY_TITLE_LENGTH = 28;
+
 interface ProgressHeaderProps {
   title: string;
   subtitle: string;
@@ -26,7 +28,10 @@ export function ProgressHeader({
   const isComplete = fraction === 1;
   return (
     <View>
-      <AppText role="heading" variant="display">
+      <AppText
+        role="heading"
+        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+      >
         {title}
       </AppText>
       <AppText variant="small" color="textSecondary">

@@ -67,11 +67,9 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
   const { category, actualPercent, targetPercent, status } = balance;
   const countText = formatCategoryBalance(balance);
   const shareText = `${actualPercent}% now · ${targetPercent}% target`;
-  const isFlagged = status !== 'balanced';
   return (
     <Touchable
-      aria-label={`${countText}, ${STATUS_LABELS[status]}`}
-      accessibilityHint={shareText}
+      aria-label={`${countText}, ${shareText}, ${STATUS_LABELS[status]}`}
       onPress={onPress}
       style={styles.row}
     >
@@ -84,14 +82,7 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
               {shareText}
             </AppText>
           </View>
-          {isFlagged && (
-            <View style={styles.flag}>
-              <Icon icon={status === 'over' ? ArrowUp : ArrowDown} size={13} color="error" />
-              <AppText variant="captionMedium" color="error">
-                {STATUS_LABELS[status]}
-              </AppText>
-            </View>
-          )}
+          {status !== 'balanced' && <StatusFlag status={status} />}
         </View>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${actualPercent * barScale}%` }]} />
@@ -100,6 +91,20 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
       </View>
       <Icon icon={ChevronRight} size={18} color="textSecondary" />
     </Touchable>
+  );
+}
+
+function StatusFlag({ status }: { status: 'over' | 'under' }): ReactNode {
+  const styles = useStyles();
+  const isOver = status === 'over';
+  const color = isOver ? 'error' : 'textPrimary';
+  return (
+    <View style={[styles.flag, isOver && styles.overFlag]}>
+      <Icon icon={isOver ? ArrowUp : ArrowDown} size={13} color={color} />
+      <AppText variant="captionMedium" color={color}>
+        {STATUS_LABELS[status]}
+      </AppText>
+    </View>
   );
 }
 
@@ -122,8 +127,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: 6,
     paddingRight: 9,
     borderRadius: RADII.pill,
-    backgroundColor: colors.errorBackground,
+    backgroundColor: colors.imageBackground,
   },
+  overFlag: { backgroundColor: colors.errorBackground },
   track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
   bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.accent },
   targetMark: {

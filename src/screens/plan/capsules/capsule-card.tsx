@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
+import { GarmentIllustration } from '../../../components/garment-illustration';
 import { ItemImage } from '../../../components/item-image';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { createThemedStyles } from '../../../components/theme/theme';
@@ -21,6 +21,7 @@ const COLUMN_COUNT = 4;
 const MAX_PREVIEW_COUNT = 2 * COLUMN_COUNT;
 const PREVIEW_PADDING = 14;
 const PREVIEW_GAP = 4;
+const PLACEHOLDER_ILLUSTRATION_IDS = ['tshirt', 'trousers', 'blazer', 'sneaker'] as const;
 
 /** Samples `items` at even intervals, so the preview spans the capsule's categories. */
 function samplePreviewItems(items: readonly Item[]): Item[] {
@@ -51,11 +52,16 @@ export function CapsuleCard({ capsule, onPress }: CapsuleCardProps): ReactNode {
         {samplePreviewItems(items).map((item) => (
           <ItemImage key={item.id} item={item} width={imageSize} />
         ))}
-        {items.length === 0 && (
-          <AppText variant="small" color="textSecondary" style={styles.emptyText}>
-            No pieces yet
-          </AppText>
-        )}
+        {items.length === 0 &&
+          PLACEHOLDER_ILLUSTRATION_IDS.map((illustrationId) => (
+            <View key={illustrationId} style={styles.placeholder}>
+              <GarmentIllustration
+                illustrationId={illustrationId}
+                colors={['gray']}
+                size={imageSize}
+              />
+            </View>
+          ))}
       </View>
     </ProgressCard>
   );
@@ -70,5 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: PREVIEW_PADDING,
     backgroundColor: colors.imageBackground,
   },
-  emptyText: { paddingVertical: 24 },
+  placeholder: { opacity: 0.22 },
 }));

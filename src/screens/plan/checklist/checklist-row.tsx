@@ -12,7 +12,6 @@ import { createThemedStyles } from '../../../components/theme/theme';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../components/theme/tokens';
 import type { Item } from '../../../domain/items/item';
 import { AVAILABILITY_LABELS } from '../../../domain/items/item-attributes';
-import { formatRowLabel } from '../../../domain/packing/format-packing-list';
 import type { PackingRow } from '../../../domain/packing/packing-list';
 import { DragHandle } from './drag-handle';
 import type { RowActions } from './use-row-actions';
@@ -48,7 +47,9 @@ export function ChecklistRow({
   onMenuPress,
 }: ChecklistRowProps): ReactNode {
   const styles = useStyles();
+  const quantityText = row.qty > 1 ? `×${row.qty}` : '';
   const caption = item ? formatItemCaption(row, item, plannedDays) : '';
+  const label = [row.label, caption, quantityText].filter(Boolean).join(', ');
   return (
     <View style={styles.row}>
       <View style={styles.divider} />
@@ -63,9 +64,8 @@ export function ChecklistRow({
       )}
       <Touchable
         role={isEditing ? 'button' : 'checkbox'}
-        aria-label={isEditing ? `Edit ${row.label}` : formatRowLabel(row)}
+        aria-label={isEditing ? `Edit ${label}` : label}
         aria-checked={isEditing ? undefined : row.checked}
-        accessibilityHint={caption}
         onPress={() => (isEditing ? actions.editRow(row) : actions.toggleRow(row))}
         onLongPress={() => onMenuPress(row)}
         style={[styles.content, !isEditing && styles.checkboxContent]}
@@ -82,7 +82,11 @@ export function ChecklistRow({
             </AppText>
           )}
         </View>
-        {row.qty > 1 && <AppText variant="small" color="textSecondary">{`×${row.qty}`}</AppText>}
+        {quantityText !== '' && (
+          <AppText variant="small" color="textSecondary">
+            {quantityText}
+          </AppText>
+        )}
         {isEditing && <Icon icon={Pencil} size={16} color="textSecondary" />}
       </Touchable>
       <DragHandle label={`Options for ${row.label}`} onPress={() => onMenuPress(row)} />

@@ -67,9 +67,12 @@ export function Checklist({
   const { animationDuration } = useTheme();
   const itemsById = useAtomValue(itemsByIdAtom);
   const entries = createChecklistEntries(rows);
+  // A drop re-renders every cell, which resets the translation of a heading that kept its index.
+  const [dropCount, setDropCount] = useState(0);
   const [panGesture] = useState(createPanGesture);
 
   function handleReorder({ from, to }: ReorderableListReorderEvent): void {
+    setDropCount(dropCount + 1);
     const entry = entries[from];
     if (entry && !isSectionEntry(entry)) actions.moveRow(entry, getDropPosition(entries, from, to));
   }
@@ -106,6 +109,8 @@ export function Checklist({
   return (
     <ReorderableList
       data={entries}
+      extraData={dropCount}
+      strictMode
       keyExtractor={getEntryKey}
       renderItem={renderEntry}
       initialNumToRender={INITIAL_ENTRY_COUNT}
@@ -137,6 +142,6 @@ function EmptyChecklist(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: 64 },
-  sectionHeader: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  sectionHeader: { paddingLeft: SCREEN_MARGIN, paddingRight: 12, paddingTop: 12 },
   emptyState: { flexGrow: 1, padding: SCREEN_MARGIN },
 });

@@ -1,12 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
 import { ListRow } from '../../../components/layout/list-row';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
-import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
 import {
   formatDateRange,
@@ -23,7 +20,6 @@ import { ProgressCard } from '../progress-card';
 
 /** A card with the trip type's artwork; a compact row once `endDate` has passed. */
 export function PackingListCard({ packingList }: { packingList: PackingList }): ReactNode {
-  const styles = useStyles();
   const router = useRouter();
   const today = useAtomValue(todayAtom);
   const cardWidth = useColumnWidth(1);
@@ -47,28 +43,12 @@ export function PackingListCard({ packingList }: { packingList: PackingList }): 
     <ProgressCard
       title={name}
       subtitle={`${dateRange} · ${formatNightCount(packingList)}`}
+      badgeText={formatSchedule(packingList, today)}
       progressText={formatPackingProgress(rows)}
       fraction={calculatePackingProgress(rows)}
       onPress={openChecklist}
     >
       <TripTypeArtwork tripType={tripType} width={cardWidth} />
-      <View style={styles.badge}>
-        <AppText variant="captionMedium" maxFontSizeMultiplier={1.4}>
-          {formatSchedule(packingList, today)}
-        </AppText>
-      </View>
     </ProgressCard>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  badge: {
-    position: 'absolute',
-    top: 12,
-    left: 12,
-    paddingVertical: 4,
-    paddingHorizontal: 10,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -1,7 +1,8 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../../components/app-text';
 import { DateRangeField } from '../../../components/calendar/date-range-field';
@@ -11,6 +12,7 @@ import { FormField } from '../../../components/forms/form-field';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { useTheme } from '../../../components/theme/theme';
 import { formatDateRange, formatNightCount } from '../../../domain/packing/format-packing-list';
 import {
   DATE_ORDER_MESSAGE,
@@ -48,7 +50,9 @@ export function PackingListForm({
   onSaved,
   children,
 }: PackingListFormProps): ReactNode {
+  const { animationDuration } = useTheme();
   const today = useAtomValue(todayAtom);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { commitTransition } = useAppActions();
   const { control, handleSubmit } = useForm({
     defaultValues,
@@ -88,7 +92,7 @@ export function PackingListForm({
   return (
     <Screen footer={footer}>
       <NavigationHeader title={title} backButton="close" />
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         {children}
         <ControlledTextField
           control={control}
@@ -118,6 +122,7 @@ export function PackingListForm({
           today={today}
           value={{ startDate: startDate.value, endDate: endDate.value }}
           errorMessage={dates !== null && !hasValidDates ? DATE_ORDER_MESSAGE : undefined}
+          onActivate={() => scrollViewRef.current?.scrollToEnd({ animated: animationDuration > 0 })}
           onChange={(range) => {
             startDate.onChange(range.startDate);
             endDate.onChange(range.endDate);

@@ -1,0 +1,154 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCapsule,
+  buildItem,
+  buildOutfit,
+  buildPackingList,
+  buildPackingRow,
+  buildWardrobe,
+} from '../../../../tests/support/builders';
+import { renderApp } from '../../../../tests/support/render-app';
+import { enterText, pressButtons, pressControl } from '../../../../tests/support/user-actions';
+
+const ROWS = [
+  buildPackingRow({ label: 'Tops', order: 0, qty: 5, origin: 'generated', category: 'tops' }),
+  buildPackingRow({ label: 'Kite', order: 1, checked: true }),
+];
+
+function renderChecklist({ rows = ROWS, settings = {} } = {}) {
+  const wardrobe = buildWardrobe({
+    settings,
+    items: [buildItem({ id: 'shirt', name: 'Linen shirt' })],
+    outfits: [buildOutfit({ name: 'Easy Friday', itemIds: ['shirt'] })],
+    capsules: [buildCapsule({ name: 'Spring capsule', itemIds: ['shirt'] })],
+    packingLists: [buildPackingList({ id: 'list', rows })],
+  });
+  return renderApp({ wardrobe, initialUrl: '/packing/list' });
+}
+
+async function readRows(app) {
+  return (await app.readWardrobe()).packingLists[0].rows;
+}
+
+/** Blocks every write until the returned function is called. */
+function pauseWrites({ database }) {
+  const { promise, resolve } = Promise.withResolvers();
+  const { getConnection } = database;
+  database.getConnection = () => promise.then(getConnection);
+  return resolve;
+}
+
+describe('checking rows', () => {
+  it('shows and stores 20 checks that are made before the first write settles', async () => {
+    const rows = Array.from({ length: 20 }, (_value, order) => buildPackingRow({ order }));
+    const app = await renderChecklist({ rows });
+    const resumeWrites = pauseWrites(app.services);
+
+    for (const checkbox of screen.getAllByRole('checkbox')) await fireEvent.press(checkbox);
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(20);
+    resumeWrites();
+
+    expect((await readRows(app)).filter((row) => row.checked)).toHaveLength(20);
+  });
+
+  it('reverts a check whose write fails', async () => {
+    const app = await renderChecklist();
+    app.services.database.setWriteFailure(true);
+
+    await pressControl('checkbox', 'Tops, ×5');
+
+    expect(await screen.findByText("Couldn't save, try again")).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Tops, ×5' })).not.toBeChecked();
+  });
+
+  it.each([
+    [{ animationSpeed: 'normal', haptics: true }, true],
+    [{ animationSpeed: 'off', haptics: false }, false],
+  ])('with settings %j, completion plays confetti and a haptic: %s', async (settings, expected) => {
+    const app = await renderChecklist({ settings });
+
+    await pressControl('checkbox', 'Tops, ×5');
+    await screen.findByText('All packed. Have a good trip! +5 points');
+
+    expect(screen.queryByTestId('confetti', { includeHiddenElements: true }) !== null).toBe(
+      expected,
+    );
+    expect(app.services.haptics.playedEffects.includes('success')).toBe(expected);
+  });
+});
+
+describe('editing rows', () => {
+  it('stores a new row that is linked to a closet item', async () => {
+    const app = await renderChecklist();
+
+    await pressButtons('Add to list', 'Type a row');
+    await enterText('What to pack', ' Dinner shirt ');
+    await pressButtons(/^Link a closet item/);
+    await pressControl('checkbox', 'Linen shirt');
+    await pressButtons('Save row');
+
+    expect((await readRows(app))[2]).toMatchObject({ label: 'Dinner shirt', itemId: 'shirt' });
+  });
+
+  it('restores a deleted row with Undo', async () => {
+    const app = await renderChecklist();
+
+    await pressButtons('Edit clothes', 'Delete Kite', 'Undo');
+
+    expect(await readRows(app)).toEqual(ROWS);
+  });
+
+  it('moves a row without dragging', async () => {
+    await renderChecklist();
+
+    await pressButtons('Options for Kite', 'Move up');
+
+    expect((await screen.findAllByRole('checkbox'))[0]).toHaveAccessibleName('Kite');
+  });
+
+  it.each([
+    ['An outfit', /^Easy Friday/],
+    ['A capsule', /^Spring capsule/],
+  ])('replaces one generic top through "%s"', async (actionLabel, recordName) => {
+    await renderChecklist();
+
+    await pressButtons('Add to list', actionLabel, recordName);
+
+    expect(await screen.findByRole('checkbox', { name: 'Linen shirt' })).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Tops, ×4' })).toBeOnTheScreen();
+  });
+});
+
+describe('packing list menu', () => {
+  it('offers to regenerate after the climate changes', async () => {
+    const app = await renderChecklist();
+
+    await pressButtons('Trip options', 'Edit trip');
+    await pressControl('radio', 'Cold');
+    await pressButtons('Save trip', 'Regenerate, keep my rows');
+
+    expect((await readRows(app)).map((row) => row.label)).toEqual(
+      expect.arrayContaining(['Kite', 'Coat']),
+    );
+    expect(app.getPathname()).toBe('/packing/list');
+  });
+
+  it('opens a duplicate with the new dates', async () => {
+    await renderChecklist();
+
+    await pressButtons('Trip options', 'Duplicate with new dates', '23', '25', 'Create list');
+
+    expect(await screen.findByText('City · January 23–25 · 2 nights · Hot')).toBeOnTheScreen();
+  });
+
+  it('shares the list as text', async () => {
+    const app = await renderChecklist();
+
+    await pressButtons('Trip options', 'Share as text');
+
+    expect(app.services.fileTransfer.sharedTexts).toEqual([
+      expect.stringContaining('[ ] Tops ×5\n[x] Kite'),
+    ]);
+  });
+});

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../support/render-app';
+import { enterText, pressButtons } from '../support/user-actions';
+
+describe('acceptance check 8: date validation', () => {
+  beforeEach(async () => {
+    await renderApp({ initialUrl: '/packing/new' });
+    await enterText('Name', 'Algarve');
+    await pressButtons('27', '25');
+  });
+
+  it('disables Generate when the end date is before the start date', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      "The end date can't be before the start date",
+    );
+    expect(screen.getByRole('button', { name: 'Generate list' })).toBeDisabled();
+  });
+
+  it('enables Generate when the end date is corrected to the start date', async () => {
+    await pressButtons('27');
+
+    expect(screen.getByRole('button', { name: 'Generate list' })).toBeEnabled();
+  });
+});

@@ -1,0 +1,22 @@
+import { expect } from '@playwright/test';
+
+import { openPreview } from '../../scripts/browser/open-preview';
+import { pressButtons } from '../../scripts/browser/page-actions';
+import { test } from './support/fixtures';
+
+// Both zones change their UTC offset between day 3 and day 5. Santiago skips midnight on September 5.
+const DAYLIGHT_SAVING_MONTHS = { 'America/Santiago': 'September', 'Pacific/Auckland': 'April' };
+
+for (const [timezoneId, month] of Object.entries(DAYLIGHT_SAVING_MONTHS)) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('selects the pressed days across a daylight saving change', async ({ page }) => {
+      await openPreview(page, { path: '/packing/new', fixture: 'empty' });
+
+      await pressButtons(page, 'Month, January', month, '3', '5');
+
+      await expect(page.getByText(`${month} 3–5 · 2 nights`)).toBeVisible();
+    });
+  });
+}
