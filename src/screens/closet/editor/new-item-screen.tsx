@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/controls/button';
 import { NavigationHeader } from '../../../components/layout/headers';
@@ -14,6 +14,9 @@ import { useAppActions } from '../../../state/use-app-actions';
 import { itemsByIdAtom } from '../../../state/wardrobe-atoms';
 import { ItemFormFields } from './item-form-fields';
 import { useItemEditor } from './use-item-editor';
+
+/** Above this scale, a footer with two buttons would cover the form while the keyboard is open. */
+const MAX_TWO_BUTTON_FONT_SCALE = 1.3;
 
 /** Starts from the item `sourceItemId` (a duplicate), else from `templateId`, else blank. */
 function useInitialFields(): ItemFields {
@@ -32,6 +35,7 @@ export function NewItemScreen(): ReactNode {
   const { showToast } = useAppActions();
   const editor = useItemEditor(useInitialFields(), null);
   const { isWritingPhoto } = editor.photoPicker;
+  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_BUTTON_FONT_SCALE;
 
   function saveItem(onSave: (itemId: string) => void): Promise<void> {
     return editor.submitForm(
@@ -45,15 +49,18 @@ export function NewItemScreen(): ReactNode {
     router.replace('/items/templates');
   }
 
+  const addAnotherButton = (
+    <Button
+      label="Save and add another"
+      variant="secondary"
+      isDisabled={isWritingPhoto}
+      onPress={() => saveItem(startNextItem)}
+      style={styles.secondaryButton}
+    />
+  );
   const footer = (
     <View style={styles.buttons}>
-      <Button
-        label="Save and add another"
-        variant="secondary"
-        isDisabled={isWritingPhoto}
-        onPress={() => saveItem(startNextItem)}
-        style={styles.secondaryButton}
-      />
+      {!hasLargeText && addAnotherButton}
       <Button
         label="Save"
         isDisabled={isWritingPhoto}
@@ -67,6 +74,7 @@ export function NewItemScreen(): ReactNode {
       <NavigationHeader title="New item" backButton="close" />
       <ScreenScrollView>
         <ItemFormFields editor={editor} />
+        {hasLargeText && addAnotherButton}
       </ScreenScrollView>
     </Screen>
   );
