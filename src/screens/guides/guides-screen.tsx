@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,8 +9,8 @@ import { SearchField } from '../../components/controls/search-field';
 import { IconArtwork } from '../../components/icon-artwork';
 import { EmptyState } from '../../components/layout/empty-state';
 import { NavigationHeader } from '../../components/layout/headers';
-import { Screen, ScreenScrollView, useScrollEndPadding } from '../../components/layout/screen';
-import { useListScrollReset } from '../../components/layout/use-list-scroll-reset';
+import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { ScreenList } from '../../components/layout/screen-list';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import type { Guide } from '../../domain/guides/guide';
 import {
@@ -103,8 +102,6 @@ interface GuideListProps {
 function GuideList({ guides, hasTopicBanners, scrollResetKey }: GuideListProps): ReactNode {
   const router = useRouter();
   const readGuideIds = getReadGuideIds(useAtomValue(guideProgressAtom));
-  const listRef = useListScrollReset(scrollResetKey);
-  const paddingBottom = useScrollEndPadding();
 
   const renderGuide = ({ item: guide }: { item: Guide }): ReactNode => (
     <>
@@ -119,28 +116,16 @@ function GuideList({ guides, hasTopicBanners, scrollResetKey }: GuideListProps):
     </>
   );
   return (
-    <LegendList
-      ref={listRef}
+    <ScreenList
       data={guides}
       keyExtractor={(guide) => guide.id}
       renderItem={renderGuide}
-      extraData={renderGuide}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      recycleItems
-      maintainVisibleContentPosition={false}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={{
-        paddingLeft: SCREEN_MARGIN,
-        paddingRight: SCREEN_MARGIN,
-        paddingBottom,
-      }}
+      scrollResetKey={scrollResetKey}
     />
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 8 },
-  list: { flex: 1 },
 });
