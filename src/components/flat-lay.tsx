@@ -12,7 +12,7 @@ import { getThumbnailRadius } from './item-thumbnail';
 import { createThemedStyles, useTheme } from './theme/theme';
 import { RADII, type ThemeColorName } from './theme/tokens';
 
-const SUMMARY_ITEM_COUNT = 4;
+export const SUMMARY_ITEM_COUNT = 4;
 /** Below this width the "+N" badge would cover the garments. */
 const MIN_WIDTH_FOR_BADGE = 96;
 
@@ -95,10 +95,10 @@ const useStyles = createThemedStyles((colors) => ({
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.5 },
   badge: {
     position: 'absolute',
-    right: 6,
-    top: 6,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
+    right: 5,
+    bottom: 5,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },

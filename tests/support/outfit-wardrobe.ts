@@ -1,6 +1,11 @@
-import { buildItem, buildOutfit, buildWardrobe } from './builders';
+import { buildItem, buildOutfit, buildWardrobe, buildWearEntry, TEST_TODAY } from './builders';
 
 export const OFFICE_RECORD = { outfitId: 'office', itemIds: ['shirt', 'jeans', 'boots'] };
+
+export const OFFICE_WEAR_ENTRIES = [
+  buildWearEntry({ ...OFFICE_RECORD, id: 'earlier', date: '2027-01-04' }),
+  buildWearEntry({ ...OFFICE_RECORD, id: 'latest', date: TEST_TODAY }),
+];
 
 /** Builds a wardrobe with two outfits that share their boots. */
 export function buildOutfitWardrobe(overrides = {}) {

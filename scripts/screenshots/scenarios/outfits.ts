@@ -19,6 +19,20 @@ function searchOutfits(query: string): (page: Page) => Promise<void> {
   return (page) => page.getByRole('searchbox', { name: 'Search outfits' }).fill(query);
 }
 
+/** Saves an outfit of the jumpsuit alone, then deletes the jumpsuit. */
+async function createIncompleteOutfit(page: Page): Promise<void> {
+  await pressButtons(page, 'Next', 'Save outfit');
+  await page.getByRole('button', { name: /jumpsuit/i }).click();
+  await pressButtons(page, 'Delete item', 'Delete');
+  await page.getByRole('button', { name: 'Add items' }).waitFor();
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+}
+
+async function saveAfterScrolling(page: Page): Promise<void> {
+  await scrollDown(page, 900);
+  await pressButtons(page, 'Save outfit');
+}
+
 export const scenarios: Scenario[] = [
   { name: 'outfits-full', path: '/outfits' },
   { name: 'outfits-empty', path: '/outfits', fixture: 'empty' },
@@ -55,6 +69,11 @@ export const scenarios: Scenario[] = [
     path: getBuilderPath(TWELVE_ITEM_KEYS),
     steps: (page) => pressButtons(page, 'Save outfit'),
   },
+  {
+    name: 'outfit-detail-incomplete',
+    path: getBuilderPath('jumpsuit'),
+    steps: createIncompleteOutfit,
+  },
   { name: 'outfit-builder-start', path: '/outfits/new' },
   { name: 'outfit-builder-empty-closet', path: '/outfits/new', fixture: 'empty' },
   {
@@ -67,9 +86,6 @@ export const scenarios: Scenario[] = [
     name: 'outfit-builder-failed-save',
     path: getBuilderPath('oxford-shirt chinos'),
     fault: 'failed-write',
-    steps: async (page) => {
-      await scrollDown(page, 900);
-      await pressButtons(page, 'Save outfit');
-    },
+    steps: saveAfterScrolling,
   },
 ];

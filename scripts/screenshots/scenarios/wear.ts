@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButtons } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 /** Opens the calendar, then presses the buttons whose names contain `names`. */
@@ -19,15 +20,36 @@ async function selectFirstItem(page: Page): Promise<void> {
 }
 
 async function planOutfitForToday(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Plan' }).click();
-  await page.getByRole('button', { name: '22', exact: true }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButtons(page, 'Plan', '22', 'Back');
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+}
+
+async function logOutfitForToday(page: Page): Promise<void> {
+  await openCalendar("Log today's outfit")(page);
+  await showSavedOutfits(page);
+  await page.getByRole('button', { name: 'Market run' }).click();
+}
+
+async function showDuePlanInCalendar(page: Page): Promise<void> {
+  await planOutfitForToday(page);
+  await page.getByRole('tab', { name: 'Outfits' }).click();
+  await openCalendar()(page);
+}
+
+async function showDuePlanInWearLog(page: Page): Promise<void> {
+  await planOutfitForToday(page);
+  await page.getByRole('button', { name: 'Log what you wore' }).click();
 }
 
 export const scenarios: Scenario[] = [
   { name: 'calendar-full', path: '/outfits', steps: openCalendar() },
   { name: 'calendar-empty', path: '/outfits', fixture: 'empty', steps: openCalendar() },
   { name: 'calendar-past-month', path: '/outfits', steps: openCalendar('Previous month') },
+  {
+    name: 'calendar-logged-today',
+    path: '/outfits',
+    steps: logOutfitForToday,
+  },
   { name: 'calendar-day', path: '/outfits', steps: openCalendar('January 21') },
   { name: 'calendar-day-removed', path: '/outfits', steps: openCalendar('January 25', 'Remove') },
   {
@@ -39,12 +61,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'calendar-due-plan',
     path: '/outfits/outfit-client-day',
-    steps: async (page) => {
-      await planOutfitForToday(page);
-      await page.getByRole('tab', { name: 'Outfits' }).click();
-      await openCalendar()(page);
-      await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
-    },
+    steps: showDuePlanInCalendar,
   },
   { name: 'wear-log-start', path: '/wear/log' },
   { name: 'wear-log-selected', path: '/wear/log', steps: selectFirstItem },
@@ -53,10 +70,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'wear-log-due-plan',
     path: '/outfits/outfit-client-day',
-    steps: async (page) => {
-      await planOutfitForToday(page);
-      await page.getByRole('button', { name: 'Log what you wore' }).click();
-    },
+    steps: showDuePlanInWearLog,
   },
   { name: 'wear-edit-entry', path: '/outfits', steps: openCalendar('January 21', 'Edit') },
   { name: 'wear-edit-not-found', path: '/wear/deleted/edit', fixture: 'empty' },

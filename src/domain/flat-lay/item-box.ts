@@ -67,13 +67,7 @@ function getDrawingBounds(item: FlatLayItem): BoundingBox {
   return getBoundingBox(ILLUSTRATIONS[getItemTraits(item).illustrationId]);
 }
 
-function getItemSize(item: FlatLayItem, slot: BodySlot): Size {
-  if (hasOpaquePhoto(item)) {
-    const tileHeight = TILE_HEIGHTS[slot] ?? DEFAULT_TILE_HEIGHT;
-    return { width: tileHeight * TILE_ASPECT_RATIO, height: tileHeight };
-  }
-  if (getDisplayedFileName(item) !== null) return SLOT_SIZES[slot];
-
+function getIllustrationSize(item: FlatLayItem, slot: BodySlot): Size {
   const { width, height } = getDrawingBounds(item);
   const maxScale =
     slot === 'bottom'
@@ -81,6 +75,19 @@ function getItemSize(item: FlatLayItem, slot: BodySlot): Size {
       : SLOT_SIZES[slot].width / width;
   const scale = Math.min(ILLUSTRATION_SCALES[slot], maxScale);
   return { width: width * scale, height: height * scale };
+}
+
+function getItemSize(item: FlatLayItem, slot: BodySlot): Size {
+  if (getDisplayedFileName(item) === null) return getIllustrationSize(item, slot);
+  if (hasOpaquePhoto(item)) {
+    const tileHeight = TILE_HEIGHTS[slot] ?? DEFAULT_TILE_HEIGHT;
+    return { width: tileHeight * TILE_ASPECT_RATIO, height: tileHeight };
+  }
+  if (slot !== 'bottom') return SLOT_SIZES[slot];
+
+  // Bottoms range from shorts to wide skirts, so the template's drawing estimates the cut-out.
+  const { width, height } = getIllustrationSize(item, slot);
+  return { width: Math.max(width, SLOT_SIZES.bottom.width), height };
 }
 
 export function createItemBox(item: FlatLayItem, itemIndex: number): ItemBox {

@@ -6,13 +6,9 @@ import {
 } from '../../../tests/support/builders';
 import { buildOutfitWardrobe, OFFICE_RECORD } from '../../../tests/support/outfit-wardrobe';
 import { revertCalendarChange } from './calendar-change';
-import {
-  confirmPlannedOutfit,
-  planWear,
-  removePlannedOutfit,
-  updatePlannedOutfit,
-} from './plan-transitions';
-import { logWear, removeWearEntry, updateWearEntry } from './wear-transitions';
+import { removeCalendarRecord, updateCalendarRecord } from './calendar-record';
+import { confirmPlannedOutfit, planWear } from './plan-transitions';
+import { logWear } from './wear-transitions';
 
 describe('revertCalendarChange', () => {
   const context = buildContext();
@@ -23,13 +19,16 @@ describe('revertCalendarChange', () => {
   });
 
   it.each([
-    ['logWear', () => logWear(original, { outfitId: 'office' }, TEST_TODAY, context)],
-    ['updateWearEntry', () => updateWearEntry(original, 'entry', edit, context)],
-    ['removeWearEntry', () => removeWearEntry(original, 'entry')],
-    ['planWear', () => planWear(original, { itemIds: ['dress'] }, '2027-02-01', context)],
-    ['confirmPlannedOutfit', () => confirmPlannedOutfit(original, 'plan', context)],
-    ['updatePlannedOutfit', () => updatePlannedOutfit(original, 'plan', edit, context)],
-    ['removePlannedOutfit', () => removePlannedOutfit(original, 'plan')],
+    [
+      'logging a planned outfit',
+      () => logWear(original, { outfitId: 'office' }, TEST_TODAY, context),
+    ],
+    ['updating an entry', () => updateCalendarRecord(original, 'entry', edit, context)],
+    ['removing an entry', () => removeCalendarRecord(original, 'entry')],
+    ['adding a plan', () => planWear(original, { itemIds: ['dress'] }, '2027-02-01', context)],
+    ['confirming a plan', () => confirmPlannedOutfit(original, 'plan', context)],
+    ['updating a plan', () => updateCalendarRecord(original, 'plan', edit, context)],
+    ['removing a plan', () => removeCalendarRecord(original, 'plan')],
   ])('is the inverse of %s', (_, runTransition) => {
     const { wardrobe, value } = runTransition();
 

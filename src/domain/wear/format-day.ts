@@ -11,28 +11,27 @@ function findRelativeLabel(date: LocalDate, today: LocalDate): string | undefine
   return RELATIVE_DAY_LABELS[countDaysBetween(today, date)];
 }
 
-/** Formats `date` with `pattern`, followed by `yearPattern` when it is not in the year of `today`. */
-function formatWithYear(
-  date: LocalDate,
-  today: LocalDate,
-  pattern: string,
-  yearPattern = ', yyyy',
-): string {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isCurrentYear ? pattern : pattern + yearPattern);
+function isCurrentYear(date: LocalDate, today: LocalDate): boolean {
+  return date.slice(0, 4) === today.slice(0, 4);
 }
 
-/** Returns "Today", "Yesterday", "Tomorrow", "Mon, Jan 4" or "Mon, Dec 28, 2026". */
+/** Returns "Today", "Yesterday", "Tomorrow", "Mon, Jan 4" or "Dec 28, 2026". */
 export function formatDayTitle(date: LocalDate, today: LocalDate): string {
-  return findRelativeLabel(date, today) ?? formatWithYear(date, today, 'EEE, MMM d');
+  return (
+    findRelativeLabel(date, today) ??
+    formatDate(date, isCurrentYear(date, today) ? 'EEE, MMM d' : 'MMM d, yyyy')
+  );
 }
 
 /** Returns the day as it reads inside a sentence: "today" or "Jan 4". */
 export function formatDayInline(date: LocalDate, today: LocalDate): string {
-  return findRelativeLabel(date, today)?.toLowerCase() ?? formatWithYear(date, today, 'MMM d');
+  return (
+    findRelativeLabel(date, today)?.toLowerCase() ??
+    formatDate(date, isCurrentYear(date, today) ? 'MMM d' : 'MMM d, yyyy')
+  );
 }
 
-/** Returns "January" or "December 2026". */
+/** Returns "January" or "Dec 2026". */
 export function formatMonthTitle(date: LocalDate, today: LocalDate): string {
-  return formatWithYear(date, today, 'MMMM', ' yyyy');
+  return formatDate(date, isCurrentYear(date, today) ? 'MMMM' : 'MMM yyyy');
 }

@@ -50,20 +50,3 @@ export function isDuplicate(records: readonly WearEntry[], candidate: WearEntry)
   const sameDayItemIds = new Set(sameDayRecords.flatMap((record) => record.itemIds));
   return candidate.itemIds.every((itemId) => sameDayItemIds.has(itemId));
 }
-
-export interface WearEdit {
-  date: LocalDate;
-  itemIds: readonly string[];
-}
-
-/** Applies `edit`. The record stays linked to its outfit unless every item is replaced. */
-export function applyWearEdit<Entry extends WearEntry>(
-  wardrobe: Wardrobe,
-  record: Entry,
-  edit: WearEdit,
-): Entry {
-  const itemIds = filterExistingItemIds(wardrobe, edit.itemIds);
-  const previousItemIds = new Set(record.itemIds);
-  const outfitId = itemIds.some((itemId) => previousItemIds.has(itemId)) ? record.outfitId : null;
-  return { ...record, date: edit.date, itemIds, outfitId };
-}

@@ -1,11 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useIsFocused, useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/layout/headers';
-import { useListScrollReset } from '../../components/layout/use-list-scroll-reset';
+import { ScreenList } from '../../components/layout/screen-list';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useBackButton } from '../../components/use-back-button';
 import type { Outfit } from '../../domain/outfits/outfit';
@@ -78,8 +77,6 @@ interface GroupListProps {
 }
 
 function GroupList({ groups, filter, onExpand }: GroupListProps): ReactNode {
-  const listRef = useListScrollReset(filter);
-
   function renderGroup({ item: { id, title, outfits } }: { item: OutfitGroup }): ReactNode {
     const expandAction = {
       label: `See all ${outfits.length}`,
@@ -98,27 +95,21 @@ function GroupList({ groups, filter, onExpand }: GroupListProps): ReactNode {
   }
 
   return (
-    <LegendList
-      ref={listRef}
+    <ScreenList
+      scrollResetKey={filter}
+      horizontalPadding={0}
       data={groups}
       keyExtractor={(group) => group.id}
       renderItem={renderGroup}
       estimatedItemSize={ESTIMATED_GROUP_HEIGHT}
       recycleItems={false}
-      maintainVisibleContentPosition={false}
       ListHeaderComponent={TodayPlans}
       ListHeaderComponentStyle={styles.margins}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.listContent}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  listContent: { paddingBottom: SCREEN_MARGIN },
   margins: { paddingHorizontal: SCREEN_MARGIN },
   group: { paddingBottom: 6 },
 });

@@ -3,17 +3,17 @@ import { useStore } from 'jotai';
 import type { LocalDate } from '../../domain/dates/local-date';
 import type { Transition } from '../../domain/wardrobe/transition';
 import { revertCalendarChange, type CalendarChange } from '../../domain/wear/calendar-change';
-import { formatDayInline } from '../../domain/wear/format-day';
 import {
-  confirmPlannedOutfit,
-  planWear,
-  removePlannedOutfit,
-  updatePlannedOutfit,
-} from '../../domain/wear/plan-transitions';
-import { isPlannedOutfit, type PlannedOutfit } from '../../domain/wear/planned-outfit';
-import type { WearEntry } from '../../domain/wear/wear-entry';
-import type { WearEdit, WearSelection } from '../../domain/wear/wear-selection';
-import { logWear, removeWearEntry, updateWearEntry } from '../../domain/wear/wear-transitions';
+  removeCalendarRecord,
+  updateCalendarRecord,
+  type CalendarRecord,
+  type WearEdit,
+} from '../../domain/wear/calendar-record';
+import { formatDayInline } from '../../domain/wear/format-day';
+import { confirmPlannedOutfit, planWear } from '../../domain/wear/plan-transitions';
+import type { PlannedOutfit } from '../../domain/wear/planned-outfit';
+import type { WearSelection } from '../../domain/wear/wear-selection';
+import { logWear } from '../../domain/wear/wear-transitions';
 import { refreshToday, todayAtom } from '../../state/app-store';
 import { useAppActions } from '../../state/use-app-actions';
 
@@ -25,8 +25,8 @@ interface WearActions {
   /** Plans `selection` when `date` is in the future, else logs it. */
   addToCalendar: (selection: WearSelection, date: LocalDate) => Promise<boolean>;
   confirmPlan: (plannedOutfit: PlannedOutfit) => Promise<boolean>;
-  updateRecord: (record: WearEntry | PlannedOutfit, edit: WearEdit) => Promise<boolean>;
-  removeRecord: (record: WearEntry | PlannedOutfit) => Promise<boolean>;
+  updateRecord: (record: CalendarRecord, edit: WearEdit) => Promise<boolean>;
+  removeRecord: (record: CalendarRecord) => Promise<boolean>;
 }
 
 export function useWearActions(): WearActions {
@@ -70,15 +70,11 @@ export function useWearActions(): WearActions {
       commitChange(`Logged for ${formatDayInline(date, getToday())}`, (wardrobe, context) =>
         confirmPlannedOutfit(wardrobe, id, context),
       ),
-    updateRecord: (record, edit) => {
-      const update = isPlannedOutfit(record) ? updatePlannedOutfit : updateWearEntry;
-      return commitChange('Calendar updated', (wardrobe, context) =>
-        update(wardrobe, record.id, edit, context),
-      );
-    },
-    removeRecord: (record) => {
-      const remove = isPlannedOutfit(record) ? removePlannedOutfit : removeWearEntry;
-      return commitChange('Removed from your calendar', (wardrobe) => remove(wardrobe, record.id));
-    },
+    updateRecord: ({ id }, edit) =>
+      commitChange('Calendar updated', (wardrobe, context) =>
+        updateCalendarRecord(wardrobe, id, edit, context),
+      ),
+    removeRecord: ({ id }) =>
+      commitChange('Removed from your calendar', (wardrobe) => removeCalendarRecord(wardrobe, id)),
   };
 }

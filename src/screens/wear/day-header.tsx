@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { DatePickerSheet } from '../../components/calendar/date-picker-sheet';
@@ -16,6 +16,8 @@ import { useGoBack } from '../../components/use-go-back';
 import { addDays, type LocalDate } from '../../domain/dates/local-date';
 import { formatDayTitle } from '../../domain/wear/format-day';
 import { todayAtom } from '../../state/app-store';
+
+const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
 
 interface DayHeaderProps {
   caption: string;
@@ -36,14 +38,15 @@ export function DayHeader({
   const goBack = useGoBack();
   const today = useAtomValue(todayAtom);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+  const hasChevron = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_CHEVRON;
   const dayTitle = formatDayTitle(date, today);
 
   return (
     <View style={styles.header}>
       <IconButton icon={X} label="Close" onPress={goBack} />
       <Touchable
-        aria-label={`${dayTitle}, change the day`}
-        accessibilityHint={caption}
+        aria-label={`${caption}, ${dayTitle}`}
+        accessibilityHint="Changes the day"
         onPress={() => setIsDatePickerOpen(true)}
         style={styles.dayButton}
       >
@@ -64,7 +67,7 @@ export function DayHeader({
           >
             {dayTitle}
           </AppText>
-          <Icon icon={ChevronDown} size={16} color="textSecondary" />
+          {hasChevron && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
         </View>
       </Touchable>
       <IconButton

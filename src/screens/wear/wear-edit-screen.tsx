@@ -3,11 +3,10 @@ import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
 import { Screen } from '../../components/layout/screen';
-import { indexRecords } from '../../domain/wardrobe/records';
-import { isPlannedOutfit, type PlannedOutfit } from '../../domain/wear/planned-outfit';
-import type { WearEntry } from '../../domain/wear/wear-entry';
+import { findCalendarRecord, type CalendarRecord } from '../../domain/wear/calendar-record';
+import { isPlannedOutfit } from '../../domain/wear/planned-outfit';
 import { todayAtom } from '../../state/app-store';
-import { plannedOutfitsAtom, wearEntriesAtom } from '../../state/wardrobe-atoms';
+import { wardrobeAtom } from '../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../shared/not-found-screen';
 import { useWearActions } from '../shared/use-wear-actions';
 import { DayHeader } from './day-header';
@@ -18,13 +17,11 @@ import { useWearDraft } from './use-wear-draft';
 /** Changes the items or the date of the wear entry or planned outfit with the route's `id`. */
 export function WearEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const wearEntries = useAtomValue(wearEntriesAtom);
-  const plannedOutfits = useAtomValue(plannedOutfitsAtom);
-  const record = indexRecords(wearEntries).get(id) ?? indexRecords(plannedOutfits).get(id);
+  const record = findCalendarRecord(useAtomValue(wardrobeAtom), id);
   return record ? <WearEditor record={record} /> : <NotFoundScreen subject="Entry" />;
 }
 
-function WearEditor({ record }: { record: WearEntry | PlannedOutfit }): ReactNode {
+function WearEditor({ record }: { record: CalendarRecord }): ReactNode {
   const today = useAtomValue(todayAtom);
   const { updateRecord } = useWearActions();
   const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft(record.itemIds);

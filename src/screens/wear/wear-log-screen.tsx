@@ -43,30 +43,30 @@ export function WearLogScreen(): ReactNode {
   const logCaption = entriesByDate.has(date) ? 'What else you wore' : 'What you wore';
   const duePlan = isFuture ? undefined : plannedOutfits.find((plan) => plan.date === date);
 
-  const footer = source === 'items' && hasCandidates && (
-    <SelectionFooter
-      selectedItemIds={itemIds}
-      onItemToggle={toggleItem}
-      saveLabel={itemIds.length === 0 ? verb : `${verb} ${formatCount(itemIds.length, 'item')}`}
-      onSave={() => closeAfterCommit(addToCalendar({ itemIds }, date))}
-    />
-  );
+  function renderFooter(): ReactNode {
+    if (duePlan && itemIds.length === 0) {
+      const handleConfirm = (): Promise<void> => closeAfterCommit(confirmPlan(duePlan));
+      return <DuePlanCard record={duePlan} caption="You planned" onConfirm={handleConfirm} />;
+    }
+    if (source === 'outfits' || !hasCandidates) return null;
+    return (
+      <SelectionFooter
+        selectedItemIds={itemIds}
+        onItemToggle={toggleItem}
+        saveLabel={itemIds.length === 0 ? verb : `${verb} ${formatCount(itemIds.length, 'item')}`}
+        onSave={() => closeAfterCommit(addToCalendar({ itemIds }, date))}
+      />
+    );
+  }
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={renderFooter()}>
       <DayHeader
         caption={isFuture ? "What you'll wear" : logCaption}
         date={date}
         onDateChange={setSelectedDate}
       />
-      <View style={styles.controls}>
-        {duePlan && (
-          <DuePlanCard
-            record={duePlan}
-            caption="You planned"
-            onConfirm={() => closeAfterCommit(confirmPlan(duePlan))}
-          />
-        )}
+      <View style={styles.segments}>
         <SegmentedControl
           label="Choose from"
           options={SOURCES}
@@ -88,5 +88,5 @@ export function WearLogScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10, gap: 10 },
+  segments: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 10 },
 });

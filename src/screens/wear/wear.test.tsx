@@ -39,7 +39,7 @@ describe('wear calendar', () => {
 
     await pressButtons('Monday, January 25');
     await pressControl('tab', 'Saved outfits');
-    await pressButtons('Dinner');
+    await pressButtons('Dinner, Never worn');
 
     expect(await findDay('Monday, January 25, 1 planned')).toBeOnTheScreen();
   });

@@ -3,7 +3,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 
-import { MultipleChoiceField, SingleChoiceField } from '../../../components/forms/choice-fields';
+import {
+  ControlledMultipleChoiceField,
+  ControlledSingleChoiceField,
+} from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { ListCard } from '../../../components/layout/card';
 import { SwitchRow } from '../../../components/layout/list-row';
@@ -32,32 +35,20 @@ export function OutfitDetailsFields({
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="done"
       />
-      <Controller
+      <ControlledMultipleChoiceField
         control={control}
         name="occasions"
-        render={({ field: { value, onChange } }) => (
-          <MultipleChoiceField
-            label="Occasions"
-            options={OCCASIONS}
-            optionLabels={OCCASION_LABELS}
-            values={value}
-            onChange={onChange}
-          />
-        )}
+        label="Occasions"
+        options={OCCASIONS}
+        optionLabels={OCCASION_LABELS}
       />
-      <Controller
+      <ControlledSingleChoiceField
         control={control}
         name="season"
-        render={({ field: { value, onChange } }) => (
-          <SingleChoiceField
-            label="Season"
-            options={SEASONS}
-            optionLabels={SEASON_LABELS}
-            value={value}
-            onChange={onChange}
-            nullOption={{ label: 'Any season', onSelect: () => onChange(null) }}
-          />
-        )}
+        label="Season"
+        options={SEASONS}
+        optionLabels={SEASON_LABELS}
+        nullLabel="Any season"
       />
       <ListCard>
         <Controller

@@ -26,7 +26,7 @@ export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps)
       <FlatLay items={items} width={isCompact ? 100 : 168} />
       <View style={styles.summary}>
         <AppText variant="heading" numberOfLines={isCompact ? 1 : 3} maxFontSizeMultiplier={1.2}>
-          {isEmpty ? 'Start with any piece' : name}
+          {isEmpty ? 'Pick a piece' : name}
         </AppText>
         <AppText
           variant="small"
@@ -35,7 +35,7 @@ export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps)
           maxFontSizeMultiplier={1.4}
         >
           {isEmpty
-            ? 'Tap items below to add them.'
+            ? 'Your outfit takes shape here as you go.'
             : `${items.length} of ${MAX_OUTFIT_ITEM_COUNT} items`}
         </AppText>
         <ItemButtonRow

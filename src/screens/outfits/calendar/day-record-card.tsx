@@ -12,8 +12,8 @@ import { IconButton } from '../../../components/controls/icon-button';
 import { FlatLay } from '../../../components/flat-lay';
 import { Card } from '../../../components/layout/card';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
-import { isPlannedOutfit, type PlannedOutfit } from '../../../domain/wear/planned-outfit';
-import type { WearEntry } from '../../../domain/wear/wear-entry';
+import type { CalendarRecord } from '../../../domain/wear/calendar-record';
+import { isPlannedOutfit } from '../../../domain/wear/planned-outfit';
 import { todayAtom } from '../../../state/app-store';
 import { useWearActions } from '../../shared/use-wear-actions';
 import { useRecordSummary } from '../../shared/wear/use-record-summary';
@@ -21,7 +21,7 @@ import { useRecordSummary } from '../../shared/wear/use-record-summary';
 const FLAT_LAY_WIDTH_FRACTION = 0.38;
 
 /** One wear entry or plan in the day sheet, with its actions. */
-export function DayRecordCard({ record }: { record: WearEntry | PlannedOutfit }): ReactNode {
+export function DayRecordCard({ record }: { record: CalendarRecord }): ReactNode {
   const router = useRouter();
   const today = useAtomValue(todayAtom);
   const { confirmPlan, removeRecord } = useWearActions();

@@ -1,16 +1,13 @@
 import { useAtomValue } from 'jotai';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
-import { Touchable } from '../../../components/controls/touchable';
-import { Icon } from '../../../components/icon';
 import { findLargestRecord } from '../../../domain/wear/wear-entry';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
-import { WearSummaryCard } from '../../shared/wear/wear-summary-card';
+import { LoggedWearCard } from '../../shared/wear/wear-summary-card';
 
 interface TodaySummaryProps {
   onOpen: () => void;
@@ -36,13 +33,10 @@ export function TodaySummary({ onOpen, onLog }: TodaySummaryProps): ReactNode {
     );
   }
   return (
-    <Touchable aria-label="What you wore today" onPress={onOpen}>
-      <WearSummaryCard
-        record={coverRecord}
-        caption={wearEntries.length > 1 ? `Today · ${wearEntries.length} entries` : 'Today'}
-      >
-        <Icon icon={ChevronRight} />
-      </WearSummaryCard>
-    </Touchable>
+    <LoggedWearCard
+      record={coverRecord}
+      caption={wearEntries.length > 1 ? `Today · ${wearEntries.length} entries` : 'Today'}
+      onPress={onOpen}
+    />
   );
 }

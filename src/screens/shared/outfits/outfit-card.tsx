@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
-import { FlatLay } from '../../../components/flat-lay';
+import { FlatLay, SUMMARY_ITEM_COUNT } from '../../../components/flat-lay';
 import { Icon } from '../../../components/icon';
 import { formatWearCount } from '../../../domain/items/format-item';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
+import { formatCount } from '../../../domain/text/format-count';
 import { selectRecords } from '../../../domain/wardrobe/records';
 import { itemsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 
@@ -24,38 +25,44 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
   const items = selectRecords(useAtomValue(itemsAtom), outfit.itemIds);
   const wearCount = useAtomValue(wearStatisticsAtom).datesByOutfitId.get(outfit.id)?.length ?? 0;
   const caption = isIncomplete(outfit) ? 'Incomplete' : formatWearCount(wearCount);
+  const hiddenItemCount = items.length - SUMMARY_ITEM_COUNT;
+  const badgeLabel = hiddenItemCount > 0 ? `, +${formatCount(hiddenItemCount, 'item')}` : '';
 
   return (
     <Touchable
-      aria-label={outfit.name}
-      accessibilityHint={outfit.favorite ? `${caption}, favorite` : caption}
+      aria-label={`${outfit.name}, ${caption}${badgeLabel}`}
+      accessibilityHint={outfit.favorite ? 'Favorite' : undefined}
       onPress={onPress}
-      style={{ width }}
+      style={[styles.card, { width }]}
     >
+      <View>
+        <View style={styles.nameRow}>
+          <AppText variant="smallMedium" numberOfLines={1} style={styles.name}>
+            {outfit.name}
+          </AppText>
+          {outfit.favorite && <Icon icon={Heart} size={13} color="accent" isFilled />}
+        </View>
+        <AppText
+          variant="caption"
+          color={isIncomplete(outfit) ? 'error' : 'textSecondary'}
+          numberOfLines={1}
+        >
+          {caption}
+        </AppText>
+      </View>
       <FlatLay
         items={items}
         width={width}
         height={Math.round(width * HEIGHT_TO_WIDTH_RATIO)}
         isSummary
       />
-      <View style={styles.nameRow}>
-        <AppText variant="smallMedium" numberOfLines={1} style={styles.name}>
-          {outfit.name}
-        </AppText>
-        {outfit.favorite && <Icon icon={Heart} size={13} color="accent" isFilled />}
-      </View>
-      <AppText
-        variant="caption"
-        color={isIncomplete(outfit) ? 'error' : 'textSecondary'}
-        numberOfLines={1}
-      >
-        {caption}
-      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  // The text precedes the flat lay in reading order, as it does in the accessibility label.
+  card: { flexDirection: 'column-reverse' },
   nameRow: { marginTop: 8, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
 });

@@ -94,7 +94,7 @@ function MonthRow({
       aria-label={`${formatDate(monthStart, 'MMMM yyyy')}: ${days.join(', ')}`}
       style={styles.monthRow}
     >
-      <AppText variant="smallMedium" style={styles.monthName}>
+      <AppText variant="smallMedium" maxFontSizeMultiplier={1.5} style={styles.monthName}>
         {formatDate(monthStart, 'MMM yyyy')}
       </AppText>
       <View style={styles.days}>

@@ -1,0 +1,90 @@
+import type { LocalDate } from '../dates/local-date';
+import { ITEM_NOT_FOUND } from '../items/item-transitions';
+import { indexRecords } from '../wardrobe/records';
+import {
+  rejectTransition,
+  type RejectedTransition,
+  type TransitionContext,
+  type TransitionResult,
+} from '../wardrobe/transition';
+import type { Wardrobe } from '../wardrobe/wardrobe';
+import { applyCalendarChange, filterExistingItemIds, type CalendarChange } from './calendar-change';
+import { formatDayInline } from './format-day';
+import { isPlannedOutfit, type PlannedOutfit } from './planned-outfit';
+import type { WearEntry } from './wear-entry';
+import { isDuplicate } from './wear-selection';
+
+export type CalendarRecord = WearEntry | PlannedOutfit;
+
+export interface WearEdit {
+  date: LocalDate;
+  itemIds: readonly string[];
+}
+
+export const FUTURE_DATE = rejectTransition('futureDate', "That day hasn't come yet");
+export const PAST_DATE = rejectTransition('pastDate', 'That day has already passed');
+export const RECORD_NOT_FOUND = rejectTransition(
+  'recordNotFound',
+  "That's no longer in your calendar",
+);
+
+export function findCalendarRecord(wardrobe: Wardrobe, id: string): CalendarRecord | undefined {
+  return (
+    indexRecords(wardrobe.wearEntries).get(id) ?? indexRecords(wardrobe.plannedOutfits).get(id)
+  );
+}
+
+/** Returns the reason why `record` cannot be stored, or null when it can. */
+export function validateCalendarRecord(
+  wardrobe: Wardrobe,
+  record: CalendarRecord,
+  today: LocalDate,
+): RejectedTransition | null {
+  if (record.itemIds.length === 0) return ITEM_NOT_FOUND;
+  const day = formatDayInline(record.date, today);
+  if (isPlannedOutfit(record)) {
+    return isDuplicate(wardrobe.plannedOutfits, record)
+      ? rejectTransition('alreadyPlanned', `Already planned for ${day}`)
+      : null;
+  }
+  if (record.date > today) return FUTURE_DATE;
+  return isDuplicate(wardrobe.wearEntries, record)
+    ? rejectTransition('alreadyWorn', `Already logged for ${day}`)
+    : null;
+}
+
+function toChangeSide(record: CalendarRecord): CalendarChange['before'] {
+  return isPlannedOutfit(record) ? { plannedOutfit: record } : { wearEntry: record };
+}
+
+/** Applies `edit`. The record stays linked to its outfit unless every item is replaced. */
+export function updateCalendarRecord(
+  wardrobe: Wardrobe,
+  id: string,
+  edit: WearEdit,
+  context: TransitionContext,
+): TransitionResult<CalendarChange> {
+  const record = findCalendarRecord(wardrobe, id);
+  if (!record) return RECORD_NOT_FOUND;
+  const isMovedToPast = edit.date !== record.date && edit.date < context.today;
+  if (isMovedToPast && isPlannedOutfit(record)) return PAST_DATE;
+
+  const itemIds = filterExistingItemIds(wardrobe, edit.itemIds);
+  const previousItemIds = new Set(record.itemIds);
+  const outfitId = itemIds.some((itemId) => previousItemIds.has(itemId)) ? record.outfitId : null;
+  const updatedRecord = { ...record, date: edit.date, itemIds, outfitId };
+  const change = { before: toChangeSide(record), after: toChangeSide(updatedRecord) };
+  return (
+    validateCalendarRecord(wardrobe, updatedRecord, context.today) ??
+    applyCalendarChange(wardrobe, change)
+  );
+}
+
+export function removeCalendarRecord(
+  wardrobe: Wardrobe,
+  id: string,
+): TransitionResult<CalendarChange> {
+  const record = findCalendarRecord(wardrobe, id);
+  if (!record) return RECORD_NOT_FOUND;
+  return applyCalendarChange(wardrobe, { before: toChangeSide(record), after: {} });
+}
