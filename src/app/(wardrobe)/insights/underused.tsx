@@ -1,0 +1,1 @@
+export { UnderusedScreen as default } from '../../../screens/insights/underused-screen';

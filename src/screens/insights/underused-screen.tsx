@@ -1,0 +1,112 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
+import { EmptyState } from '../../components/layout/empty-state';
+import { NavigationHeader } from '../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { ScreenList } from '../../components/layout/screen-list';
+import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { useGoBack } from '../../components/use-go-back';
+import type { ItemUsage } from '../../domain/insights/item-usage';
+import {
+  NEVER_WORN_THRESHOLD_DAYS,
+  UNDERUSED_THRESHOLD_DAYS,
+  type UnderusedGroups,
+} from '../../domain/insights/underused-items';
+import { formatCount } from '../../domain/text/format-count';
+import { currentSeasonAtom } from '../../state/wardrobe-atoms';
+import { UnderusedRow } from './underused-row';
+import { useInsights } from './use-insights';
+
+const ESTIMATED_ROW_HEIGHT = 97;
+const RULE_TEXT = `An item is underused after ${UNDERUSED_THRESHOLD_DAYS} days without a wear, or after ${NEVER_WORN_THRESHOLD_DAYS} if you've never worn it.`;
+
+type ListEntry =
+  | { type: 'header'; key: string; title: string; subtitle: string }
+  | { type: 'item'; key: string; usage: ItemUsage };
+
+function createGroupEntries(title: string, subtitle: string, usages: ItemUsage[]): ListEntry[] {
+  if (usages.length === 0) return [];
+  return [
+    { type: 'header', key: title, title, subtitle },
+    ...usages.map((usage): ListEntry => ({ type: 'item', key: usage.item.id, usage })),
+  ];
+}
+
+function renderEntry({ item: entry }: { item: ListEntry }): ReactNode {
+  if (entry.type === 'item') return <UnderusedRow usage={entry.usage} />;
+  return (
+    <View style={styles.groupHeader}>
+      <AppText role="heading" variant="heading">
+        {entry.title}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        {entry.subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+export function UnderusedScreen(): ReactNode {
+  const insights = useInsights();
+  return (
+    <Screen>
+      <NavigationHeader title="Waiting to be worn" />
+      {insights && <UnderusedList {...insights.underusedGroups} />}
+    </Screen>
+  );
+}
+
+function UnderusedList({ inSeason, outOfSeason }: UnderusedGroups): ReactNode {
+  const goBack = useGoBack();
+  const season = useAtomValue(currentSeasonAtom);
+  const entries = [
+    ...createGroupEntries(
+      'In season',
+      `${formatCount(inSeason.length, 'item')} you could wear this ${season}`,
+      inSeason,
+    ),
+    ...createGroupEntries(
+      'Out of season',
+      `${formatCount(outOfSeason.length, 'item')} for another time of year`,
+      outOfSeason,
+    ),
+  ];
+
+  if (entries.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          artwork={<EmptyClosetArtwork />}
+          title="Nothing is waiting"
+          message={RULE_TEXT}
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <ScreenList
+      data={entries}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      renderItem={renderEntry}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {RULE_TEXT}
+          </AppText>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  groupHeader: { paddingTop: 20, paddingBottom: 4 },
+  footer: { padding: SCREEN_MARGIN },
+});

@@ -1,0 +1,77 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { ItemThumbnail } from '../../components/item-thumbnail';
+import { ListRow } from '../../components/layout/list-row';
+import { StatisticRow } from '../../components/layout/statistic-row';
+import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
+import type { ClosetValue, ItemCost } from '../../domain/insights/closet-value';
+import { formatWearCount } from '../../domain/items/format-item';
+import { formatCount } from '../../domain/text/format-count';
+import { useMoneyFormatter } from '../shared/use-money-formatter';
+import { InsightCard } from './insight-card';
+
+export function ValueCard({ closetValue }: { closetValue: ClosetValue }): ReactNode {
+  const formatAmount = useMoneyFormatter();
+  const { totalPrice, pricedItemCount, unpricedItemCount, unwornPricedItemCount } = closetValue;
+  const unpricedText = formatCount(unpricedItemCount, 'item');
+
+  if (pricedItemCount === 0) {
+    return (
+      <InsightCard title="Closet value">
+        <AppText variant="small" color="textSecondary">
+          {`None of your ${unpricedText} has a price yet. Add one under "More details" when you edit an item, and see what each wear costs.`}
+        </AppText>
+      </InsightCard>
+    );
+  }
+  return (
+    <InsightCard
+      title="Closet value"
+      subtitle={unpricedItemCount > 0 ? `Leaves out ${unpricedText} without a price` : undefined}
+    >
+      <StatisticRow
+        statistics={[
+          {
+            value: formatAmount(Math.round(totalPrice)),
+            label: `for ${formatCount(pricedItemCount, 'item')}`,
+          },
+          { value: formatAmount(Math.round(totalPrice / pricedItemCount)), label: 'average price' },
+        ]}
+      />
+      <CostRanking title="Best cost per wear" costs={closetValue.lowestCosts} />
+      <CostRanking title="Worst cost per wear" costs={closetValue.highestCosts} />
+      {unwornPricedItemCount > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {`${formatCount(unwornPricedItemCount, 'priced item')} will get a cost per wear once worn.`}
+        </AppText>
+      )}
+    </InsightCard>
+  );
+}
+
+function CostRanking({ title, costs }: { title: string; costs: readonly ItemCost[] }): ReactNode {
+  const router = useRouter();
+  const formatAmount = useMoneyFormatter();
+  if (costs.length === 0) return null;
+  return (
+    <View>
+      <AppText role="heading" variant="smallStrong" color="accent">
+        {title}
+      </AppText>
+      {costs.map(({ item, wearCount, costPerWear }) => (
+        <ListRow
+          key={item.id}
+          leading={<ItemThumbnail item={item} size={MIN_TOUCH_SIZE} />}
+          label={item.name}
+          description={formatWearCount(wearCount)}
+          value={formatAmount(costPerWear)}
+          hasChevron={false}
+          onPress={() => router.navigate(`/items/${item.id}`)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { ArcGauge } from '../../components/arc-gauge';
+import type { WearPeriod } from '../../domain/insights/insights';
+import { formatCount } from '../../domain/text/format-count';
+import { formatPercent } from '../../domain/text/format-percent';
+import { InsightCard, useCardContentWidth } from './insight-card';
+
+const MAX_GAUGE_SIZE = 88;
+const MIN_GAUGE_GAP = 10;
+const FONT_SIZE_FRACTION = 0.24;
+
+interface WearPeriodsCardProps {
+  periods: readonly WearPeriod[];
+  totalItemCount: number;
+}
+
+export function WearPeriodsCard({ periods, totalItemCount }: WearPeriodsCardProps): ReactNode {
+  const size = Math.min(useCardContentWidth() / periods.length - MIN_GAUGE_GAP, MAX_GAUGE_SIZE);
+  return (
+    <InsightCard title="Closet in use" subtitle="How much of it you've worn lately">
+      <View style={styles.row}>
+        {periods.map(({ dayCount, wornItemCount }) => {
+          const fraction = wornItemCount / totalItemCount;
+          const periodText = formatCount(dayCount, 'day');
+          const countText = formatCount(wornItemCount, 'item');
+          return (
+            <View
+              key={dayCount}
+              accessible
+              role="img"
+              aria-label={`Worn in the last ${periodText}: ${formatPercent(fraction)}, ${countText}`}
+              style={styles.period}
+            >
+              <ArcGauge
+                fraction={fraction}
+                text={formatPercent(fraction)}
+                size={size}
+                fontSize={size * FONT_SIZE_FRACTION}
+              />
+              <AppText variant="smallMedium" align="center" style={styles.periodLabel}>
+                {periodText}
+              </AppText>
+              <AppText variant="caption" color="textSecondary" align="center">
+                {countText}
+              </AppText>
+            </View>
+          );
+        })}
+      </View>
+    </InsightCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingTop: 4 },
+  period: { flex: 1, alignItems: 'center' },
+  periodLabel: { marginTop: 6 },
+});

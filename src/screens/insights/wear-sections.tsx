@@ -1,0 +1,69 @@
+import { useRouter } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/layout/banner';
+import { SectionHeader } from '../../components/layout/headers';
+import { formatLastWear, type ItemUsage } from '../../domain/insights/item-usage';
+import type { UnderusedGroups } from '../../domain/insights/underused-items';
+import { formatWearCount } from '../../domain/items/format-item';
+import { formatNumber } from '../../domain/text/format-count';
+import { ItemCarousel } from './item-carousel';
+
+const MAX_PREVIEW_ITEM_COUNT = 10;
+
+export function UnderusedSection({ groups }: { groups: UnderusedGroups }): ReactNode {
+  const router = useRouter();
+  const usages = [...groups.inSeason, ...groups.outOfSeason];
+  const listLabel = `All ${formatNumber(usages.length)}`;
+  const listAction = {
+    label: listLabel,
+    accessibilityLabel: `${listLabel} underused`,
+    onPress: () => router.navigate('/insights/underused'),
+  };
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title="Waiting to be worn"
+        action={usages.length > 0 ? listAction : undefined}
+      />
+      {usages.length > 0 ? (
+        <ItemCarousel
+          usages={usages.slice(0, MAX_PREVIEW_ITEM_COUNT)}
+          formatCaption={formatLastWear}
+        />
+      ) : (
+        <Banner
+          icon={CircleCheck}
+          message="Nothing is underused. Items that go unworn for a while will show up here."
+        />
+      )}
+    </View>
+  );
+}
+
+export function MostWornSection({ usages }: { usages: readonly ItemUsage[] }): ReactNode {
+  const router = useRouter();
+  return (
+    <View style={styles.section}>
+      <SectionHeader title="Most worn" />
+      {usages.length > 0 ? (
+        <ItemCarousel
+          usages={usages}
+          formatCaption={({ wearCount }) => formatWearCount(wearCount)}
+        />
+      ) : (
+        <Banner
+          icon={CalendarCheck}
+          message="Log a few days to see what you reach for most."
+          action={{ label: 'Log today', onPress: () => router.navigate('/wear/log') }}
+        />
+      )}
+    </View>
+  );
+}
+
+// The negative margin offsets the touch padding of `SectionHeader`.
+const styles = StyleSheet.create({ section: { marginTop: -6, marginBottom: 4, gap: 2 } });
