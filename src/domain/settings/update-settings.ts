@@ -5,5 +5,9 @@ import type { Settings } from './settings';
 export type SettingsChanges = Partial<Omit<Settings, 'id' | 'points'>>;
 
 export function updateSettings(wardrobe: Wardrobe, changes: SettingsChanges): TransitionResult {
-  return acceptTransition({ ...wardrobe, settings: { ...wardrobe.settings, ...changes } });
+  const settings = { ...wardrobe.settings, ...changes };
+  return acceptTransition({
+    ...wardrobe,
+    settings: { ...settings, displayName: settings.displayName.trim() },
+  });
 }

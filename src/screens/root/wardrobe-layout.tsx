@@ -1,11 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useCameraDraftRecovery } from './use-camera-draft-recovery';
+import { useLaunchDestination } from './use-launch-destination';
+import { useReminderSchedule, useReminderTaps } from './use-reminder';
 import { useStackOptions } from './use-stack-options';
 
 /** The stack of every screen that requires a loaded wardrobe and a finished tutorial. */
 export function WardrobeLayout(): ReactNode {
-  useCameraDraftRecovery();
+  useLaunchDestination();
+  useReminderSchedule();
+  useReminderTaps();
   return <Stack screenOptions={useStackOptions()} />;
 }

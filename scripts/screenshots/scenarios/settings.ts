@@ -1,0 +1,57 @@
+import { pressButtons, scrollDown } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const END_OFFSET = 20_000;
+
+export const scenarios: Scenario[] = [
+  { name: 'more-full', path: '/more' },
+  { name: 'more-empty', path: '/more', fixture: 'empty' },
+  { name: 'more-long-text', path: '/more', fixture: 'long-text' },
+  { name: 'settings-start', path: '/settings' },
+  { name: 'settings-end', path: '/settings', steps: (page) => scrollDown(page, END_OFFSET) },
+  {
+    name: 'settings-reminder-denied',
+    path: '/settings',
+    fault: 'denied',
+    async steps(page) {
+      await page.getByRole('switch', { name: 'Daily reminder' }).click();
+      await scrollDown(page, 300);
+    },
+  },
+  {
+    name: 'settings-reminder-time',
+    path: '/settings',
+    steps: (page) => page.getByRole('button', { name: 'Reminder time' }).click(),
+  },
+  {
+    name: 'settings-failed-write',
+    path: '/settings',
+    fault: 'failed-write',
+    steps: (page) => page.getByLabel('Your name').fill('Robin'),
+  },
+  { name: 'currency-full', path: '/settings/currency', fixture: 'empty' },
+  {
+    name: 'currency-no-results',
+    path: '/settings/currency',
+    fixture: 'empty',
+    steps: (page) => page.getByRole('searchbox').fill('seashells'),
+  },
+  { name: 'erase-start', path: '/settings/erase' },
+  {
+    name: 'erase-failed-write',
+    path: '/settings/erase',
+    fault: 'failed-write',
+    async steps(page) {
+      await page.getByLabel('Type ERASE to confirm').fill('ERASE');
+      await pressButtons(page, 'Erase everything');
+    },
+  },
+  { name: 'about-full', path: '/about', fixture: 'empty' },
+  { name: 'licenses-full', path: '/about/licenses', fixture: 'empty' },
+  {
+    name: 'licenses-sheet',
+    path: '/about/licenses',
+    fixture: 'empty',
+    steps: (page) => page.getByRole('button', { name: 'U2-Netp' }).click(),
+  },
+];

@@ -1,0 +1,39 @@
+import { data as ISO_4217_RECORDS } from 'currency-codes';
+
+import { containsAllWords, normalizeSearchText, splitSearchWords } from '../text/search-text';
+
+export interface Currency {
+  code: string;
+  name: string;
+  /** Undefined when several countries share the currency. */
+  country: string | undefined;
+}
+
+/** ISO 4217 codes of funds, metals and units of account, in which no shop prices clothes. */
+const NON_RETAIL_CODES =
+  'BOV CHE CHW CLF COU MXV USN UYI UYW XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX'.split(
+    ' ',
+  );
+const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY', 'INR', 'CHF'];
+
+const RETAIL_RECORDS = ISO_4217_RECORDS.filter(({ code }) => !NON_RETAIL_CODES.includes(code));
+const RECORDS_BY_CODE = new Map(RETAIL_RECORDS.map((record) => [record.code, record]));
+
+/**
+ * Matches `query` against code, name and countries. The order is an exact code, `selectedCode`, the
+ * common currencies, then the others by code. `selectedCode` is listed even when it is unknown.
+ */
+export function searchCurrencies(query: string, selectedCode: string): Currency[] {
+  const words = splitSearchWords(query);
+  const exactCodes = words
+    .map((word) => word.toUpperCase())
+    .filter((code) => RECORDS_BY_CODE.has(code));
+  const codes = new Set([...exactCodes, selectedCode, ...COMMON_CODES, ...RECORDS_BY_CODE.keys()]);
+  return [...codes].flatMap((code) => {
+    const { currency: name = code, countries = [] } = RECORDS_BY_CODE.get(code) ?? {};
+    const searchText = normalizeSearchText([code, name, ...countries].join(' '));
+    if (!containsAllWords(searchText, words)) return [];
+    const country = countries.length === 1 ? countries[0]?.replace(' (The)', '') : undefined;
+    return { code, name, country };
+  });
+}

@@ -1,0 +1,96 @@
+import { useRouter } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
+import { IconTile } from '../../components/icon-tile';
+import { ListCard } from '../../components/layout/card';
+import { NavigationHeader } from '../../components/layout/headers';
+import { ListRow } from '../../components/layout/list-row';
+import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { useServices } from '../../services/services';
+
+const PRIVACY_FACTS = [
+  {
+    icon: Smartphone,
+    title: 'Only on this phone',
+    text: "There's no account and no server. The app never connects to the internet.",
+  },
+  {
+    icon: EyeOff,
+    title: 'No tracking, no ads',
+    text: 'Nobody is told what you own, what you wear or how you use the app.',
+  },
+  {
+    icon: Camera,
+    title: 'Your photos stay here',
+    text: 'Location data is removed from each one. Colors and cut-outs are worked out on your phone.',
+  },
+  {
+    icon: CloudOff,
+    title: 'No cloud',
+    text: 'Your wardrobe is left out of iCloud and Google backups. Deleting the app deletes it.',
+  },
+  {
+    icon: HardDriveDownload,
+    title: 'You hold the backup',
+    text: "The backup file is how your wardrobe reaches a new phone. It isn't encrypted, so keep it somewhere you trust.",
+  },
+];
+
+export function AboutScreen(): ReactNode {
+  const router = useRouter();
+  const { operatingSystem } = useServices();
+  return (
+    <Screen>
+      <NavigationHeader title="About" />
+      <ScreenScrollView>
+        <View style={styles.identity}>
+          <EmptyClosetArtwork size={132} />
+          <AppText variant="title" style={styles.appName}>
+            Wardrobe
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {`Version ${operatingSystem.getAppVersion()}`}
+          </AppText>
+        </View>
+        <AppText role="heading" variant="heading">
+          Your privacy
+        </AppText>
+        {PRIVACY_FACTS.map(({ icon, title, text }) => (
+          <View key={title} style={styles.fact}>
+            <IconTile icon={icon} />
+            <View style={styles.factText}>
+              <AppText variant="bodyMedium">{title}</AppText>
+              <AppText variant="small" color="textSecondary">
+                {text}
+              </AppText>
+            </View>
+          </View>
+        ))}
+        <ListCard>
+          <ListRow
+            icon={ScrollText}
+            label="Licenses"
+            description="The U2-Netp cut-out model, the fonts and the open-source software"
+            onPress={() => router.navigate('/about/licenses')}
+          />
+        </ListCard>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center' },
+  appName: { marginTop: 12 },
+  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
+  factText: { flex: 1, gap: 2 },
+});

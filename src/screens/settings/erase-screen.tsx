@@ -1,0 +1,105 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue, useStore } from 'jotai';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { Button } from '../../components/controls/button';
+import { TextField } from '../../components/forms/text-field';
+import { IconTile } from '../../components/icon-tile';
+import { ListCard } from '../../components/layout/card';
+import { NavigationHeader } from '../../components/layout/headers';
+import { ListRow } from '../../components/layout/list-row';
+import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { StatisticRow, type Statistic } from '../../components/layout/statistic-row';
+import { formatNumber } from '../../domain/text/format-count';
+import { eraseAllData, type EraseResult } from '../../state/erase-all-data';
+import { showToast, type ToastContent } from '../../state/toasts';
+import { itemsAtom, outfitsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';
+
+const CONFIRMATION_WORD = 'ERASE';
+
+const RESULT_TOASTS: Record<EraseResult, ToastContent> = {
+  erased: { message: 'All data erased' },
+  incomplete: {
+    message: "Your wardrobe is erased, but some files couldn't be removed. Erase again to finish.",
+    tone: 'error',
+  },
+  failed: { message: "Couldn't erase, try again. Nothing was removed.", tone: 'error' },
+};
+
+function createStatistic(count: number, singular: string, plural: string): Statistic {
+  return { value: formatNumber(count), label: count === 1 ? singular : plural };
+}
+
+export function EraseScreen(): ReactNode {
+  const store = useStore();
+  const router = useRouter();
+  const items = useAtomValue(itemsAtom);
+  const outfits = useAtomValue(outfitsAtom);
+  const { loggedDates } = useAtomValue(wearStatisticsAtom);
+  const [confirmationText, setConfirmationText] = useState('');
+  const [isErasing, setIsErasing] = useState(false);
+
+  async function handleErasePress(): Promise<void> {
+    Keyboard.dismiss();
+    setIsErasing(true);
+    showToast(store, RESULT_TOASTS[await eraseAllData(store)]);
+    setIsErasing(false);
+  }
+
+  const eraseButton = (
+    <Button
+      label={isErasing ? 'Erasing…' : 'Erase everything'}
+      variant="destructive"
+      isDisabled={isErasing || confirmationText.trim() !== CONFIRMATION_WORD}
+      onPress={handleErasePress}
+    />
+  );
+  return (
+    <Screen footer={eraseButton}>
+      <NavigationHeader />
+      <ScreenScrollView>
+        <View style={styles.introduction}>
+          <AppText role="heading" variant="display">
+            Erase all data?
+          </AppText>
+          <AppText color="textSecondary">
+            {
+              "This removes every item, photo, outfit, plan, achievement and setting from this phone. It can't be undone."
+            }
+          </AppText>
+        </View>
+        <StatisticRow
+          statistics={[
+            createStatistic(items.length, 'item', 'items'),
+            createStatistic(outfits.length, 'outfit', 'outfits'),
+            createStatistic(loggedDates.length, 'day logged', 'days logged'),
+          ]}
+        />
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon={HardDriveDownload} />}
+            label="Back up first"
+            description="A backup file is the only way to get your wardrobe back."
+            isDisabled={isErasing}
+            onPress={() => router.navigate('/backup')}
+          />
+        </ListCard>
+        <TextField
+          label={`Type ${CONFIRMATION_WORD} to confirm`}
+          hint="Use capital letters"
+          value={confirmationText}
+          onChangeText={setConfirmationText}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ introduction: { gap: 8 } });

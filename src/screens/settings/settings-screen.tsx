@@ -1,0 +1,41 @@
+import { useRouter } from 'expo-router';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { NavigationHeader } from '../../components/layout/headers';
+import { ListRow } from '../../components/layout/list-row';
+import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { AppearanceSection } from './appearance-section';
+import { NameSetting } from './name-setting';
+import { ReminderSection } from './reminder-section';
+import { SettingsSection } from './settings-section';
+import { WardrobeSection } from './wardrobe-section';
+
+export function SettingsScreen(): ReactNode {
+  const router = useRouter();
+  return (
+    <Screen>
+      <NavigationHeader title="Settings" />
+      <ScreenScrollView>
+        <NameSetting />
+        <AppearanceSection />
+        <ReminderSection />
+        <WardrobeSection />
+        <SettingsSection title="Start over">
+          <ListRow
+            icon={CirclePlay}
+            label="Replay tutorial"
+            onPress={() => router.navigate('/tutorial')}
+          />
+          <ListRow
+            icon={Trash}
+            label="Erase all data"
+            isDestructive
+            onPress={() => router.navigate('/settings/erase')}
+          />
+        </SettingsSection>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

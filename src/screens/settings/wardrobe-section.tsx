@@ -1,0 +1,68 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Coins from 'lucide-react-native/icons/coins';
+import Earth from 'lucide-react-native/icons/earth';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '../../components/layout/list-row';
+import { HEMISPHERES } from '../../domain/dates/season';
+import {
+  clearExcludedPairs,
+  restoreExcludedPairs,
+} from '../../domain/settings/clear-excluded-pairs';
+import { formatCount } from '../../domain/text/format-count';
+import { useAppActions } from '../../state/use-app-actions';
+import { currentSeasonAtom, excludedItemPairsAtom, settingsAtom } from '../../state/wardrobe-atoms';
+import { useSettingsUpdate } from '../shared/use-settings-update';
+import { ChoiceRow, SettingsSection } from './settings-section';
+
+const HEMISPHERE_LABELS = { northern: 'Northern', southern: 'Southern' };
+
+export function WardrobeSection(): ReactNode {
+  const router = useRouter();
+  const settings = useAtomValue(settingsAtom);
+  const season = useAtomValue(currentSeasonAtom);
+  const commitSettings = useSettingsUpdate();
+  return (
+    <SettingsSection title="Wardrobe">
+      <ListRow
+        icon={Coins}
+        label="Currency"
+        value={settings.currency}
+        onPress={() => router.navigate('/settings/currency')}
+      />
+      <ChoiceRow
+        icon={Earth}
+        label="Hemisphere"
+        description={`Sets the season. It's ${season} now.`}
+        options={HEMISPHERES}
+        optionLabels={HEMISPHERE_LABELS}
+        value={settings.hemisphere}
+        onChange={(hemisphere) => commitSettings({ hemisphere })}
+      />
+      <ExcludedPairsRow />
+    </SettingsSection>
+  );
+}
+
+function ExcludedPairsRow(): ReactNode {
+  const { commitWithUndo } = useAppActions();
+  const pairCount = useAtomValue(excludedItemPairsAtom).length;
+  const pairsText = formatCount(pairCount, 'pair');
+  return (
+    <ListRow
+      icon={Unlink}
+      label={'Clear "Not this pair"'}
+      description={pairCount > 0 ? `Ideas keep ${pairsText} apart` : 'No pairs to clear'}
+      hasChevron={false}
+      isDisabled={pairCount === 0}
+      onPress={() =>
+        commitWithUndo(clearExcludedPairs, {
+          message: `Cleared ${pairsText}`,
+          undo: restoreExcludedPairs,
+        })
+      }
+    />
+  );
+}
