@@ -1,1 +1,1 @@
-export { TutorialScreen as default } from '../screens/tutorial/tutorial-screen';
+export { WelcomeScreen as default } from '../screens/tutorial/welcome-screen';

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { TabHeader } from '../../components/layout/headers';
-import { Screen } from '../../components/layout/screen';
+import { useGoBack } from '../../components/use-go-back';
+import { TutorialPager } from './tutorial-pager';
 
+/** The replay of the tutorial's cards. It changes no setting. */
 export function TutorialScreen(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Tutorial" />
-    </Screen>
-  );
+  const goBack = useGoBack();
+  return <TutorialPager finishLabel="Done" onFinish={goBack} onExit={goBack} />;
 }

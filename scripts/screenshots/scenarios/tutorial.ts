@@ -1,0 +1,14 @@
+import { pressButtons } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const CARD_NAMES = ['closet', 'outfits', 'plan', 'insights', 'more'];
+
+export const scenarios: Scenario[] = [
+  { name: 'tutorial-welcome', fixture: null },
+  ...CARD_NAMES.map((cardName, index): Scenario => ({
+    name: `tutorial-${cardName}`,
+    fixture: null,
+    steps: (page) => pressButtons(page, 'Get started', ...Array<string>(index).fill('Next')),
+  })),
+  { name: 'tutorial-replay', path: '/tutorial', fixture: 'empty' },
+];

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { useColumnWidth } from '../../components/layout/use-column-width';
+import { createThemedStyles } from '../../components/theme/theme';
+import { RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
+import { ScaledPicture } from './pictures/picture-parts';
+import type { TutorialCard } from './tutorial-cards';
+import { useTutorialLayout } from './use-tutorial-layout';
+
+/** The height of the header, the texts and the footer. */
+const RESERVED_HEIGHT = 364;
+
+interface TutorialPageProps {
+  card: TutorialCard;
+  isCurrent: boolean;
+}
+
+export function TutorialPage({ card, isCurrent }: TutorialPageProps): ReactNode {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const contentWidth = useColumnWidth(1);
+  const { pictureHeight, titleVariant } = useTutorialLayout(RESERVED_HEIGHT);
+  return (
+    <View aria-hidden={!isCurrent} style={{ width }}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={[styles.pictureFrame, { height: pictureHeight }]}>
+          <ScaledPicture maxSize={Math.min(contentWidth, pictureHeight)}>
+            <card.Picture />
+          </ScaledPicture>
+        </View>
+        <AppText variant="smallStrong" color="accent" align="center">
+          {card.tabLabel}
+        </AppText>
+        <AppText role="heading" variant={titleVariant} align="center">
+          {card.title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {card.text}
+        </AppText>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, gap: 4 },
+  pictureFrame: {
+    marginBottom: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.accentBackground,
+  },
+}));

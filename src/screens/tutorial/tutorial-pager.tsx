@@ -1,0 +1,111 @@
+import { useIsFocused } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Button } from '../../components/controls/button';
+import { TextButton } from '../../components/controls/text-button';
+import { NavigationHeader } from '../../components/layout/headers';
+import { Screen } from '../../components/layout/screen';
+import { createThemedStyles, useTheme } from '../../components/theme/theme';
+import { RADII } from '../../components/theme/tokens';
+import { useAnnouncement } from '../../components/use-announcement';
+import { useBackButton } from '../../components/use-back-button';
+import { TUTORIAL_CARDS } from './tutorial-cards';
+import { TutorialPage } from './tutorial-page';
+
+const LAST_PAGE_INDEX = TUTORIAL_CARDS.length - 1;
+
+interface TutorialPagerProps {
+  finishLabel: string;
+  /** Called by the button of the last card, and by "Skip". */
+  onFinish: () => unknown;
+  /** Called when the user goes back from the first card. */
+  onExit: () => void;
+}
+
+export function TutorialPager({ finishLabel, onFinish, onExit }: TutorialPagerProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const { animationDuration } = useTheme();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const scrolledIndexRef = useRef(0);
+  const [pageIndex, setPageIndex] = useState(0);
+  const isLastPage = pageIndex === LAST_PAGE_INDEX;
+
+  function showPage(index: number): void {
+    setPageIndex(index);
+    scrollViewRef.current?.scrollTo({ x: index * width, animated: animationDuration > 0 });
+  }
+
+  function handleScroll(offset: number): void {
+    // The first frames of `scrollTo` are still nearest to the old page, and must not select it.
+    const index = Math.round(offset / width);
+    if (index === scrolledIndexRef.current) return;
+    scrolledIndexRef.current = index;
+    setPageIndex(index);
+  }
+
+  function handleBackPress(): void {
+    if (pageIndex === 0) onExit();
+    else showPage(pageIndex - 1);
+  }
+
+  useBackButton(useIsFocused(), handleBackPress);
+
+  const footer = (
+    <>
+      <PageIndicator pageIndex={pageIndex} />
+      <Button
+        label={isLastPage ? finishLabel : 'Next'}
+        onPress={isLastPage ? onFinish : () => showPage(pageIndex + 1)}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader onBack={handleBackPress}>
+        {!isLastPage && <TextButton label="Skip" onPress={onFinish} />}
+      </NavigationHeader>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}
+      >
+        {TUTORIAL_CARDS.map((card, index) => (
+          <TutorialPage key={card.tabLabel} card={card} isCurrent={index === pageIndex} />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function PageIndicator({ pageIndex }: { pageIndex: number }): ReactNode {
+  const styles = useStyles();
+  const { animationDuration } = useTheme();
+  const label = `Card ${pageIndex + 1} of ${TUTORIAL_CARDS.length}`;
+  useAnnouncement(label);
+  return (
+    <View accessible role="img" aria-label={label} style={styles.indicator}>
+      {TUTORIAL_CARDS.map(({ tabLabel }, index) => (
+        <Animated.View
+          key={tabLabel}
+          style={[
+            styles.dot,
+            index === pageIndex && styles.currentDot,
+            { transitionProperty: 'width', transitionDuration: animationDuration },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  indicator: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingBottom: 12 },
+  dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.border },
+  currentDot: { width: 24, backgroundColor: colors.accent },
+}));
