@@ -1,11 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GRID_GAP, SCREEN_MARGIN } from '../theme/tokens';
-import { useScrollEndPadding } from './screen';
+import { ScreenList } from './screen-list';
 import { useColumnWidth } from './use-column-width';
-import { useListScrollReset } from './use-list-scroll-reset';
 
 const CELL_PADDING = GRID_GAP / 2;
 const LIST_PADDING = SCREEN_MARGIN - CELL_PADDING;
@@ -33,41 +31,28 @@ export function TileGrid<Entry extends { readonly id: string }>({
   footer,
   estimatedRowHeight,
 }: TileGridProps<Entry>): ReactNode {
-  const listRef = useListScrollReset(scrollResetKey);
   const size = useColumnWidth(columnCount);
-  const paddingBottom = useScrollEndPadding();
 
   const renderCell = ({ item }: { item: Entry }): ReactNode => (
     <View style={styles.cell}>{renderTile(item, size)}</View>
   );
   return (
-    <LegendList
+    <ScreenList
       key={columnCount}
-      ref={listRef}
       data={records}
       numColumns={columnCount}
       keyExtractor={(record) => record.id}
       renderItem={renderCell}
-      extraData={renderCell}
       estimatedItemSize={estimatedRowHeight ?? size + ESTIMATED_LABEL_HEIGHT}
-      recycleItems
-      maintainVisibleContentPosition={false}
       ListHeaderComponent={<View style={styles.section}>{header}</View>}
       ListFooterComponent={<View style={styles.section}>{footer}</View>}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={{
-        paddingLeft: LIST_PADDING,
-        paddingRight: LIST_PADDING,
-        paddingBottom,
-      }}
+      horizontalPadding={LIST_PADDING}
+      scrollResetKey={scrollResetKey}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   section: { paddingHorizontal: CELL_PADDING },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: GRID_GAP },
 });

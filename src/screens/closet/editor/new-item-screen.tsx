@@ -1,11 +1,12 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/button';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { useHasLargeText } from '../../../components/use-has-large-text';
 import { BLANK_ITEM_FIELDS, type ItemFields } from '../../../domain/items/item';
 import { saveNewItem } from '../../../domain/items/save-item';
 import { createItemFields } from '../../../domain/templates/item-fields';
@@ -14,9 +15,6 @@ import { useAppActions } from '../../../state/use-app-actions';
 import { itemsByIdAtom } from '../../../state/wardrobe-atoms';
 import { ItemFormFields } from './item-form-fields';
 import { useItemEditor } from './use-item-editor';
-
-/** Above this scale, a footer with two buttons would cover the form while the keyboard is open. */
-const MAX_TWO_BUTTON_FONT_SCALE = 1.3;
 
 /** Starts from the item `sourceItemId` (a duplicate), else from `templateId`, else blank. */
 function useInitialFields(): ItemFields {
@@ -35,7 +33,8 @@ export function NewItemScreen(): ReactNode {
   const { showToast } = useAppActions();
   const editor = useItemEditor(useInitialFields(), null);
   const { isWritingPhoto } = editor.photoPicker;
-  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_BUTTON_FONT_SCALE;
+  // With large text, two footer buttons would cover the form while the keyboard is open.
+  const hasLargeText = useHasLargeText();
 
   function saveItem(onSave: (itemId: string) => void): Promise<void> {
     return editor.submitForm(
