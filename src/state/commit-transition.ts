@@ -1,5 +1,6 @@
 import { unlockAchievements } from '../domain/rewards/unlock-achievements';
 import type { Transition, TransitionContext } from '../domain/wardrobe/transition';
+import type { TaskOptions } from '../storage/backup/progress';
 import { writeWardrobeChanges } from '../storage/write-wardrobe-changes';
 import {
   committedWardrobeAtom,
@@ -37,6 +38,7 @@ function createTransitionContext(store: AppStore): TransitionContext {
 async function applyTransition<Value>(
   store: AppStore,
   transition: Transition<Value>,
+  options: TaskOptions,
 ): Promise<CommitResult<Value>> {
   const { status } = store.get(loadStateAtom);
   if (status !== 'loaded')
@@ -52,7 +54,7 @@ async function applyTransition<Value>(
 
   const { wardrobe, unlockedAchievements } = unlockAchievements(result.wardrobe, context);
   const connection = await getServices(store).database.getConnection();
-  await writeWardrobeChanges(connection, previousWardrobe, wardrobe);
+  await writeWardrobeChanges(connection, previousWardrobe, wardrobe, options);
   if (wardrobe !== previousWardrobe) await markBackupOutdated(store, context.now);
 
   store.set(committedWardrobeAtom, wardrobe);
@@ -68,15 +70,18 @@ async function applyTransition<Value>(
 
 /**
  * The write path of every user action. It never rejects: a rejection or a failed write shows its
- * toast, changes nothing, and is reported in the result.
+ * toast, changes nothing, and is reported in the result. Aborting `options.signal` rolls the write
+ * back without a toast.
  */
 export async function commitTransition<Value>(
   store: AppStore,
   transition: Transition<Value>,
+  options: TaskOptions = {},
 ): Promise<CommitResult<Value>> {
   try {
-    return await enqueueDatabaseTask(store, () => applyTransition(store, transition));
+    return await enqueueDatabaseTask(store, () => applyTransition(store, transition, options));
   } catch (error) {
+    if (options.signal?.aborted) return { status: 'rejected', reason: 'aborted' };
     showToast(store, SAVE_FAILURE_TOAST);
     return { status: 'failed', error };
   }

@@ -4,11 +4,12 @@ import type {
   TransitionResult,
 } from '../domain/wardrobe/transition';
 import type { Wardrobe } from '../domain/wardrobe/wardrobe';
+import type { TaskOptions } from '../storage/backup/progress';
 import type { AppStore } from './app-store';
 import { commitTransition, SAVE_FAILURE_TOAST, type CommitResult } from './commit-transition';
 import { showToast } from './toasts';
 
-export interface UndoOptions<Value> {
+export interface UndoOptions<Value> extends TaskOptions {
   message: string;
   /** The inverse transition. `value` is the value of the committed transition. */
   undo: (wardrobe: Wardrobe, value: Value, context: TransitionContext) => TransitionResult<unknown>;
@@ -18,9 +19,9 @@ export interface UndoOptions<Value> {
 export async function commitWithUndo<Value>(
   store: AppStore,
   transition: Transition<Value>,
-  { message, undo }: UndoOptions<Value>,
+  { message, undo, ...taskOptions }: UndoOptions<Value>,
 ): Promise<CommitResult<Value>> {
-  const result = await commitTransition(store, transition);
+  const result = await commitTransition(store, transition, taskOptions);
   if (result.status !== 'committed') return result;
 
   const action = {

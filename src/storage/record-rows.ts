@@ -16,7 +16,7 @@ type RecordTable = (typeof RECORD_TABLES)[number];
 /** Each statement is one asynchronous native call, so rows are written in batches. */
 const ROWS_PER_STATEMENT = 200;
 
-function splitIntoBatches<Row>(rows: readonly Row[]): Row[][] {
+export function splitIntoBatches<Row>(rows: readonly Row[]): Row[][] {
   const batches: Row[][] = [];
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
     batches.push(rows.slice(offset, offset + ROWS_PER_STATEMENT));

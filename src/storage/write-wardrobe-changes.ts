@@ -4,16 +4,26 @@ import { settingsSchema } from '../domain/settings/settings';
 import type { IdentifiedRecord } from '../domain/wardrobe/records';
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS, type Wardrobe } from '../domain/wardrobe/wardrobe';
 import type { DatabaseConnection } from '../services/database';
+import { yieldToEventLoop } from '../services/yield-to-event-loop';
+import { processWithProgress, type TaskOptions } from './backup/progress';
 import { diffRecords } from './diff-records';
 import { SETTINGS_COLLECTION } from './parse-record-rows';
-import { deleteRecordRows, upsertRecordRows, type RecordKey, type RecordRow } from './record-rows';
+import {
+  deleteRecordRows,
+  splitIntoBatches,
+  upsertRecordRows,
+  type RecordKey,
+  type RecordRow,
+} from './record-rows';
 import { runTransaction } from './transaction';
 
-function serializeRecord(
-  collection: string,
-  schema: v.GenericSchema,
-  record: IdentifiedRecord,
-): RecordRow {
+interface ChangedRecord {
+  collection: string;
+  schema: v.GenericSchema;
+  record: IdentifiedRecord;
+}
+
+function serializeRecord({ collection, schema, record }: ChangedRecord): RecordRow {
   const result = v.safeParse(schema, record);
   if (!result.success) {
     throw new TypeError(
@@ -28,8 +38,9 @@ export async function writeWardrobeChanges(
   connection: DatabaseConnection,
   previousWardrobe: Wardrobe,
   nextWardrobe: Wardrobe,
+  options: TaskOptions = {},
 ): Promise<void> {
-  const changedRows: RecordRow[] = [];
+  const changes: ChangedRecord[] = [];
   const removedKeys: RecordKey[] = [];
 
   for (const collection of COLLECTION_NAMES) {
@@ -38,17 +49,24 @@ export async function writeWardrobeChanges(
       nextWardrobe[collection],
     );
     for (const record of changedRecords) {
-      changedRows.push(serializeRecord(collection, COLLECTION_SCHEMAS[collection], record));
+      changes.push({ collection, schema: COLLECTION_SCHEMAS[collection], record });
     }
     for (const id of removedIds) removedKeys.push({ collection, id });
   }
   if (nextWardrobe.settings !== previousWardrobe.settings) {
-    changedRows.push(serializeRecord(SETTINGS_COLLECTION, settingsSchema, nextWardrobe.settings));
+    changes.push({
+      collection: SETTINGS_COLLECTION,
+      schema: settingsSchema,
+      record: nextWardrobe.settings,
+    });
   }
-  if (changedRows.length === 0 && removedKeys.length === 0) return;
+  if (changes.length === 0 && removedKeys.length === 0) return;
 
   await runTransaction(connection, async () => {
     await deleteRecordRows(connection, removedKeys);
-    await upsertRecordRows(connection, changedRows);
+    await processWithProgress(splitIntoBatches(changes), options, async (batch) => {
+      await upsertRecordRows(connection, batch.map(serializeRecord));
+      if (options.onProgress) await yieldToEventLoop();
+    });
   });
 }
