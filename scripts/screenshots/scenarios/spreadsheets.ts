@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openPreview } from '../../browser/open-preview';
 import { pickFiles, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
@@ -45,15 +46,14 @@ async function importClosetSheet(page: Page): Promise<void> {
 
 async function returnAfterImport(page: Page): Promise<void> {
   await importClosetSheet(page);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Spreadsheets/ }).click();
+  await openPreview(page, { path: '/spreadsheets', fixture: null });
   await page.getByRole('heading', { name: 'Past imports' }).waitFor();
 }
 
 type Steps = NonNullable<Scenario['steps']>;
 
 function createScenario(name: string, steps: Steps): Scenario {
-  return { name, path: '/spreadsheets', steps };
+  return { name, path: '/spreadsheets', persist: true, steps };
 }
 
 export const scenarios: Scenario[] = [

@@ -12,3 +12,5 @@ export const importBatchSchema = v.object({
 });
 
 export type ImportBatch = v.InferOutput<typeof importBatchSchema>;
+
+export type ImportSource = Pick<ImportBatch, 'fileName' | 'contentHash'>;

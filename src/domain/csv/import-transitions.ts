@@ -11,7 +11,7 @@ import {
   type TransitionResult,
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import type { ImportBatch } from './import-batch';
+import type { ImportBatch, ImportSource } from './import-batch';
 
 export interface ImportDeletion {
   batch: ImportBatch;
@@ -26,7 +26,7 @@ const IMPORT_NOT_FOUND = rejectTransition(
 /** Adds one item for each element of `fieldSets`. Unlike `addItems`, it awards no points. */
 export function importItems(
   wardrobe: Wardrobe,
-  source: Pick<ImportBatch, 'fileName' | 'contentHash'>,
+  source: ImportSource,
   fieldSets: readonly ItemFields[],
   context: TransitionContext,
 ): AcceptedTransition<ImportBatch> {

@@ -1,9 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useScrollEndPadding } from '../../components/layout/screen';
-import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { ScreenList } from '../../components/layout/screen-list';
 
 const ESTIMATED_CARD_HEIGHT = 90;
 
@@ -14,35 +12,21 @@ interface CardListProps<Entry> {
   header: ReactElement;
 }
 
-/** A virtualized column of cards with screen margins. */
 export function CardList<Entry>({
   entries,
   getKey,
   renderCard,
   header,
 }: CardListProps<Entry>): ReactNode {
-  const paddingBottom = useScrollEndPadding();
-  const renderCell = ({ item, index }: { item: Entry; index: number }): ReactNode => (
-    <View style={styles.cell}>{renderCard(item, index)}</View>
-  );
   return (
-    <LegendList
+    <ScreenList
       data={entries}
       keyExtractor={getKey}
-      renderItem={renderCell}
-      extraData={renderCell}
+      renderItem={({ item, index }) => <View style={styles.cell}>{renderCard(item, index)}</View>}
       estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-      recycleItems
-      maintainVisibleContentPosition={false}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      style={styles.list}
-      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={header}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  header: { paddingHorizontal: SCREEN_MARGIN },
-  cell: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
-});
+const styles = StyleSheet.create({ cell: { paddingBottom: 8 } });

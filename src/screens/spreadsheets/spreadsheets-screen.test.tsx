@@ -83,6 +83,14 @@ describe('import', () => {
     expect(await screen.findByRole('button', { name: 'Import 2 items' })).toBeEnabled();
   });
 
+  it('stores nothing when a large import is cancelled', async () => {
+    const app = await openPreview(`Name,Size\n${'Shirt,M\n'.repeat(1000)}`);
+    await pressImport('1,000 items');
+    await pressButtons('Cancel import');
+    await screen.findByRole('button', { name: 'Import 1,000 items' });
+    expect(await readStoredValues(app, 'name')).toEqual([]);
+  });
+
   it('explains how to save a workbook as CSV', async () => {
     await openPreview('PK\u0003\u0004');
     expect(await screen.findByText(/"CSV UTF-8"/)).toBeOnTheScreen();

@@ -34,7 +34,9 @@ export function ImportEditor({ fileName, table }: { fileName: string; table: Tab
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(
     options.mapping !== proposedOptions.mapping || excludedItemIds.length > 0,
   );
-  const previousBatch = useAtomValue(pastImportsAtom).find(
+  // Read once, so that this import's own batch does not count while the screen closes.
+  const [pastImports] = useState(useAtomValue(pastImportsAtom));
+  const previousBatch = pastImports.find(
     ({ batch }) => batch.contentHash === table.contentHash,
   )?.batch;
 

@@ -1,22 +1,16 @@
-import { useRouter } from 'expo-router';
-import { useSetAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { ProgressBar } from '../../../components/progress-bar';
 import type { PreviewItem } from '../../../domain/csv/conversion/convert-table';
-import type { ImportBatch } from '../../../domain/csv/import-batch';
-import { deleteImport, importItems } from '../../../domain/csv/import-transitions';
-import { EMPTY_ITEM_FILTER } from '../../../domain/items/item-filter';
+import type { ImportBatch, ImportSource } from '../../../domain/csv/import-batch';
 import { formatCount } from '../../../domain/text/format-count';
-import { yieldToEventLoop } from '../../../services/yield-to-event-loop';
-import { closetFilterAtom } from '../../../state/closet-filter';
-import { useAppActions } from '../../../state/use-app-actions';
 import { RepeatedImportSheet } from './repeated-import';
+import { useImportCommit } from './use-import-commit';
 
 interface ImportFooterProps {
-  source: Pick<ImportBatch, 'fileName' | 'contentHash'>;
+  source: ImportSource;
   items: readonly PreviewItem[];
   /** An earlier import of the same rows. */
   previousBatch: ImportBatch | undefined;
@@ -35,31 +29,24 @@ export function ImportFooter({
   hasOpenQuestion,
   onImported,
 }: ImportFooterProps): ReactNode {
-  const router = useRouter();
-  const { commitWithUndo } = useAppActions();
-  const setClosetFilter = useSetAtom(closetFilterAtom);
-  const [status, setStatus] = useState<'idle' | 'confirming' | 'committing'>('idle');
-  const itemCountText = formatCount(items.length, 'item');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { savedFraction, commitImport, cancelCommit } = useImportCommit(onImported);
 
-  async function commitImport(): Promise<void> {
-    setStatus('committing');
-    // Lets the button render its new label before the commit validates every item.
-    await yieldToEventLoop();
-    const fieldSets = items.map((item) => item.fields);
-    const result = await commitWithUndo(
-      (wardrobe, context) => importItems(wardrobe, source, fieldSets, context),
-      {
-        message: `Imported ${itemCountText}`,
-        undo: (wardrobe, batch) => deleteImport(wardrobe, batch.id),
-      },
+  function startImport(): Promise<void> {
+    setIsConfirming(false);
+    return commitImport(
+      source,
+      items.map((item) => item.fields),
     );
-    if (result.status !== 'committed') {
-      setStatus('idle');
-      return;
-    }
-    setClosetFilter(EMPTY_ITEM_FILTER);
-    onImported();
-    router.dismissTo('/');
+  }
+
+  if (savedFraction !== null) {
+    return (
+      <>
+        <ProgressBar label="Items saved" fraction={savedFraction} />
+        <Button label="Cancel import" variant="secondary" onPress={cancelCommit} />
+      </>
+    );
   }
 
   return (
@@ -73,20 +60,15 @@ export function ImportFooter({
         </AppText>
       )}
       <Button
-        label={status === 'committing' ? `Importing ${itemCountText}…` : `Import ${itemCountText}`}
-        isDisabled={
-          status === 'committing' ||
-          pendingFraction !== null ||
-          hasOpenQuestion ||
-          items.length === 0
-        }
-        onPress={previousBatch ? () => setStatus('confirming') : commitImport}
+        label={`Import ${formatCount(items.length, 'item')}`}
+        isDisabled={pendingFraction !== null || hasOpenQuestion || items.length === 0}
+        onPress={previousBatch ? () => setIsConfirming(true) : startImport}
       />
-      {status === 'confirming' && previousBatch && (
+      {isConfirming && previousBatch && (
         <RepeatedImportSheet
           batch={previousBatch}
-          onConfirm={commitImport}
-          onClose={() => setStatus('idle')}
+          onConfirm={startImport}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>
