@@ -9,6 +9,9 @@ import { loadStateAtom } from '../../state/app-store';
 import { settingsAtom } from '../../state/wardrobe-atoms';
 import { useStackOptions } from './use-stack-options';
 
+/** Exactly one of these is open, and the others redirect to it. `restore` is always open. */
+const GUARDED_ROUTE_NAMES = ['(wardrobe)', 'welcome', 'load-failure'];
+
 /** Holds the splash screen until fonts and data have loaded, then selects the first screen. */
 export function RootNavigator(): ReactNode {
   const { operatingSystem } = useServices();
@@ -23,18 +26,15 @@ export function RootNavigator(): ReactNode {
   }, [isReady, operatingSystem]);
 
   if (!isReady) return null;
+  const loadedRouteName = tutorialDone ? '(wardrobe)' : 'welcome';
+  const openRouteName = status === 'failed' ? 'load-failure' : loadedRouteName;
   return (
     <Stack screenOptions={screenOptions}>
-      <Stack.Protected guard={status === 'loaded' && tutorialDone}>
-        <Stack.Screen name="(wardrobe)" />
-      </Stack.Protected>
-      <Stack.Protected guard={status === 'loaded' && !tutorialDone}>
-        <Stack.Screen name="welcome" />
-      </Stack.Protected>
-      <Stack.Protected guard={status === 'failed'}>
-        <Stack.Screen name="load-failure" />
-      </Stack.Protected>
-      {/* Last, because a closed guard redirects to the first available screen. */}
+      {GUARDED_ROUTE_NAMES.map((name) => (
+        <Stack.Protected key={name} guard={name === openRouteName} redirectTo={openRouteName}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
       <Stack.Screen name="restore" />
     </Stack>
   );
