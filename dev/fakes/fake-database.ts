@@ -5,6 +5,8 @@ import type { Database, DatabaseConnection, SqlParameter } from '../../src/servi
 /** SQLite's default and upper limit for `max_page_count`. */
 const MAX_PAGE_COUNT = 4_294_967_294;
 
+const CORRUPT_FILE = new Uint8Array(4096).fill(0xff);
+
 export interface DatabaseFiles {
   currentFile: Uint8Array | null;
   quarantinedFiles: Uint8Array[];
@@ -36,14 +38,21 @@ export function createFakeDatabase(
   let quarantinedFiles = initialFiles?.quarantinedFiles ?? [];
   let isWriteFailing = false;
   let isInTransaction = false;
+  let isCorrupt = false;
+
+  // sql.js cannot export a file that it cannot read.
+  function exportCurrentFile(): Uint8Array {
+    return isCorrupt ? CORRUPT_FILE : sqlite.export();
+  }
 
   function exportFiles(): DatabaseFiles {
-    return { currentFile: sqlite.export(), quarantinedFiles };
+    return { currentFile: exportCurrentFile(), quarantinedFiles };
   }
 
   function replaceFile(bytes: Uint8Array | null): void {
     sqlite.close();
     sqlite = new sqlJs.Database(bytes);
+    isCorrupt = bytes === CORRUPT_FILE;
     isInTransaction = false;
   }
 
@@ -78,7 +87,7 @@ export function createFakeDatabase(
   return {
     getConnection: async () => connection,
     async quarantineFile() {
-      quarantinedFiles = [...quarantinedFiles, sqlite.export()];
+      quarantinedFiles = [...quarantinedFiles, exportCurrentFile()];
       replaceFile(null);
       await reportChange();
     },
@@ -101,7 +110,7 @@ export function createFakeDatabase(
       // SQLite raises a limit below the current page count to that count.
       sqlite.exec(`PRAGMA max_page_count = ${isFull ? 1 : MAX_PAGE_COUNT}`);
     },
-    corruptFile: () => replaceFile(new Uint8Array(4096).fill(0xff)),
+    corruptFile: () => replaceFile(CORRUPT_FILE),
     exportFiles,
   };
 }

@@ -7,8 +7,8 @@ import { deleteIfExists, ensureDirectory } from './directories';
 const DATABASE_FILE_NAME = 'wardrobe.db';
 
 /** Returns a new object each time, because `move` changes the `uri` of its source. */
-function getDatabaseDirectory(): Directory {
-  return new Directory(Paths.document, 'SQLite');
+function getDatabaseDirectory(parentDirectory = Paths.document): Directory {
+  return new Directory(parentDirectory, 'SQLite');
 }
 
 function createConnection(sqlite: SQLiteDatabase): DatabaseConnection {
@@ -22,15 +22,21 @@ function createConnection(sqlite: SQLiteDatabase): DatabaseConnection {
 }
 
 /**
- * Quarantine renames the whole directory to `quarantine/<index>`. One rename is atomic, so a
- * database is never separated from its journal.
+ * Quarantine moves the whole directory into `quarantine/<index>`. That is one atomic rename,
+ * so a database is never separated from its journal.
  */
 export function createDeviceDatabase(): Database {
   const quarantineDirectory = new Directory(Paths.document, 'quarantine');
   let sqlitePromise: Promise<SQLiteDatabase> | null = null;
 
+  function getQuarantineSubdirectory(index: number): Directory {
+    return new Directory(quarantineDirectory, String(index));
+  }
+
   function countQuarantinedFiles(): number {
-    return quarantineDirectory.exists ? quarantineDirectory.list().length : 0;
+    let fileCount = 0;
+    while (getDatabaseDirectory(getQuarantineSubdirectory(fileCount)).exists) fileCount += 1;
+    return fileCount;
   }
 
   async function closeConnection(): Promise<void> {
@@ -52,17 +58,15 @@ export function createDeviceDatabase(): Database {
     },
     async quarantineFile() {
       await closeConnection();
-      const name = String(countQuarantinedFiles());
-      await ensureDirectory(getDatabaseDirectory()).move(
-        new Directory(ensureDirectory(quarantineDirectory), name),
-      );
+      const subdirectory = ensureDirectory(getQuarantineSubdirectory(countQuarantinedFiles()));
+      await ensureDirectory(getDatabaseDirectory()).move(subdirectory);
     },
     async reinstateQuarantinedFile() {
-      const lastDirectory = new Directory(quarantineDirectory, String(countQuarantinedFiles() - 1));
-      if (!lastDirectory.exists) throw new Error(`${lastDirectory.uri} does not exist`);
+      const fileCount = countQuarantinedFiles();
+      if (fileCount === 0) throw new Error(`${quarantineDirectory.uri} contains no database`);
       await closeConnection();
       deleteIfExists(getDatabaseDirectory());
-      await lastDirectory.move(getDatabaseDirectory());
+      await getDatabaseDirectory(getQuarantineSubdirectory(fileCount - 1)).move(Paths.document);
     },
     deleteQuarantinedFiles: async () => deleteIfExists(quarantineDirectory),
     hasQuarantinedFiles: async () => countQuarantinedFiles() > 0,

@@ -1,6 +1,10 @@
 import { strFromU8 } from 'fflate';
 
-import { findItemsWithMissingPhotos, selectFeaturedItems } from '../domain/backup/wardrobe-summary';
+import {
+  findItemsWithMissingPhotos,
+  removeMissingPhotos,
+  selectFeaturedItems,
+} from '../domain/backup/wardrobe-summary';
 import { getDisplayedFileName, isTransparentFile } from '../domain/items/displayed-photo';
 import type { Item } from '../domain/items/item';
 import type { ReadableFile } from '../services/file-transfer';
@@ -11,6 +15,7 @@ import type { AppStore } from './app-store';
 import { runBackupTask, type BackupTaskOptions, type BackupTaskResult } from './backup-task';
 import { settingsAtom } from './wardrobe-atoms';
 
+/** `wardrobe` is for display only. A restore writes `rows`. */
 export interface CheckedBackup extends VerifiedBackup, ParsedWardrobe {
   itemsWithMissingPhotos: readonly Item[];
   /** A data URI for the photo of each featured item, by `fileName`. */
@@ -47,7 +52,8 @@ export function checkBackup(
     options.signal?.throwIfAborted();
     return {
       ...backup,
-      ...parsed,
+      wardrobe: removeMissingPhotos(parsed.wardrobe, fileNames),
+      invalidRecordCount: parsed.invalidRecordCount,
       itemsWithMissingPhotos: findItemsWithMissingPhotos(items, fileNames),
       previewPhotoUris,
     };

@@ -27,13 +27,9 @@ async function replaceWardrobe(
   replaceRows: (replacedAt: string) => Promise<void>,
 ): Promise<void> {
   await enqueueDatabaseTask(store, async () => {
-    try {
-      await replaceRows(getServices(store).clock.getCurrentTime().toISOString());
-      store.set(isReminderDeniedAtom, false);
-    } finally {
-      // After a failure, this reinstates a database file that `replaceRows` quarantined.
-      await reloadWardrobe(store);
-    }
+    await replaceRows(getServices(store).clock.getCurrentTime().toISOString());
+    store.set(isReminderDeniedAtom, false);
+    await reloadWardrobe(store);
   });
   if (store.get(loadStateAtom).status === 'loaded') await synchronizeReminder(store);
 }
@@ -55,6 +51,7 @@ export function restoreBackup(
     }
     await replaceWardrobe(store, async (replacedAt) => {
       const rows = await restorePhotos(services, backup, options);
+      // If a later step fails, `openDatabase` reinstates the quarantined file.
       if (store.get(loadStateAtom).status === 'failed') await database.quarantineFile();
       const connection = await database.getConnection();
       await replaceStoredWardrobe(connection, { rows, backupStatus }, replacedAt);

@@ -1,6 +1,6 @@
 import type { Category } from '../items/category';
 import type { Item } from '../items/item';
-import { indexRecords } from '../wardrobe/records';
+import { indexRecords, mapRecords } from '../wardrobe/records';
 import { COLLECTION_NAMES, type Wardrobe } from '../wardrobe/wardrobe';
 
 export const FEATURED_ITEM_COUNT = 5;
@@ -36,6 +36,15 @@ export function findItemsWithMissingPhotos(
   return items.filter((item) =>
     listItemFileNames(item).some((fileName) => !availableFileNames.has(fileName)),
   );
+}
+
+/** Clears each `photoFileName` that is not among `fileNames`. */
+export function removeMissingPhotos(wardrobe: Wardrobe, fileNames: readonly string[]): Wardrobe {
+  const availableFileNames = new Set([null, ...fileNames]);
+  const items = mapRecords(wardrobe.items, (item) =>
+    availableFileNames.has(item.photoFileName) ? item : { ...item, photoFileName: null },
+  );
+  return { ...wardrobe, items };
 }
 
 /** Returns the items of `wardrobe` that `replacement` does not contain. */
