@@ -52,14 +52,6 @@ async function replaceWardrobe(page: Page): Promise<void> {
   await pressButtons(page, 'Replace wardrobe');
 }
 
-async function openBackupAfterRestore(page: Page): Promise<void> {
-  await replaceWardrobe(page);
-  await pressButtons(page, 'Open my closet');
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: /^Backup/ }).click();
-  await waitForHeading(page, 'Your previous wardrobe');
-}
-
 /** Makes every later read of a picked file wait forever, which keeps a progress step on screen. */
 function suspendFileReads(page: Page): Promise<unknown> {
   return page.evaluate('void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))');
@@ -67,6 +59,22 @@ function suspendFileReads(page: Page): Promise<unknown> {
 
 function createScenario(name: string, steps?: Scenario['steps']): Scenario {
   return { name, path: name.startsWith('backup') ? '/backup' : '/restore', steps };
+}
+
+/** Runs `steps` on the Backup screen, after a restore. */
+function createRestoredScenario(name: string, steps: (page: Page) => Promise<void>): Scenario {
+  return {
+    name,
+    path: '/restore',
+    async steps(page) {
+      await replaceWardrobe(page);
+      await pressButtons(page, 'Open my closet');
+      await page.getByRole('tab', { name: 'More' }).click();
+      await page.getByRole('button', { name: /^Backup/ }).click();
+      await waitForHeading(page, 'Your previous wardrobe');
+      await steps(page);
+    },
+  };
 }
 
 export const scenarios: Scenario[] = [
@@ -84,22 +92,18 @@ export const scenarios: Scenario[] = [
     ...createScenario('backup-failed', (page) => pressButtons(page, 'Back up now')),
     fault: 'failed-write',
   },
-  createScenario('backup-missing-photo', async (page) => {
-    await openBackupAfterRestore(page);
+  createRestoredScenario('backup-missing-photo', async (page) => {
     await pressButtons(page, 'Back up now', 'Save to a folder');
   }),
-  createScenario('backup-discard', async (page) => {
-    await openBackupAfterRestore(page);
+  createRestoredScenario('backup-discard', async (page) => {
     await pressButtons(page, 'Back up now');
     await waitForHeading(page, 'Now choose');
     await pressButtons(page, 'Back');
   }),
-  createScenario('backup-previous-wardrobe', async (page) => {
-    await openBackupAfterRestore(page);
+  createRestoredScenario('backup-previous-wardrobe', async (page) => {
     await scrollDown(page, 1000);
   }),
-  createScenario('backup-revert', async (page) => {
-    await openBackupAfterRestore(page);
+  createRestoredScenario('backup-revert', async (page) => {
     await pressButtons(page, 'Bring it back');
   }),
   createScenario('restore-start'),
@@ -115,8 +119,7 @@ export const scenarios: Scenario[] = [
     fixture,
   })),
   createScenario('restore-confirmation', openReplaceSheet),
-  createScenario('restore-repeated', async (page) => {
-    await openBackupAfterRestore(page);
+  createRestoredScenario('restore-repeated', async (page) => {
     await pressButtons(page, 'Restore a backup');
     await openReplaceSheet(page);
   }),

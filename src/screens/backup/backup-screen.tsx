@@ -4,13 +4,14 @@ import { useState, type ReactNode } from 'react';
 import type { RefusalCause } from '../../domain/backup/refusal';
 import type { BackupTaskResult } from '../../state/backup-task';
 import { createBackup, type CreatedBackup } from '../../state/create-backup';
-import { itemsAtom } from '../../state/wardrobe-atoms';
+import { wardrobeAtom } from '../../state/wardrobe-atoms';
 import { ItemMosaic } from './item-mosaic';
 import { OverviewStep } from './overview-step';
 import { ProgressStep } from './progress-step';
 import { REFUSAL_TEXTS } from './refusal-texts';
 import { SaveStep } from './save-step';
 import { useCancellableTask } from './use-cancellable-task';
+import { WardrobeStatistics } from './wardrobe-statistics';
 
 function formatFailureMessage(refusalCause: RefusalCause | null): string {
   const advice =
@@ -22,7 +23,7 @@ function formatFailureMessage(refusalCause: RefusalCause | null): string {
 
 export function BackupScreen(): ReactNode {
   const store = useStore();
-  const items = useAtomValue(itemsAtom);
+  const wardrobe = useAtomValue(wardrobeAtom);
   const { fraction, runTask, cancelTask } = useCancellableTask();
   const [result, setResult] = useState<BackupTaskResult<CreatedBackup> | null>(null);
 
@@ -30,12 +31,14 @@ export function BackupScreen(): ReactNode {
     return (
       <ProgressStep
         headerTitle="Backup"
-        artwork={<ItemMosaic items={items} checkedFraction={fraction} />}
+        artwork={<ItemMosaic items={wardrobe.items} checkedFraction={fraction} />}
         title="Packing your wardrobe"
         message="Every item, outfit and photo is going into one file. Keep the app open."
         fraction={fraction}
         onCancel={cancelTask}
-      />
+      >
+        <WardrobeStatistics wardrobe={wardrobe} />
+      </ProgressStep>
     );
   }
   if (result?.status === 'completed') return <SaveStep backup={result.value} />;

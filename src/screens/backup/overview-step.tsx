@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
+import { IconTile } from '../../components/icon-tile';
 import { Banner } from '../../components/layout/banner';
 import { ListCard } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
@@ -31,7 +32,7 @@ function formatStatusMessage(items: readonly Item[], status: BackupStatus): stri
   }
   const newItemCount = countItemsCreatedAfter(items, status.lastBackupAt);
   const change = newItemCount > 0 ? `added ${formatCount(newItemCount, 'item')}` : 'made changes';
-  return `You've ${change} since then. A new backup puts everything in one file, photos included.`;
+  return `You've ${change} since then. One file keeps it all safe, photos included.`;
 }
 
 interface OverviewStepProps {
@@ -57,12 +58,12 @@ export function OverviewStep({ failureMessage, onBackUp }: OverviewStepProps): R
       }
       title={formatLastBackup(status)}
       message={formatStatusMessage(wardrobe.items, status)}
-      action={{ icon: ShieldCheck, label: 'Back up now', onPress: onBackUp }}
+      actions={[{ icon: ShieldCheck, label: 'Back up now', onPress: onBackUp }]}
     >
       <WardrobeStatistics wardrobe={wardrobe} />
       <ListCard>
         <ListRow
-          icon={ArchiveRestore}
+          leading={<IconTile icon={ArchiveRestore} />}
           label="Restore a backup"
           description="From an iPhone or Android"
           onPress={() => router.navigate('/restore')}

@@ -7,13 +7,18 @@ import { Card } from '../../components/layout/card';
 import { ProgressBar } from '../../components/progress-bar';
 import { StepScreen, type StepScreenProps } from './step-screen';
 
-interface ProgressStepProps extends Omit<StepScreenProps, 'action' | 'children'> {
+interface ProgressStepProps extends Omit<StepScreenProps, 'actions'> {
   fraction: number;
   onCancel: () => void;
 }
 
 /** Cancel is not in the footer, where the second tap of a double tap on the last step would land. */
-export function ProgressStep({ fraction, onCancel, ...stepProps }: ProgressStepProps): ReactNode {
+export function ProgressStep({
+  fraction,
+  onCancel,
+  children,
+  ...stepProps
+}: ProgressStepProps): ReactNode {
   return (
     <StepScreen {...stepProps} onBack={onCancel}>
       <Card>
@@ -23,6 +28,7 @@ export function ProgressStep({ fraction, onCancel, ...stepProps }: ProgressStepP
         </View>
         <ProgressBar label={stepProps.title} fraction={fraction} />
       </Card>
+      {children}
     </StepScreen>
   );
 }

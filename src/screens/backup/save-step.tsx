@@ -4,8 +4,9 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
+import type { ButtonProps } from '../../components/controls/button';
 import { ListCard } from '../../components/layout/card';
-import { ListRow } from '../../components/layout/list-row';
+import { FactRow } from '../../components/layout/fact-row';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
 import { useGoBack } from '../../components/use-go-back';
 import { formatByteCount } from '../../domain/text/format-byte-count';
@@ -13,7 +14,6 @@ import { recordSavedBackup } from '../../state/backup-status';
 import type { CreatedBackup } from '../../state/create-backup';
 import { useAppActions } from '../../state/use-app-actions';
 import { useUnsavedChangesGuard } from '../shared/use-unsaved-changes-guard';
-import { FactRow } from './fact-row';
 import { ItemMosaic } from './item-mosaic';
 import { MissingPhotosCard } from './missing-photos-card';
 import { StepScreen } from './step-screen';
@@ -91,6 +91,11 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
     );
   }
 
+  const isDisabled = status === 'saving';
+  const destinationActions: ButtonProps[] = [
+    { icon: FolderDown, label: 'Save to a folder', isDisabled, onPress: handleSavePress },
+    { icon: Share, label: 'Share', variant: 'secondary', isDisabled, onPress: handleSharePress },
+  ];
   const { title, message, caption } = STATUS_TEXTS[status];
   return (
     <StepScreen
@@ -98,7 +103,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
       artwork={<ItemMosaic items={wardrobe.items} checkedFraction={status === 'saved' ? 1 : 0} />}
       title={title}
       message={message}
-      action={status === 'saved' ? { label: 'Done', onPress: goBack } : undefined}
+      actions={status === 'saved' ? [{ label: 'Done', onPress: goBack }] : destinationActions}
     >
       <ListCard>
         <FactRow
@@ -106,27 +111,9 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
           title={backup.fileName}
           description={`${formatByteCount(backup.byteCount)} · ${caption}`}
         />
-        {status === 'unsaved' && (
-          <ListRow
-            icon={FolderDown}
-            label="Save to a folder"
-            description="In your files or on a memory card"
-            onPress={handleSavePress}
-          />
-        )}
-        {status === 'unsaved' && (
-          <ListRow
-            icon={Share}
-            label="Share"
-            description="To a cloud drive or another device"
-            onPress={handleSharePress}
-          />
-        )}
       </ListCard>
       <MissingPhotosCard items={backup.itemsWithMissingPhotos} />
-      {status === 'saved' && backup.itemsWithMissingPhotos.length === 0 && (
-        <WardrobeStatistics wardrobe={wardrobe} />
-      )}
+      {backup.itemsWithMissingPhotos.length === 0 && <WardrobeStatistics wardrobe={wardrobe} />}
       {isQuestionOpen && (
         <ConfirmationSheet
           title="Was the file saved?"

@@ -12,7 +12,7 @@ export interface StepScreenProps {
   artwork: ReactNode;
   title: string;
   message: string;
-  action?: ButtonProps;
+  actions?: readonly ButtonProps[];
   onBack?: () => void;
   children?: ReactNode;
 }
@@ -23,13 +23,17 @@ export function StepScreen({
   artwork,
   title,
   message,
-  action,
+  actions,
   onBack,
   children,
 }: StepScreenProps): ReactNode {
   useAnnouncement(title);
   return (
-    <Screen footer={action && <Button {...action} />}>
+    <Screen
+      footer={actions?.map((action) => (
+        <Button key={action.label} {...action} />
+      ))}
+    >
       <NavigationHeader title={headerTitle} onBack={onBack} />
       <ScreenScrollView>
         {artwork}

@@ -4,12 +4,15 @@ import { StatisticRow } from '../../components/layout/statistic-row';
 import { countPhotos } from '../../domain/backup/wardrobe-summary';
 import { formatNumber } from '../../domain/text/format-count';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
+import { getWearStatistics } from '../../domain/wear/wear-statistics';
 
 export function WardrobeStatistics({ wardrobe }: { wardrobe: Wardrobe }): ReactNode {
+  const photoCount = countPhotos(wardrobe.items);
+  const dayCount = getWearStatistics(wardrobe.wearEntries).loggedDates.length;
   const counts = {
     item: wardrobe.items.length,
     outfit: wardrobe.outfits.length,
-    photo: countPhotos(wardrobe.items),
+    ...(photoCount > 0 ? { photo: photoCount } : { 'logged day': dayCount }),
   };
   const statistics = Object.entries(counts).map(([noun, count]) => ({
     value: formatNumber(count),

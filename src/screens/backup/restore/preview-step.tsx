@@ -49,12 +49,14 @@ export function PreviewStep({
           ? 'The file is intact. Restoring it replaces the wardrobe on this phone.'
           : 'The file is intact and ready to restore.'
       }
-      action={{
-        icon: ArchiveRestore,
-        label: 'Restore this backup',
-        isDisabled: pickAction.isDisabled,
-        onPress: needsConfirmation ? () => setIsSheetOpen(true) : onRestore,
-      }}
+      actions={[
+        {
+          icon: ArchiveRestore,
+          label: 'Restore this backup',
+          isDisabled: pickAction.isDisabled,
+          onPress: needsConfirmation ? () => setIsSheetOpen(true) : onRestore,
+        },
+      ]}
     >
       <WardrobeComparison
         columns={[

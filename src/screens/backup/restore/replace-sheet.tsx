@@ -42,7 +42,13 @@ export function ReplaceSheet({
     <ConfirmationSheet
       title="Replace your wardrobe?"
       message={MESSAGES[loadState.status === 'failed' ? loadState.cause : 'loaded']}
-      actions={[{ label: 'Replace wardrobe', onPress: onConfirm }]}
+      actions={[
+        {
+          label: 'Replace wardrobe',
+          variant: previous ? 'destructive' : 'primary',
+          onPress: onConfirm,
+        },
+      ]}
       onClose={onClose}
     >
       {removedItems.length > 0 && (

@@ -5,6 +5,7 @@ import type { ButtonProps } from '../../../components/controls/button';
 import { ProgressStep } from '../progress-step';
 import { REFUSAL_TEXTS } from '../refusal-texts';
 import { usePreviousWardrobe } from '../use-previous-wardrobe';
+import { WardrobeStatistics } from '../wardrobe-statistics';
 import { BackupMosaic } from './backup-mosaic';
 import { FailureStep } from './failure-step';
 import { PreviewStep } from './preview-step';
@@ -67,7 +68,9 @@ export function RestoreScreen(): ReactNode {
           artwork={<BackupMosaic backup={step.backup} checkedFraction={fraction} />}
           title="Restoring your wardrobe"
           message="Keep the app open. Nothing is replaced until every photo has arrived."
-        />
+        >
+          <WardrobeStatistics wardrobe={step.backup.wardrobe} />
+        </ProgressStep>
       );
     case 'failed':
       return (

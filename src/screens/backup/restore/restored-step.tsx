@@ -4,10 +4,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '../../../components/layout/card';
+import { FactRow } from '../../../components/layout/fact-row';
 import { useBackButton } from '../../../components/use-back-button';
 import { loadStateAtom } from '../../../state/app-store';
 import { wardrobeAtom } from '../../../state/wardrobe-atoms';
-import { FactRow } from '../fact-row';
 import { ItemMosaic } from '../item-mosaic';
 import { StepScreen } from '../step-screen';
 import { WardrobeStatistics } from '../wardrobe-statistics';
@@ -18,7 +18,7 @@ export function RestoredStep({ canRevert }: { canRevert: boolean }): ReactNode {
   const { status } = useAtomValue(loadStateAtom);
 
   function openWardrobe(): void {
-    router.dismissTo(wardrobe.settings.tutorialDone ? '/' : '/welcome');
+    router.dismissTo('/');
   }
 
   useBackButton(true, openWardrobe);
@@ -29,7 +29,7 @@ export function RestoredStep({ canRevert }: { canRevert: boolean }): ReactNode {
       artwork={<ItemMosaic items={wardrobe.items} checkedFraction={1} />}
       title="Your wardrobe is back"
       message="Everything in the backup is on this phone, with its history, points and settings."
-      action={{ label: 'Open my closet', onPress: openWardrobe }}
+      actions={[{ label: 'Open my closet', onPress: openWardrobe }]}
       onBack={openWardrobe}
     >
       <WardrobeStatistics wardrobe={wardrobe} />
@@ -38,7 +38,7 @@ export function RestoredStep({ canRevert }: { canRevert: boolean }): ReactNode {
           <FactRow
             icon={Undo2}
             title="Your previous wardrobe is kept"
-            description="To bring it back, open More, then Backup."
+            description="Find it in More, under Backup."
           />
         </ListCard>
       )}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { ButtonProps } from '../../../components/controls/button';
 import { ListCard } from '../../../components/layout/card';
-import { FactRow } from '../fact-row';
+import { FactRow } from '../../../components/layout/fact-row';
 import { StepScreen } from '../step-screen';
 import { RestoreArtwork } from './restore-artwork';
 
@@ -16,7 +16,7 @@ export function StartStep({ pickAction }: { pickAction: ButtonProps }): ReactNod
       artwork={<RestoreArtwork />}
       title="Bring your wardrobe back"
       message={'Choose a backup made with this app. Its name starts with "wardrobe-backup".'}
-      action={pickAction}
+      actions={[pickAction]}
     >
       <ListCard>
         <FactRow

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/app-text';
-import { IconTile } from '../../components/icon-tile';
+import { AppText } from '../app-text';
+import { IconTile } from '../icon-tile';
 
 interface FactRowProps {
   icon: LucideIcon;

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+
+import { createBackupBytes } from '../../../dev/fixtures/backup-file';
+import { buildPhotos, buildPhotoWardrobe } from '../../../tests/support/backup';
+import { buildItem, buildOutfit, buildWardrobe } from '../../../tests/support/builders';
+import { renderApp } from '../../../tests/support/render-app';
+import { enterText, pressButtons, pressControl } from '../../../tests/support/user-actions';
+
+let backupBytes;
+
+beforeAll(async () => {
+  const names = ['Hat', 'Scarf'];
+  const outfits = [buildOutfit({ name: 'Snow day', itemIds: names })];
+  backupBytes = await createBackupBytes(
+    { ...buildPhotoWardrobe(names), outfits },
+    buildPhotos(names),
+  );
+});
+
+function renderWithCoat(initialUrl) {
+  const outfits = [buildOutfit({ itemIds: ['Coat'] })];
+  return renderApp({ wardrobe: { ...buildPhotoWardrobe(['Coat']), outfits }, initialUrl });
+}
+
+async function expectHeading(name) {
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+}
+
+async function pickBackup(app, bytes = backupBytes) {
+  app.services.fileTransfer.queueFile('backup.zip', bytes);
+  await pressButtons('Restore a backup', 'Choose a backup file');
+}
+
+describe('backup', () => {
+  it('saves the file and shows its date on More', async () => {
+    const app = await renderWithCoat('/more');
+    await pressButtons('Backup', 'Back up now', 'Save to a folder', 'Done');
+    expect(app.services.fileTransfer.savedFiles).toMatchObject([
+      { name: 'wardrobe-backup-2027-01-22.zip' },
+    ]);
+    expect(await screen.findByText('Last backup Jan 22, 2027')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Yes, it was saved', 'Last backup Jan 22, 2027'],
+    ['Not yet', 'No backup yet'],
+  ])('after sharing, the answer "%s" leads to "%s"', async (answer, expectedHeading) => {
+    const app = await renderWithCoat('/backup');
+    await pressButtons('Back up now', 'Share', answer);
+    await app.restart({ initialUrl: '/backup' });
+    await expectHeading(expectedHeading);
+  });
+
+  it('asks before leaving a backup whose directory picker was cancelled', async () => {
+    const app = await renderWithCoat('/more');
+    app.services.fileTransfer.setSaveCancelled(true);
+    await pressButtons('Backup', 'Back up now', 'Save to a folder', 'Back');
+    await expectHeading('Discard this backup?');
+  });
+
+  it('names the item whose photo is missing', async () => {
+    await renderWithCoat('/backup');
+    await pressButtons('Back up now');
+    expect(await screen.findByText(/A photo couldn't be read for Coat\./)).toBeOnTheScreen();
+  });
+
+  it('returns to the overview after Cancel', async () => {
+    const app = await renderWithCoat('/backup');
+    const { promise, resolve } = Promise.withResolvers();
+    app.services.photoStore.readBytes = () => promise;
+    await pressButtons('Back up now', 'Cancel');
+    resolve(new Uint8Array());
+    await expectHeading('No backup yet');
+  });
+
+  it("keeps the Closet's prompt dismissed after a restart", async () => {
+    const items = Array.from({ length: 25 }, () => buildItem());
+    const app = await renderApp({ wardrobe: buildWardrobe({ items }) });
+    expect(await screen.findByText('25 items are only on this phone')).toBeOnTheScreen();
+    await pressButtons('Dismiss');
+    await app.restart();
+    expect(screen.queryByText('25 items are only on this phone')).toBeNull();
+  });
+});
+
+describe('restore', () => {
+  it('compares the backup with this phone', async () => {
+    await pickBackup(await renderWithCoat('/backup'));
+    expect(await screen.findByLabelText('Items: This phone 1, Backup 2')).toBeOnTheScreen();
+  });
+
+  it('names the cause of a refusal', async () => {
+    await pickBackup(await renderWithCoat('/backup'), backupBytes.subarray(0, -1));
+    await expectHeading('This file is incomplete');
+  });
+
+  it('opens the Closet from a fresh install', async () => {
+    const app = await renderApp({ wardrobe: null });
+    await pickBackup(app);
+    await pressButtons('Restore this backup', 'Open my closet');
+    expect(await screen.findByText('Scarf')).toBeOnTheScreen();
+  });
+
+  it('opens the Closet after a load failure', async () => {
+    const app = await renderApp({ prepareServices: ({ database }) => database.corruptFile() });
+    await pickBackup(app);
+    await pressButtons('Restore this backup', 'Replace wardrobe', 'Open my closet');
+    expect(await screen.findByText('Scarf')).toBeOnTheScreen();
+  });
+
+  it('clears the search of the Outfits tab', async () => {
+    const app = await renderWithCoat('/outfits');
+    await enterText(/^Search/, 'friday');
+    await app.navigate('/backup');
+    await pickBackup(app);
+    await pressButtons('Restore this backup', 'Replace wardrobe', 'Open my closet');
+    await pressControl('tab', 'Outfits');
+    expect(await screen.findByText('Snow day')).toBeOnTheScreen();
+  });
+
+  it('reverts to the replaced wardrobe', async () => {
+    const app = await renderWithCoat('/backup');
+    await pickBackup(app);
+    await pressButtons('Restore this backup', 'Replace wardrobe', 'Open my closet');
+    await app.navigate('/backup');
+    await pressButtons('Bring it back', 'Switch wardrobes');
+    await screen.findByText('Your previous wardrobe is back');
+    expect((await app.readWardrobe()).items).toMatchObject([{ name: 'Coat' }]);
+  });
+});
