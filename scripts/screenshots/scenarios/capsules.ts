@@ -18,7 +18,7 @@ export const scenarios: Scenario[] = [
     name: 'capsules-one',
     path: '/plan',
     fixture: 'empty',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Plan a capsule');
       await createCapsule(page);
       await pressButtons(page, 'Back');
@@ -65,7 +65,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'capsule-editor-target-error',
     path: `${DETAIL_PATH}/edit`,
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Decrease tops target', 'Decrease tops target', 'Save capsule');
       await scrollDown(page, 420);
     },

@@ -5,6 +5,8 @@ import type { Scenario } from '../scenario';
 
 const CHECKLIST_PATH = '/packing/packing-list-lisbon';
 const NEW_PATH = '/packing/new';
+/** Longer than a double tap, whose second deletion the checklist ignores. */
+const DELETION_INTERVAL_MILLISECONDS = 320;
 
 async function openPackingSegment(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Packing' }).click();
@@ -30,7 +32,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'packing-current',
     path: '/plan',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await openPackingSegment(page);
       await pressButtons(page, 'New trip');
       await fillBeachForm(page);
@@ -54,7 +56,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'packing-form-regenerate',
     path: `${CHECKLIST_PATH}/edit`,
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await page.getByRole('radio', { name: 'Cold' }).click();
       await pressButtons(page, 'Save trip');
     },
@@ -64,7 +66,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'checklist-generated',
     path: NEW_PATH,
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await fillBeachForm(page);
       await pressButtons(page, 'Generate list');
     },
@@ -73,10 +75,13 @@ export const scenarios: Scenario[] = [
   {
     name: 'checklist-empty',
     path: '/packing/packing-list-vermont',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Edit clothes');
       const deleteButtons = page.getByRole('button', { name: /^Delete / });
-      while ((await deleteButtons.count()) > 0) await deleteButtons.first().dispatchEvent('click');
+      while ((await deleteButtons.count()) > 0) {
+        await deleteButtons.first().dispatchEvent('click');
+        await page.waitForTimeout(DELETION_INTERVAL_MILLISECONDS);
+      }
       await pressButtons(page, 'Done editing');
     },
   },
@@ -100,7 +105,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'default-rows-full',
     path: '/packing/defaults',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       const labelInput = page.getByRole('textbox', { name: 'What to pack' });
       await pressButtons(page, 'Add a row');
       await labelInput.fill('Running kit');

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../text/search-text';
 import { mapRecords } from '../wardrobe/records';
 import { PACKING_SECTIONS, type PackingRow, type PackingSection } from './packing-list';
 
-export interface RowGroup {
+interface RowGroup {
   section: PackingSection;
   rows: PackingRow[];
 }

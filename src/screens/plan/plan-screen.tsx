@@ -64,5 +64,5 @@ export function PlanScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  segments: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  segments: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 14 },
 });

@@ -49,8 +49,8 @@ export function BalancePanel({ balances, onCategoryPress }: BalancePanelProps): 
         ))}
       </ListCard>
       <AppText variant="caption" color="textSecondary" style={styles.legend}>
-        Each bar is a share of the pieces so far, and the mark is its target. More than 10 points
-        away counts as over or under.
+        Each bar is a share of the pieces so far, and the mark is its target. More than 10
+        percentage points away counts as over or under.
       </AppText>
     </View>
   );
@@ -76,7 +76,7 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
       <CategoryIllustration category={category} />
       <View style={styles.details}>
         <View style={styles.heading}>
-          <View>
+          <View style={styles.text}>
             <AppText variant="smallStrong">{countText}</AppText>
             <AppText variant="caption" color="textSecondary">
               {shareText}
@@ -119,6 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     gap: 4,
   },
+  text: { flexShrink: 1 },
   flag: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/button';
 import { Chip, ChipGroup } from '../../../components/controls/chip';
 import { Stepper } from '../../../components/controls/stepper';
-import { SingleChoiceField } from '../../../components/forms/choice-fields';
+import { ControlledSingleChoiceField } from '../../../components/forms/controlled-choice-fields';
 import { FormField } from '../../../components/forms/form-field';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { NavigationHeader } from '../../../components/layout/headers';
@@ -66,7 +66,6 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
   });
   const { isDirty } = useFormState({ control });
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(isDirty);
-  const { field: season } = useController({ control, name: 'season' });
   const { field: targetCount } = useController({ control, name: 'targetCount' });
   const { field: targets, fieldState: targetsState } = useController({
     control,
@@ -111,13 +110,13 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
         />
-        <SingleChoiceField
+        <ControlledSingleChoiceField
+          control={control}
+          name="season"
           label="Season"
           options={SEASONS}
           optionLabels={SEASON_LABELS}
-          value={season.value}
-          onChange={season.onChange}
-          nullOption={{ label: 'All year', onSelect: () => season.onChange(null) }}
+          nullLabel="All year"
         />
         <FormField label="Number of pieces">
           <View style={styles.targetCountRow}>

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../components/layout/empty-state';
 import { ScreenScrollView } from '../../../components/layout/screen';
+import { ScreenList } from '../../../components/layout/screen-list';
 import type { Capsule } from '../../../domain/capsules/capsule';
 import { compareByNewest } from '../../../domain/items/sort-items';
-import { CardList } from '../card-list';
 import { CapsuleArtwork } from './capsule-artwork';
 import { CapsuleCard } from './capsule-card';
 
@@ -30,10 +30,12 @@ export function CapsuleList({ capsules, emptyTitle, onCapsulePress }: CapsuleLis
     );
   }
   return (
-    <CardList
-      entries={[...capsules].sort(compareByNewest)}
-      estimatedEntryHeight={300}
-      renderEntry={(capsule) => (
+    <ScreenList
+      data={[...capsules].sort(compareByNewest)}
+      keyExtractor={({ id }) => id}
+      recycleItems={false}
+      estimatedItemSize={300}
+      renderItem={({ item: capsule }) => (
         <CapsuleCard capsule={capsule} onPress={() => onCapsulePress(capsule)} />
       )}
     />

@@ -2,6 +2,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsActive } from 'react-native-reorderable-list';
 
 import { AppText } from '../../../components/app-text';
 import { CheckMark } from '../../../components/check-mark';
@@ -47,12 +48,13 @@ export function ChecklistRow({
   onMenuPress,
 }: ChecklistRowProps): ReactNode {
   const styles = useStyles();
+  const isDragged = useIsActive();
   const quantityText = row.qty > 1 ? `×${row.qty}` : '';
   const caption = item ? formatItemCaption(row, item, plannedDays) : '';
   const label = [row.label, caption, quantityText].filter(Boolean).join(', ');
   return (
-    <View style={styles.row}>
-      <View style={styles.divider} />
+    <View style={[styles.row, isDragged && styles.draggedRow]}>
+      {!isDragged && <View style={styles.divider} />}
       {isEditing && (
         <Touchable
           aria-label={`Delete ${row.label}`}
@@ -96,6 +98,7 @@ export function ChecklistRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', paddingRight: 7, backgroundColor: colors.background },
+  draggedRow: { backgroundColor: colors.surface, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)' },
   divider: {
     position: 'absolute',
     left: SCREEN_MARGIN,

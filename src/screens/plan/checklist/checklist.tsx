@@ -26,10 +26,10 @@ import type { RowActions } from './use-row-actions';
 const INITIAL_ENTRY_COUNT = 24;
 const DRAG_AREA_WIDTH = 80;
 
-// Static values replace the library's scale and opacity animations, which ignore the speed setting.
+// Disables the library's scale and opacity animations, which ignore the speed setting.
 const DRAGGED_CELL_STYLE: ReorderableListCellAnimations = {
-  opacity: 0.85,
-  transform: [{ scale: 1.03 }],
+  opacity: 1,
+  transform: [],
 };
 
 interface ChecklistProps {
@@ -111,6 +111,7 @@ export function Checklist({
       data={entries}
       extraData={dropCount}
       strictMode
+      shouldUpdateActiveItem
       keyExtractor={getEntryKey}
       renderItem={renderEntry}
       initialNumToRender={INITIAL_ENTRY_COUNT}

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useRef } from 'react';
 
 import type { PackingRow } from '../../../domain/packing/packing-list';
 import { moveRow, setRowChecked, type RowPosition } from '../../../domain/packing/packing-rows';
@@ -9,11 +10,13 @@ import {
 } from '../../../domain/packing/row-transitions';
 import { useAppActions } from '../../../state/use-app-actions';
 
+const DOUBLE_TAP_MILLISECONDS = 300;
+
 export interface RowActions {
   toggleRow: (row: PackingRow) => void;
   moveRow: (row: PackingRow, position: RowPosition) => void;
   editRow: (row: PackingRow) => void;
-  deleteRow: (row: PackingRow) => Promise<unknown>;
+  deleteRow: (row: PackingRow) => Promise<void>;
 }
 
 export function useRowActions(
@@ -22,6 +25,25 @@ export function useRowActions(
 ): RowActions {
   const router = useRouter();
   const { commitWithUndo, playHaptic } = useAppActions();
+  const isDeletionBlocked = useRef(false);
+
+  async function deleteRow({ id, label }: PackingRow): Promise<void> {
+    // The next row moves under the finger, so the second tap of a double tap would delete it too.
+    if (isDeletionBlocked.current) return;
+    isDeletionBlocked.current = true;
+    setTimeout(() => {
+      isDeletionBlocked.current = false;
+    }, DOUBLE_TAP_MILLISECONDS);
+
+    await commitWithUndo(
+      (wardrobe, context) => deletePackingRow(wardrobe, packingListId, id, context),
+      {
+        message: `Deleted ${label}`,
+        undo: (wardrobe, deletedRow) => restorePackingRow(wardrobe, packingListId, deletedRow),
+      },
+    );
+  }
+
   return {
     toggleRow: ({ id, checked }) => {
       playHaptic('selection');
@@ -29,13 +51,6 @@ export function useRowActions(
     },
     moveRow: ({ id }, position) => updateRows((rows) => moveRow(rows, id, position)),
     editRow: ({ id }) => router.navigate(`/packing/${packingListId}/row?rowId=${id}`),
-    deleteRow: ({ id, label }) =>
-      commitWithUndo(
-        (wardrobe, context) => deletePackingRow(wardrobe, packingListId, id, context),
-        {
-          message: `Deleted ${label}`,
-          undo: (wardrobe, deletedRow) => restorePackingRow(wardrobe, packingListId, deletedRow),
-        },
-      ),
+    deleteRow,
   };
 }

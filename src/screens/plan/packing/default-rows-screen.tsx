@@ -12,6 +12,7 @@ import { EmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { ListRow } from '../../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { ScreenList } from '../../../components/layout/screen-list';
 import { createThemedStyles } from '../../../components/theme/theme';
 import {
   deleteDefaultRow,
@@ -24,7 +25,6 @@ import {
 } from '../../../domain/packing/packing-list';
 import { useAppActions } from '../../../state/use-app-actions';
 import { defaultPackingRowsAtom } from '../../../state/wardrobe-atoms';
-import { CardList } from '../card-list';
 import { PackingArtwork } from './packing-artwork';
 
 export function DefaultRowsScreen(): ReactNode {
@@ -63,11 +63,12 @@ export function DefaultRowsScreen(): ReactNode {
           />
         </ScreenScrollView>
       ) : (
-        <CardList
-          entries={rows}
-          header={header}
-          estimatedEntryHeight={64}
-          renderEntry={(row) => <DefaultRow row={row} />}
+        <ScreenList
+          data={rows}
+          ListHeaderComponent={header}
+          keyExtractor={({ id }) => id}
+          estimatedItemSize={64}
+          renderItem={({ item: row }) => <DefaultRow row={row} />}
         />
       )}
     </Screen>

@@ -29,7 +29,7 @@ export function LinkedItemField({ itemId, onLink, onUnlink }: LinkedItemFieldPro
         <ListCard>
           <ListRow
             label={item.name}
-            value="Change"
+            description="Change item"
             leading={<ItemThumbnail item={item} size={56} />}
             onPress={openPicker}
           />

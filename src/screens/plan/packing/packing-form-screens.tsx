@@ -11,7 +11,6 @@ import {
   duplicatePackingList,
   updatePackingList,
 } from '../../../domain/packing/packing-list-transitions';
-import { useAppActions } from '../../../state/use-app-actions';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { PackingListForm } from './packing-list-form';
 import { RegenerateSheet } from './regenerate-sheet';

@@ -98,7 +98,7 @@ export function PackingListForm({
           control={control}
           name="name"
           label="Name"
-          placeholder="Where are you going?"
+          placeholder="Where to?"
           autoCapitalize="words"
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"

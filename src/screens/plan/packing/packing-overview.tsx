@@ -9,10 +9,10 @@ import { EmptyState } from '../../../components/layout/empty-state';
 import { SectionHeader } from '../../../components/layout/headers';
 import { ListRow } from '../../../components/layout/list-row';
 import { ScreenScrollView } from '../../../components/layout/screen';
+import { ScreenList } from '../../../components/layout/screen-list';
 import { groupPackingLists, type ScheduleStatus } from '../../../domain/packing/packing-schedule';
 import { todayAtom } from '../../../state/app-store';
 import { packingListsAtom } from '../../../state/wardrobe-atoms';
-import { CardList } from '../card-list';
 import { PackingArtwork } from './packing-artwork';
 import { PackingListCard } from './packing-list-card';
 
@@ -49,16 +49,18 @@ export function PackingOverview(): ReactNode {
     })),
   );
   return (
-    <CardList
-      entries={entries}
-      estimatedEntryHeight={160}
-      renderEntry={({ groupTitle, packingList }) => (
+    <ScreenList
+      data={entries}
+      keyExtractor={({ id }) => id}
+      recycleItems={false}
+      estimatedItemSize={160}
+      renderItem={({ item: { groupTitle, packingList } }) => (
         <>
           {groupTitle !== null && <SectionHeader title={groupTitle} />}
           <PackingListCard packingList={packingList} />
         </>
       )}
-      footer={
+      ListFooterComponent={
         <View style={styles.footer}>
           <ListCard>
             <ListRow

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/button';
 import { Stepper } from '../../../components/controls/stepper';
-import { SingleChoiceField } from '../../../components/forms/choice-fields';
+import { ControlledSingleChoiceField } from '../../../components/forms/controlled-choice-fields';
 import { FormField } from '../../../components/forms/form-field';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { NavigationHeader } from '../../../components/layout/headers';
@@ -51,7 +51,6 @@ export function PackingRowForm({
   const { isDirty } = useFormState({ control });
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(isDirty);
   const { field: qty } = useController({ control, name: 'qty' });
-  const { field: section } = useController({ control, name: 'section' });
   const { field: itemId } = useController({ control, name: 'itemId' });
 
   async function saveAndClose(fields: PackingRowFields): Promise<void> {
@@ -74,7 +73,7 @@ export function PackingRowForm({
     const label = getValues('label').trim();
     if (label !== '' && label !== previousItem?.name) return;
     setValue('label', item.name, { shouldValidate: true });
-    section.onChange(getCategorySection(item.category));
+    setValue('section', getCategorySection(item.category));
   }
 
   const footer = (
@@ -104,12 +103,12 @@ export function PackingRowForm({
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
         />
-        <SingleChoiceField
+        <ControlledSingleChoiceField
+          control={control}
+          name="section"
           label="Section"
           options={PACKING_SECTIONS}
           optionLabels={PACKING_SECTION_LABELS}
-          value={section.value}
-          onChange={section.onChange}
         />
         <FormField label="Quantity">
           <Stepper
