@@ -11,15 +11,11 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 
 import type { ColorKey } from '../src/domain/colors/palette';
-import { VIEW_BOX_SIZE } from '../src/domain/illustrations/illustration';
 import { ILLUSTRATIONS, type IllustrationId } from '../src/domain/illustrations/illustrations';
-import { buildScene, type FabricPaint } from '../src/domain/illustrations/scene';
-import { PATTERNS, type Pattern } from '../src/domain/items/item-attributes';
+import { PATTERNS } from '../src/domain/items/item-attributes';
+import { formatIllustration, type Garment } from './illustration-svg';
 
-interface Cell {
-  illustrationId: IllustrationId;
-  colors: ColorKey[];
-  pattern: Pattern;
+interface Cell extends Garment {
   theme: keyof typeof THEME_COLORS;
 }
 
@@ -84,30 +80,6 @@ const SHEET_LAYOUTS: Record<string, SheetLayout> = {
     },
   },
 };
-
-function formatElements(tagName: string, attributeSets: readonly object[]): string {
-  const elements = attributeSets.map((attributeSet) => {
-    const attributes = Object.entries(attributeSet).map(
-      ([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`,
-    );
-    return `<${tagName} ${attributes.join(' ')}/>`;
-  });
-  return elements.join('');
-}
-
-function formatFabricPaint(paint: FabricPaint, paintId: string): string {
-  return paint.type === 'pattern'
-    ? `<pattern id="${paintId}" width="${paint.size}" height="${paint.size}"
-        patternUnits="userSpaceOnUse">${formatElements('path', paint.shapes)}</pattern>`
-    : `<linearGradient id="${paintId}" x2="0" y2="1">
-        ${formatElements('stop', paint.stops)}</linearGradient>`;
-}
-
-function formatIllustration(cell: Cell, size: number, paintId: string): string {
-  const scene = buildScene(ILLUSTRATIONS[cell.illustrationId], { ...cell, size, paintId });
-  return `<g transform="scale(${size / VIEW_BOX_SIZE})" stroke-linecap="round" stroke-linejoin="round">
-    ${formatFabricPaint(scene.fabricPaint, paintId)}${formatElements('path', scene.shapes)}</g>`;
-}
 
 function formatCell(cell: Cell, index: number, { cellSize, columnCount }: SheetLayout): string {
   const { imageBackground, textSecondary } = THEME_COLORS[cell.theme];

@@ -1,0 +1,88 @@
+import type { Capsule } from '../capsules/capsule';
+import { calculateCapsuleBalance } from '../capsules/capsule-balance';
+import type { Category } from '../items/category';
+import { isInSeason, type Item } from '../items/item';
+import { selectRecords } from '../wardrobe/records';
+import { SEASON_CLIMATES } from './climate-rules';
+import { getItemProfile, getProfileItems } from './item-profile';
+import { scoreForDressCode } from './occasion-rules';
+import { combineItems, type OutfitCombinations } from './outfit-combinations';
+import { createRandomScorer, sortByScore } from './rank-items';
+import {
+  scoreVersatility,
+  selectVersatileItems,
+  type SelectionGroup,
+} from './select-versatile-items';
+import { isAvailable, type SuggestionContext } from './suggestion-context';
+
+export function combineCapsuleItems(
+  { itemIds, season }: Pick<Capsule, 'itemIds' | 'season'>,
+  context: SuggestionContext,
+): OutfitCombinations {
+  const climate = season === null ? 'mild' : SEASON_CLIMATES[season];
+  return combineItems(selectRecords(context.items, itemIds), climate, context);
+}
+
+/** Lowers the largest counts until their sum is at most `maxTotalCount`. */
+function limitGroupCounts(
+  groups: readonly SelectionGroup[],
+  maxTotalCount: number,
+): SelectionGroup[] {
+  const limitedGroups = groups.map((group) => ({ ...group }));
+  const totalCount = groups.reduce((sum, { count }) => sum + count, 0);
+  for (let excessCount = totalCount - maxTotalCount; excessCount > 0; excessCount -= 1) {
+    const largestGroup = limitedGroups.reduce((largest, group) =>
+      group.count > largest.count ? group : largest,
+    );
+    largestGroup.count -= 1;
+  }
+  return limitedGroups;
+}
+
+/**
+ * Proposes available items of the capsule's season for each category that is below its target,
+ * without exceeding `targetCount`.
+ */
+export function proposeCapsuleItems(
+  capsule: Capsule,
+  context: SuggestionContext,
+  seed: number,
+): Item[] {
+  const capsuleItems = selectRecords(context.items, capsule.itemIds);
+  const freeCount = capsule.targetCount - capsuleItems.length;
+  if (freeCount <= 0) return [];
+
+  const capsuleItemIds = new Set(capsule.itemIds);
+  const eligibleItems = context.items.filter(
+    (item) =>
+      isAvailable(item) &&
+      !capsuleItemIds.has(item.id) &&
+      (capsule.season === null || isInSeason(item, capsule.season)),
+  );
+  const getRandomScore = createRandomScorer(seed);
+  const rankCategory = (category: Category): SelectionGroup['candidates'] =>
+    sortByScore(
+      eligibleItems
+        .filter((item) => item.category === category)
+        .map(getItemProfile)
+        .map((profile) => ({
+          profile,
+          score:
+            scoreVersatility(profile) + scoreForDressCode(profile, 'casual') + getRandomScore(),
+        })),
+    );
+
+  const groups = calculateCapsuleBalance(capsule, capsuleItems)
+    .filter(({ itemCount, targetItemCount }) => itemCount < targetItemCount)
+    .map(({ category, itemCount, targetItemCount }) => {
+      const candidates = rankCategory(category);
+      return { candidates, count: Math.min(targetItemCount - itemCount, candidates.length) };
+    });
+  return getProfileItems(
+    selectVersatileItems(
+      capsuleItems.map(getItemProfile),
+      limitGroupCounts(groups, freeCount),
+      context.isMatchingPair,
+    ),
+  );
+}

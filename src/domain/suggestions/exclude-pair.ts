@@ -1,0 +1,34 @@
+import { ITEM_NOT_FOUND } from '../items/item-transitions';
+import { removeRecord, selectRecords } from '../wardrobe/records';
+import {
+  acceptTransition,
+  rejectTransition,
+  type TransitionContext,
+  type TransitionResult,
+} from '../wardrobe/transition';
+import type { Wardrobe } from '../wardrobe/wardrobe';
+import type { ExcludedItemPair } from './excluded-item-pair';
+
+export function excludeItemPair(
+  wardrobe: Wardrobe,
+  itemIds: ExcludedItemPair['itemIds'],
+  context: TransitionContext,
+): TransitionResult<ExcludedItemPair> {
+  if (selectRecords(wardrobe.items, itemIds).length < itemIds.length) return ITEM_NOT_FOUND;
+  if (wardrobe.excludedItemPairs.some((pair) => itemIds.every((id) => pair.itemIds.includes(id)))) {
+    return rejectTransition('alreadyExcluded', "You've already ruled out that pair");
+  }
+  const pair = { id: context.generateId(), itemIds };
+  return acceptTransition(
+    { ...wardrobe, excludedItemPairs: [...wardrobe.excludedItemPairs, pair] },
+    pair,
+  );
+}
+
+/** The inverse of `excludeItemPair`. */
+export function allowItemPair(wardrobe: Wardrobe, pair: ExcludedItemPair): TransitionResult {
+  return acceptTransition({
+    ...wardrobe,
+    excludedItemPairs: removeRecord(wardrobe.excludedItemPairs, pair.id),
+  });
+}

@@ -1,0 +1,158 @@
+import { PALETTE, type ColorKey } from '../colors/palette';
+import { formatDuration } from '../dates/format-date';
+import type { BodySlot } from '../flat-lay/body-slot';
+import type { Pattern } from '../items/item-attributes';
+import { findItemTemplate } from '../templates/item-traits';
+import { suitsClimate } from './climate-rules';
+import { getItemProfile, isBagOrAccessory, isLayer, type ItemProfile } from './item-profile';
+import { suitsDressCode, type DressCode } from './occasion-rules';
+import type { Conditions } from './rank-items';
+import type { Suggestion } from './suggest-outfit';
+import { isAvailable, type SuggestionContext } from './suggestion-context';
+
+const MIN_NOTABLE_IDLE_DAY_COUNT = 21;
+
+const SLOT_NOUNS: Partial<Record<BodySlot, string>> = {
+  top: 'tops',
+  bottom: 'bottoms',
+  onePiece: 'dresses',
+  outerwear: 'coats',
+  shoes: 'shoes',
+};
+
+const OCCASION_PHRASES: Record<DressCode, string> = {
+  casual: 'a casual day',
+  seasonal: 'the season',
+  work: 'work',
+  travel: 'travel',
+  evening: 'an evening out',
+  party: 'a party',
+  sport: 'sport',
+  outdoor: 'the outdoors',
+};
+
+const PATTERN_NOUNS: Record<Pattern, string> = {
+  solid: 'color',
+  striped: 'stripes',
+  checked: 'checks',
+  dotted: 'dots',
+  floral: 'flowers',
+  print: 'print',
+};
+
+type Outfit = readonly ItemProfile[];
+
+/** Returns "this sweater" or "these boots", and the item's name when it has no template. */
+function formatReference({ item }: ItemProfile): string {
+  const template = findItemTemplate(item);
+  if (!template) return `"${item.name}"`;
+  return `${template.isPlural ? 'these' : 'this'} ${template.inlineName}`;
+}
+
+function formatColor(color: ColorKey): string {
+  return PALETTE[color].label.toLowerCase();
+}
+
+function describeCompromise(
+  outfit: Outfit,
+  { candidates }: SuggestionContext,
+  { occasion, climate }: Conditions,
+): string {
+  const requirements = [
+    {
+      phrase: `${climate} weather`,
+      isMet: (profile: ItemProfile) => suitsClimate(profile, climate),
+    },
+    {
+      phrase: OCCASION_PHRASES[occasion],
+      isMet: (profile: ItemProfile) => suitsDressCode(profile, occasion),
+    },
+  ];
+  const profiles = [...outfit, ...candidates];
+  for (const { phrase, isMet } of requirements) {
+    for (const { slot } of outfit) {
+      // An item without a template may be what is needed, so its slot is never reported as missing.
+      const hasSuitableItem = profiles.some(
+        (profile) => profile.slot === slot && (isMet(profile) || !findItemTemplate(profile.item)),
+      );
+      if (SLOT_NOUNS[slot] && !hasSuitableItem) {
+        return `The closest match: no ${SLOT_NOUNS[slot]} for ${phrase} are available.`;
+      }
+    }
+  }
+  return `The closest match for ${OCCASION_PHRASES[occasion]} in ${climate} weather.`;
+}
+
+function describeIdleItem(
+  outfit: Outfit,
+  { idleDayCounts }: SuggestionContext,
+): string | undefined {
+  const garments = outfit.filter((profile) => !isBagOrAccessory(profile));
+  const getIdleDayCount = ({ item }: ItemProfile): number => idleDayCounts.get(item.id) ?? 0;
+  const maxDayCount = Math.max(...garments.map(getIdleDayCount));
+  const idleItem = garments.find((profile) => getIdleDayCount(profile) === maxDayCount);
+  const [unwornItem, ...otherUnwornItems] = garments.filter(
+    ({ item }) => !idleDayCounts.has(item.id),
+  );
+
+  if (unwornItem && otherUnwornItems.length === 0 && garments.length > 1) {
+    return `You haven't logged a day in ${formatReference(unwornItem)} yet.`;
+  }
+  return idleItem && maxDayCount >= MIN_NOTABLE_IDLE_DAY_COUNT
+    ? `You haven't worn ${formatReference(idleItem)} in ${formatDuration(maxDayCount)}.`
+    : undefined;
+}
+
+function describePattern(outfit: Outfit): string | undefined {
+  const [patternedItem, ...otherPatternedItems] = outfit.filter((profile) => profile.hasPattern);
+  return patternedItem && otherPatternedItems.length === 0 && outfit.length > 2
+    ? `Plain pieces let the ${PATTERN_NOUNS[patternedItem.item.pattern]} stand out.`
+    : undefined;
+}
+
+function describeColors(outfit: Outfit): string | undefined {
+  if (outfit.length < 2 || outfit.some((profile) => profile.mainColor === undefined))
+    return undefined;
+  const [accentColor, ...otherAccentColors] = new Set(
+    outfit.flatMap((profile) => profile.accentColor ?? []),
+  );
+  if (accentColor) {
+    const hasOneAccent =
+      otherAccentColors.length === 0 &&
+      outfit.every(({ item, accentColor: color }) => !color || item.colors.length === 1);
+    return hasOneAccent && outfit.some((profile) => !profile.accentColor)
+      ? `Neutrals let the ${formatColor(accentColor)} stand out.`
+      : undefined;
+  }
+  const [firstColor, secondColor] = new Set(outfit.flatMap((profile) => profile.mainColor ?? []));
+  if (!firstColor) return undefined;
+  return secondColor
+    ? `${PALETTE[firstColor].label} and ${formatColor(secondColor)} are easy to wear together.`
+    : `All ${formatColor(firstColor)} keeps it simple.`;
+}
+
+function describeSingleItem(outfit: Outfit, { climate }: Conditions): string | undefined {
+  const favoriteItem = outfit.find(({ item }) => item.favorite);
+  if (favoriteItem) return `It has one of your favorites: ${formatReference(favoriteItem)}.`;
+  const layer = outfit.find(isLayer);
+  if (layer && climate !== 'hot') return `You get an extra layer from ${formatReference(layer)}.`;
+  const unavailableItem = outfit.find(({ item }) => !isAvailable(item));
+  return unavailableItem && `Built around ${formatReference(unavailableItem)}.`;
+}
+
+/** Returns the most informative sentence that is true of `suggestion`. */
+export function formatReason(
+  suggestion: Suggestion,
+  context: SuggestionContext,
+  conditions: Conditions,
+): string {
+  const outfit = suggestion.items.map(getItemProfile);
+  if (!suggestion.isExactMatch) return describeCompromise(outfit, context, conditions);
+  return (
+    describeIdleItem(outfit, context) ??
+    describePattern(outfit) ??
+    describeColors(outfit) ??
+    describeSingleItem(outfit, conditions) ??
+    'Everything here is ready to wear.'
+  );
+}

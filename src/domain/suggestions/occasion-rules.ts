@@ -1,0 +1,113 @@
+import type { Occasion } from '../outfits/outfit';
+import { isBaseItem, type ItemProfile } from './item-profile';
+
+/** `outdoor` is the dress code of mountain and camping trips. */
+export type DressCode = Occasion | 'outdoor';
+
+type LevelRange = readonly [min: number, max: number];
+
+interface DressCodeRule {
+  targetFormality: number;
+  /** The formality of a one-piece, or the mean formality of a top and a bottom. */
+  baseFormality: LevelRange;
+  /** The formality of shoes, layers, bags and accessories. */
+  otherFormality: LevelRange;
+  isExcluded: (profile: ItemProfile) => boolean | undefined;
+  isPreferred?: (profile: ItemProfile) => boolean | undefined;
+}
+
+const CASUAL_RULE: DressCodeRule = {
+  targetFormality: 2.4,
+  baseFormality: [1, 3.5],
+  otherFormality: [1, 4],
+  isExcluded: ({ item, slot, tags }) =>
+    item.category === 'activewear' || tags.suit || (tags.athletic && slot === 'bag'),
+};
+
+const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
+  casual: CASUAL_RULE,
+  seasonal: {
+    ...CASUAL_RULE,
+    isPreferred: ({ item }) => item.seasons.length === 1 || item.seasons.length === 2,
+  },
+  travel: {
+    ...CASUAL_RULE,
+    baseFormality: [1, 3],
+    isExcluded: (profile) =>
+      CASUAL_RULE.isExcluded(profile) ||
+      profile.tags.heeled ||
+      profile.tags.partywear ||
+      profile.tags.laceUpDressShoes ||
+      (isBaseItem(profile) && profile.formalityLevel >= 4),
+  },
+  work: {
+    targetFormality: 3.7,
+    baseFormality: [3, 5],
+    otherFormality: [3, 5],
+    isExcluded: ({ tags }) =>
+      tags.revealing || tags.shorts || tags.partywear || tags.blackTie || tags.rugged,
+  },
+  evening: {
+    targetFormality: 3.7,
+    baseFormality: [2.5, 5],
+    otherFormality: [3, 5],
+    isExcluded: ({ tags }) => tags.shorts || tags.blackTie || tags.rugged || tags.daytime,
+  },
+  party: {
+    targetFormality: 3.5,
+    baseFormality: [2.5, 5],
+    otherFormality: [2, 5],
+    isExcluded: ({ tags }) => tags.shorts || tags.rugged || tags.daytime || tags.weatherproof,
+    isPreferred: ({ tags }) => tags.partywear || tags.heeled,
+  },
+  sport: {
+    targetFormality: 1,
+    baseFormality: [1, 2],
+    otherFormality: [1, 2],
+    isExcluded: ({ tags }) => !tags.sporty,
+    isPreferred: ({ tags }) => tags.athletic,
+  },
+  outdoor: {
+    targetFormality: 1.5,
+    baseFormality: [1, 2.5],
+    otherFormality: [1, 2],
+    isExcluded: ({ slot, tags }) =>
+      slot === 'onePiece' || tags.skirt || tags.partywear || (tags.athletic && tags.revealing),
+    isPreferred: ({ item, tags }) =>
+      tags.rugged || (tags.weatherproof && item.templateId !== 'rain-boots'),
+  },
+};
+
+function isInRange(level: number, range: LevelRange, tolerance = 0): boolean {
+  return level >= range[0] - tolerance && level <= range[1] + tolerance;
+}
+
+export function suitsDressCode(profile: ItemProfile, dressCode: DressCode): boolean {
+  const rule = DRESS_CODE_RULES[dressCode];
+  if (rule.isExcluded(profile)) return false;
+  if (!profile.isFormalityKnown) return true;
+  if (!isBaseItem(profile)) return isInRange(profile.formalityLevel, rule.otherFormality);
+  // A top can dress a bottom up or down by one level, and the reverse.
+  const tolerance = profile.slot === 'onePiece' ? 0 : 1;
+  return isInRange(profile.formalityLevel, rule.baseFormality, tolerance);
+}
+
+/** Checks the mean formality of a top and a bottom. Any other pair passes. */
+export function suitsDressCodeAsPair(
+  first: ItemProfile,
+  second: ItemProfile,
+  dressCode: DressCode,
+): boolean {
+  if (!isBaseItem(first) || !isBaseItem(second)) return true;
+  if (!first.isFormalityKnown || !second.isFormalityKnown) return true;
+  const meanLevel = (first.formalityLevel + second.formalityLevel) / 2;
+  return isInRange(meanLevel, DRESS_CODE_RULES[dressCode].baseFormality);
+}
+
+export function scoreForDressCode(profile: ItemProfile, dressCode: DressCode): number {
+  const rule = DRESS_CODE_RULES[dressCode];
+  if (rule.isPreferred?.(profile)) return 1.5;
+  // Without a forecast, rain and trail gear is a last resort, and so is activewear in town.
+  const isGear = profile.tags.weatherproof || profile.item.category === 'activewear';
+  return (isGear ? -2.5 : 0) - 0.5 * Math.abs(profile.formalityLevel - rule.targetFormality);
+}

@@ -1,0 +1,143 @@
+import type { Season } from '../dates/season';
+import { haveColorClash, isColorNearMiss } from './color-rules';
+import {
+  coversTorso,
+  haveSlotConflict,
+  isBagOrAccessory,
+  isBaseItem,
+  isLayer,
+  type ItemProfile,
+} from './item-profile';
+import { hasPair, type PairIndex } from './pair-index';
+
+/** Returns whether two items may be in one outfit. */
+export type PairRule = (first: ItemProfile, second: ItemProfile) => boolean;
+
+export interface PairRules {
+  /** The rules that no suggestion breaks. */
+  isAllowedPair: PairRule;
+  /** `isAllowedPair` and the style rules, which yield only when they leave no outfit. */
+  isMatchingPair: PairRule;
+}
+
+const MAX_FORMALITY_GAP = 2;
+
+export function getOnlySeason({ item }: ItemProfile): Season | undefined {
+  return item.seasons.length === 1 ? item.seasons[0] : undefined;
+}
+
+function isSummerWithWinter(first: ItemProfile, second: ItemProfile): boolean {
+  return getOnlySeason(first) === 'summer' && getOnlySeason(second) === 'winter';
+}
+
+function haveCommonSeason({ item: first }: ItemProfile, { item: second }: ItemProfile): boolean {
+  if (first.seasons.length === 0 || second.seasons.length === 0) return true;
+  return first.seasons.some((season) => second.seasons.includes(season));
+}
+
+function isMulticolored({ item, hasPattern }: ItemProfile): boolean {
+  return hasPattern || item.colors.length > 2;
+}
+
+function isClothing(profile: ItemProfile): boolean {
+  return isBaseItem(profile) || isLayer(profile);
+}
+
+function isTooFormal(formal: ItemProfile, other: ItemProfile): boolean {
+  if (!formal.isFormalityKnown || !other.isFormalityKnown) return false;
+  const isGear = other.tags.athletic || (other.tags.weatherproof && other.slot === 'shoes');
+  if (isGear) return formal.formalityLevel >= 3;
+  if (formal.tags.partywear && (other.tags.rugged || other.formalityLevel === 1)) return true;
+  // Heels are also worn with jeans and a T-shirt.
+  if (formal.tags.heeled) return other.formalityLevel === 1 || other.tags.rugged === true;
+  return formal.formalityLevel - other.formalityLevel > MAX_FORMALITY_GAP;
+}
+
+function isTooWarm(warm: ItemProfile, other: ItemProfile): boolean {
+  if (warm.warmthLevel < 4 || other.warmthLevel > 1) return false;
+  if (warm.slot === 'shoes' && warm.tags.weatherproof) return false;
+  // A short skirt goes with a sweater or boots, and a light top goes under a jacket with boots.
+  const isAcceptedContrast = other.tags.skirt || (coversTorso(other) && warm.slot === 'shoes');
+  return warm.warmthLevel === 5 || !isAcceptedContrast;
+}
+
+function hasLayeringConflict(outer: ItemProfile, inner: ItemProfile): boolean {
+  if (outer.tags.tailored && inner.tags.bulky) return true;
+  if (outer.tags.needsCollar && coversTorso(inner)) return !inner.tags.collared;
+  if (inner.tags.suit && isLayer(outer)) return !outer.tags.longCoat;
+  return outer.slot === 'midLayer' && coversTorso(inner) && inner.warmthLevel >= 3;
+}
+
+function hasShapeConflict({ tags }: ItemProfile, other: ItemProfile): boolean {
+  if (tags.shorts) {
+    const isCityBoot = other.tags.boots && !other.tags.weatherproof;
+    const isOfficeShirt = other.item.templateId === 'dress-shirt';
+    const { tailored, longCoat, laceUpDressShoes } = other.tags;
+    return Boolean(isCityBoot || isOfficeShirt || tailored || longCoat || laceUpDressShoes);
+  }
+  if (tags.skirt) return other.formalityLevel === 1 && other.slot !== 'top';
+  return Boolean(tags.tallBoots && other.tags.looseLegs);
+}
+
+/** True for two garments in one accent color, or in one shade of denim. */
+function isColorRepeated(first: ItemProfile, second: ItemProfile): boolean {
+  if (first.mainColor !== second.mainColor || !isClothing(first) || !isClothing(second)) {
+    return false;
+  }
+  if (first.tags.denim && second.tags.denim) return true;
+  const isSportsSet = first.tags.athletic && second.tags.athletic;
+  return !isSportsSet && first.accentColor !== undefined && first.accentColor === first.mainColor;
+}
+
+function hasDirectedConflict(first: ItemProfile, second: ItemProfile): boolean {
+  return (
+    isTooFormal(first, second) ||
+    isTooWarm(first, second) ||
+    hasLayeringConflict(first, second) ||
+    hasShapeConflict(first, second) ||
+    isColorRepeated(first, second)
+  );
+}
+
+function hasStyleConflict(first: ItemProfile, second: ItemProfile): boolean {
+  return (
+    haveColorClash(first.accentColor, second.accentColor) ||
+    (isMulticolored(first) && isMulticolored(second)) ||
+    !haveCommonSeason(first, second) ||
+    hasDirectedConflict(first, second) ||
+    hasDirectedConflict(second, first)
+  );
+}
+
+export function createPairRules(excludedPairs: PairIndex): PairRules {
+  const isAllowedPair: PairRule = (first, second) =>
+    !haveSlotConflict(first.slot, second.slot) &&
+    !(first.hasPattern && second.hasPattern) &&
+    !isSummerWithWinter(first, second) &&
+    !isSummerWithWinter(second, first) &&
+    !hasPair(excludedPairs, first.item.id, second.item.id);
+  return {
+    isAllowedPair,
+    isMatchingPair: (first, second) =>
+      isAllowedPair(first, second) && !hasStyleConflict(first, second),
+  };
+}
+
+function scoreColors(first: ItemProfile, second: ItemProfile): number {
+  if (first.mainColor === undefined || second.mainColor === undefined) return 0;
+  if (first.mainColor === second.mainColor) {
+    if (isClothing(first) && isClothing(second)) return first.mainColor === 'black' ? -0.3 : -2;
+    // Shoes and a bag in one color tie an outfit together.
+    return isClothing(first) || isClothing(second) ? 0.2 : 0.8;
+  }
+  if (isColorNearMiss(first.mainColor, second.mainColor)) return -1;
+  return first.accentColor && second.accentColor ? -0.7 : 0;
+}
+
+/** Returns how well two items go together: 0 is neutral, and a negative score is worse. */
+export function scorePair(first: ItemProfile, second: ItemProfile): number {
+  if (hasStyleConflict(first, second)) return -5;
+  const formalityGap = Math.abs(first.formalityLevel - second.formalityLevel);
+  const gapPenalty = isBagOrAccessory(first) || isBagOrAccessory(second) ? 0.4 : 0.7;
+  return scoreColors(first, second) - (formalityGap >= MAX_FORMALITY_GAP ? gapPenalty : 0);
+}

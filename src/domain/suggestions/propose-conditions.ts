@@ -1,0 +1,30 @@
+import type { Season } from '../dates/season';
+import { isInSeason, type Item } from '../items/item';
+import { OCCASIONS, type Occasion } from '../outfits/outfit';
+import type { Climate } from '../packing/packing-list';
+import { getClothingSeason, SEASON_CLIMATES, suitsClimate } from './climate-rules';
+import { getItemProfile } from './item-profile';
+import { suitsDressCode } from './occasion-rules';
+
+/** Returns casual and the climate of `season`, unless `pinnedItems` call for others. */
+export function proposeConditions(
+  pinnedItems: readonly Item[],
+  season: Season,
+): { occasion: Occasion; climate: Climate } {
+  const profiles = pinnedItems.map(getItemProfile);
+  const climates: Climate[] = [SEASON_CLIMATES[season], 'mild', 'hot', 'cold'];
+  const suitableClimate = climates.find((climate) =>
+    profiles.every(
+      (profile) =>
+        suitsClimate(profile, climate) &&
+        isInSeason(profile.item, getClothingSeason(climate, season)),
+    ),
+  );
+  const suitableOccasion = OCCASIONS.find((occasion) =>
+    profiles.every((profile) => suitsDressCode(profile, occasion)),
+  );
+  return {
+    occasion: suitableOccasion ?? 'casual',
+    climate: suitableClimate ?? SEASON_CLIMATES[season],
+  };
+}

@@ -1,0 +1,161 @@
+import type { BodySlot } from '../flat-lay/body-slot';
+import type { Item } from '../items/item';
+import { getItemProfile, getProfileItems, isBaseItem } from './item-profile';
+import {
+  countRequiredOutfits,
+  createPackingOutfits,
+  getTripConditions,
+  type TripFields,
+} from './packing-outfits';
+import {
+  createRandomScorer,
+  filterClosestItems,
+  MISMATCH_WEIGHTS,
+  rankItems,
+  sortByScore,
+  type Pools,
+  type RankedItem,
+} from './rank-items';
+import {
+  createGainCounter,
+  scoreVersatility,
+  selectVersatileItems,
+  type SelectionGroup,
+} from './select-versatile-items';
+import { createDressCodeRule, suggestOutfit } from './suggest-outfit';
+import type { SuggestionContext } from './suggestion-context';
+
+const MAX_EXTRA_CANDIDATES_PER_SLOT = 15;
+
+/** Returns the number of items to pack for each slot, in the order in which they are chosen. */
+function calculateSlotCounts(trip: TripFields): [BodySlot, number][] {
+  const outfitCount = countRequiredOutfits(trip);
+  const isLongTrip = outfitCount >= 4;
+  return [
+    ['shoes', isLongTrip ? 2 : 1],
+    ['bottom', Math.floor(outfitCount / 3) + 1],
+    ['top', Math.floor(outfitCount / 2) + 1],
+    ['onePiece', isLongTrip ? 1 : 0],
+    ['outerwear', trip.climate === 'hot' ? 0 : 1],
+    ['midLayer', trip.climate === 'cold' ? 1 : 0],
+  ];
+}
+
+function rankUnpackedItems(
+  context: SuggestionContext,
+  trip: TripFields,
+  packedItems: readonly Item[],
+  seed: number,
+): Pools {
+  const packedItemSet = new Set(packedItems);
+  const candidates = context.candidates.filter(({ item }) => !packedItemSet.has(item));
+  const getRandomScore = createRandomScorer(seed);
+  return rankItems(
+    { ...context, candidates },
+    getTripConditions(trip),
+    (profile) => scoreVersatility(profile) + getRandomScore(),
+  );
+}
+
+function selectCoreItems(
+  context: SuggestionContext,
+  trip: TripFields,
+  packedItems: readonly Item[],
+  pools: Pools,
+): Item[] {
+  const pairRule = createDressCodeRule(context, getTripConditions(trip));
+  const profiles = packedItems.map(getItemProfile);
+
+  function createGroup([slot, count]: [BodySlot, number]): SelectionGroup {
+    const packedCount = profiles.filter((profile) => profile.slot === slot).length;
+    const suitableItems = pools[slot].filter(({ mismatch }) => mismatch === 0);
+    const isRequired = slot === 'shoes' || (slot === 'outerwear' && trip.climate === 'cold');
+    return isRequired && suitableItems.length === 0
+      ? { candidates: filterClosestItems(pools[slot]), count: 1 - packedCount }
+      : { candidates: suitableItems, count: count - packedCount };
+  }
+
+  // Layers are chosen last, to go with the clothes under them.
+  const slotCounts = calculateSlotCounts(trip);
+  const isLayerSlot = ([slot]: [BodySlot, number]): boolean =>
+    slot === 'outerwear' || slot === 'midLayer';
+  for (const stage of [
+    slotCounts.filter((entry) => !isLayerSlot(entry)),
+    slotCounts.filter(isLayerSlot),
+  ]) {
+    profiles.push(...selectVersatileItems(profiles, stage.map(createGroup), pairRule));
+  }
+  return getProfileItems(profiles);
+}
+
+/** Adds tops, bottoms and one-pieces that suit the climate until each day has an outfit. */
+function addItemsForOpenDays(
+  context: SuggestionContext,
+  trip: TripFields,
+  initialItems: readonly Item[],
+  pools: Pools,
+): Item[] {
+  const countOutfits = (items: readonly Item[]): number =>
+    createPackingOutfits(items, trip, context).dailyOutfits.length;
+  const isCandidate = ({ profile, mismatch }: RankedItem): boolean =>
+    mismatch < MISMATCH_WEIGHTS.climate && !initialItems.includes(profile.item);
+  const candidates = [pools.top, pools.bottom, pools.onePiece].flatMap((pool) =>
+    pool.filter(isCandidate).slice(0, MAX_EXTRA_CANDIDATES_PER_SLOT),
+  );
+
+  const items = [...initialItems];
+  let outfitCount = countOutfits(items);
+  for (const { profile } of sortByScore(candidates)) {
+    if (outfitCount === countRequiredOutfits(trip)) break;
+    const newOutfitCount = countOutfits([...items, profile.item]);
+    if (newOutfitCount > outfitCount) {
+      items.push(profile.item);
+      outfitCount = newOutfitCount;
+    }
+  }
+  return items;
+}
+
+/**
+ * Returns `packedItems` and the few available items that give each day of `trip` an outfit. It adds
+ * nothing when the closet cannot make an outfit.
+ */
+export function proposePackingItems(
+  context: SuggestionContext,
+  trip: TripFields,
+  packedItems: readonly Item[],
+  seed: number,
+): Item[] {
+  const pools = rankUnpackedItems(context, trip, packedItems, seed);
+  let items = selectCoreItems(context, trip, packedItems, pools);
+  if (createPackingOutfits(items, trip, context).dailyOutfits.length === 0) {
+    // Too little suits the trip, so the closest outfit is the starting point.
+    const request = { ...getTripConditions(trip), seed, pinnedItemIds: [], shownOutfits: [] };
+    items = [...new Set([...packedItems, ...(suggestOutfit(context, request)?.items ?? [])])];
+  }
+  items = addItemsForOpenDays(context, trip, items, pools);
+
+  const wornItems = createPackingOutfits(items, trip, context).dailyOutfits.flat();
+  return [...new Set([...packedItems, ...wornItems])];
+}
+
+/** Returns the available items of the same slot as `replacedItem`, the most useful first. */
+export function listPackingAlternatives(
+  context: SuggestionContext,
+  trip: TripFields,
+  items: readonly Item[],
+  replacedItem: Item,
+): Item[] {
+  const replacedProfile = getItemProfile(replacedItem);
+  const keptProfiles = items.map(getItemProfile).filter((profile) => profile !== replacedProfile);
+  const countGain = isBaseItem(replacedProfile)
+    ? createGainCounter(keptProfiles, context.isMatchingPair)
+    : () => 0;
+  const pool = rankUnpackedItems(context, trip, items, 0)[replacedProfile.slot];
+  return sortByScore(
+    pool.map(({ profile, mismatch, score }) => ({
+      profile,
+      score: score + (mismatch === 0 ? countGain(profile) : 0),
+    })),
+  ).map(({ profile }) => profile.item);
+}

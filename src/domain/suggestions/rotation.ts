@@ -1,0 +1,73 @@
+import { selectRecords } from '../wardrobe/records';
+import { getItemProfile, isBaseItem, type ItemProfile } from './item-profile';
+import { createPairIndex, hasPair } from './pair-index';
+import type { SuggestionContext } from './suggestion-context';
+
+/** An item is due again after this many days. */
+const MAX_IDLE_DAY_COUNT = 60;
+const MAX_IDLE_SCORE = 4;
+const SHOWN_ITEM_PENALTY = 3;
+/** The share of a shown item's penalty that remains after each further suggestion. */
+const SHOWN_PENALTY_DECAY = 0.85;
+const REPEATED_BASE_PENALTY = 3;
+const FAVORITE_BONUS = 0.2;
+/** Bounds the pairs that one wear entry adds to the index. */
+const MAX_INDEXED_BASE_ITEM_COUNT = 6;
+
+/** Steers suggestions away from what was worn or shown lately. */
+export interface Rotation {
+  scoreItem: (profile: ItemProfile) => number;
+  /** Penalizes a top and a bottom that were together lately. */
+  scoreBase: (profile: ItemProfile, outfit: readonly ItemProfile[]) => number;
+  /** Returns 0 for a new outfit, and otherwise more the later it was worn or shown. */
+  getRecency: (outfit: readonly ItemProfile[]) => number;
+}
+
+/** Outfits with the same base and shoes have the same key. */
+function createOutfitKey(outfit: readonly ItemProfile[]): string {
+  return outfit
+    .filter((profile) => isBaseItem(profile) || profile.slot === 'shoes')
+    .map((profile) => profile.item.id)
+    .sort()
+    .join(' ');
+}
+
+/** `shownOutfits` has the item ids of earlier suggestions, oldest first. */
+export function createRotation(
+  { items, idleDayCounts, wornOutfits }: SuggestionContext,
+  shownOutfits: readonly (readonly string[])[],
+): Rotation {
+  const outfits = [...wornOutfits, ...shownOutfits].map((itemIds) =>
+    selectRecords(items, itemIds).map(getItemProfile),
+  );
+  const recencyByKey = new Map(
+    outfits.map((outfit, index) => [createOutfitKey(outfit), index + 1]),
+  );
+  const basePairs = createPairIndex(
+    outfits.map((outfit) =>
+      outfit
+        .filter(isBaseItem)
+        .slice(0, MAX_INDEXED_BASE_ITEM_COUNT)
+        .map(({ item }) => item.id),
+    ),
+  );
+  const shownPenalties = new Map<string, number>();
+  shownOutfits.forEach((itemIds, index) => {
+    const penalty = SHOWN_ITEM_PENALTY * SHOWN_PENALTY_DECAY ** (shownOutfits.length - 1 - index);
+    for (const itemId of itemIds)
+      shownPenalties.set(itemId, (shownPenalties.get(itemId) ?? 0) + penalty);
+  });
+
+  return {
+    scoreItem({ item }) {
+      const idleDayCount = Math.max(idleDayCounts.get(item.id) ?? MAX_IDLE_DAY_COUNT, 0);
+      const idleScore = MAX_IDLE_SCORE * Math.sqrt(Math.min(idleDayCount / MAX_IDLE_DAY_COUNT, 1));
+      return idleScore + (item.favorite ? FAVORITE_BONUS : 0) - (shownPenalties.get(item.id) ?? 0);
+    },
+    scoreBase: (profile, outfit) =>
+      outfit.some(({ item }) => hasPair(basePairs, item.id, profile.item.id))
+        ? -REPEATED_BASE_PENALTY
+        : 0,
+    getRecency: (outfit) => recencyByKey.get(createOutfitKey(outfit)) ?? 0,
+  };
+}

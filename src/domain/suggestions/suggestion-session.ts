@@ -1,0 +1,114 @@
+import { countDaysBetween, type LocalDate } from '../dates/local-date';
+import type { Item } from '../items/item';
+import type { Occasion } from '../outfits/outfit';
+import { selectRecords } from '../wardrobe/records';
+import { getItemProfile } from './item-profile';
+import { proposeConditions } from './propose-conditions';
+import { canJoinOutfit } from './search-outfits';
+import { suggestOutfit, type SuggestionRequest } from './suggest-outfit';
+import { isAvailable, type SuggestionContext } from './suggestion-context';
+
+const MAX_SHOWN_OUTFIT_COUNT = 60;
+/** Keeps the seeds of one day's shuffles apart from those of the next day. */
+const SEEDS_PER_DAY = 1000;
+
+/** The state of one Ideas view or mixer: a request and its current suggestion. */
+export interface SuggestionSession extends SuggestionRequest {
+  occasion: Occasion;
+  /** Empty when the closet has no outfit for the request. */
+  itemIds: readonly string[];
+  isExactMatch: boolean;
+}
+
+function getItemIds(items: readonly Item[]): string[] {
+  return items.map((item) => item.id);
+}
+
+function runRequest(
+  context: SuggestionContext,
+  request: SuggestionRequest & { occasion: Occasion },
+  keptItemIds = request.pinnedItemIds,
+): SuggestionSession {
+  const suggestion = suggestOutfit(context, { ...request, pinnedItemIds: keptItemIds });
+  return {
+    ...request,
+    itemIds: getItemIds(suggestion?.items ?? []),
+    isExactMatch: suggestion?.isExactMatch ?? false,
+  };
+}
+
+/** Returns the first suggestion of `today`. */
+export function startSession(
+  context: SuggestionContext,
+  today: LocalDate,
+  pinnedItems: readonly Item[] = [],
+): SuggestionSession {
+  return runRequest(context, {
+    ...proposeConditions(pinnedItems, context.season),
+    seed: countDaysBetween('1970-01-01', today) * SEEDS_PER_DAY,
+    pinnedItemIds: getItemIds(pinnedItems),
+    shownOutfits: [],
+  });
+}
+
+/** Applies `changes` and moves on to the next suggestion. */
+export function shuffleSession(
+  context: SuggestionContext,
+  session: SuggestionSession,
+  changes: Partial<Pick<SuggestionSession, 'occasion' | 'climate' | 'pinnedItemIds'>> = {},
+): SuggestionSession {
+  return runRequest(context, {
+    ...session,
+    ...changes,
+    seed: session.seed + 1,
+    shownOutfits: [...session.shownOutfits, session.itemIds].slice(-MAX_SHOWN_OUTFIT_COUNT),
+  });
+}
+
+/** Replaces an item, which passes on its pin, or removes it when `replacementId` is null. */
+export function replaceSessionItem(
+  session: SuggestionSession,
+  itemId: string,
+  replacementId: string | null,
+): SuggestionSession {
+  const replaceId = (ids: readonly string[]): string[] =>
+    ids.flatMap((id) => (id === itemId ? (replacementId ?? []) : id));
+  return {
+    ...session,
+    itemIds: replaceId(session.itemIds),
+    pinnedItemIds: replaceId(session.pinnedItemIds),
+  };
+}
+
+/**
+ * Brings `session` in line with a changed wardrobe. The suggestion stays, except for items that are
+ * now deleted, unavailable or in an excluded pair. Of such a pair, a pinned item is the one kept.
+ */
+export function refreshSession(
+  context: SuggestionContext,
+  session: SuggestionSession,
+): SuggestionSession {
+  const pinnedItems = selectRecords(context.items, session.pinnedItemIds);
+  const availableItems = selectRecords(context.items, session.itemIds).filter(isAvailable);
+  const keptItems: Item[] = [];
+  for (const item of new Set([...pinnedItems, ...availableItems])) {
+    if (canJoinOutfit(getItemProfile(item), keptItems.map(getItemProfile), context.isAllowedPair)) {
+      keptItems.push(item);
+    }
+  }
+  const keptItemIds = getItemIds(keptItems);
+  const hasShoes = (profiles: SuggestionContext['candidates']): boolean =>
+    profiles.some(({ slot }) => slot === 'shoes');
+  const lacksShoes = !hasShoes(keptItems.map(getItemProfile)) && hasShoes(context.candidates);
+  const isIntact = session.itemIds.length > 0 && keptItemIds.length === session.itemIds.length;
+  if (isIntact && !lacksShoes) return session;
+
+  const request = {
+    ...session,
+    pinnedItemIds: session.pinnedItemIds.filter((id) => keptItemIds.includes(id)),
+  };
+  const repairedSession = runRequest(context, request, keptItemIds);
+  return repairedSession.isExactMatch && session.isExactMatch
+    ? repairedSession
+    : runRequest(context, request);
+}
