@@ -9,6 +9,7 @@ describe('formatElapsedTime', () => {
     [14, '2 weeks ago'],
     [60, '8 weeks ago'],
     [61, '2 months ago'],
+    [90, '3 months ago'],
     [364, '11 months ago'],
     [365, '1 year ago'],
   ])('formats %i elapsed days as "%s"', (dayCount, expectedText) => {

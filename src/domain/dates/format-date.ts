@@ -19,6 +19,6 @@ export function formatElapsedTime(date: LocalDate, today: LocalDate): string {
 export function formatDuration(dayCount: number): string {
   if (dayCount < 14) return formatCount(dayCount, 'day');
   if (dayCount < 61) return formatCount(Math.floor(dayCount / 7), 'week');
-  if (dayCount < 365) return formatCount(Math.floor((dayCount * 12) / 365), 'month');
+  if (dayCount < 365) return formatCount(Math.min(Math.floor(dayCount / 30), 11), 'month');
   return formatCount(Math.floor(dayCount / 365), 'year');
 }
