@@ -15,6 +15,7 @@ import {
   type FakeHaptics,
   type FakeOperatingSystem,
 } from './fake-system';
+import { fakeViewCapture } from './fake-view-capture';
 
 export interface FakeServices extends Services {
   database: FakeDatabase;
@@ -36,6 +37,7 @@ export async function createFakeServices(
     photoPicker: createFakePhotoPicker(),
     photoStore: createFakePhotoStore(fakeIdGenerator),
     fileTransfer: createFakeFileTransfer(),
+    viewCapture: fakeViewCapture,
     reminderScheduler: createFakeReminderScheduler(),
     haptics: createFakeHaptics(),
     clock: createFakeClock(now),

@@ -12,6 +12,7 @@ import {
 import { createFakeHaptics, createFakeOperatingSystem } from '../fakes/fake-system';
 import { createBrowserFileTransfer, createBrowserPhotoPicker } from './browser-files';
 import { createBrowserPhotoStore } from './browser-photo-store';
+import { browserViewCapture } from './browser-view-capture';
 import type { PreviewOptions } from './preview-options';
 
 const DATABASE_FILES_KEY = 'files';
@@ -72,6 +73,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Pr
       isWriteFailing,
     }),
     fileTransfer: createBrowserFileTransfer(isWriteFailing),
+    viewCapture: browserViewCapture,
     reminderScheduler,
     haptics: createFakeHaptics(),
     clock: createRunningClock(now),

@@ -8,6 +8,7 @@ import { deviceOperatingSystem } from './device-operating-system';
 import { devicePhotoPicker } from './device-photo-picker';
 import { createDevicePhotoStore } from './device-photo-store';
 import { deviceReminderScheduler } from './device-reminder-scheduler';
+import { deviceViewCapture } from './device-view-capture';
 
 export function createDeviceServices(): Services {
   return {
@@ -15,6 +16,7 @@ export function createDeviceServices(): Services {
     photoPicker: devicePhotoPicker,
     photoStore: createDevicePhotoStore(),
     fileTransfer: deviceFileTransfer,
+    viewCapture: deviceViewCapture,
     reminderScheduler: deviceReminderScheduler,
     haptics: deviceHaptics,
     clock: { getCurrentTime: () => new Date() },

@@ -6,6 +6,7 @@ import type { PhotoPicker } from './photo-picker';
 import type { PhotoStore } from './photo-store';
 import type { ReminderScheduler } from './reminder-scheduler';
 import type { Clock, Haptics, IdGenerator, OperatingSystem } from './system';
+import type { ViewCapture } from './view-capture';
 
 /** Everything that the app needs from the device. Each entry file builds one. */
 export interface Services {
@@ -13,6 +14,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
   fileTransfer: FileTransfer;
+  viewCapture: ViewCapture;
   reminderScheduler: ReminderScheduler;
   haptics: Haptics;
   clock: Clock;
