@@ -9,7 +9,6 @@ import {
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { Item, ItemFields } from './item';
-import type { AvailabilityStatus } from './item-attributes';
 
 export const ITEM_NOT_FOUND = rejectTransition(
   'itemNotFound',
@@ -54,13 +53,4 @@ export function toggleItemFavorite(
   context: TransitionContext,
 ): TransitionResult {
   return updateItems(wardrobe, [itemId], (item) => ({ favorite: !item.favorite }), context);
-}
-
-export function setItemAvailability(
-  wardrobe: Wardrobe,
-  itemId: string,
-  availabilityStatus: AvailabilityStatus,
-  context: TransitionContext,
-): TransitionResult {
-  return updateItems(wardrobe, [itemId], () => ({ availabilityStatus }), context);
 }

@@ -1,5 +1,5 @@
 import { buildContext, buildItem, buildWardrobe } from '../../../tests/support/builders';
-import { setItemAvailability } from './item-transitions';
+import { updateItems } from './item-transitions';
 import { finishLaundry, revertFinishLaundry } from './laundry';
 
 const context = buildContext();
@@ -28,7 +28,12 @@ it('rejects when no item is in the laundry', () => {
 
 it('reverts only the items whose status has not changed since', () => {
   const finished = finishLaundry(wardrobe, context);
-  const archived = setItemAvailability(finished.wardrobe, 'item-1', 'archived', context);
+  const archived = updateItems(
+    finished.wardrobe,
+    ['item-1'],
+    () => ({ availabilityStatus: 'archived' }),
+    context,
+  );
   const reverted = revertFinishLaundry(archived.wardrobe, finished.value, context);
   expect(getStatuses(reverted)).toEqual(['laundry', 'archived', 'storage', 'available']);
 });

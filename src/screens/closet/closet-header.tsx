@@ -11,17 +11,17 @@ import { ClosetViewSheet } from './closet-view-sheet';
 
 interface ClosetHeaderProps {
   subtitle?: string;
-  /** Hides the buttons that need items. */
-  isEmpty?: boolean;
+  /** Absent in an empty Closet, which has none of the buttons that need items. */
+  onStartSelection?: () => void;
 }
 
-export function ClosetHeader({ subtitle, isEmpty = false }: ClosetHeaderProps): ReactNode {
+export function ClosetHeader({ subtitle, onStartSelection }: ClosetHeaderProps): ReactNode {
   const router = useRouter();
   const [openSheet, setOpenSheet] = useState<'add' | 'view' | null>(null);
   return (
     <>
       <TabHeader title="Closet" subtitle={subtitle}>
-        {!isEmpty && (
+        {onStartSelection && (
           <>
             <IconButton
               icon={CalendarCheck}
@@ -43,7 +43,9 @@ export function ClosetHeader({ subtitle, isEmpty = false }: ClosetHeaderProps): 
         />
       </TabHeader>
       {openSheet === 'add' && <AddItemsSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'view' && <ClosetViewSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'view' && onStartSelection && (
+        <ClosetViewSheet onStartSelection={onStartSelection} onClose={() => setOpenSheet(null)} />
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { Item } from '../../domain/items/item';
 import { filterItems } from '../../domain/items/item-filter';
 import { sortItems } from '../../domain/items/sort-items';
 import { formatCount } from '../../domain/text/format-count';
+import { selectRecords } from '../../domain/wardrobe/records';
 import { closetFilterAtom } from '../../state/closet-filter';
 import { useViewPreference } from '../../state/view-preferences';
 import { activeItemsAtom, itemsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';
@@ -14,34 +15,54 @@ import { NoMatchingItems } from '../shared/item-filter/no-matching-items';
 import { ClosetGrid } from './closet-grid';
 import { ClosetHeader } from './closet-header';
 import { EmptyCloset } from './empty-closet';
+import { SelectionActions } from './selection/selection-actions';
+import { SelectionHeader } from './selection/selection-header';
+import { useItemSelection } from './selection/use-item-selection';
 
 export function ClosetScreen(): ReactNode {
   const items = useAtomValue(itemsAtom);
   const activeItems = useAtomValue(activeItemsAtom);
+  const { availabilityStatuses } = useAtomValue(closetFilterAtom);
+  const isArchiveOpen = items.length > 0 && availabilityStatuses.includes('archived');
+  if (activeItems.length > 0 || isArchiveOpen) return <FilledCloset items={items} />;
+  return (
+    <Screen>
+      <ClosetHeader />
+      <EmptyCloset archivedCount={items.length} />
+    </Screen>
+  );
+}
+
+function FilledCloset({ items }: { items: readonly Item[] }): ReactNode {
   const sortedItems = useSortedItems();
   const [filter, setFilter] = useAtom(closetFilterAtom);
   // The search field echoes each keystroke before the grid renders its result.
   const deferredFilter = useDeferredValue(filter);
   const matchingItems = filterItems(sortedItems, deferredFilter);
-
-  const isArchiveOpen = items.length > 0 && filter.availabilityStatuses.includes('archived');
-  if (activeItems.length === 0 && !isArchiveOpen) {
-    return (
-      <Screen>
-        <ClosetHeader isEmpty />
-        <EmptyCloset archivedCount={items.length} />
-      </Screen>
-    );
-  }
+  const selection = useItemSelection();
+  const { selectedItemIds, selectItems, exitSelection } = selection;
 
   return (
     <Screen>
-      <ClosetHeader subtitle={formatCount(matchingItems.length, 'item')} />
+      {selectedItemIds ? (
+        <SelectionHeader selection={selection} matchingItems={matchingItems} />
+      ) : (
+        <ClosetHeader
+          subtitle={formatCount(matchingItems.length, 'item')}
+          onStartSelection={() => selectItems([])}
+        />
+      )}
       <ItemFilterBar items={items} filter={filter} onChange={setFilter} />
       {matchingItems.length > 0 ? (
-        <ClosetGrid items={matchingItems} filter={deferredFilter} />
+        <ClosetGrid items={matchingItems} filter={deferredFilter} selection={selection} />
       ) : (
         <NoMatchingItems items={items} filter={deferredFilter} onChange={setFilter} />
+      )}
+      {selectedItemIds && (
+        <SelectionActions
+          items={selectRecords(items, [...selectedItemIds])}
+          onFinish={exitSelection}
+        />
       )}
     </Screen>
   );

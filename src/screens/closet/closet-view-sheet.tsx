@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactNode } from 'react';
@@ -5,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Chip, ChipGroup } from '../../components/controls/chip';
 import { FormField } from '../../components/forms/form-field';
 import { ListCard } from '../../components/layout/card';
-import { RadioRow } from '../../components/layout/list-row';
+import { ListRow, RadioRow } from '../../components/layout/list-row';
 import { Sheet } from '../../components/overlays/sheet';
 import { ITEM_SORT_LABELS, ITEM_SORT_ORDERS } from '../../domain/items/sort-items';
 import { useViewPreference } from '../../state/view-preferences';
@@ -15,7 +16,12 @@ const COLUMN_OPTIONS = [
   { count: 3, icon: Grid3x3 },
 ] as const;
 
-export function ClosetViewSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface ClosetViewSheetProps {
+  onStartSelection: () => void;
+  onClose: () => void;
+}
+
+export function ClosetViewSheet({ onStartSelection, onClose }: ClosetViewSheetProps): ReactNode {
   const [sortOrder, setSortOrder] = useViewPreference('closetSortOrder');
   const [columnCount, setColumnCount] = useViewPreference('closetColumnCount');
   return (
@@ -50,6 +56,17 @@ export function ClosetViewSheet({ onClose }: { onClose: () => void }): ReactNode
           ))}
         </ChipGroup>
       </FormField>
+      <ListCard>
+        <ListRow
+          icon={CircleCheck}
+          label="Select items"
+          description="Or touch and hold any item"
+          onPress={() => {
+            onClose();
+            onStartSelection();
+          }}
+        />
+      </ListCard>
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AvailabilityBadge } from '../../components/availability-badge';
+import { CheckMark } from '../../components/check-mark';
 import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
 import { ItemTile } from '../../components/item-tile';
@@ -21,13 +22,24 @@ interface ItemCardProps {
   item: Item;
   size: number;
   wearCount: number;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onToggleSelection: (itemId: string) => void;
 }
 
-export function ItemCard({ item, size, wearCount }: ItemCardProps): ReactNode {
+export function ItemCard({
+  item,
+  size,
+  wearCount,
+  isSelected,
+  onToggleSelection,
+}: ItemCardProps): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const { toggleFavorite } = useItemActions(item);
   const isCompact = size < MIN_LABELED_SIZE;
+  const isSelecting = isSelected !== undefined;
+  const toggleSelection = (): void => onToggleSelection(item.id);
   return (
     <View style={{ width: size }}>
       <ItemTile
@@ -35,26 +47,35 @@ export function ItemCard({ item, size, wearCount }: ItemCardProps): ReactNode {
         size={size}
         caption={formatWearCount(wearCount)}
         accessibilityHint={formatAvailabilityHint(item.availabilityStatus)}
-        onPress={() => router.navigate(`/items/${item.id}`)}
+        isChecked={isSelected}
+        onPress={isSelecting ? toggleSelection : () => router.navigate(`/items/${item.id}`)}
+        onLongPress={toggleSelection}
       >
         <AvailabilityBadge status={item.availabilityStatus} hasLabel={!isCompact} />
+        {isSelected === false && (
+          <View style={styles.emptyCheckMark}>
+            <CheckMark isChecked={false} />
+          </View>
+        )}
       </ItemTile>
-      <Touchable
-        role="checkbox"
-        aria-label={`Favorite ${item.name}`}
-        aria-checked={item.favorite}
-        onPress={toggleFavorite}
-        style={[styles.favoriteButton, isCompact && styles.compactFavoriteButton]}
-      >
-        <View style={[styles.heart, hasOpaquePhoto(item) && styles.heartOverPhoto]}>
-          <Icon
-            icon={Heart}
-            size={isCompact ? 16 : 19}
-            color={item.favorite ? 'accent' : 'textSecondary'}
-            isFilled={item.favorite}
-          />
-        </View>
-      </Touchable>
+      {!isSelecting && (
+        <Touchable
+          role="checkbox"
+          aria-label={`Favorite ${item.name}`}
+          aria-checked={item.favorite}
+          onPress={toggleFavorite}
+          style={[styles.favoriteButton, isCompact && styles.compactFavoriteButton]}
+        >
+          <View style={[styles.heart, hasOpaquePhoto(item) && styles.heartOverPhoto]}>
+            <Icon
+              icon={Heart}
+              size={isCompact ? 16 : 19}
+              color={item.favorite ? 'accent' : 'textSecondary'}
+              isFilled={item.favorite}
+            />
+          </View>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -71,5 +92,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compactFavoriteButton: { padding: 2 },
   heart: { padding: 6, borderRadius: RADII.pill },
+  emptyCheckMark: {
+    position: 'absolute',
+    top: 7,
+    right: 7,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
   heartOverPhoto: { backgroundColor: colors.surface },
 }));

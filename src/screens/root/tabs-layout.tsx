@@ -38,7 +38,13 @@ export function TabsLayout(): ReactNode {
   );
 }
 
-function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactNode {
+function TabBar({
+  state,
+  descriptors,
+  emitter,
+  navigateToTab,
+  insets,
+}: BottomTabBarProps): ReactNode {
   const styles = useStyles();
 
   function handleTabPress(name: string): void {
@@ -48,6 +54,10 @@ function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): R
     emitter.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigateToTab(target);
   }
+
+  // A screen hides the tab bar with the standard option `tabBarStyle: { display: 'none' }`.
+  const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
+  if (tabBarStyle && 'display' in tabBarStyle && tabBarStyle.display === 'none') return null;
 
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: Math.max(insets.bottom, 4) }]}>

@@ -2,35 +2,15 @@ import { useState, type ReactNode } from 'react';
 
 import { AVAILABILITY_ICONS } from '../../../components/availability-badge';
 import { Chip } from '../../../components/controls/chip';
-import { ListCard } from '../../../components/layout/card';
-import { RadioRow } from '../../../components/layout/list-row';
-import { Sheet } from '../../../components/overlays/sheet';
 import type { Item } from '../../../domain/items/item';
-import {
-  AVAILABILITY_LABELS,
-  AVAILABILITY_STATUSES,
-  type AvailabilityStatus,
-} from '../../../domain/items/item-attributes';
-import { useItemActions } from '../use-item-actions';
-
-const DESCRIPTIONS: Record<AvailabilityStatus, string> = {
-  available: 'Ready to wear',
-  laundry: 'Left out of ideas until laundry is done',
-  storage: 'Put away, and left out of ideas',
-  archived: 'Hidden from your closet, history kept',
-};
+import { AVAILABILITY_LABELS } from '../../../domain/items/item-attributes';
+import { AvailabilitySheet } from '../availability-sheet';
 
 /** Shows the item's availability and opens a sheet that changes it. */
 export function AvailabilityChip({ item }: { item: Item }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { setAvailability } = useItemActions(item);
+  const closeSheet = (): void => setIsSheetOpen(false);
   const currentStatus = item.availabilityStatus;
-
-  async function handleStatusPress(status: AvailabilityStatus): Promise<void> {
-    setIsSheetOpen(false);
-    if (status !== currentStatus) await setAvailability(status);
-  }
-
   return (
     <>
       <Chip
@@ -41,20 +21,7 @@ export function AvailabilityChip({ item }: { item: Item }): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title="Availability" onClose={() => setIsSheetOpen(false)}>
-          <ListCard>
-            {AVAILABILITY_STATUSES.map((status) => (
-              <RadioRow
-                key={status}
-                icon={AVAILABILITY_ICONS[status]}
-                label={AVAILABILITY_LABELS[status]}
-                description={DESCRIPTIONS[status]}
-                isSelected={status === currentStatus}
-                onPress={() => handleStatusPress(status)}
-              />
-            ))}
-          </ListCard>
-        </Sheet>
+        <AvailabilitySheet items={[item]} onFinish={closeSheet} onClose={closeSheet} />
       )}
     </>
   );

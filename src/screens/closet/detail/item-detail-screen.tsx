@@ -12,7 +12,7 @@ import type { Item } from '../../../domain/items/item';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { ItemOutfitsSection } from '../../shared/outfits/item-outfits-section';
 import { ItemWearSection } from '../../shared/wear/item-wear-section';
-import { DeleteItemSheet } from '../delete-item-sheet';
+import { DeleteItemsSheet } from '../delete-items-sheet';
 import { useRouteItem } from '../use-route-item';
 import { ItemDetailHeader } from './item-detail-header';
 import { ItemDetailsSection } from './item-details-section';
@@ -65,9 +65,9 @@ export function ItemDetailScreen(): ReactNode {
         </ListCard>
       </ScreenScrollView>
       {itemToDelete && (
-        <DeleteItemSheet
-          item={itemToDelete}
-          onRemove={goBack}
+        <DeleteItemsSheet
+          items={[itemToDelete]}
+          onFinish={goBack}
           onClose={() => setItemToDelete(null)}
         />
       )}

@@ -9,12 +9,12 @@ import { getItemLastWornOn } from '../../../domain/wear/wear-statistics';
 import { todayAtom } from '../../../state/app-store';
 import { wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { useWearActions } from '../../shared/use-wear-actions';
-import { useItemActions } from '../use-item-actions';
+import { useBulkEdit } from '../use-bulk-edit';
 
 /** Logs a wear, or brings an archived item back. */
 export function ItemPrimaryButton({ item }: { item: Item }): ReactNode {
   const { logWear } = useWearActions();
-  const { setAvailability } = useItemActions(item);
+  const commitEdit = useBulkEdit([item]);
   const lastWornOn = getItemLastWornOn(item, useAtomValue(wearStatisticsAtom));
   const isWornToday = lastWornOn === useAtomValue(todayAtom);
 
@@ -23,7 +23,7 @@ export function ItemPrimaryButton({ item }: { item: Item }): ReactNode {
       <Button
         icon={ArchiveRestore}
         label="Return to closet"
-        onPress={() => setAvailability('available')}
+        onPress={() => commitEdit({ fieldName: 'availabilityStatus', value: 'available' })}
       />
     );
   }

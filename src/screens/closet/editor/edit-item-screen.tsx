@@ -9,7 +9,7 @@ import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import type { Item } from '../../../domain/items/item';
 import { saveEditedItem } from '../../../domain/items/save-item';
 import { NotFoundScreen } from '../../shared/not-found-screen';
-import { DeleteItemSheet } from '../delete-item-sheet';
+import { DeleteItemsSheet } from '../delete-items-sheet';
 import { useRouteItem } from '../use-route-item';
 import { ItemFormFields } from './item-form-fields';
 import { useItemEditor } from './use-item-editor';
@@ -61,9 +61,9 @@ function EditItemForm({ originalItem }: { originalItem: Item }): ReactNode {
         <ItemFormFields editor={editor} savedItem={originalItem} />
       </ScreenScrollView>
       {isDeleteSheetOpen && (
-        <DeleteItemSheet
-          item={originalItem}
-          onRemove={handleRemove}
+        <DeleteItemsSheet
+          items={[originalItem]}
+          onFinish={handleRemove}
           onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}

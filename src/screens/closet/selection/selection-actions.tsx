@@ -1,0 +1,155 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import Layers from 'lucide-react-native/icons/layers';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import SunSnow from 'lucide-react-native/icons/sun-snow';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import WashingMachine from 'lucide-react-native/icons/washing-machine';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BottomPanel } from '../../../components/layout/bottom-panel';
+import { ActionSheet } from '../../../components/overlays/action-sheet';
+import { isArchived, type Item } from '../../../domain/items/item';
+import { MAX_OUTFIT_ITEM_COUNT } from '../../../domain/outfits/outfit';
+import { TOO_MANY_ITEMS } from '../../../domain/outfits/outfit-transitions';
+import { outfitsAtom } from '../../../state/wardrobe-atoms';
+import { useWearActions } from '../../shared/use-wear-actions';
+import { AvailabilitySheet } from '../availability-sheet';
+import { DeleteItemsSheet } from '../delete-items-sheet';
+import { useBulkEdit } from '../use-bulk-edit';
+import { AddToCapsuleSheet, AddToOutfitSheet, AddToPackingListSheet } from './add-to-sheets';
+import { SeasonsSheet } from './seasons-sheet';
+import { TagsSheet } from './tags-sheet';
+import { ToolbarButton } from './toolbar-button';
+
+type SheetName =
+  | 'editMenu'
+  | 'seasons'
+  | 'tags'
+  | 'status'
+  | 'addMenu'
+  | 'outfit'
+  | 'capsule'
+  | 'packingList'
+  | 'delete';
+
+interface SelectionActionsProps {
+  items: readonly Item[];
+  /** Exits selection mode. Seasons, tags and favorite keep the selection for a further edit. */
+  onFinish: () => void;
+}
+
+/** The toolbar of selection mode and the sheets that it opens. */
+export function SelectionActions({ items, onFinish }: SelectionActionsProps): ReactNode {
+  const router = useRouter();
+  const hasOutfits = useAtomValue(outfitsAtom).length > 0;
+  const { logWear } = useWearActions();
+  const commitEdit = useBulkEdit(items);
+  const [sheetName, openSheet] = useState<SheetName | null>(null);
+  const onClose = (): void => openSheet(null);
+  const sheetProps = { items, onClose, onFinish };
+
+  const itemIds = items.map(({ id }) => id);
+  const isEmpty = items.length === 0;
+  const isUnwearable = isEmpty || items.some(isArchived);
+  const areAllFavorites = !isEmpty && items.every((item) => item.favorite);
+  const exceedsOutfitLimit = items.length > MAX_OUTFIT_ITEM_COUNT;
+
+  async function handleWornPress(): Promise<void> {
+    if (await logWear({ itemIds })) onFinish();
+  }
+
+  function handleNewOutfitPress(): void {
+    onFinish();
+    router.navigate(`/outfits/new?itemIds=${itemIds.join()}`);
+  }
+
+  const editActions = [
+    { icon: SunSnow, label: 'Set seasons', onPress: () => openSheet('seasons') },
+    { icon: Tag, label: 'Set tags', onPress: () => openSheet('tags') },
+    {
+      icon: WashingMachine,
+      label: 'Set status',
+      description: 'Available, laundry, storage or archived',
+      onPress: () => openSheet('status'),
+    },
+  ];
+  const addActions = [
+    {
+      icon: Plus,
+      label: 'A new outfit',
+      description: exceedsOutfitLimit ? TOO_MANY_ITEMS.message : undefined,
+      isDisabled: exceedsOutfitLimit,
+      onPress: handleNewOutfitPress,
+    },
+    {
+      icon: Layers,
+      label: 'A saved outfit',
+      isDisabled: exceedsOutfitLimit || !hasOutfits,
+      onPress: () => openSheet('outfit'),
+    },
+    { icon: LayoutGrid, label: 'A capsule', onPress: () => openSheet('capsule') },
+    { icon: Luggage, label: 'A trip', onPress: () => openSheet('packingList') },
+  ];
+  return (
+    <>
+      <BottomPanel role="toolbar" style={styles.toolbar}>
+        <ToolbarButton
+          icon={Pencil}
+          label="Edit"
+          isDisabled={isEmpty}
+          onPress={() => openSheet('editMenu')}
+        />
+        <ToolbarButton
+          icon={areAllFavorites ? HeartOff : Heart}
+          label={areAllFavorites ? 'Unfavorite' : 'Favorite'}
+          isDisabled={isEmpty}
+          onPress={() => commitEdit({ fieldName: 'favorite', value: !areAllFavorites })}
+        />
+        <ToolbarButton
+          icon={CopyPlus}
+          label="Add to"
+          isDisabled={isUnwearable}
+          onPress={() => openSheet('addMenu')}
+        />
+        <ToolbarButton
+          icon={CalendarCheck}
+          label="Worn today"
+          isDisabled={isUnwearable}
+          onPress={handleWornPress}
+        />
+        <ToolbarButton
+          icon={Trash}
+          label="Delete"
+          color="error"
+          isDisabled={isEmpty}
+          onPress={() => openSheet('delete')}
+        />
+      </BottomPanel>
+      {sheetName === 'editMenu' && (
+        <ActionSheet title="Edit selected" actions={editActions} onClose={onClose} />
+      )}
+      {sheetName === 'seasons' && <SeasonsSheet {...sheetProps} onFinish={onClose} />}
+      {sheetName === 'tags' && <TagsSheet {...sheetProps} onFinish={onClose} />}
+      {sheetName === 'status' && <AvailabilitySheet {...sheetProps} />}
+      {sheetName === 'addMenu' && (
+        <ActionSheet title="Add to" actions={addActions} onClose={onClose} />
+      )}
+      {sheetName === 'outfit' && <AddToOutfitSheet {...sheetProps} />}
+      {sheetName === 'capsule' && <AddToCapsuleSheet {...sheetProps} />}
+      {sheetName === 'packingList' && <AddToPackingListSheet {...sheetProps} />}
+      {sheetName === 'delete' && <DeleteItemsSheet {...sheetProps} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', paddingHorizontal: 8 } });
