@@ -14,6 +14,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: LucideIcon;
+  /** A decorative element before the label. */
+  leading?: ReactNode;
   accessibilityLabel?: string;
 }
 
@@ -23,6 +25,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   icon,
+  leading,
   accessibilityLabel,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -37,6 +40,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon icon={icon} size={16} color={contentColor} />}
+        {leading}
         <AppText variant="smallMedium" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>

@@ -1,30 +1,95 @@
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useStore } from 'jotai';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
+import { ChipGroup } from '../../../components/controls/chip';
+import { ColorChip } from '../../../components/controls/color-chip';
 import { ColorField } from '../../../components/forms/color-field';
+import { FormField } from '../../../components/forms/form-field';
 import type { ColorKey } from '../../../domain/colors/palette';
-import { itemSchema } from '../../../domain/items/item';
+import { itemSchema, type Item } from '../../../domain/items/item';
 import { changeColors } from '../../../domain/items/item-form-changes';
+import { detectPhotoColors } from '../../../state/detect-photo-colors';
 import { useAppActions } from '../../../state/use-app-actions';
 import type { ItemEditor } from './use-item-editor';
 
-export function ItemColorsField({ editor }: { editor: ItemEditor }): ReactNode {
-  const { showToast } = useAppActions();
-  const { value } = useController({ control: editor.control, name: 'colors' }).field;
+/** Detects the colors of `fileName`, and calls `onDetect` once with the best one. */
+function useDetectedColors(
+  fileName: string | null,
+  onDetect: (colorKey: ColorKey) => void,
+): ColorKey[] {
+  const store = useStore();
+  const [detection, setDetection] = useState<{ fileName: string; colorKeys: ColorKey[] }>();
+  const handleDetection = useEffectEvent(onDetect);
 
-  function handleChange(colors: ColorKey[]): void {
-    const { issues } = v.safeParse(itemSchema.entries.colors, colors);
+  useEffect(() => {
+    if (fileName === null) return undefined;
+    let isCurrent = true;
+    void detectPhotoColors(store, fileName).then((colorKeys) => {
+      if (!isCurrent) return;
+      setDetection({ fileName, colorKeys });
+      if (colorKeys[0]) handleDetection(colorKeys[0]);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [store, fileName]);
+
+  return detection?.fileName === fileName ? detection.colorKeys : [];
+}
+
+interface ItemColorsFieldProps {
+  editor: ItemEditor;
+  /** Its photo is not new, so no colors are detected in it. */
+  savedItem?: Item;
+}
+
+export function ItemColorsField({ editor, savedItem }: ItemColorsFieldProps): ReactNode {
+  const { showToast } = useAppActions();
+  const [colors, photoFileName] = useWatch({
+    control: editor.control,
+    name: ['colors', 'photoFileName'],
+  });
+  // True while `colors` holds a detected color that the user has not touched.
+  const isPreselected = useRef(false);
+  const newFileName = photoFileName === savedItem?.photoFileName ? null : photoFileName;
+
+  const detectedColors = useDetectedColors(newFileName, (colorKey) => {
+    if (colors.length > 0 && !isPreselected.current) return;
+    isPreselected.current = true;
+    editor.updateValues((values) => changeColors(values, [colorKey]));
+  });
+
+  function handleChange(newColors: ColorKey[]): void {
+    isPreselected.current = false;
+    const { issues } = v.safeParse(itemSchema.entries.colors, newColors);
     if (issues) showToast({ message: issues[0].message });
-    else editor.updateValues((values) => changeColors(values, colors));
+    else editor.updateValues((values) => changeColors(values, newColors));
   }
 
   return (
-    <ColorField
-      label="Colors"
-      hint="Choose the main color first"
-      values={value}
-      onChange={handleChange}
-    />
+    <>
+      {detectedColors.length > 0 && (
+        <FormField label="Main color in your photo">
+          <ChipGroup>
+            {detectedColors.map((colorKey) => (
+              <ColorChip
+                key={colorKey}
+                colorKey={colorKey}
+                isSelected={colorKey === colors[0]}
+                onPress={() => handleChange([...new Set([colorKey, ...colors.slice(1)])])}
+              />
+            ))}
+          </ChipGroup>
+        </FormField>
+      )}
+      <ColorField
+        label="Colors"
+        hint="Choose the main color first"
+        values={colors}
+        onChange={handleChange}
+      />
+    </>
   );
 }

@@ -41,7 +41,7 @@ export function ItemFormFields({ editor, savedItem }: ItemFormFieldsProps): Reac
         selectTextOnFocus={!savedItem}
         enterKeyHint="done"
       />
-      <ItemColorsField editor={editor} />
+      <ItemColorsField editor={editor} savedItem={savedItem} />
       <ListCard>
         <GarmentTypeField editor={editor} />
       </ListCard>
