@@ -3,12 +3,15 @@ import { View } from 'react-native';
 
 import { AppText } from './app-text';
 import { Touchable } from './controls/touchable';
+import { CountBadge } from './count-badge';
 import type { ArtworkGarment } from './garment-artwork';
 import { GarmentIllustration } from './garment-illustration';
 import { createThemedStyles } from './theme/theme';
 import { RADII } from './theme/tokens';
 
 const ILLUSTRATION_FRACTION = 0.82;
+/** A smaller tile has a smaller label. */
+const MIN_FULL_LABEL_SIZE = 85;
 /** Keeps "T-shirt" on one line. */
 const NON_BREAKING_HYPHEN = '\u2011';
 
@@ -19,6 +22,8 @@ export interface IllustrationTileProps {
   onPress: () => unknown;
   /** When defined, the tile is a radio button. */
   isSelected?: boolean;
+  /** The number of items already added from this tile. */
+  badgeCount?: number;
 }
 
 /** A pressable illustration above a centered label. */
@@ -28,20 +33,27 @@ export function IllustrationTile({
   size,
   onPress,
   isSelected,
+  badgeCount = 0,
 }: IllustrationTileProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={label}
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} added` : label}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.tile, { width: size }]}
     >
       <View style={[styles.frame, { height: size }, isSelected && styles.selectedFrame]}>
         <GarmentIllustration {...garment} size={size * ILLUSTRATION_FRACTION} />
+        {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
       </View>
-      <AppText variant="smallMedium" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant={size < MIN_FULL_LABEL_SIZE ? 'captionMedium' : 'smallMedium'}
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+      >
         {label.replace('T-', `T${NON_BREAKING_HYPHEN}`)}
       </AppText>
     </Touchable>
@@ -58,5 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.imageBackground,
     backgroundColor: colors.imageBackground,
   },
+  badge: { position: 'absolute', top: 4, right: 4 },
   selectedFrame: { borderColor: colors.textPrimary },
 }));

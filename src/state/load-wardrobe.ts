@@ -15,6 +15,7 @@ import {
 import { reloadBackupStatus } from './backup-status';
 import { closetFilterAtom } from './closet-filter';
 import { enqueueDatabaseTask } from './database-queue';
+import { reloadPhotoBatch } from './photo-batch';
 import { dismissAllToasts } from './toasts';
 
 /**
@@ -34,6 +35,7 @@ export async function reloadWardrobe(store: AppStore): Promise<ParsedWardrobe | 
     );
     const parsed = parseRecordRows(await readRecordRows(connection), defaultSettings);
     await reloadBackupStatus(store);
+    await reloadPhotoBatch(store, connection);
     store.set(committedWardrobeAtom, parsed.wardrobe);
     store.set(loadCountAtom, (loadCount) => loadCount + 1);
     store.set(loadStateAtom, { status: 'loaded', invalidRecordCount: parsed.invalidRecordCount });

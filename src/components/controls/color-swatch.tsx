@@ -20,7 +20,7 @@ interface ColorSwatchProps {
   colorKey: ColorKey;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio';
+  role?: 'checkbox' | 'radio' | 'button';
 }
 
 export function ColorSwatch({
@@ -34,7 +34,7 @@ export function ColorSwatch({
     <Touchable
       role={role}
       aria-label={PALETTE[colorKey].label}
-      aria-checked={isSelected}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={[styles.ring, isSelected && styles.selectedRing]}
     >

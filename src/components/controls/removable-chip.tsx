@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ interface RemovableChipProps {
   label: string;
   accessibilityLabel: string;
   onRemove: () => void;
+  icon?: LucideIcon;
 }
 
 /** An applied value, such as a filter or a tag. Pressing it removes the value. */
@@ -19,6 +21,7 @@ export function RemovableChip({
   label,
   accessibilityLabel,
   onRemove,
+  icon = X,
 }: RemovableChipProps): ReactNode {
   const styles = useStyles();
   return (
@@ -27,7 +30,7 @@ export function RemovableChip({
         <AppText variant="smallMedium" color="accent" numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
-        <Icon icon={X} size={14} color="accent" />
+        <Icon icon={icon} size={14} color="accent" />
       </View>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { atom, useAtom, useAtomValue, useStore } from 'jotai';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WashingMachine from 'lucide-react-native/icons/washing-machine';
 import type { ReactNode } from 'react';
@@ -11,8 +12,10 @@ import { GRID_GAP } from '../../components/theme/tokens';
 import { finishLaundry, isInLaundry, revertFinishLaundry } from '../../domain/items/laundry';
 import { formatCount } from '../../domain/text/format-count';
 import { backupPromptMessageAtom, dismissBackupPrompt } from '../../state/backup-status';
+import { batchPhotosAtom } from '../../state/photo-batch';
 import { useAppActions } from '../../state/use-app-actions';
 import { invalidRecordCountAtom, itemsAtom } from '../../state/wardrobe-atoms';
+import { useOpenAddRoute } from './use-open-add-route';
 
 /** Lasts until the next launch. */
 const isInvalidRecordBannerDismissedAtom = atom(false);
@@ -22,6 +25,7 @@ export function ClosetBanners(): ReactNode {
   return (
     <>
       <InvalidRecordBanner />
+      <PhotoBatchBanner />
       <BackupBanner />
       <LaundryBanner />
     </>
@@ -39,6 +43,21 @@ function InvalidRecordBanner(): ReactNode {
         tone="error"
         message={`Skipped ${formatCount(invalidRecordCount, 'saved record')} that couldn't be read. Nothing was deleted.`}
         onDismiss={() => setIsDismissed(true)}
+      />
+    </View>
+  );
+}
+
+function PhotoBatchBanner(): ReactNode {
+  const openAddRoute = useOpenAddRoute();
+  const photoCount = useAtomValue(batchPhotosAtom).length;
+  if (photoCount === 0) return null;
+  return (
+    <View style={styles.banner}>
+      <Banner
+        icon={Images}
+        message={`${formatCount(photoCount, 'photo')} to review`}
+        action={{ label: 'Continue', onPress: () => openAddRoute('/items/photo-batch') }}
       />
     </View>
   );

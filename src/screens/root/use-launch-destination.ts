@@ -4,12 +4,14 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { getServices, type AppStore } from '../../state/app-store';
 import { recoverCameraDraft } from '../../state/camera-draft';
+import { recoverBatchPick } from '../../state/photo-batch';
 
-/** A camera draft takes precedence over a reminder tap, because it holds unsaved work. */
+/** An interrupted pick takes precedence over a reminder tap, because it holds unsaved work. */
 async function resolveLaunchDestination(store: AppStore): Promise<Href | null> {
   const wasReminderTapped = await getServices(store)
     .reminderScheduler.consumeLaunchTap()
     .catch(() => false);
+  if (await recoverBatchPick(store)) return '/items/photo-batch';
   const draft = await recoverCameraDraft(store);
   if (draft) {
     const pathname = draft.itemId === null ? '/items/new' : `/items/${draft.itemId}/edit`;
@@ -19,8 +21,8 @@ async function resolveLaunchDestination(store: AppStore): Promise<Href | null> {
 }
 
 /**
- * At launch, reopens the item editor when the app was destroyed during a photo pick, or opens
- * today's wear log when a tap on the reminder started the app.
+ * At launch, reopens the photo batch or the item editor when the app was destroyed during a photo
+ * pick, or opens today's wear log when a tap on the reminder started the app.
  */
 export function useLaunchDestination(): void {
   const store = useStore();

@@ -7,13 +7,19 @@ import { CATEGORY_LABELS, type Category } from '../../../domain/items/category';
 
 interface CategoryChipsProps {
   options: readonly Category[];
-  /** Empty selects "All". */
+  /** Empty selects the first chip, which has `defaultLabel`. */
   values: readonly Category[];
   onChange: (values: Category[]) => void;
+  defaultLabel?: string;
 }
 
 /** Centers the first selected chip, because another screen can select one that is out of view. */
-export function CategoryChips({ options, values, onChange }: CategoryChipsProps): ReactNode {
+export function CategoryChips({
+  options,
+  values,
+  onChange,
+  defaultLabel = 'All',
+}: CategoryChipsProps): ReactNode {
   const rowRef = useRef<ScrollViewInstance>(null);
   const { width } = useWindowDimensions();
   const { animationDuration } = useTheme();
@@ -29,7 +35,7 @@ export function CategoryChips({ options, values, onChange }: CategoryChipsProps)
     <ChipRow ref={rowRef}>
       <Chip
         role="radio"
-        label="All"
+        label={defaultLabel}
         isSelected={values.length === 0}
         onPress={() => onChange([])}
       />

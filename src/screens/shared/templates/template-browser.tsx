@@ -1,16 +1,13 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '../../../components/controls/search-field';
-import { IconArtwork } from '../../../components/icon-artwork';
-import { EmptyState } from '../../../components/layout/empty-state';
-import { ScreenScrollView } from '../../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { CATEGORIES, type Category } from '../../../domain/items/category';
 import { searchTemplates } from '../../../domain/templates/search-templates';
 import type { Template } from '../../../domain/templates/template';
 import { CategoryChips } from '../item-filter/category-chips';
+import { NoMatchingTemplates } from './no-matching-templates';
 import { TemplateGrid } from './template-grid';
 
 interface TemplateBrowserProps {
@@ -45,14 +42,7 @@ export function TemplateBrowser({ initialCategory, renderTile }: TemplateBrowser
       {templates.length > 0 ? (
         <TemplateGrid templates={templates} renderTile={renderTile} />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            artwork={<IconArtwork icon={SearchX} />}
-            title="No garments match"
-            message="Try another word, or pick the closest shape and give it your own name."
-            action={{ label: 'Show all garments', onPress: () => handleQueryChange('') }}
-          />
-        </ScreenScrollView>
+        <NoMatchingTemplates onClearSearch={() => handleQueryChange('')} />
       )}
     </>
   );

@@ -1,0 +1,1 @@
+export { AddPhotosScreen as default } from '../../../screens/intake/add-photos/add-photos-screen';

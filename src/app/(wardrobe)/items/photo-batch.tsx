@@ -1,0 +1,1 @@
+export { PhotoBatchScreen as default } from '../../../screens/intake/photo-batch/photo-batch-screen';

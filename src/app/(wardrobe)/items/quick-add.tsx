@@ -1,0 +1,1 @@
+export { QuickAddScreen as default } from '../../../screens/intake/quick-add/quick-add-screen';

@@ -1,0 +1,97 @@
+import { useAtomValue } from 'jotai';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+
+import { IconButton } from '../../../components/controls/icon-button';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { useGoBack } from '../../../components/use-go-back';
+import { listItemsWithoutPhoto } from '../../../domain/intake/photo-review';
+import { selectRecords } from '../../../domain/wardrobe/records';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
+import { SingleItemPickerSheet } from '../../shared/item-picker/item-picker-sheet';
+import { PhotoStackArtwork } from '../photo-stack-artwork';
+import { PhotoSummary } from '../photo-summary';
+import { StepHeader } from '../step-header';
+import { PhotoStep } from './photo-step';
+
+/** The steps are derived from the wardrobe, so undoing a photo returns to its item. */
+export function AddPhotosScreen(): ReactNode {
+  const goBack = useGoBack();
+  const items = useAtomValue(itemsAtom);
+  const [skippedIds, setSkippedIds] = useState<ReadonlySet<string>>(new Set());
+  const [savedIds, setSavedIds] = useState<ReadonlySet<string>>(new Set());
+  const [chosenItemId, setChosenItemId] = useState<string>();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const itemsWithoutPhoto = listItemsWithoutPhoto(items);
+  const remainingItems = itemsWithoutPhoto.filter(
+    ({ id }) => !skippedIds.has(id) || id === chosenItemId,
+  );
+  const savedItems = selectRecords(items, [...savedIds]).filter(
+    ({ photoFileName }) => photoFileName !== null,
+  );
+  const item = remainingItems.find(({ id }) => id === chosenItemId) ?? remainingItems[0];
+  const totalCount = savedItems.length + itemsWithoutPhoto.length;
+
+  if (item) {
+    const header = (
+      <StepHeader
+        noun="Item"
+        completedCount={totalCount - remainingItems.length}
+        totalCount={totalCount}
+      >
+        <IconButton icon={Search} label="Choose an item" onPress={() => setIsPickerOpen(true)} />
+      </StepHeader>
+    );
+    return (
+      <>
+        <PhotoStep
+          header={header}
+          item={item}
+          nextItems={remainingItems.filter((nextItem) => nextItem !== item)}
+          onSave={() => setSavedIds((itemIds) => new Set(itemIds).add(item.id))}
+          onSkip={() => {
+            setSkippedIds((itemIds) => new Set(itemIds).add(item.id));
+            setChosenItemId(undefined);
+          }}
+        />
+        {isPickerOpen && (
+          <SingleItemPickerSheet
+            title="Items without a photo"
+            items={itemsWithoutPhoto}
+            selectedItemId={item.id}
+            onSelect={({ id }) => {
+              setChosenItemId(id);
+              setIsPickerOpen(false);
+            }}
+            onClose={() => setIsPickerOpen(false)}
+          />
+        )}
+      </>
+    );
+  }
+
+  const hasSkippedItems = itemsWithoutPhoto.length > 0;
+  const revisitAction = hasSkippedItems
+    ? { label: 'Back to skipped', onPress: () => setSkippedIds(new Set()) }
+    : undefined;
+  if (savedItems.length > 0) {
+    return <PhotoSummary items={savedItems} secondaryAction={revisitAction} />;
+  }
+  return (
+    <Screen>
+      <NavigationHeader title="Add photos" backButton="close" />
+      <ScreenScrollView>
+        <EmptyState
+          artwork={<PhotoStackArtwork />}
+          title={hasSkippedItems ? 'That was the last one' : 'No photos missing'}
+          message="Items without a photo wait here, and keep their drawing until they get one."
+          action={{ label: 'Done', onPress: goBack }}
+          secondaryAction={revisitAction}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

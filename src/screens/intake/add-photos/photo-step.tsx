@@ -1,0 +1,106 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
+import { Chip } from '../../../components/controls/chip';
+import { ItemThumbnail } from '../../../components/item-thumbnail';
+import { ItemThumbnailRow } from '../../../components/item-thumbnail-row';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { formatColors } from '../../../domain/items/format-item';
+import type { Item } from '../../../domain/items/item';
+import { usePhotoPicker, type PhotoSource } from '../../shared/photos/use-photo-picker';
+import { useSaveItemPhoto } from '../../shared/photos/use-save-item-photo';
+
+const IMAGE_HEIGHT_FRACTION = 0.42;
+
+interface PhotoStepProps {
+  header: ReactNode;
+  item: Item;
+  nextItems: readonly Item[];
+  onSave: () => void;
+  onSkip: () => void;
+}
+
+export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStepProps): ReactNode {
+  const imageSize = Math.min(
+    useColumnWidth(1),
+    useWindowDimensions().height * IMAGE_HEIGHT_FRACTION,
+  );
+  const saveItemPhoto = useSaveItemPhoto();
+  const { pickPhoto, isWritingPhoto, permissionSheet } = usePhotoPicker(() => ({
+    itemId: item.id,
+    formValues: null,
+  }));
+  const [isCommitting, setIsCommitting] = useState(false);
+  const isSaving = isWritingPhoto || isCommitting;
+  const description = [formatColors(item.colors), item.brand].filter(Boolean).join(' · ');
+
+  async function addPhoto(source: PhotoSource): Promise<void> {
+    if (isSaving) return;
+    const fileName = await pickPhoto(source);
+    if (fileName === null) return;
+    setIsCommitting(true);
+    if (await saveItemPhoto(item, fileName)) onSave();
+    setIsCommitting(false);
+  }
+
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        label="Skip"
+        variant="secondary"
+        isDisabled={isSaving}
+        onPress={onSkip}
+        style={styles.skipButton}
+      />
+      <Button
+        icon={Camera}
+        label={isSaving ? 'Saving photo' : 'Take photo'}
+        isDisabled={isSaving}
+        onPress={() => addPhoto('camera')}
+        style={styles.cameraButton}
+      />
+    </View>
+  );
+  return (
+    <Screen footer={footer}>
+      {header}
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <View style={styles.item}>
+          <ItemThumbnail item={item} size={imageSize} />
+          <View>
+            <AppText role="heading" variant="title" align="center">
+              {item.name}
+            </AppText>
+            {description !== '' && (
+              <AppText variant="small" color="textSecondary" align="center">
+                {description}
+              </AppText>
+            )}
+          </View>
+          <Chip icon={Images} label="Choose from library" onPress={() => addPhoto('library')} />
+        </View>
+        {nextItems.length > 0 && (
+          <View aria-hidden style={styles.nextItems}>
+            <AppText variant="smallStrong">Up next</AppText>
+            <ItemThumbnailRow items={nextItems} />
+          </View>
+        )}
+      </ScreenScrollView>
+      {permissionSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, paddingBottom: 8 },
+  item: { flexGrow: 1, alignItems: 'center', gap: 12 },
+  nextItems: { gap: 8 },
+  buttons: { flexDirection: 'row', gap: 8 },
+  skipButton: { minWidth: 96 },
+  cameraButton: { flex: 1 },
+});

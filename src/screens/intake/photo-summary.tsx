@@ -1,0 +1,75 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { Button, type ButtonProps } from '../../components/controls/button';
+import { ItemTile } from '../../components/item-tile';
+import { NavigationHeader } from '../../components/layout/headers';
+import { Screen } from '../../components/layout/screen';
+import { TileGrid } from '../../components/layout/tile-grid';
+import { useAnnouncement } from '../../components/use-announcement';
+import { useGoBack } from '../../components/use-go-back';
+import type { Item } from '../../domain/items/item';
+import { formatCount } from '../../domain/text/format-count';
+
+/** Up to this many items are shown in two columns instead of three. */
+const MAX_TWO_COLUMN_COUNT = 4;
+
+interface PhotoSummaryProps {
+  /** The items that received a photo. */
+  items: readonly Item[];
+  secondaryAction?: ButtonProps;
+  headerButton?: ReactNode;
+  banner?: ReactNode;
+}
+
+/** The last step of a photo batch and of "Add photos". */
+export function PhotoSummary({
+  items,
+  secondaryAction,
+  headerButton,
+  banner,
+}: PhotoSummaryProps): ReactNode {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const title = `${formatCount(items.length, 'photo')} added`;
+  useAnnouncement(title);
+
+  const footer = (
+    <View style={styles.buttons}>
+      {secondaryAction && <Button {...secondaryAction} variant="secondary" style={styles.button} />}
+      <Button label="Done" onPress={goBack} style={styles.button} />
+    </View>
+  );
+  const header = (
+    <>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="display">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">All saved. Tap an item to add its details.</AppText>
+      </View>
+      {banner}
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader backButton="close">{headerButton}</NavigationHeader>
+      <TileGrid
+        records={items}
+        columnCount={items.length > MAX_TWO_COLUMN_COUNT ? 3 : 2}
+        header={header}
+        renderTile={(item, size) => (
+          <ItemTile item={item} size={size} onPress={() => router.navigate(`/items/${item.id}`)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingTop: 4, paddingBottom: 20 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, minWidth: 120 },
+});

@@ -1,0 +1,143 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
+import { IconButton } from '../../../components/controls/icon-button';
+import { SearchField } from '../../../components/controls/search-field';
+import { TextButton } from '../../../components/controls/text-button';
+import { BottomPanel } from '../../../components/layout/bottom-panel';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen } from '../../../components/layout/screen';
+import { TileGrid } from '../../../components/layout/tile-grid';
+import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
+import { countColors, listEntryColors } from '../../../domain/intake/quick-add';
+import { CATEGORIES, type Category } from '../../../domain/items/category';
+import { searchTemplates } from '../../../domain/templates/search-templates';
+import type { Template } from '../../../domain/templates/template';
+import { BASIC_TEMPLATE_IDS, TEMPLATES } from '../../../domain/templates/templates';
+import { formatCount } from '../../../domain/text/format-count';
+import { selectRecords } from '../../../domain/wardrobe/records';
+import { CategoryChips } from '../../shared/item-filter/category-chips';
+import { NoMatchingTemplates } from '../../shared/templates/no-matching-templates';
+import { TemplateTile } from '../../shared/templates/template-tile';
+import { ColorCounter } from './color-counter';
+import { useQuickAdd } from './use-quick-add';
+
+const BASIC_TEMPLATES = selectRecords(TEMPLATES, BASIC_TEMPLATE_IDS);
+
+function listTemplates(query: string | null, categories: readonly Category[]): readonly Template[] {
+  if (query !== null) return searchTemplates(query);
+  if (categories.length === 0) return BASIC_TEMPLATES;
+  return TEMPLATES.filter((template) => categories.includes(template.category));
+}
+
+export function QuickAddScreen(): ReactNode {
+  const { entries, addEntry, removeEntry, saveEntries, canSave, discardSheet } = useQuickAdd();
+  const hasCompactHeight = useHasCompactHeight();
+  // Null while the search field is closed.
+  const [query, setQuery] = useState<string | null>(null);
+  const [categories, setCategories] = useState<Category[]>([]);
+  const [selectedTemplate, setSelectedTemplate] = useState(BASIC_TEMPLATES[0]);
+  const templates = listTemplates(query, categories);
+
+  function renderTile(template: Template, size: number): ReactNode {
+    const colorKeys = listEntryColors(entries, template);
+    return (
+      <TemplateTile
+        template={template}
+        size={size}
+        colorKey={colorKeys.at(-1) ?? 'white'}
+        badgeCount={colorKeys.length}
+        isSelected={template === selectedTemplate}
+        onPress={() => {
+          Keyboard.dismiss();
+          setSelectedTemplate(template);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <NavigationHeader title="Quick add" backButton="close">
+        {query === null && (
+          <IconButton icon={Search} label="Search garments" onPress={() => setQuery('')} />
+        )}
+      </NavigationHeader>
+      {query === null ? (
+        <View style={styles.controls}>
+          {!hasCompactHeight && <Introduction />}
+          <CategoryChips
+            defaultLabel="Basics"
+            options={CATEGORIES}
+            values={categories}
+            onChange={setCategories}
+          />
+        </View>
+      ) : (
+        <View style={[styles.controls, styles.searchRow]}>
+          <SearchField
+            label="Search garments"
+            value={query}
+            onChange={setQuery}
+            autoFocus
+            style={styles.searchField}
+          />
+          <TextButton label="Cancel" onPress={() => setQuery(null)} />
+        </View>
+      )}
+      {templates.length > 0 ? (
+        <TileGrid
+          records={templates}
+          columnCount={3}
+          scrollResetKey={query ?? categories}
+          renderTile={renderTile}
+        />
+      ) : (
+        <NoMatchingTemplates onClearSearch={() => setQuery('')} />
+      )}
+      <BottomPanel>
+        {selectedTemplate && (
+          <ColorCounter
+            key={selectedTemplate.id}
+            template={selectedTemplate}
+            counts={countColors(listEntryColors(entries, selectedTemplate))}
+            onAdd={(colorKey) => addEntry({ template: selectedTemplate, colorKey })}
+            onRemove={(colorKey) => removeEntry({ template: selectedTemplate, colorKey })}
+          />
+        )}
+        <Button
+          label={entries.length === 0 ? 'Add items' : `Add ${formatCount(entries.length, 'item')}`}
+          isDisabled={!canSave}
+          onPress={saveEntries}
+          style={styles.saveButton}
+        />
+      </BottomPanel>
+      {discardSheet}
+    </Screen>
+  );
+}
+
+function Introduction(): ReactNode {
+  return (
+    <View style={styles.introduction}>
+      <AppText role="heading" variant="title">
+        Tap what you own
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        Pick the colors. Add photos whenever you like.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 10, paddingTop: 4, paddingBottom: 10 },
+  introduction: { gap: 2, paddingHorizontal: SCREEN_MARGIN },
+  searchRow: { flexDirection: 'row', paddingHorizontal: SCREEN_MARGIN },
+  searchField: { flex: 1 },
+  saveButton: { marginTop: 10, marginHorizontal: SCREEN_MARGIN },
+});
