@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Installs the bundle loader that `import()` needs.
+import 'expo';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 

@@ -12,6 +12,16 @@ body {
   display: flex;
 }
 
+#root:empty::before {
+  content: 'Opening your wardrobe…';
+  flex: 1;
+  display: grid;
+  place-items: center;
+  font: 16px system-ui;
+  color: #69655d;
+  background: #fbfaf7;
+}
+
 :root {
   --top-inset: 50px;
   --bottom-inset: 28px;
@@ -114,4 +124,13 @@ body:has(> .phone-frame) {
   .phone-frame {
     border-radius: 16px;
   }
+}
+
+/* Gesture Handler's web build blocks touch scrolling on the whole checklist, not only its handles. */
+[style*='touch-action']:has([aria-label^='Options for ']) {
+  touch-action: pan-y !important;
+}
+
+[aria-label^='Options for '] {
+  touch-action: none !important;
 }
