@@ -4,12 +4,15 @@ const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|scripts|tests|node_modules\/(sql\.js|idb-keyval))\//;
 const APP_MODULE_PATTERN = /^\/?src\/wardrobe-app\.tsx$/;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 /** Returns the project-relative paths in the source maps that `npm run export:phone` wrote. */
 function readModulePaths(platform: string): string[] {
-  return globSync(`dist/_expo/static/js/${platform}/*.map`).flatMap(
-    (sourceMapPath) =>
-      (JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] }).sources,
-  );
+  return globSync(`dist/_expo/static/js/${platform}/*.map`)
+    .flatMap((mapPath) => (JSON.parse(readFileSync(mapPath, 'utf8')) as IndexSourceMap).sections)
+    .flatMap((section) => section.map.sources);
 }
 
 for (const platform of PLATFORMS) {
