@@ -121,3 +121,10 @@ it('deletes picked and exported files from the cache, and nothing else', async (
   await deviceFileTransfer.deleteCachedFiles();
   expect(listFileNames(Paths.cache)).toEqual(['ExponentAsset-1.ttf']);
 });
+
+it('deletes the copy of a picked file without touching an export file', async () => {
+  const { file } = await pickUserFile();
+  await createExportFile();
+  await file.deleteCopy();
+  expect(listFileNames(Paths.cache)).toEqual(['backup.zip']);
+});

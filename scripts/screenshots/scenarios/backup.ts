@@ -52,7 +52,7 @@ async function replaceWardrobe(page: Page): Promise<void> {
   await pressButtons(page, 'Replace wardrobe');
 }
 
-/** Makes every later read of a picked file wait forever, which keeps a progress step on screen. */
+/** Makes every later file read wait forever, which keeps a progress step on screen. */
 function suspendFileReads(page: Page): Promise<unknown> {
   return page.evaluate('void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))');
 }
@@ -81,6 +81,7 @@ export const scenarios: Scenario[] = [
   createScenario('backup-full'),
   { ...createScenario('backup-empty'), fixture: 'empty' },
   { ...createScenario('backup-never'), fixture: 'medium' },
+  { ...createScenario('backup-long-text'), fixture: 'long-text' },
   { name: 'closet-backup-prompt', fixture: 'medium' },
   createScenario('backup-unsaved', async (page) => {
     await pressButtons(page, 'Back up now');
@@ -92,6 +93,10 @@ export const scenarios: Scenario[] = [
     ...createScenario('backup-failed', (page) => pressButtons(page, 'Back up now')),
     fault: 'failed-write',
   },
+  createRestoredScenario('backup-progress', async (page) => {
+    await suspendFileReads(page);
+    await pressButtons(page, 'Back up now');
+  }),
   createRestoredScenario('backup-missing-photo', async (page) => {
     await pressButtons(page, 'Back up now', 'Save to a folder');
   }),
