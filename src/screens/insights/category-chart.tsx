@@ -7,10 +7,12 @@ import { Touchable } from '../../components/controls/touchable';
 import { ItemThumbnail } from '../../components/item-thumbnail';
 import { useTheme } from '../../components/theme/theme';
 import { GRID_GAP, TEXT_VARIANTS } from '../../components/theme/tokens';
+import { useHasLargeText } from '../../components/use-has-large-text';
 import type { CategoryCount } from '../../domain/insights/distributions';
 import { CATEGORY_LABELS } from '../../domain/items/category';
-import { formatCount } from '../../domain/text/format-count';
+import { formatCount, formatNumber } from '../../domain/text/format-count';
 import { formatPercent } from '../../domain/text/format-percent';
+import { useFilteredClosetLink } from '../shared/use-filtered-closet-link';
 import {
   createRoundedCorners,
   HIDDEN_Y_AXIS,
@@ -18,7 +20,6 @@ import {
   useChartFontScale,
 } from './chart-options';
 import { InsightCard, useCardContentWidth } from './insight-card';
-import { useFilteredClosetLink } from './use-filtered-closet-link';
 
 const THUMBNAIL_SIZE = 42;
 const BAR_LEFT = THUMBNAIL_SIZE + GRID_GAP;
@@ -87,6 +88,7 @@ interface CategoryRowProps {
 
 function CategoryRow({ categoryCount, totalItemCount, height }: CategoryRowProps): ReactNode {
   const openFilteredCloset = useFilteredClosetLink();
+  const hasLargeText = useHasLargeText();
   const { category, itemCount, mostWornItem } = categoryCount;
   const countText = `${formatCount(itemCount, 'item')} · ${formatPercent(itemCount / totalItemCount)}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CHART_FONT_SCALE };
@@ -109,7 +111,7 @@ function CategoryRow({ categoryCount, totalItemCount, height }: CategoryRowProps
           style={styles.count}
           {...textProps}
         >
-          {countText}
+          {hasLargeText ? formatNumber(itemCount) : countText}
         </AppText>
       </View>
     </Touchable>

@@ -9,6 +9,7 @@ import { useTheme } from '../../components/theme/theme';
 import { PALETTE } from '../../domain/colors/palette';
 import type { ColorCount } from '../../domain/insights/distributions';
 import { formatCount } from '../../domain/text/format-count';
+import { useFilteredClosetLink } from '../shared/use-filtered-closet-link';
 import {
   createRoundedCorners,
   HIDDEN_Y_AXIS,
@@ -17,7 +18,6 @@ import {
   useChartFontScale,
 } from './chart-options';
 import { InsightCard, useCardContentWidth } from './insight-card';
-import { useFilteredClosetLink } from './use-filtered-closet-link';
 
 const CHART_HEIGHT = 100;
 /** The width of the longest color name. */

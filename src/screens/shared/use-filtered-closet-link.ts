@@ -10,6 +10,7 @@ export function useFilteredClosetLink(): (criteria: Partial<ItemFilter>) => void
   const setFilter = useSetAtom(closetFilterAtom);
   return (criteria) => {
     setFilter({ ...EMPTY_ITEM_FILTER, ...criteria });
-    router.navigate('/');
+    if (router.canDismiss()) router.dismissTo('/');
+    else router.navigate('/');
   };
 }
