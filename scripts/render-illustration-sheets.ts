@@ -11,6 +11,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 
 import type { ColorKey } from '../src/domain/colors/palette';
+import { VIEW_BOX_SIZE } from '../src/domain/illustrations/illustration';
 import { ILLUSTRATIONS, type IllustrationId } from '../src/domain/illustrations/illustrations';
 import { PATTERNS } from '../src/domain/items/item-attributes';
 import { formatIllustration, type Garment } from './illustration-svg';

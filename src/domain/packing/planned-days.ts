@@ -12,7 +12,7 @@ const MAX_FULL_WEEKDAY_COUNT = 2;
  */
 export function formatPlannedDays(
   { id, startDate, endDate }: Pick<PackingList, 'id' | 'startDate' | 'endDate'>,
-  plannedOutfits: readonly PlannedOutfit[],
+  plannedOutfits: readonly Pick<PlannedOutfit, 'packingListId' | 'itemIds' | 'date'>[],
 ): ReadonlyMap<string, string> {
   const datesByItemId = new Map<string, Set<LocalDate>>();
   for (const { packingListId, itemIds, date } of plannedOutfits) {

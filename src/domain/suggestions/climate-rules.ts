@@ -9,7 +9,12 @@ export const SEASON_CLIMATES: Record<Season, Climate> = {
   winter: 'cold',
 };
 
-const TARGET_WARMTH_LEVELS: Record<Climate, number> = { hot: 1, mild: 2.5, cold: 4.5 };
+/** The best warmth level, and the penalty for each level away from it. */
+const WARMTH_TARGETS: Record<Climate, { level: number; weight: number }> = {
+  hot: { level: 1, weight: 0.8 },
+  mild: { level: 2.5, weight: 0.1 },
+  cold: { level: 4.5, weight: 0.6 },
+};
 
 /** Returns the season whose clothes suit `climate` when the calendar says `currentSeason`. */
 export function getClothingSeason(climate: Climate, currentSeason: Season): Season {
@@ -34,7 +39,7 @@ export function suitsClimate(profile: ItemProfile, climate: Climate): boolean {
   }
 }
 
-export function scoreForClimate({ warmthLevel }: ItemProfile, climate: Climate): number {
-  const weight = climate === 'mild' ? 0.1 : 0.5;
-  return -weight * Math.abs(warmthLevel - TARGET_WARMTH_LEVELS[climate]);
+export function scoreForClimate({ warmthLevel, tags }: ItemProfile, climate: Climate): number {
+  const { level, weight } = WARMTH_TARGETS[climate];
+  return -weight * Math.abs(warmthLevel + (tags.longSleeves ? 1 : 0) - level);
 }

@@ -1,5 +1,6 @@
 import { formatCount, formatNumber } from '../text/format-count';
 import { MAX_COMBINATION_COUNT } from './outfit-combinations';
+import { countRequiredOutfits, countTripDays, type TripFields } from './packing-outfits';
 
 export function formatOutfitCount(outfitCount: number): string {
   return outfitCount < MAX_COMBINATION_COUNT
@@ -10,4 +11,20 @@ export function formatOutfitCount(outfitCount: number): string {
 /** Returns "8 pieces, 10 outfits". */
 export function formatCombinationSummary(itemCount: number, outfitCount: number): string {
   return `${formatCount(itemCount, 'piece')}, ${formatOutfitCount(outfitCount)}`;
+}
+
+/** Says how many days of `trip` get an outfit from `dailyOutfitCount` different ones. */
+export function formatDayCoverage(dailyOutfitCount: number, trip: TripFields): string {
+  const dayCount = countTripDays(trip);
+  const requiredCount = countRequiredOutfits(trip);
+  if (dailyOutfitCount < requiredCount) {
+    const period =
+      dayCount > requiredCount ? 'every 7 days' : `your ${formatCount(dayCount, 'day')}`;
+    return `Enough for ${dailyOutfitCount} of ${period}, with no top worn more than twice.`;
+  }
+  if (dayCount > requiredCount)
+    return 'A different outfit each day for a week. They repeat after laundry.';
+  return dayCount === 1
+    ? 'An outfit for the day.'
+    : `A different outfit for each of your ${dayCount} days.`;
 }

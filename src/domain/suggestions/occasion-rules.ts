@@ -21,7 +21,10 @@ const CASUAL_RULE: DressCodeRule = {
   baseFormality: [1, 3.5],
   otherFormality: [1, 4],
   isExcluded: ({ item, slot, tags }) =>
-    item.category === 'activewear' || tags.suit || (tags.athletic && slot === 'bag'),
+    item.category === 'activewear' ||
+    tags.suit ||
+    (slot === 'bag' && (tags.athletic || tags.business)) ||
+    (slot === 'shoes' && tags.partywear),
 };
 
 const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
@@ -37,7 +40,7 @@ const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
       CASUAL_RULE.isExcluded(profile) ||
       profile.tags.heeled ||
       profile.tags.partywear ||
-      profile.tags.laceUpDressShoes ||
+      profile.tags.business ||
       (isBaseItem(profile) && profile.formalityLevel >= 4),
   },
   work: {
@@ -46,6 +49,7 @@ const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
     otherFormality: [3, 5],
     isExcluded: ({ tags }) =>
       tags.revealing || tags.shorts || tags.partywear || tags.blackTie || tags.rugged,
+    isPreferred: ({ slot, tags }) => slot === 'outerwear' && tags.tailored,
   },
   evening: {
     targetFormality: 3.7,
@@ -72,7 +76,11 @@ const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
     baseFormality: [1, 2.5],
     otherFormality: [1, 2],
     isExcluded: ({ slot, tags }) =>
-      slot === 'onePiece' || tags.skirt || tags.partywear || (tags.athletic && tags.revealing),
+      slot === 'onePiece' ||
+      (slot === 'shoes' && !tags.boots && !tags.sporty) ||
+      tags.skirt ||
+      tags.partywear ||
+      (tags.athletic && tags.revealing),
     isPreferred: ({ item, tags }) =>
       tags.rugged || (tags.weatherproof && item.templateId !== 'rain-boots'),
   },

@@ -19,6 +19,11 @@ export interface OutfitCombinations {
   completeBase: (base: OutfitBase, getScore: (profile: ItemProfile) => number) => Item[];
 }
 
+/** A capsule or a trip is a plan, so its items count while in the laundry or in storage. */
+export function isCombinable(item: Item): boolean {
+  return getItemProfile(item).isDaywear && !isArchived(item);
+}
+
 /** Caches `pairRule`, for callers that test the same pairs many times. */
 export function memoizePairRule(pairRule: PairRule): PairRule {
   const cache = new Map<ItemProfile, Map<ItemProfile, boolean>>();
@@ -75,9 +80,7 @@ export function combineItems(
   climate: Climate,
   rules: PairRules,
 ): OutfitCombinations {
-  const profiles = items
-    .map(getItemProfile)
-    .filter(({ item, isDaywear }) => isDaywear && !isArchived(item));
+  const profiles = items.filter(isCombinable).map(getItemProfile);
   const createPools = (getScore: (profile: ItemProfile) => number): Pools =>
     groupIntoPools(profiles.map((profile) => ({ profile, mismatch: 0, score: getScore(profile) })));
 

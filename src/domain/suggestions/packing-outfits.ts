@@ -1,18 +1,24 @@
 import { addDays, countDaysBetween, type LocalDate } from '../dates/local-date';
-import { isArchived, type Item } from '../items/item';
+import type { Item } from '../items/item';
 import type { PackingList, TripType } from '../packing/packing-list';
-import { getLinkedItemIds } from '../packing/packing-rows';
+import { formatPlannedDays } from '../packing/planned-days';
 import { compareCodeUnits } from '../text/compare-text';
 import { selectRecords } from '../wardrobe/records';
-import { getItemProfile, type ItemProfile } from './item-profile';
+import type { PlannedOutfit } from '../wear/planned-outfit';
+import type { ItemProfile } from './item-profile';
 import { suitsDressCodeAsPair, type DressCode } from './occasion-rules';
-import { combineItems, type OutfitBase, type OutfitCombinations } from './outfit-combinations';
+import {
+  combineItems,
+  isCombinable,
+  type OutfitBase,
+  type OutfitCombinations,
+} from './outfit-combinations';
 import { scorePair, type PairRules } from './pair-rules';
 import { sortByScore, type Conditions } from './rank-items';
 
 /** Longer trips repeat their outfits after laundry. */
-export const LAUNDRY_CYCLE_DAY_COUNT = 7;
-export const MAX_TOP_WEAR_COUNT = 2;
+const LAUNDRY_CYCLE_DAY_COUNT = 7;
+const MAX_TOP_WEAR_COUNT = 2;
 const MAX_SCHEDULED_DAY_COUNT = 90;
 
 const TRIP_DRESS_CODES: Record<TripType, DressCode> = {
@@ -51,14 +57,9 @@ export function countRequiredOutfits(trip: TripFields): number {
   return Math.min(countTripDays(trip), LAUNDRY_CYCLE_DAY_COUNT);
 }
 
-/** Returns the linked items that can be part of an outfit. */
-export function selectPackedDaywear(
-  { rows }: Pick<PackingList, 'rows'>,
-  items: readonly Item[],
-): Item[] {
-  return selectRecords(items, getLinkedItemIds(rows)).filter(
-    (item) => getItemProfile(item).isDaywear && !isArchived(item),
-  );
+/** Returns those of `itemIds` that can be part of an outfit. */
+export function selectDaywear(items: readonly Item[], itemIds: readonly string[]): Item[] {
+  return selectRecords(items, itemIds).filter(isCombinable);
 }
 
 /** The result does not depend on the order of `items`, so reordering rows changes no day. */
@@ -106,4 +107,24 @@ export function scheduleOutfits(
     date: addDays(trip.startDate, dayIndex),
     itemIds: dailyOutfits[dayIndex % LAUNDRY_CYCLE_DAY_COUNT]?.map((item) => item.id) ?? [],
   })).filter(({ itemIds }) => itemIds.length > 0);
+}
+
+/**
+ * Returns the checklist's day captions: those of the list's planned outfits or, before a trip
+ * without any, those of `dailyOutfits` once they cover every day.
+ */
+export function formatDayCaptions(
+  packingList: TripFields & Pick<PackingList, 'id'>,
+  plannedOutfits: readonly PlannedOutfit[],
+  dailyOutfits: readonly Item[][],
+  today: LocalDate,
+): ReadonlyMap<string, string> {
+  const captions = formatPlannedDays(packingList, plannedOutfits);
+  const coversEveryDay = dailyOutfits.length === countRequiredOutfits(packingList);
+  if (captions.size > 0 || !coversEveryDay || packingList.startDate < today) return captions;
+  const schedule = scheduleOutfits(dailyOutfits, packingList);
+  return formatPlannedDays(
+    packingList,
+    schedule.map((day) => ({ ...day, packingListId: packingList.id })),
+  );
 }

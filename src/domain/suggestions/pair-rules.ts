@@ -3,7 +3,6 @@ import { haveColorClash, isColorNearMiss } from './color-rules';
 import {
   coversTorso,
   haveSlotConflict,
-  isBagOrAccessory,
   isBaseItem,
   isLayer,
   type ItemProfile,
@@ -48,6 +47,9 @@ function isTooFormal(formal: ItemProfile, other: ItemProfile): boolean {
   const isGear = other.tags.athletic || (other.tags.weatherproof && other.slot === 'shoes');
   if (isGear) return formal.formalityLevel >= 3;
   if (formal.tags.partywear && (other.tags.rugged || other.formalityLevel === 1)) return true;
+  const isDressy = formal.tags.business || (formal.tags.partywear && formal.formalityLevel >= 4);
+  if (isDressy && other.formalityLevel <= 2 && !other.tags.denim) return true;
+  if (formal.formalityLevel === 5 && isBaseItem(formal) && other.tags.bulky) return true;
   // Heels are also worn with jeans and a T-shirt.
   if (formal.tags.heeled) return other.formalityLevel === 1 || other.tags.rugged === true;
   return formal.formalityLevel - other.formalityLevel > MAX_FORMALITY_GAP;
@@ -72,8 +74,7 @@ function hasShapeConflict({ tags }: ItemProfile, other: ItemProfile): boolean {
   if (tags.shorts) {
     const isCityBoot = other.tags.boots && !other.tags.weatherproof;
     const isOfficeShirt = other.item.templateId === 'dress-shirt';
-    const { tailored, longCoat, laceUpDressShoes } = other.tags;
-    return Boolean(isCityBoot || isOfficeShirt || tailored || longCoat || laceUpDressShoes);
+    return Boolean(isCityBoot || isOfficeShirt || other.tags.tailored || other.tags.longCoat);
   }
   if (tags.skirt) return other.formalityLevel === 1 && other.slot !== 'top';
   return Boolean(tags.tallBoots && other.tags.looseLegs);
@@ -134,10 +135,16 @@ function scoreColors(first: ItemProfile, second: ItemProfile): number {
   return first.accentColor && second.accentColor ? -0.7 : 0;
 }
 
+function scoreSharedStyle({ slot, tags }: ItemProfile, other: ItemProfile): number {
+  if (tags.partywear && other.tags.heeled) return 1;
+  return slot === 'bottom' && tags.athletic && !other.tags.sporty ? -1 : 0;
+}
+
 /** Returns how well two items go together: 0 is neutral, and a negative score is worse. */
 export function scorePair(first: ItemProfile, second: ItemProfile): number {
   if (hasStyleConflict(first, second)) return -5;
   const formalityGap = Math.abs(first.formalityLevel - second.formalityLevel);
-  const gapPenalty = isBagOrAccessory(first) || isBagOrAccessory(second) ? 0.4 : 0.7;
-  return scoreColors(first, second) - (formalityGap >= MAX_FORMALITY_GAP ? gapPenalty : 0);
+  const formalityScore = formalityGap >= MAX_FORMALITY_GAP ? -0.7 : 0;
+  const styleScore = scoreSharedStyle(first, second) + scoreSharedStyle(second, first);
+  return scoreColors(first, second) + formalityScore + styleScore;
 }

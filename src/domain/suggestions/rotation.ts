@@ -11,6 +11,8 @@ const SHOWN_ITEM_PENALTY = 3;
 const SHOWN_PENALTY_DECAY = 0.85;
 const REPEATED_BASE_PENALTY = 3;
 const FAVORITE_BONUS = 0.2;
+/** Shoes, layers and bags are chosen more for the outfit than for rotation. */
+const SUPPORTING_ITEM_WEIGHT = 0.4;
 /** Bounds the pairs that one wear entry adds to the index. */
 const MAX_INDEXED_BASE_ITEM_COUNT = 6;
 
@@ -59,10 +61,13 @@ export function createRotation(
   });
 
   return {
-    scoreItem({ item }) {
+    scoreItem(profile) {
+      const { item } = profile;
       const idleDayCount = Math.max(idleDayCounts.get(item.id) ?? MAX_IDLE_DAY_COUNT, 0);
       const idleScore = MAX_IDLE_SCORE * Math.sqrt(Math.min(idleDayCount / MAX_IDLE_DAY_COUNT, 1));
-      return idleScore + (item.favorite ? FAVORITE_BONUS : 0) - (shownPenalties.get(item.id) ?? 0);
+      const score =
+        idleScore + (item.favorite ? FAVORITE_BONUS : 0) - (shownPenalties.get(item.id) ?? 0);
+      return isBaseItem(profile) ? score : score * SUPPORTING_ITEM_WEIGHT;
     },
     scoreBase: (profile, outfit) =>
       outfit.some(({ item }) => hasPair(basePairs, item.id, profile.item.id))

@@ -16,19 +16,15 @@ export interface SelectionGroup {
 }
 
 /** Estimates, from the item alone, how many others it goes with. */
-export function scoreVersatility({
-  item,
-  accentColor,
-  hasPattern,
-  formalityLevel,
-}: ItemProfile): number {
-  const hasExtremeFormality = formalityLevel === 1 || formalityLevel === 5;
-  return (
-    (item.favorite ? 0.5 : 0) -
-    (accentColor ? 0.3 : 0) -
-    (hasPattern ? 0.3 : 0) -
-    (hasExtremeFormality ? 1 : 0)
-  );
+export function scoreVersatility(profile: ItemProfile): number {
+  if (!profile.isDaywear) return -10;
+  // A cardigan competes with the other tops, but makes no outfit of its own.
+  if (profile.slot === 'midLayer') return -3;
+  const penalty =
+    (profile.accentColor ? 0.3 : 0) +
+    (profile.hasPattern ? 0.3 : 0) +
+    (profile.formalityLevel === 5 ? 1 : 0);
+  return (profile.item.favorite ? 0.5 : 0) - penalty;
 }
 
 /** Returns a function that counts the outfits that one more item adds to `selectedItems`. */

@@ -9,11 +9,12 @@ export const TEMPLATE_IDS_BY_STYLE_TAG = {
   rugged: ['flannel-shirt', 'rugby-shirt', 'cable-knit-sweater', 'cargo-pants', 'cargo-shorts', 'overshirt', 'field-jacket', 'puffer-vest', 'parka', 'backpack'],
   partywear: ['cocktail-dress', 'slip-dress', 'mini-dress', 'camisole', 'corset-top', 'off-shoulder-top', 'halter-top', 'tube-top', 'leather-pants', 'heeled-sandals', 'faux-fur-coat', 'clutch'],
   blackTie: ['evening-gown', 'tuxedo', 'bow-tie'],
-  daytime: ['quarter-zip-sweater', 'sweater-vest', 'shirt-dress', 'pinafore-dress', 'tote-bag', 'briefcase', 'messenger-bag', 'sunglasses', 'sun-hat', 'beanie'],
+  daytime: ['quarter-zip-sweater', 'sweater-vest', 'shirt-dress', 'pinafore-dress', 'tote-bag', 'straw-bag', 'briefcase', 'messenger-bag', 'watch', 'sunglasses', 'sun-hat', 'beanie'],
   revealing: ['tank-top', 'crop-top', 'mini-skirt', 'sundress', 'romper', 'sports-bra'],
   shorts: ['shorts', 'denim-shorts', 'cargo-shorts', 'running-shorts', 'bike-shorts', 'romper'],
   skirt: ['skirt', 'pleated-skirt', 'maxi-skirt', 'pencil-skirt', 'slip-skirt', 'wrap-skirt', 'mini-skirt', 'denim-skirt'],
   denim: ['jeans', 'skinny-jeans', 'wide-leg-jeans', 'flared-jeans', 'denim-shorts', 'denim-skirt', 'denim-shirt', 'denim-jacket', 'overalls'],
+  longSleeves: ['long-sleeve-t-shirt', 'breton-top', 'henley', 'oxford-shirt', 'denim-shirt'],
   collared: ['shirt', 'oxford-shirt', 'dress-shirt', 'linen-shirt', 'blouse'],
   /** Too thick or too long for a fitted jacket. */
   bulky: ['cable-knit-sweater', 'hoodie', 'zip-hoodie', 'sweatshirt', 'cardigan', 'long-cardigan', 'overshirt', 'tunic', 'kurta', 'kaftan', 'kimono', 'abaya', 'sari'],
@@ -26,7 +27,7 @@ export const TEMPLATE_IDS_BY_STYLE_TAG = {
   tallBoots: ['knee-high-boots', 'rain-boots'],
   looseLegs: ['wide-leg-jeans', 'flared-jeans', 'wide-leg-pants', 'linen-pants', 'cargo-pants', 'trousers', 'dress-pants', 'chinos', 'jumpsuit', 'suit'],
   heeled: ['heels', 'block-heels', 'heeled-sandals', 'heeled-boots', 'wedges'],
-  laceUpDressShoes: ['oxford-shoes', 'derby-shoes'],
+  business: ['oxford-shoes', 'derby-shoes', 'briefcase'],
   jewelry: ['necklace', 'earrings', 'bracelet', 'watch'],
   /** Part of every outfit of a user who owns one. */
   headCovering: ['hijab'],

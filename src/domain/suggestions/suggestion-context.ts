@@ -26,6 +26,10 @@ export function isAvailable(item: Item): boolean {
   return item.availabilityStatus === 'available';
 }
 
+export function isAvailableDaywear(item: Item): boolean {
+  return isAvailable(item) && getItemProfile(item).isDaywear;
+}
+
 export function createSuggestionContext(
   {
     items,
@@ -53,10 +57,7 @@ export function createSuggestionContext(
   return {
     ...createPairRules(excludedPairs),
     items,
-    candidates: items
-      .filter(isAvailable)
-      .map(getItemProfile)
-      .filter((profile) => profile.isDaywear),
+    candidates: items.filter(isAvailableDaywear).map(getItemProfile),
     excludedPairs,
     idleDayCounts,
     wornOutfits,

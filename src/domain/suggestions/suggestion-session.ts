@@ -6,7 +6,7 @@ import { getItemProfile } from './item-profile';
 import { proposeConditions } from './propose-conditions';
 import { canJoinOutfit } from './search-outfits';
 import { suggestOutfit, type SuggestionRequest } from './suggest-outfit';
-import { isAvailable, type SuggestionContext } from './suggestion-context';
+import { isAvailableDaywear, type SuggestionContext } from './suggestion-context';
 
 const MAX_SHOWN_OUTFIT_COUNT = 60;
 /** Keeps the seeds of one day's shuffles apart from those of the next day. */
@@ -19,6 +19,10 @@ export interface SuggestionSession extends SuggestionRequest {
   itemIds: readonly string[];
   isExactMatch: boolean;
 }
+
+export type SessionChanges = Partial<
+  Pick<SuggestionSession, 'occasion' | 'climate' | 'pinnedItemIds'>
+>;
 
 function getItemIds(items: readonly Item[]): string[] {
   return items.map((item) => item.id);
@@ -55,7 +59,7 @@ export function startSession(
 export function shuffleSession(
   context: SuggestionContext,
   session: SuggestionSession,
-  changes: Partial<Pick<SuggestionSession, 'occasion' | 'climate' | 'pinnedItemIds'>> = {},
+  changes: SessionChanges = {},
 ): SuggestionSession {
   return runRequest(context, {
     ...session,
@@ -89,7 +93,7 @@ export function refreshSession(
   session: SuggestionSession,
 ): SuggestionSession {
   const pinnedItems = selectRecords(context.items, session.pinnedItemIds);
-  const availableItems = selectRecords(context.items, session.itemIds).filter(isAvailable);
+  const availableItems = selectRecords(context.items, session.itemIds).filter(isAvailableDaywear);
   const keptItems: Item[] = [];
   for (const item of new Set([...pinnedItems, ...availableItems])) {
     if (canJoinOutfit(getItemProfile(item), keptItems.map(getItemProfile), context.isAllowedPair)) {
@@ -111,4 +115,16 @@ export function refreshSession(
   return repairedSession.isExactMatch && session.isExactMatch
     ? repairedSession
     : runRequest(context, request);
+}
+
+/** For a session without a suggestion, returns a change that gives one, with its button label. */
+export function findFallbackRequest(
+  context: SuggestionContext,
+  session: SuggestionSession,
+): { label: string; changes: SessionChanges } | undefined {
+  const fallbacks: { label: string; changes: SessionChanges }[] = [
+    { label: 'Show ideas for mild weather', changes: { climate: 'mild' } },
+    { label: 'Show ideas without pins', changes: { pinnedItemIds: [] } },
+  ];
+  return fallbacks.find(({ changes }) => suggestOutfit(context, { ...session, ...changes }));
 }

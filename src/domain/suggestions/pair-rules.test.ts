@@ -1,0 +1,53 @@
+import { createDescribedItems } from '../../../dev/fixtures/described-items';
+import { COLOR_KEYS } from '../colors/palette';
+import { findTemplate } from '../templates/templates';
+import { findAccentColor, haveColorClash } from './color-rules';
+import { getItemProfile } from './item-profile';
+import { createPairRules } from './pair-rules';
+import { TEMPLATE_IDS_BY_STYLE_TAG } from './style-tags';
+
+const { isAllowedPair, isMatchingPair } = createPairRules(new Map());
+
+function createProfiles(descriptions) {
+  return createDescribedItems(descriptions).map(getItemProfile);
+}
+
+it.each([
+  ['two accent colors that clash', 'red t-shirt, green chinos'],
+  ['one accent color twice', 'red t-shirt, red chinos'],
+  ['one shade of denim twice', 'blue denim-jacket, blue jeans'],
+  ['sportswear with tailoring', 'sweatpants, blazer'],
+  ['a formality gap of 3', 'hoodie, trousers'],
+  ['a winter coat with linen', 'wool-coat, linen-pants'],
+  ['a blazer over a bulky knit', 'blazer, cable-knit-sweater'],
+  ['a tie without a collar', 'tie, turtleneck'],
+  ['a second jacket over a suit', 'suit, leather-jacket'],
+  ['shorts with a briefcase', 'shorts, briefcase'],
+  ['tall boots with wide legs', 'knee-high-boots, wide-leg-jeans'],
+])('allows, but does not match, %s', (_rule, descriptions) => {
+  const [first, second] = createProfiles(descriptions);
+  expect(isAllowedPair(first, second)).toBe(true);
+  expect([isMatchingPair(first, second), isMatchingPair(second, first)]).toEqual([false, false]);
+});
+
+it.each([
+  'purple sweater, blue jeans',
+  'black heels, blue jeans',
+  'navy suit, tan overcoat',
+  'pink shirt, olive chinos',
+])('matches %s', (descriptions) => {
+  expect(isMatchingPair(...createProfiles(descriptions))).toBe(true);
+});
+
+it('tags only templates that exist', () => {
+  const templateIds = Object.values(TEMPLATE_IDS_BY_STYLE_TAG).flat();
+  expect(templateIds.filter((id) => !findTemplate(id))).toEqual([]);
+});
+
+it('detects a color clash in either order', () => {
+  const asymmetricColors = COLOR_KEYS.filter((first) => findAccentColor([first], false)).filter(
+    (first, _index, accents) =>
+      accents.some((second) => haveColorClash(first, second) !== haveColorClash(second, first)),
+  );
+  expect(asymmetricColors).toEqual([]);
+});

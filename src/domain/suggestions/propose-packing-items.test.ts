@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+
+import { createDescribedItems } from '../../../dev/fixtures/described-items';
+import { MENSWEAR_ITEMS } from '../../../dev/fixtures/menswear-items';
+import { createSampleItems } from '../../../dev/fixtures/sample-items';
+import { buildPackingList, TEST_TODAY } from '../../../tests/support/builders';
+import {
+  buildSuggestionContext,
+  buildSuggestionRequest,
+  CLOSET_ARBITRARIES,
+  getSortedIds,
+} from '../../../tests/support/suggestions';
+import { addDays } from '../dates/local-date';
+import { CLIMATES, TRIP_TYPES } from '../packing/packing-list';
+import { getItemTraits } from '../templates/item-traits';
+import { countTripDays, createPackingOutfits, scheduleOutfits } from './packing-outfits';
+import { proposePackingItems } from './propose-packing-items';
+import { suggestOutfit } from './suggest-outfit';
+
+const tripArbitrary = fc
+  .record({
+    tripType: fc.constantFrom(...TRIP_TYPES),
+    climate: fc.constantFrom(...CLIMATES),
+    nightCount: fc.nat(15),
+  })
+  .map(({ nightCount, ...fields }) =>
+    buildPackingList({ ...fields, endDate: addDays('2027-06-01', nightCount) }),
+  );
+
+function packTrip(closet, trip, packedItems = []) {
+  const context = buildSuggestionContext(closet);
+  const items = proposePackingItems(context, trip, packedItems, 0);
+  return { items, ...createPackingOutfits(items, trip, context) };
+}
+
+it.each([
+  ['menswear', MENSWEAR_ITEMS],
+  ['womenswear', createSampleItems(TEST_TODAY)],
+])('covers each day before laundry with at most 12 items of a %s closet', (_name, closet) => {
+  const property = fc.property(tripArbitrary, (trip) => {
+    const { items, dailyOutfits } = packTrip(closet, trip);
+    expect(dailyOutfits).toHaveLength(Math.min(countTripDays(trip), 7));
+    expect(items.length).toBeLessThanOrEqual(12);
+  });
+  fc.assert(property, { seed: 8, numRuns: 80 });
+});
+
+describe.each(['tiny', 'mixed', 'dresses only', 'blank items'])('in a closet: %s', (closetName) => {
+  const results = fc
+    .sample(fc.tuple(CLOSET_ARBITRARIES[closetName], tripArbitrary), { seed: 8, numRuns: 50 })
+    .map(([closet, trip]) => ({ closet, trip, ...packTrip(closet, trip) }));
+
+  it('repeats no outfit', () => {
+    for (const { dailyOutfits } of results) {
+      expect(new Set(dailyOutfits.map((outfit) => getSortedIds(outfit).join())).size).toBe(
+        dailyOutfits.length,
+      );
+    }
+  });
+
+  it('uses no top more than twice', () => {
+    for (const { dailyOutfits } of results) {
+      const tops = dailyOutfits.flat().filter((item) => getItemTraits(item).outfitSlot === 'top');
+      expect(tops.filter((top) => tops.filter((item) => item === top).length > 2)).toEqual([]);
+    }
+  });
+
+  it('proposes only available items', () => {
+    const statuses = results.flatMap(({ items }) => items.map((item) => item.availabilityStatus));
+    expect([...new Set(statuses)]).toEqual(['available']);
+  });
+
+  it('finds an outfit whenever a suggestion exists', () => {
+    for (const { closet, trip } of results.filter(
+      ({ dailyOutfits }) => dailyOutfits.length === 0,
+    )) {
+      expect(
+        suggestOutfit(
+          buildSuggestionContext(closet),
+          buildSuggestionRequest({ climate: trip.climate }),
+        ),
+      ).toBeNull();
+    }
+  });
+});
+
+it('packs one dress a day from a closet of dresses', () => {
+  const closet = createDescribedItems(
+    'red sundress, navy sundress, midi-dress, maxi-dress, wrap-dress, shirt-dress',
+  );
+  expect(packTrip(closet, buildPackingList()).items).toHaveLength(5);
+});
+
+it('packs hiking boots for the mountains', () => {
+  const { items } = packTrip(
+    MENSWEAR_ITEMS,
+    buildPackingList({ tripType: 'mountains', climate: 'mild' }),
+  );
+  expect(getSortedIds(items)).toContain('brown hiking-boots');
+});
+
+it('adds nothing to an accepted proposal', () => {
+  const { items } = packTrip(MENSWEAR_ITEMS, buildPackingList());
+  expect(packTrip(MENSWEAR_ITEMS, buildPackingList(), items).items).toEqual(items);
+});
+
+it('repeats the first outfit on day 8', () => {
+  const trip = buildPackingList({ endDate: '2027-06-10' });
+  const schedule = scheduleOutfits(packTrip(MENSWEAR_ITEMS, trip).dailyOutfits, trip);
+  expect(schedule[7]).toEqual({ date: '2027-06-08', itemIds: schedule[0].itemIds });
+});

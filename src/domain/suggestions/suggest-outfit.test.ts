@@ -1,0 +1,125 @@
+import { createDescribedItem, createDescribedItems } from '../../../dev/fixtures/described-items';
+import { buildItem, buildWearEntry } from '../../../tests/support/builders';
+import {
+  buildSuggestionContext,
+  buildSuggestionRequest,
+  getSortedIds,
+} from '../../../tests/support/suggestions';
+import { formatReason } from './format-reason';
+import { describeMissingItems } from './missing-items';
+import { suggestOutfit } from './suggest-outfit';
+
+function suggestIds(descriptions, request = {}, options = {}) {
+  const context = buildSuggestionContext(createDescribedItems(descriptions), options);
+  return getSortedIds(suggestOutfit(context, buildSuggestionRequest(request)).items);
+}
+
+function getReason(items, overrides = {}, options = {}) {
+  const context = buildSuggestionContext(items, options);
+  const request = buildSuggestionRequest(overrides);
+  return formatReason(suggestOutfit(context, request), context, request);
+}
+
+describe('suggestOutfit', () => {
+  const ALL_YEAR_CLOSET = 'tank-top, sweater, shorts, corduroy-pants, sandals, ankle-boots, parka';
+
+  it('dresses for heat', () => {
+    expect(suggestIds(ALL_YEAR_CLOSET, { climate: 'hot' })).toEqual([
+      'sandals',
+      'shorts',
+      'tank-top',
+    ]);
+  });
+
+  it('dresses for cold', () => {
+    expect(suggestIds(ALL_YEAR_CLOSET, { climate: 'cold' })).toEqual([
+      'ankle-boots',
+      'corduroy-pants',
+      'parka',
+      'sweater',
+    ]);
+  });
+
+  it('dresses for work', () => {
+    const closet = 'hoodie, shirt, sweatpants, trousers, sneakers, loafers';
+    expect(suggestIds(closet, { occasion: 'work' })).toEqual(['loafers', 'shirt', 'trousers']);
+  });
+
+  it('prefers the top that was not worn yesterday', () => {
+    const wearEntries = [buildWearEntry({ date: '2027-01-21', itemIds: ['white t-shirt'] })];
+    expect(suggestIds('white t-shirt, gray t-shirt, jeans', {}, { wearEntries })).toEqual([
+      'gray t-shirt',
+      'jeans',
+    ]);
+  });
+
+  it('includes a hijab when the closet has one', () => {
+    expect(suggestIds('abaya, hijab')).toEqual(['abaya', 'hijab']);
+  });
+
+  it('finds the only plain top behind 200 patterned ones', () => {
+    const patternedTops = Array.from({ length: 200 }, () => buildItem({ pattern: 'floral' }));
+    const items = [
+      ...patternedTops,
+      createDescribedItem('cable-knit-sweater'),
+      createDescribedItem('jeans', { pattern: 'striped' }),
+    ];
+    const suggestion = suggestOutfit(buildSuggestionContext(items), buildSuggestionRequest());
+    expect(getSortedIds(suggestion.items)).toEqual(['cable-knit-sweater', 'jeans']);
+  });
+});
+
+describe('formatReason', () => {
+  it('names the garment that has been idle the longest', () => {
+    const wearEntries = [
+      buildWearEntry({ date: '2026-12-04', itemIds: ['ankle-boots'] }),
+      buildWearEntry({ date: '2026-12-30', itemIds: ['shirt', 'jeans'] }),
+    ];
+    expect(getReason(createDescribedItems('shirt, jeans, ankle-boots'), {}, { wearEntries })).toBe(
+      "You haven't worn these ankle boots in 7 weeks.",
+    );
+  });
+
+  it.each([
+    ['breton-top, jeans, sneakers', 'Plain pieces let the stripes stand out.'],
+    ['green sweater, blue jeans', 'Neutrals let the green stand out.'],
+    ['navy sweater, beige chinos', 'Navy and beige are easy to wear together.'],
+    ['sweater, chinos', 'Everything here is ready to wear.'],
+  ])('describes %s', (descriptions, expectedReason) => {
+    expect(getReason(createDescribedItems(descriptions))).toBe(expectedReason);
+  });
+
+  it('names the slot for which nothing suits the weather', () => {
+    expect(
+      getReason(createDescribedItems('sweater, jeans, denim-jacket'), { climate: 'cold' }),
+    ).toBe('The closest match: no coats for cold weather are available.');
+  });
+});
+
+describe('describeMissingItems', () => {
+  it.each([
+    ['sneakers', 'mild', 'base'],
+    ['jeans, cardigan', 'mild', 'top'],
+    ['shirt, pajama-pants', 'mild', 'bottom'],
+    ['midi-dress', 'cold', 'layer'],
+    ['sundress, snow-boots', 'mild', 'combination'],
+  ])('blames, for %s in %s weather, the %s', (descriptions, climate, expectedCause) => {
+    const context = buildSuggestionContext(createDescribedItems(descriptions));
+    expect(describeMissingItems(context, climate).cause).toBe(expectedCause);
+  });
+
+  it('asks for a bottom when a top is pinned in a closet of dresses', () => {
+    const context = buildSuggestionContext(createDescribedItems('shirt, midi-dress'));
+    expect(describeMissingItems(context, 'mild', ['shirt']).cause).toBe('bottom');
+  });
+
+  it('says so when the missing items are only unavailable', () => {
+    const items = [
+      createDescribedItem('shirt'),
+      createDescribedItem('jeans', { availabilityStatus: 'laundry' }),
+    ];
+    expect(describeMissingItems(buildSuggestionContext(items), 'mild').message).toBe(
+      'Your bottoms are all in the laundry or in storage.',
+    );
+  });
+});
