@@ -17,6 +17,9 @@ const lastToastIdAtom = atom(0);
 
 export const toastsAtom = atom<readonly Toast[]>([]);
 
+/** Extra distance below the toasts, in points, for a tab that has buttons above the tab bar. */
+export const toastClearanceAtom = atom(0);
+
 /** The achievements in the visible unlock toast; empty when there is none. */
 export const unlockToastAtom = atom<readonly Achievement[]>([]);
 

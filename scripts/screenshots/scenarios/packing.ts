@@ -12,7 +12,7 @@ async function openPackingSegment(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Packing' }).click();
 }
 
-async function fillBeachForm(page: Page): Promise<void> {
+export async function fillBeachForm(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Name' }).fill('Algarve');
   for (const name of ['Beach', 'Hot']) await page.getByRole('radio', { name }).click();
   await pressButtons(page, '23', '27');

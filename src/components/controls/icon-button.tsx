@@ -12,6 +12,7 @@ const VARIANT_COLORS = {
   primary: { background: 'textPrimary', content: 'textInverse' },
   secondary: { background: 'controlBackground', content: 'textPrimary' },
   surface: { background: 'surface', content: 'textPrimary' },
+  accent: { background: 'accentBackground', content: 'accent' },
   plain: { background: null, content: 'textSecondary' },
 } as const;
 
@@ -23,6 +24,8 @@ interface IconButtonProps {
   /** When defined, the button is a checkbox whose icon is filled while checked. */
   isChecked?: boolean;
   isDisabled?: boolean;
+  /** Matches the height of a `Button` beside it. */
+  isLarge?: boolean;
   badgeCount?: number;
 }
 
@@ -33,6 +36,7 @@ export function IconButton({
   variant = 'secondary',
   isChecked,
   isDisabled = false,
+  isLarge = false,
   badgeCount = 0,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -44,7 +48,11 @@ export function IconButton({
       aria-checked={isChecked}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, background && { backgroundColor: colors[background] }]}
+      style={[
+        styles.button,
+        isLarge && styles.large,
+        background && { backgroundColor: colors[background] },
+      ]}
     >
       <Icon icon={icon} color={isChecked ? 'accent' : content} isFilled={isChecked} />
       {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
@@ -60,5 +68,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  large: { width: 52, height: 52 },
   badge: { position: 'absolute', top: -4, right: -4 },
 });

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { Activity, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/controls/icon-button';
@@ -9,14 +10,18 @@ import { SegmentedControl } from '../../components/controls/segmented-control';
 import { TabHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { formatDate } from '../../domain/dates/format-date';
 import { formatCount } from '../../domain/text/format-count';
+import { todayAtom } from '../../state/app-store';
 import { useViewPreference } from '../../state/view-preferences';
 import { outfitsAtom } from '../../state/wardrobe-atoms';
+import { useToastClearance } from '../shared/use-toast-clearance';
 import { useCalendarMonth } from './calendar/use-calendar-month';
 import { WearCalendar } from './calendar/wear-calendar';
 import { SavedOutfits } from './saved-outfits';
+import { SUGGESTION_ACTIONS_HEIGHT, SuggestionView } from './suggestions/suggestion-view';
 
-const SEGMENTS = ['saved', 'calendar'] as const;
+const SEGMENTS = ['saved', 'suggestions', 'calendar'] as const;
 const SEGMENT_LABELS = { saved: 'Saved', suggestions: 'Ideas', calendar: 'Calendar' };
 
 export function OutfitsScreen(): ReactNode {
@@ -24,8 +29,15 @@ export function OutfitsScreen(): ReactNode {
   const [segment, setSegment] = useViewPreference('outfitsSegment');
   const outfitCount = useAtomValue(outfitsAtom).length;
   const { monthStart, selectMonth, summary } = useCalendarMonth();
-  const subtitles: Partial<Record<typeof segment, string>> = {
+  const today = useAtomValue(todayAtom);
+  // Once opened, Ideas stays mounted, so a look at the calendar loses neither the idea nor its pins.
+  const [hasOpenedSuggestions, setHasOpenedSuggestions] = useState(false);
+  if (segment === 'suggestions' && !hasOpenedSuggestions) setHasOpenedSuggestions(true);
+  useToastClearance(segment === 'suggestions' ? SUGGESTION_ACTIONS_HEIGHT : 0);
+
+  const subtitles = {
     saved: outfitCount === 0 ? 'Nothing saved yet' : formatCount(outfitCount, 'saved', 'saved'),
+    suggestions: formatDate(today, 'EEEE, MMMM d'),
     calendar: summary,
   };
   const addAction =
@@ -36,6 +48,13 @@ export function OutfitsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Outfits" subtitle={subtitles[segment]}>
+        {segment !== 'calendar' && (
+          <IconButton
+            icon={Shuffle}
+            label="Mixer"
+            onPress={() => router.navigate('/outfits/mixer')}
+          />
+        )}
         <IconButton icon={Plus} variant="primary" {...addAction} />
       </TabHeader>
       <View style={styles.segments}>
@@ -48,6 +67,11 @@ export function OutfitsScreen(): ReactNode {
         />
       </View>
       {segment === 'saved' && <SavedOutfits />}
+      {hasOpenedSuggestions && (
+        <Activity mode={segment === 'suggestions' ? 'visible' : 'hidden'}>
+          <SuggestionView key={today} />
+        </Activity>
+      )}
       {segment === 'calendar' && (
         <WearCalendar monthStart={monthStart} onMonthChange={selectMonth} />
       )}

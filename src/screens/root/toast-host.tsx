@@ -12,7 +12,7 @@ import { Icon } from '../../components/icon';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
-import { dismissToast, toastsAtom, type Toast } from '../../state/toasts';
+import { dismissToast, toastClearanceAtom, toastsAtom, type Toast } from '../../state/toasts';
 
 const MESSAGE_TIMEOUT_MILLISECONDS = 4000;
 const ACTION_TIMEOUT_MILLISECONDS = 8000;
@@ -23,11 +23,12 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useAtomValue(toastsAtom);
+  const clearance = useAtomValue(toastClearanceAtom);
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET + clearance }]}
     >
       {toasts.map((toast) => (
         <ToastCard key={toast.id} toast={toast} />

@@ -1,11 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useAtomValue } from 'jotai';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Shirt from 'lucide-react-native/icons/shirt';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/controls/button';
+import { IconButton } from '../../../components/controls/icon-button';
 import { FlatLay } from '../../../components/flat-lay';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
@@ -18,6 +21,7 @@ import { activeItemsAtom } from '../../../state/wardrobe-atoms';
 import { ItemPicker } from '../../shared/item-picker/item-picker';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { useWearActions } from '../../shared/use-wear-actions';
+import { Mixer } from '../mixer/mixer';
 import { OutfitDetailsFields } from './outfit-details-fields';
 import { OutfitPreview } from './outfit-preview';
 import { useOutfitForm } from './use-outfit-form';
@@ -30,6 +34,8 @@ interface OutfitBuilderProps {
   title: string;
   initialFields: OutfitFields;
   initialStep: BuilderStep;
+  /** Starts the items step in the mixer instead of the grid. */
+  startsInMixer?: boolean;
   commitOutfit: (fields: OutfitFields) => Promise<CommitResult<Outfit>>;
   onSaved: (outfit: Outfit) => void;
 }
@@ -39,10 +45,11 @@ export function OutfitBuilder({
   title,
   initialFields,
   initialStep,
+  startsInMixer = false,
   commitOutfit,
   onSaved,
 }: OutfitBuilderProps): ReactNode {
-  const { control, handleSubmit, isDirty, items, proposedName, name, toggleItem } =
+  const { control, handleSubmit, isDirty, items, proposedName, name, toggleItem, setItemIds } =
     useOutfitForm(initialFields);
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(isDirty);
   const { logWear } = useWearActions();
@@ -50,6 +57,7 @@ export function OutfitBuilder({
   const hasCandidates = useAtomValue(activeItemsAtom).length > 0;
   const contentWidth = useColumnWidth(1);
   const [step, setStep] = useState(initialStep);
+  const [isMixing, setIsMixing] = useState(startsInMixer);
 
   const canStepBack = step !== initialStep && items.length > 0;
   const showInitialStep = (): void => setStep(initialStep);
@@ -63,20 +71,35 @@ export function OutfitBuilder({
     onSaved(result.value);
   }
 
-  const footer =
-    step === 'items' ? (
-      <Button label="Next" isDisabled={items.length === 0} onPress={() => setStep('details')} />
-    ) : (
-      <Button label="Save outfit" onPress={handleSubmit(saveOutfit)} />
+  const viewAction = isMixing
+    ? { icon: LayoutGrid, label: 'Pick from the grid' }
+    : { icon: Shuffle, label: 'Use the mixer' };
+  const header = (
+    <NavigationHeader
+      title={title}
+      backButton={canStepBack ? 'back' : 'close'}
+      onBack={canStepBack ? showInitialStep : undefined}
+    >
+      {step === 'items' && <IconButton {...viewAction} onPress={() => setIsMixing(!isMixing)} />}
+    </NavigationHeader>
+  );
+  const primaryAction =
+    step === 'items'
+      ? { label: 'Next', isDisabled: items.length === 0, onPress: () => setStep('details') }
+      : { label: 'Save outfit', onPress: handleSubmit(saveOutfit) };
+
+  if (step === 'items' && isMixing) {
+    return (
+      <>
+        <Mixer items={items} onChange={setItemIds} header={header} nextAction={primaryAction} />
+        {discardSheet}
+      </>
     );
+  }
 
   return (
-    <Screen footer={footer}>
-      <NavigationHeader
-        title={title}
-        backButton={canStepBack ? 'back' : 'close'}
-        onBack={canStepBack ? showInitialStep : undefined}
-      />
+    <Screen footer={<Button {...primaryAction} />}>
+      {header}
       {step === 'items' ? (
         <>
           {hasCandidates && !isKeyboardVisible && (

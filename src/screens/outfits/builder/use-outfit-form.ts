@@ -26,6 +26,7 @@ interface OutfitForm extends Pick<UseFormReturn<OutfitFormValues>, 'control' | '
   name: string;
   /** Refuses, with a toast, to add an item past the limit. */
   toggleItem: (item: Item) => void;
+  setItemIds: (itemIds: readonly string[]) => void;
 }
 
 export function useOutfitForm(initialFields: OutfitFields): OutfitForm {
@@ -53,5 +54,5 @@ export function useOutfitForm(initialFields: OutfitFields): OutfitForm {
   }
 
   const name = typedName.trim() || proposedName;
-  return { control, handleSubmit, isDirty, items, proposedName, name, toggleItem };
+  return { control, handleSubmit, isDirty, items, proposedName, name, toggleItem, setItemIds };
 }

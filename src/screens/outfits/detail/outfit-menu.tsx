@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
@@ -9,7 +11,10 @@ import { ActionSheet } from '../../../components/overlays/action-sheet';
 import { ConfirmationSheet } from '../../../components/overlays/confirmation-sheet';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { duplicateOutfit } from '../../../domain/outfits/outfit-transitions';
+import { selectRecords } from '../../../domain/wardrobe/records';
 import { useAppActions } from '../../../state/use-app-actions';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
+import { ShareOutfitSheet } from '../../shared/outfits/share-outfit-sheet';
 
 interface OutfitMenuProps {
   outfit: Outfit;
@@ -20,7 +25,8 @@ interface OutfitMenuProps {
 export function OutfitMenu({ outfit, onDelete }: OutfitMenuProps): ReactNode {
   const router = useRouter();
   const { commitTransition, showToast } = useAppActions();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
+  const items = selectRecords(useAtomValue(itemsAtom), outfit.itemIds);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'share' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   async function handleDuplicatePress(): Promise<void> {
@@ -40,6 +46,12 @@ export function OutfitMenu({ outfit, onDelete }: OutfitMenuProps): ReactNode {
           title={outfit.name}
           actions={[
             {
+              icon: Share,
+              label: 'Share as image',
+              isDisabled: isIncomplete(outfit),
+              onPress: () => setOpenSheet('share'),
+            },
+            {
               icon: Copy,
               label: 'Duplicate',
               isDisabled: isIncomplete(outfit),
@@ -54,6 +66,9 @@ export function OutfitMenu({ outfit, onDelete }: OutfitMenuProps): ReactNode {
           ]}
           onClose={closeSheet}
         />
+      )}
+      {openSheet === 'share' && (
+        <ShareOutfitSheet name={outfit.name} items={items} onClose={closeSheet} />
       )}
       {openSheet === 'delete' && (
         <ConfirmationSheet

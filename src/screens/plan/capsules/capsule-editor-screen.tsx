@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
@@ -25,11 +25,12 @@ import { createCapsule, updateCapsule } from '../../../domain/capsules/capsule-t
 import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
 import { MAX_NAME_LENGTH } from '../../../domain/wardrobe/field-schemas';
 import { useAppActions } from '../../../state/use-app-actions';
-import { activeItemsAtom, capsulesAtom } from '../../../state/wardrobe-atoms';
+import { activeItemsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { CategoryTargetsField, TargetRemainder } from './category-targets-field';
 import { PresetField } from './preset-field';
+import { useRouteCapsule } from './use-route-capsule';
 
 const DEFAULT_TARGET_COUNT = 20;
 const COMMON_TARGET_COUNTS = [10, 20, 30];
@@ -45,8 +46,7 @@ export function NewCapsuleScreen(): ReactNode {
 }
 
 export function EditCapsuleScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const capsule = useAtomValue(capsulesAtom).find((record) => record.id === id);
+  const capsule = useRouteCapsule();
   if (!capsule) return <NotFoundScreen subject="Capsule" />;
   return <CapsuleEditor capsuleId={capsule.id} defaultValues={capsule} />;
 }

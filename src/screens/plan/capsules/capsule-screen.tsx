@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -23,21 +22,22 @@ import {
 import type { ItemFilter } from '../../../domain/items/item-filter';
 import { ACTION_POINTS } from '../../../domain/rewards/points';
 import { useAppActions } from '../../../state/use-app-actions';
-import { capsulesAtom, itemsAtom } from '../../../state/wardrobe-atoms';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
 import { ItemPickerSheet } from '../../shared/item-picker/item-picker-sheet';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { CompletionFeedback } from '../completion-feedback';
 import { ProgressHeader } from '../progress-header';
+import { CapsuleSuggestions } from '../suggestions/capsule-suggestions';
 import { BalancePanel } from './balance-panel';
 import { CapsuleArtwork } from './capsule-artwork';
 import { CapsuleItemGrid } from './capsule-item-grid';
 import { CapsuleMenu } from './capsule-menu';
+import { useRouteCapsule } from './use-route-capsule';
 
 export function CapsuleScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const capsule = useAtomValue(capsulesAtom).find((record) => record.id === id);
+  const capsule = useRouteCapsule();
   return capsule ? (
-    <CapsuleDetail key={id} capsule={capsule} />
+    <CapsuleDetail key={capsule.id} capsule={capsule} />
   ) : (
     <NotFoundScreen subject="Capsule" />
   );
@@ -72,6 +72,7 @@ function CapsuleDetail({ capsule }: { capsule: Capsule }): ReactNode {
           </AppText>
         </View>
       )}
+      <CapsuleSuggestions capsule={capsule} />
     </View>
   );
 

@@ -5,6 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Shirt from 'lucide-react-native/icons/shirt';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/controls/button';
@@ -56,6 +57,11 @@ export function AddRowsButton({ packingList }: { packingList: PackingList }): Re
             { label: 'Closet items', icon: Shirt, onPress: () => setOpenSheet('items') },
             { label: 'An outfit', icon: Layers, onPress: () => setOpenSheet('outfit') },
             { label: 'A capsule', icon: LayoutGrid, onPress: () => setOpenSheet('capsule') },
+            {
+              label: 'Pack from my closet',
+              icon: Sparkles,
+              onPress: () => router.navigate(`/packing/${packingList.id}/proposal`),
+            },
           ]}
         />
       )}

@@ -18,9 +18,10 @@ interface ChecklistHeaderProps {
   packingList: PackingList;
   /** The rows of `packingList` with pending updates applied. */
   rows: readonly PackingRow[];
+  children: ReactNode;
 }
 
-export function ChecklistHeader({ packingList, rows }: ChecklistHeaderProps): ReactNode {
+export function ChecklistHeader({ packingList, rows, children }: ChecklistHeaderProps): ReactNode {
   const today = useAtomValue(todayAtom);
   const { commitWithUndo } = useAppActions();
   const fraction = calculatePackingProgress(rows);
@@ -41,6 +42,7 @@ export function ChecklistHeader({ packingList, rows }: ChecklistHeaderProps): Re
         fraction={fraction}
         action={{ label: 'Reset checks', isDisabled: fraction === 0, onPress: handleResetPress }}
       />
+      {children}
     </View>
   );
 }

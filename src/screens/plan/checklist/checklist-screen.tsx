@@ -7,12 +7,15 @@ import { Screen } from '../../../components/layout/screen';
 import { formatPackingProgress } from '../../../domain/packing/format-packing-list';
 import type { PackingList, PackingRow } from '../../../domain/packing/packing-list';
 import { isFullyChecked } from '../../../domain/packing/packing-rows';
-import { formatPlannedDays } from '../../../domain/packing/planned-days';
 import { ACTION_POINTS } from '../../../domain/rewards/points';
+import { formatDayCaptions } from '../../../domain/suggestions/packing-outfits';
+import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { CompletionFeedback } from '../completion-feedback';
 import { useRoutePackingList } from '../packing/use-route-packing-list';
+import { PackingSuggestions } from '../suggestions/packing-suggestions';
+import { usePackedOutfits } from '../suggestions/use-packed-outfits';
 import { AddRowsButton } from './add-rows-button';
 import { Checklist } from './checklist';
 import { ChecklistHeader } from './checklist-header';
@@ -28,7 +31,9 @@ export function ChecklistScreen(): ReactNode {
 }
 
 function PackingListDetail({ packingList }: { packingList: PackingList }): ReactNode {
-  const { id, startDate, endDate } = packingList;
+  const { id, tripType, climate, startDate, endDate } = packingList;
+  const today = useAtomValue(todayAtom);
+  const packedOutfits = usePackedOutfits(packingList);
   const plannedOutfits = useAtomValue(plannedOutfitsAtom);
   const [rows, updateRows] = useOptimisticRows(packingList);
   const actions = useRowActions(id, updateRows);
@@ -49,8 +54,17 @@ function PackingListDetail({ packingList }: { packingList: PackingList }): React
       </NavigationHeader>
       <Checklist
         rows={rows}
-        plannedDaysByItemId={formatPlannedDays({ id, startDate, endDate }, plannedOutfits)}
-        header={<ChecklistHeader packingList={packingList} rows={rows} />}
+        plannedDaysByItemId={formatDayCaptions(
+          { id, tripType, climate, startDate, endDate },
+          plannedOutfits,
+          packedOutfits.dailyOutfits,
+          today,
+        )}
+        header={
+          <ChecklistHeader packingList={packingList} rows={rows}>
+            <PackingSuggestions packingList={packingList} packedOutfits={packedOutfits} />
+          </ChecklistHeader>
+        }
         isEditing={isEditing}
         actions={actions}
         onEditingChange={setIsEditing}

@@ -1,0 +1,1 @@
+export { CapsuleFillScreen as default } from '../../../../screens/plan/suggestions/capsule-fill-screen';

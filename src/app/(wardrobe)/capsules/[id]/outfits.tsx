@@ -1,0 +1,1 @@
+export { CapsuleOutfitsScreen as default } from '../../../../screens/plan/suggestions/combinations-screens';

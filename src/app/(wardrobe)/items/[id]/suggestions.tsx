@@ -1,0 +1,1 @@
+export { ItemSuggestionsScreen as default } from '../../../../screens/outfits/suggestions/item-suggestions-screen';

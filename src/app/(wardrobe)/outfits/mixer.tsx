@@ -1,0 +1,1 @@
+export { MixerScreen as default } from '../../../screens/outfits/mixer/mixer-screen';

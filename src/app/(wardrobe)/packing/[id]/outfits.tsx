@@ -1,0 +1,1 @@
+export { PackingOutfitsScreen as default } from '../../../../screens/plan/suggestions/combinations-screens';

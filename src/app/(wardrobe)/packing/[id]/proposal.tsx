@@ -1,0 +1,1 @@
+export { PackingProposalScreen as default } from '../../../../screens/plan/suggestions/packing-proposal-screen';

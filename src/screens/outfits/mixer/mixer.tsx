@@ -1,0 +1,78 @@
+import { useAtomValue } from 'jotai';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button, type ButtonProps } from '../../../components/controls/button';
+import { ButtonRow } from '../../../components/layout/button-row';
+import { Screen } from '../../../components/layout/screen';
+import { createThemedStyles } from '../../../components/theme/theme';
+import { RADII } from '../../../components/theme/tokens';
+import type { Item } from '../../../domain/items/item';
+import { describeMissingItems } from '../../../domain/suggestions/missing-items';
+import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
+import { MissingItemsState } from '../../shared/suggestions/missing-items-state';
+import { MixerCarousel } from './mixer-carousel';
+import { useMixer } from './use-mixer';
+
+interface MixerProps {
+  items: readonly Item[];
+  onChange: (itemIds: readonly string[]) => void;
+  header: ReactNode;
+  /** The builder's primary action, shown beside Shuffle. */
+  nextAction: ButtonProps;
+}
+
+/** A screen of carousels in body order, whose middle column is the outfit. */
+export function Mixer({ items, onChange, header, nextAction }: MixerProps): ReactNode {
+  const styles = useStyles();
+  const context = useAtomValue(suggestionContextAtom);
+  const mixer = useMixer(items, onChange);
+
+  if (mixer.rows.length === 0) {
+    return (
+      <Screen>
+        {header}
+        <MissingItemsState missingItems={describeMissingItems(context, 'mild')} />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        icon={Shuffle}
+        label="Shuffle"
+        variant="secondary"
+        onPress={mixer.shuffleItems}
+        style={styles.button}
+      />
+      <Button {...nextAction} style={styles.button} />
+    </ButtonRow>
+  );
+  return (
+    <Screen footer={footer}>
+      {header}
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.outfitColumn} />
+        {mixer.rows.map((row) => (
+          <MixerCarousel key={row.slot} row={row} mixer={mixer} />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { flexGrow: 1, justifyContent: 'center', gap: 2, paddingVertical: 10 },
+  outfitColumn: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '32%',
+    right: '32%',
+    borderRadius: RADII.card,
+    backgroundColor: colors.imageBackground,
+  },
+  button: { flexGrow: 1, flexShrink: 1 },
+}));

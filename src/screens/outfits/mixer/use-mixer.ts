@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import type { Item } from '../../../domain/items/item';
+import { describeMissingItems } from '../../../domain/suggestions/missing-items';
+import {
+  listMixerRows,
+  setRowItem,
+  shuffleMixer,
+  type MixerRow,
+  type MixerSlot,
+} from '../../../domain/suggestions/mixer';
+import { selectRecords } from '../../../domain/wardrobe/records';
+import { toggleValue } from '../../../domain/wardrobe/toggle-value';
+import { useAppActions } from '../../../state/use-app-actions';
+import { useSuggestionSession } from '../suggestions/use-suggestion-session';
+
+export interface MixerState {
+  rows: MixerRow[];
+  outfitItems: readonly Item[];
+  pinnedItems: readonly Item[];
+  selectItem: (slot: MixerSlot, item: Item | null) => void;
+  togglePin: (item: Item) => void;
+  shuffleItems: () => void;
+}
+
+/** Edits `outfitItems`, which the builder's form owns, one slot at a time. */
+export function useMixer(
+  outfitItems: readonly Item[],
+  onChange: (itemIds: readonly string[]) => void,
+): MixerState {
+  const { playHaptic, showToast } = useAppActions();
+  const { context, session, setSession } = useSuggestionSession([]);
+  const [pinnedItemIds, setPinnedItemIds] = useState<string[]>([]);
+  // An unavailable item that the outfit starts with stays in its row after it is deselected.
+  const [initialItemIds] = useState(outfitItems.map((item) => item.id));
+  const pinnedItems = outfitItems.filter((item) => pinnedItemIds.includes(item.id));
+
+  function shuffleItems(): void {
+    const itemIds = outfitItems.map((item) => item.id);
+    const nextSession = shuffleMixer(context, { ...session, itemIds }, pinnedItems);
+    setSession(nextSession);
+    if (nextSession.itemIds.length > 0) onChange(nextSession.itemIds);
+    else
+      showToast({
+        message: describeMissingItems(context, nextSession.climate, nextSession.pinnedItemIds)
+          .message,
+      });
+  }
+
+  function togglePin(item: Item): void {
+    playHaptic('selection');
+    setPinnedItemIds(toggleValue(pinnedItemIds, item.id));
+  }
+
+  function selectItem(slot: MixerSlot, item: Item | null): void {
+    const itemIds = setRowItem(outfitItems, slot, item).map(({ id }) => id);
+    setPinnedItemIds(pinnedItemIds.filter((id) => itemIds.includes(id)));
+    onChange(itemIds);
+  }
+
+  const rows = listMixerRows(context, selectRecords(context.items, initialItemIds));
+  return { rows, outfitItems, pinnedItems, selectItem, togglePin, shuffleItems };
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { ItemThumbnail } from '../../../components/item-thumbnail';
+import { ListRow } from '../../../components/layout/list-row';
+import { Sheet } from '../../../components/overlays/sheet';
+import type { Item } from '../../../domain/items/item';
+import type { Settings } from '../../../domain/settings/settings';
+import { allowItemPair, excludeItemPair } from '../../../domain/suggestions/exclude-pair';
+import { useAppActions } from '../../../state/use-app-actions';
+
+interface ExcludePairSheetProps {
+  item: Item;
+  outfitItems: readonly Item[];
+  onClose: () => void;
+}
+
+/** Asks which other item of the outfit must never be suggested with `item`. */
+export function ExcludePairSheet({ item, outfitItems, onClose }: ExcludePairSheetProps): ReactNode {
+  const { commitWithUndo } = useAppActions();
+
+  async function handlePartnerPress(partner: Item): Promise<void> {
+    const result = await commitWithUndo(
+      (wardrobe, context) => excludeItemPair(wardrobe, [item.id, partner.id], context),
+      { message: "You won't see those two together again", undo: allowItemPair },
+    );
+    if (result.status === 'committed') onClose();
+  }
+
+  return (
+    <Sheet title="Not this pair" onClose={onClose}>
+      <AppText color="textSecondary">{`What doesn't go with ${item.name}? You can clear these pairs in Settings.`}</AppText>
+      <View>
+        {outfitItems
+          .filter((partner) => partner.id !== item.id)
+          .map((partner) => (
+            <ListRow
+              key={partner.id}
+              label={partner.name}
+              leading={<ItemThumbnail item={partner} size={52} />}
+              hasChevron={false}
+              onPress={() => handlePartnerPress(partner)}
+            />
+          ))}
+      </View>
+    </Sheet>
+  );
+}

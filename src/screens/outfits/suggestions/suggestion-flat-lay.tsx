@@ -1,0 +1,132 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { AppText } from '../../../components/app-text';
+import { Touchable } from '../../../components/controls/touchable';
+import { FlatLay } from '../../../components/flat-lay';
+import { Icon } from '../../../components/icon';
+import { createThemedStyles, useTheme } from '../../../components/theme/theme';
+import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
+import { selectMainItems } from '../../../domain/flat-lay/body-slot';
+import { calculateFlatLayLayout } from '../../../domain/flat-lay/flat-lay-layout';
+import type { BoundingBox } from '../../../domain/illustrations/illustration';
+import type { Item } from '../../../domain/items/item';
+
+const PIN_LABEL_WIDTH = 132;
+const PIN_LABEL_HEIGHT = 26;
+const EDGE_PADDING = 8;
+
+interface SuggestionFlatLayProps {
+  items: readonly Item[];
+  pinnedItemIds: readonly string[];
+  width: number;
+  height: number;
+  onItemPress: (item: Item) => void;
+}
+
+function createTouchTargetStyle({ x, y, width, height }: BoundingBox): ViewStyle {
+  const targetWidth = Math.max(width, MIN_TOUCH_SIZE);
+  const targetHeight = Math.max(height, MIN_TOUCH_SIZE);
+  return {
+    left: x - (targetWidth - width) / 2,
+    top: y - (targetHeight - height) / 2,
+    width: targetWidth,
+    height: targetHeight,
+  };
+}
+
+/** A flat lay in which each garment is a button, and a pinned one has a lock. */
+export function SuggestionFlatLay({
+  items,
+  pinnedItemIds,
+  width,
+  height,
+  onItemPress,
+}: SuggestionFlatLayProps): ReactNode {
+  const styles = useStyles();
+  const { animationDuration } = useTheme();
+  const [pressedItem, setPressedItem] = useState<Item | null>(null);
+  const placements = calculateFlatLayLayout(selectMainItems(items, items.length), {
+    width,
+    height,
+  });
+  const pinnedPlacements = placements.filter(({ item }) => pinnedItemIds.includes(item.id));
+
+  function createPinStyle(frame: BoundingBox): ViewStyle {
+    const centeredLeft = frame.x + (frame.width - PIN_LABEL_WIDTH) / 2;
+    return {
+      left:
+        pinnedPlacements.length > 1
+          ? centeredLeft
+          : Math.min(Math.max(centeredLeft, EDGE_PADDING), width - PIN_LABEL_WIDTH - EDGE_PADDING),
+      top: Math.min(frame.y + frame.height - EDGE_PADDING, height - PIN_LABEL_HEIGHT),
+    };
+  }
+
+  return (
+    <Animated.View
+      key={items.map((item) => item.id).join()}
+      entering={animationDuration > 0 ? FadeIn.duration(animationDuration) : undefined}
+      style={StyleSheet.absoluteFill}
+    >
+      <FlatLay items={items} width={width} height={height} background={null}>
+        {placements.map(({ item, frame }) => (
+          <Touchable
+            key={item.id}
+            aria-label={pinnedItemIds.includes(item.id) ? `${item.name}, pinned` : item.name}
+            accessibilityHint="Pin or swap this piece"
+            onPress={() => onItemPress(item)}
+            onPressIn={() => setPressedItem(item)}
+            onPressOut={() => setPressedItem(null)}
+            style={[
+              styles.touchTarget,
+              createTouchTargetStyle(frame),
+              item === pressedItem && styles.pressedTarget,
+            ]}
+          />
+        ))}
+        {pinnedPlacements.map(({ item, frame }) => (
+          <View key={item.id} aria-hidden style={[styles.pinAnchor, createPinStyle(frame)]}>
+            <View style={styles.pin}>
+              <Icon icon={Lock} size={13} />
+              {pinnedPlacements.length === 1 && (
+                <AppText
+                  variant="captionMedium"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.pinName}
+                >
+                  {item.name}
+                </AppText>
+              )}
+            </View>
+          </View>
+        ))}
+      </FlatLay>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  touchTarget: { position: 'absolute', borderRadius: RADII.thumbnail },
+  pressedTarget: { backgroundColor: colors.imageBackground },
+  pinAnchor: {
+    position: 'absolute',
+    width: PIN_LABEL_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  pin: {
+    maxWidth: '100%',
+    minHeight: PIN_LABEL_HEIGHT,
+    paddingHorizontal: 9,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+  pinName: { flexShrink: 1 },
+}));

@@ -1,0 +1,135 @@
+import { useRouter } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { ItemTile } from '../../../components/item-tile';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { TileGrid } from '../../../components/layout/tile-grid';
+import { useGoBack } from '../../../components/use-go-back';
+import type { Capsule } from '../../../domain/capsules/capsule';
+import { isCapsuleFull } from '../../../domain/capsules/capsule-balance';
+import { addItemsToCapsule } from '../../../domain/capsules/capsule-transitions';
+import { sortItemsByCategory } from '../../../domain/items/sort-items-by-category';
+import {
+  combineCapsuleItems,
+  proposeCapsuleItems,
+} from '../../../domain/suggestions/capsule-outfits';
+import { formatCount } from '../../../domain/text/format-count';
+import { toggleValue } from '../../../domain/wardrobe/toggle-value';
+import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
+import { useAppActions } from '../../../state/use-app-actions';
+import { NotFoundScreen } from '../../shared/not-found-screen';
+import { CapsuleArtwork } from '../capsules/capsule-artwork';
+import { useRouteCapsule } from '../capsules/use-route-capsule';
+import { CombinationsCard } from './combinations-card';
+import { ProposalFooter } from './proposal-footer';
+import { useProposal } from './use-proposal';
+
+const TITLE = 'Fill from my closet';
+
+export function CapsuleFillScreen(): ReactNode {
+  const capsule = useRouteCapsule();
+  return capsule ? (
+    <CapsuleFill key={capsule.id} capsule={capsule} />
+  ) : (
+    <NotFoundScreen subject="Capsule" />
+  );
+}
+
+function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
+  const goBack = useGoBack();
+  const { commitTransition } = useAppActions();
+  const context = useAtomValue(suggestionContextAtom);
+  const { items, shuffleProposal } = useProposal((seed) =>
+    proposeCapsuleItems(capsule, context, seed),
+  );
+  const [declinedItemIds, setDeclinedItemIds] = useState<string[]>([]);
+  const addedItemIds = items.map((item) => item.id).filter((id) => !declinedItemIds.includes(id));
+  const filledCapsule = {
+    ...capsule,
+    itemIds: [...new Set([...capsule.itemIds, ...addedItemIds])],
+  };
+
+  async function handleAddPress(): Promise<void> {
+    const result = await commitTransition((wardrobe, transitionContext) =>
+      addItemsToCapsule(wardrobe, capsule.id, addedItemIds, transitionContext),
+    );
+    if (result.status === 'committed') goBack();
+  }
+
+  if (items.length === 0) return <NoCapsuleCandidates capsule={capsule} />;
+
+  const isShort =
+    new Set([...capsule.itemIds, ...items.map((item) => item.id)]).size < capsule.targetCount;
+  const header = (
+    <View style={styles.header}>
+      <CombinationsCard
+        itemCount={filledCapsule.itemIds.length}
+        combinations={combineCapsuleItems(filledCapsule, context)}
+      />
+      <AppText variant="small" color="textSecondary">
+        {isShort
+          ? 'These are all the available pieces that fit its season and targets. Tap one to leave it out.'
+          : 'Chosen to meet your targets and add the most outfits. Tap a piece to leave it out.'}
+      </AppText>
+    </View>
+  );
+  const footer = (
+    <ProposalFooter
+      label={`Add ${formatCount(addedItemIds.length, 'piece')}`}
+      isDisabled={addedItemIds.length === 0}
+      onPress={handleAddPress}
+      onShuffle={shuffleProposal}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader title={TITLE} backButton="close" />
+      <TileGrid
+        records={sortItemsByCategory(items)}
+        columnCount={3}
+        header={header}
+        renderTile={(item, size) => (
+          <ItemTile
+            item={item}
+            size={size}
+            isChecked={!declinedItemIds.includes(item.id)}
+            onPress={() => setDeclinedItemIds(toggleValue(declinedItemIds, item.id))}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function NoCapsuleCandidates({ capsule }: { capsule: Capsule }): ReactNode {
+  const router = useRouter();
+  return (
+    <Screen>
+      <NavigationHeader title={TITLE} backButton="close" />
+      <ScreenScrollView>
+        <EmptyState
+          artwork={<CapsuleArtwork />}
+          title="Nothing to add"
+          message={
+            isCapsuleFull(capsule)
+              ? 'This capsule already has all its pieces.'
+              : "No other available piece fits this capsule's season and targets."
+          }
+          action={{ label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') }}
+          secondaryAction={{
+            label: 'Change the targets',
+            onPress: () => router.replace(`/capsules/${capsule.id}/edit`),
+          }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 16, paddingTop: 4, paddingBottom: 16 } });

@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/app-text';
+import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { NavigationHeader } from '../../../components/layout/headers';
+import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { TileGrid } from '../../../components/layout/tile-grid';
+import { useGoBack } from '../../../components/use-go-back';
+import type { Item } from '../../../domain/items/item';
+import { proposeOutfitName } from '../../../domain/outfits/outfit-name';
+import { formatCombinationSummary } from '../../../domain/suggestions/format-outfit-count';
+import {
+  getCombinationItems,
+  type OutfitCombinations,
+} from '../../../domain/suggestions/outfit-combinations';
+import { CombinationSheet } from './combination-sheet';
+import { OutfitTile } from './outfit-tile';
+
+interface CombinationsBrowserProps {
+  title: string;
+  itemCount: number;
+  combinations: OutfitCombinations;
+  footer?: ReactNode;
+}
+
+/** A screen with every outfit of a capsule or a trip. */
+export function CombinationsBrowser({
+  title,
+  itemCount,
+  combinations,
+  footer,
+}: CombinationsBrowserProps): ReactNode {
+  const goBack = useGoBack();
+  const [selectedItems, setSelectedItems] = useState<readonly Item[] | null>(null);
+  const tiles = combinations.bases.map((base, index) => ({
+    id: base.map(({ item }) => item.id).join(),
+    index,
+  }));
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title">
+        {formatCombinationSummary(itemCount, tiles.length)}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        Each top and bottom that go together counts once, and so does each dress.
+      </AppText>
+    </View>
+  );
+
+  function renderTile({ index }: { index: number }, width: number): ReactNode {
+    const items = getCombinationItems(combinations, index);
+    return (
+      <OutfitTile
+        items={items}
+        title={proposeOutfitName(items, [])}
+        width={width}
+        onPress={() => setSelectedItems(items)}
+      />
+    );
+  }
+
+  return (
+    <Screen footer={footer}>
+      <NavigationHeader title={title} />
+      {tiles.length > 0 ? (
+        <TileGrid records={tiles} columnCount={2} header={header} renderTile={renderTile} />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            artwork={<EmptyClosetArtwork />}
+            title="No outfits yet"
+            message="Add a top and a bottom that go together, or a dress."
+            action={{ label: 'Go back', variant: 'secondary', onPress: goBack }}
+          />
+        </ScreenScrollView>
+      )}
+      {selectedItems && (
+        <CombinationSheet items={selectedItems} onClose={() => setSelectedItems(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 4, paddingTop: 4, paddingBottom: 16 } });

@@ -1,0 +1,44 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+
+import type { Item } from '../../../domain/items/item';
+import { haveSameIds } from '../../../domain/wardrobe/have-same-ids';
+import { selectRecords } from '../../../domain/wardrobe/records';
+import { useAppActions } from '../../../state/use-app-actions';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
+
+const MAX_SHUFFLE_ATTEMPT_COUNT = 3;
+
+interface ProposalState {
+  items: Item[];
+  setItemIds: (itemIds: string[]) => void;
+  shuffleProposal: () => void;
+}
+
+/** Holds the result of `proposeItems`, which is called again when the closet's items change. */
+export function useProposal(proposeItems: (seed: number) => Item[]): ProposalState {
+  const { showToast } = useAppActions();
+  const closetItems = useAtomValue(itemsAtom);
+  const createState = (seed: number) => ({
+    closetItems,
+    seed,
+    itemIds: proposeItems(seed).map((item) => item.id),
+  });
+  const [state, setState] = useState(() => createState(0));
+  if (state.closetItems !== closetItems) setState(createState(state.seed));
+
+  function shuffleProposal(): void {
+    for (let attempt = 1; attempt <= MAX_SHUFFLE_ATTEMPT_COUNT; attempt += 1) {
+      const nextState = createState(state.seed + attempt);
+      setState(nextState);
+      if (!haveSameIds(nextState.itemIds, state.itemIds)) return;
+    }
+    showToast({ message: 'These are still the best pieces for it' });
+  }
+
+  return {
+    items: selectRecords(closetItems, state.itemIds),
+    setItemIds: (itemIds) => setState({ ...state, itemIds }),
+    shuffleProposal,
+  };
+}

@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { ButtonProps } from '../../../components/controls/button';
+import { GarmentArtwork, type ArtworkGarment } from '../../../components/garment-artwork';
+import { EmptyState } from '../../../components/layout/empty-state';
+import { ScreenScrollView } from '../../../components/layout/screen';
+import type { MissingItems } from '../../../domain/suggestions/missing-items';
+import { useFilteredClosetLink } from '../use-filtered-closet-link';
+
+const SHIRT: ArtworkGarment = { illustrationId: 'shirt', colors: ['lightBlue'] };
+const JEANS: ArtworkGarment = { illustrationId: 'jeans', colors: ['blue'] };
+const SWEATER: ArtworkGarment = { illustrationId: 'sweater', colors: ['green'] };
+const T_SHIRT: ArtworkGarment = { illustrationId: 'tshirt', colors: ['white'] };
+const SKIRT: ArtworkGarment = { illustrationId: 'pleatedSkirt', colors: ['olive'] };
+
+const ARTWORKS: Record<
+  MissingItems['cause'],
+  Record<'left' | 'center' | 'right', ArtworkGarment>
+> = {
+  base: {
+    left: JEANS,
+    center: SHIRT,
+    right: { illustrationId: 'midiDress', colors: ['burgundy'] },
+  },
+  top: { left: SHIRT, center: T_SHIRT, right: SWEATER },
+  bottom: { left: { illustrationId: 'chinos', colors: ['beige'] }, center: JEANS, right: SKIRT },
+  layer: {
+    left: { illustrationId: 'pufferJacket', colors: ['olive'] },
+    center: { illustrationId: 'woolCoat', colors: ['tan'] },
+    right: { illustrationId: 'peacoat', colors: ['navy'] },
+  },
+  combination: { left: JEANS, center: T_SHIRT, right: SKIRT },
+};
+
+interface MissingItemsStateProps {
+  missingItems: MissingItems;
+  secondaryAction?: ButtonProps;
+}
+
+/** Says what keeps the closet from making an outfit, and links to where that is fixed. */
+export function MissingItemsState({
+  missingItems,
+  secondaryAction,
+}: MissingItemsStateProps): ReactNode {
+  const router = useRouter();
+  const { cause, isUnavailable, title, message } = missingItems;
+  const openFilteredCloset = useFilteredClosetLink();
+  const action = isUnavailable
+    ? {
+        label: 'Show those pieces',
+        onPress: () => openFilteredCloset({ availabilityStatuses: ['laundry', 'storage'] }),
+      }
+    : { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        artwork={<GarmentArtwork {...ARTWORKS[cause]} size={180} />}
+        title={title}
+        message={message}
+        action={action}
+        secondaryAction={secondaryAction}
+      />
+    </ScreenScrollView>
+  );
+}
