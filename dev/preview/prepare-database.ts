@@ -8,7 +8,12 @@ import { migrateDatabase, SCHEMA_VERSION } from '../../src/storage/migrations';
 import { upsertRecordRows } from '../../src/storage/record-rows';
 import type { FakeDatabase } from '../fakes/fake-database';
 import { createTimestamp } from '../fixtures/fixture-records';
-import { createLargeWardrobe, createMediumWardrobe } from '../fixtures/large-wardrobe';
+import {
+  createLargeWardrobe,
+  createMediumWardrobe,
+  LARGE_SIZE,
+  TYPICAL_SIZE,
+} from '../fixtures/large-wardrobe';
 import { createLongTextWardrobe } from '../fixtures/long-text-wardrobe';
 import { createSampleWardrobe } from '../fixtures/sample-wardrobe';
 import { saveWardrobe } from '../fixtures/save-wardrobe';
@@ -22,8 +27,8 @@ const FIXTURE_FACTORIES: Record<FixtureName, (today: LocalDate) => Wardrobe> = {
     }),
   sample: createSampleWardrobe,
   medium: createMediumWardrobe,
-  large: (today) =>
-    createLargeWardrobe(today, { itemCount: 3000, outfitCount: 1000, wearDayCount: 3650 }),
+  typical: (today) => createLargeWardrobe(today, TYPICAL_SIZE),
+  large: (today) => createLargeWardrobe(today, LARGE_SIZE),
   'long-text': createLongTextWardrobe,
 };
 

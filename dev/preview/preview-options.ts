@@ -6,12 +6,13 @@ const FAULTS = [
   'invalid-record',
   'load-failure',
   'newer-schema',
+  'unsupported-device',
 ] as const;
 
 const SESSION_STORAGE_KEY = 'previewParameters';
 
 const previewOptionsSchema = v.object({
-  fixture: v.optional(v.picklist(['empty', 'sample', 'medium', 'large', 'long-text'])),
+  fixture: v.optional(v.picklist(['empty', 'sample', 'medium', 'typical', 'large', 'long-text'])),
   now: v.optional(
     v.pipe(
       v.string(),
