@@ -1,4 +1,5 @@
-import { exitWithError, readCsvFile } from './read-csv-file';
+import { exitWithError } from './command-line';
+import { readCsvFile } from './read-csv-file';
 
 const [filePath, ...extraArguments] = process.argv.slice(2);
 if (filePath === undefined || extraArguments.length > 0) {

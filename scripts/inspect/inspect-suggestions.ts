@@ -6,7 +6,8 @@ import { createSuggestionContext } from '../../src/domain/suggestions/suggestion
 import { startSession } from '../../src/domain/suggestions/suggestion-session';
 import { selectRecords } from '../../src/domain/wardrobe/records';
 import type { WearEntry } from '../../src/domain/wear/wear-entry';
-import { exitWithError, readCsvFile } from './read-csv-file';
+import { exitWithError } from './command-line';
+import { readCsvFile } from './read-csv-file';
 
 const MAX_DAY_COUNT = 3650;
 /** Fixed dates make the output reproducible. The season stays the same for all DAY_COUNT days. */
