@@ -11,6 +11,7 @@ const ALLOWED_IMPORTS = {
   state: ['storage', 'services', 'domain'],
   storage: ['services', 'domain'],
   device: ['services'],
+  'segmentation-page': ['services'],
   domain: [],
   services: [],
 };

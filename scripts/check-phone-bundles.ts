@@ -7,12 +7,23 @@ const APP_MODULE_PATTERN = /^\/?src\/wardrobe-app\.tsx$/;
 interface IndexSourceMap {
   sections: { map: { sources: string[] } }[];
 }
+const SEGMENTATION_ASSET_EXTENSIONS = ['html', 'onnx', 'wasm'];
+
+interface ExportMetadata {
+  fileMetadata: Record<string, { assets: { ext: string }[] }>;
+}
 
 /** Returns the project-relative paths in the source maps that `npm run export:phone` wrote. */
 function readModulePaths(platform: string): string[] {
   return globSync(`dist/_expo/static/js/${platform}/*.map`)
     .flatMap((mapPath) => (JSON.parse(readFileSync(mapPath, 'utf8')) as IndexSourceMap).sections)
     .flatMap((section) => section.map.sources);
+}
+
+function findMissingAssetExtensions(platform: string): string[] {
+  const { fileMetadata } = JSON.parse(readFileSync('dist/metadata.json', 'utf8')) as ExportMetadata;
+  const extensions = new Set(fileMetadata[platform]?.assets.map((asset) => asset.ext));
+  return SEGMENTATION_ASSET_EXTENSIONS.filter((extension) => !extensions.has(extension));
 }
 
 for (const platform of PLATFORMS) {
@@ -25,6 +36,10 @@ for (const platform of PLATFORMS) {
   );
   if (developmentPaths.length > 0) {
     throw new Error(`The ${platform} bundle contains ${developmentPaths.join(', ')}`);
+  }
+  const missingExtensions = findMissingAssetExtensions(platform);
+  if (missingExtensions.length > 0) {
+    throw new Error(`The ${platform} export has no ${missingExtensions.join(', ')} asset`);
   }
   console.log(`${platform}: ${modulePaths.length} modules, none from dev/, scripts/ or tests/`);
 }

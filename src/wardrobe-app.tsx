@@ -9,6 +9,7 @@ export function WardrobeApp({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
       <ExpoRoot context={routeContext} />
+      <services.imageSegmenter.Host />
     </ServicesContext>
   );
 }

@@ -69,6 +69,7 @@ export function createFakePhotoStore(idGenerator: IdGenerator): FakePhotoStore {
       scalePixels(decodeFakeImage(await readBytes(fileName)), maxEdgePixels),
     readBytes,
     writeBytes,
+    writeBase64: (fileName, base64) => writeBytes(fileName, Buffer.from(base64, 'base64')),
     listFileNames: async () => [...files.keys()],
     async deletePhoto(fileName) {
       files.delete(fileName);

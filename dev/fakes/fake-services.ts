@@ -1,8 +1,10 @@
 import initSqlJs from 'sql.js';
 
 import type { Services } from '../../src/services/services';
+import { createFakeClipboard, type FakeClipboard } from './fake-clipboard';
 import { createFakeDatabase, type FakeDatabase } from './fake-database';
 import { createFakeFileTransfer, type FakeFileTransfer } from './fake-file-transfer';
+import { createFakeImageSegmenter, type FakeImageSegmenter } from './fake-image-segmenter';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fake-photo-picker';
 import { createFakePhotoStore, type FakePhotoStore } from './fake-photo-store';
 import { createFakeReminderScheduler, type FakeReminderScheduler } from './fake-reminder-scheduler';
@@ -21,6 +23,8 @@ export interface FakeServices extends Services {
   database: FakeDatabase;
   photoPicker: FakePhotoPicker;
   photoStore: FakePhotoStore;
+  imageSegmenter: FakeImageSegmenter;
+  clipboard: FakeClipboard;
   fileTransfer: FakeFileTransfer;
   reminderScheduler: FakeReminderScheduler;
   haptics: FakeHaptics;
@@ -36,6 +40,8 @@ export async function createFakeServices(
     database: createFakeDatabase(await initSqlJs()),
     photoPicker: createFakePhotoPicker(),
     photoStore: createFakePhotoStore(fakeIdGenerator),
+    imageSegmenter: createFakeImageSegmenter(),
+    clipboard: createFakeClipboard(),
     fileTransfer: createFakeFileTransfer(),
     viewCapture: fakeViewCapture,
     reminderScheduler: createFakeReminderScheduler(),

@@ -2,6 +2,7 @@ import { del, entries, set, type UseStore } from 'idb-keyval';
 
 import { MAX_PHOTO_EDGE_PIXELS, type PhotoStore } from '../../src/services/photo-store';
 import type { IdGenerator } from '../../src/services/system';
+import { findVisibleBounds } from '../../src/services/visible-bounds';
 import { hasTransparentPixels } from '../fakes/fake-image';
 
 /** Fails to load without a network request. */
@@ -30,6 +31,14 @@ async function drawImage(image: Blob, maxEdgePixels: number): Promise<CanvasCont
 
 function getPixels(context: CanvasContext): ImageData {
   return context.getImageData(0, 0, context.canvas.width, context.canvas.height);
+}
+
+function trimTransparentMargins(context: CanvasContext): CanvasContext {
+  const bounds = findVisibleBounds(getPixels(context));
+  if (!bounds) throw new Error('The image has no visible pixel');
+  const trimmedContext = createCanvasContext(bounds.width, bounds.height);
+  trimmedContext.drawImage(context.canvas, -bounds.x, -bounds.y);
+  return trimmedContext;
 }
 
 interface BrowserPhotoStoreOptions {
@@ -63,7 +72,8 @@ export async function createBrowserPhotoStore({
     const isTransparent = hasTransparentPixels(getPixels(context));
     const fileName = `${idGenerator.generateId()}.${isTransparent ? 'png' : 'jpg'}`;
     const type = isTransparent ? 'image/png' : 'image/jpeg';
-    await writeFile(fileName, await context.canvas.convertToBlob({ type, quality: 0.85 }));
+    const { canvas } = isTransparent ? trimTransparentMargins(context) : context;
+    await writeFile(fileName, await canvas.convertToBlob({ type, quality: 0.85 }));
     return fileName;
   }
 
@@ -93,6 +103,8 @@ export async function createBrowserPhotoStore({
     },
     readBytes: async (fileName) => new Uint8Array(await readFile(fileName).arrayBuffer()),
     writeBytes: (fileName, bytes) => writeFile(fileName, new Blob([bytes.slice()])),
+    writeBase64: async (fileName, base64) =>
+      writeFile(fileName, await (await fetch(`data:image/png;base64,${base64}`)).blob()),
     listFileNames: async () => [...files.keys()],
     async deletePhoto(fileName) {
       if (indexedDbStore) await del(fileName, indexedDbStore);

@@ -10,7 +10,9 @@ import {
   type FakeReminderScheduler,
 } from '../fakes/fake-reminder-scheduler';
 import { createFakeHaptics, createFakeOperatingSystem } from '../fakes/fake-system';
+import { browserClipboard } from './browser-clipboard';
 import { createBrowserFileTransfer, createBrowserPhotoPicker } from './browser-files';
+import { createBrowserImageSegmenter } from './browser-image-segmenter';
 import { createBrowserPhotoStore } from './browser-photo-store';
 import { browserViewCapture } from './browser-view-capture';
 import type { PreviewOptions } from './preview-options';
@@ -72,6 +74,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Pr
       indexedDbStore: isPersistent ? photoIndexedDbStore : null,
       isWriteFailing,
     }),
+    imageSegmenter: createBrowserImageSegmenter(fault !== 'unsupported-device'),
+    clipboard: browserClipboard,
     fileTransfer: createBrowserFileTransfer(isWriteFailing),
     viewCapture: browserViewCapture,
     reminderScheduler,

@@ -60,6 +60,23 @@ describe('importPhoto', () => {
     expect(await readMetadata(fileName)).toMatchObject({ format });
   });
 
+  it('trims transparent margins', async () => {
+    const image = createImage().extend({
+      top: 4,
+      bottom: 8,
+      left: 16,
+      right: 8,
+      background: '#0000',
+    });
+    const fileName = await importImage(image.png());
+    expect(await readMetadata(fileName)).toMatchObject({ format: 'png', width: 40, height: 20 });
+  });
+
+  it('rejects a fully transparent image', async () => {
+    const image = createImage({ background: '#0000' }).png();
+    await expect(importImage(image)).rejects.toThrow('no visible pixel');
+  });
+
   it('accepts a data URI', async () => {
     const base64 = (await createImage().png().toBuffer()).toString('base64');
     const fileName = await photoStore.importPhoto(`data:image/png;base64,${base64}`);
@@ -81,6 +98,11 @@ describe('importPhoto', () => {
     expect([...listFileNames(Paths.document), ...listFileNames(Paths.cache)]).toEqual([]);
     expect(retainedObjects.size).toBe(0);
   });
+});
+
+it('decodes base64 into a file', async () => {
+  await photoStore.writeBase64('a.png', 'AQID');
+  expect([...(await photoStore.readBytes('a.png'))]).toEqual([1, 2, 3]);
 });
 
 it('writes a rotated photo to a new file', async () => {

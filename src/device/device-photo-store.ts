@@ -5,7 +5,13 @@ import { v4 as generateUuid } from 'uuid';
 
 import { MAX_PHOTO_EDGE_PIXELS, type PhotoStore } from '../services/photo-store';
 import { deleteIfExists, ensureDirectory } from './directories';
-import { isImageTransparent, readImagePixels, renderImage } from './image-processing';
+import {
+  findVisibleFractions,
+  isImageTransparent,
+  readImagePixels,
+  renderImage,
+  type ImageEdits,
+} from './image-processing';
 
 const PARTIAL_FILE_DIRECTORY_NAME = 'partial-photos';
 /** Only these are cleared: the cache directory also holds the app's own bundled assets. */
@@ -24,15 +30,27 @@ export function createDevicePhotoStore(): PhotoStore {
     return file.move(new File(ensureDirectory(photoDirectory), fileName));
   }
 
+  async function writeFile(fileName: string, ...content: Parameters<File['write']>): Promise<void> {
+    const partialFile = new File(Paths.cache, PARTIAL_FILE_DIRECTORY_NAME, generateUuid());
+    try {
+      partialFile.create({ intermediates: true });
+      await partialFile.write(...content);
+      await moveToPhotoDirectory(partialFile, fileName);
+    } catch (error) {
+      deleteIfExists(partialFile);
+      throw error;
+    }
+  }
+
   async function writePhoto(
     sourceUri: string,
-    { isTransparent, rotationDegrees }: { isTransparent: boolean; rotationDegrees?: number },
+    { isTransparent, ...edits }: ImageEdits & { isTransparent: boolean },
   ): Promise<string> {
     const fileName = `${generateUuid()}.${isTransparent ? 'png' : 'jpg'}`;
     const renderedFile = await renderImage(sourceUri, {
       maxEdgePixels: MAX_PHOTO_EDGE_PIXELS,
       format: isTransparent ? SaveFormat.PNG : SaveFormat.JPEG,
-      rotationDegrees,
+      ...edits,
     });
     await moveToPhotoDirectory(renderedFile, fileName);
     return fileName;
@@ -41,7 +59,9 @@ export function createDevicePhotoStore(): PhotoStore {
   return {
     async importPhoto(sourceUri) {
       try {
-        return await writePhoto(sourceUri, { isTransparent: await isImageTransparent(sourceUri) });
+        const isTransparent = await isImageTransparent(sourceUri);
+        const cropFractions = isTransparent ? await findVisibleFractions(sourceUri) : undefined;
+        return await writePhoto(sourceUri, { isTransparent, cropFractions });
       } finally {
         // The picker's copy still has its location data. A `data:` URI has no file.
         if (sourceUri.startsWith('file:')) deleteIfExists(new File(sourceUri));
@@ -55,17 +75,8 @@ export function createDevicePhotoStore(): PhotoStore {
     getPhotoUri,
     readPixels: (fileName, maxEdgePixels) => readImagePixels(getPhotoUri(fileName), maxEdgePixels),
     readBytes: (fileName) => new File(photoDirectory, fileName).bytes(),
-    async writeBytes(fileName, bytes) {
-      const partialFile = new File(Paths.cache, PARTIAL_FILE_DIRECTORY_NAME, generateUuid());
-      try {
-        partialFile.create({ intermediates: true });
-        await partialFile.write(bytes);
-        await moveToPhotoDirectory(partialFile, fileName);
-      } catch (error) {
-        deleteIfExists(partialFile);
-        throw error;
-      }
-    },
+    writeBytes: (fileName, bytes) => writeFile(fileName, bytes),
+    writeBase64: (fileName, base64) => writeFile(fileName, base64, { encoding: 'base64' }),
     listFileNames: async () =>
       photoDirectory.exists ? photoDirectory.list().map((file) => file.name) : [],
     deletePhoto: async (fileName) => deleteIfExists(new File(photoDirectory, fileName)),

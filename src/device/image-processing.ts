@@ -1,24 +1,56 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 
 import type { PixelBuffer } from '../services/photo-store';
+import { findVisibleBounds } from '../services/visible-bounds';
 
 const JPEG_QUALITY = 0.85;
 const TRANSPARENCY_SAMPLE_EDGE_PIXELS = 64;
+const BOUNDS_SAMPLE_EDGE_PIXELS = 256;
 /** Resampling can lower the alpha of an opaque pixel by a rounding error. */
 const MIN_OPAQUE_ALPHA = 250;
 
-interface RenderOptions {
+/** The edges of a rectangle, as fractions of an image's width and height. */
+type EdgeFractions = Record<'left' | 'top' | 'right' | 'bottom', number>;
+
+export interface ImageEdits {
+  cropFractions?: EdgeFractions;
+  rotationDegrees?: number;
+}
+
+interface RenderOptions extends ImageEdits {
   maxEdgePixels: number;
   format: SaveFormat;
-  rotationDegrees?: number;
+}
+
+async function cropImage(
+  context: ImageManipulatorContext,
+  { left, top, right, bottom }: EdgeFractions,
+): Promise<void> {
+  // Only a rendered image reports the size that orientation and scaling produce.
+  const uncroppedImage = await context.renderAsync();
+  const { width, height } = uncroppedImage;
+  uncroppedImage.release();
+  const originX = Math.floor(left * width);
+  const originY = Math.floor(top * height);
+  context.crop({
+    originX,
+    originY,
+    width: Math.ceil(right * width) - originX,
+    height: Math.ceil(bottom * height) - originY,
+  });
 }
 
 /** Writes an upright copy without metadata to the cache directory. It never upscales. */
 export async function renderImage(
   sourceUri: string,
-  { maxEdgePixels, format, rotationDegrees }: RenderOptions,
+  { maxEdgePixels, format, cropFractions, rotationDegrees }: RenderOptions,
 ): Promise<File> {
   const context = ImageManipulator.manipulate(sourceUri, {
     maxWidth: maxEdgePixels,
@@ -26,6 +58,7 @@ export async function renderImage(
   });
   let image: ImageRef | undefined;
   try {
+    if (cropFractions) await cropImage(context, cropFractions);
     if (rotationDegrees) context.rotate(rotationDegrees);
     image = await context.renderAsync();
     const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
@@ -69,4 +102,17 @@ export async function readImagePixels(uri: string, maxEdgePixels: number): Promi
 export async function isImageTransparent(uri: string): Promise<boolean> {
   const { data } = await readImagePixels(uri, TRANSPARENCY_SAMPLE_EDGE_PIXELS);
   return data.some((value, index) => index % 4 === 3 && value < MIN_OPAQUE_ALPHA);
+}
+
+/** Returns the rectangle inside the image's transparent margins. Rejects when it is empty. */
+export async function findVisibleFractions(uri: string): Promise<EdgeFractions> {
+  const pixels = await readImagePixels(uri, BOUNDS_SAMPLE_EDGE_PIXELS);
+  const bounds = findVisibleBounds(pixels);
+  if (!bounds) throw new Error('The image has no visible pixel');
+  return {
+    left: bounds.x / pixels.width,
+    top: bounds.y / pixels.height,
+    right: (bounds.x + bounds.width) / pixels.width,
+    bottom: (bounds.y + bounds.height) / pixels.height,
+  };
 }

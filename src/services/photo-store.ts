@@ -12,7 +12,7 @@ export interface PhotoStore {
   /**
    * Stores the image upright, without metadata and within MAX_PHOTO_EDGE_PIXELS, and returns its
    * `fileName`: `.png` when it has transparent pixels, else `.jpg`. Deletes the temporary source.
-   * Rejects when the image cannot be decoded or written.
+   * Transparent margins are trimmed. Rejects when the image cannot be decoded or written.
    */
   importPhoto: (sourceUri: string) => Promise<string>;
   /** Writes a copy rotated 90° clockwise and returns the copy's `fileName`. */
@@ -24,6 +24,8 @@ export interface PhotoStore {
   readBytes: (fileName: string) => Promise<Uint8Array>;
   /** Writes a complete file or, on failure, no file under `fileName`. */
   writeBytes: (fileName: string, bytes: Uint8Array) => Promise<void>;
+  /** Like `writeBytes`, but decodes outside the JavaScript thread. */
+  writeBase64: (fileName: string, base64: string) => Promise<void>;
   listFileNames: () => Promise<string[]>;
   deletePhoto: (fileName: string) => Promise<void>;
   /** Clears decoded images and the picker's and manipulator's temporary files. */

@@ -1,7 +1,9 @@
 import { createContext, use } from 'react';
 
+import type { Clipboard } from './clipboard';
 import type { Database } from './database';
 import type { FileTransfer } from './file-transfer';
+import type { ImageSegmenter } from './image-segmenter';
 import type { PhotoPicker } from './photo-picker';
 import type { PhotoStore } from './photo-store';
 import type { ReminderScheduler } from './reminder-scheduler';
@@ -13,6 +15,8 @@ export interface Services {
   database: Database;
   photoPicker: PhotoPicker;
   photoStore: PhotoStore;
+  imageSegmenter: ImageSegmenter;
+  clipboard: Clipboard;
   fileTransfer: FileTransfer;
   viewCapture: ViewCapture;
   reminderScheduler: ReminderScheduler;

@@ -16,6 +16,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// Metro resolves these files to asset ids.
+jest.mock('../../assets/segmentation/model.onnx', () => 'model.onnx');
+jest.mock('../../assets/segmentation/page.html', () => 'page.html');
+jest.mock('../../assets/segmentation/runtime.wasm', () => 'runtime.wasm');
 
 // Skia's mock keeps a reference to this object on import, before the WebAssembly module has loaded.
 globalThis.CanvasKit = {};

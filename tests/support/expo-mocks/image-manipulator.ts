@@ -20,8 +20,11 @@ async function readSource(uri) {
   return Buffer.from(await new File(uri).bytes());
 }
 
-function createImage(pngBytes) {
+async function createImage(pngBytes) {
+  const { width, height } = await sharp(pngBytes).metadata();
   return createSharedObject({
+    width,
+    height,
     async saveAsync({ format }) {
       const bytes = new Uint8Array(await sharp(pngBytes).toFormat(format).toBuffer());
       return { uri: writeFile(Paths.cache, `ImageManipulator/${generateUuid()}`, bytes).uri };
@@ -33,7 +36,11 @@ function createImage(pngBytes) {
 export const ImageManipulator = {
   manipulate(uri, { maxWidth, maxHeight }) {
     let rotationDegrees = 0;
+    let cropRegion;
     return createSharedObject({
+      crop({ originX, originY, width, height }) {
+        cropRegion = { left: originX, top: originY, width, height };
+      },
       rotate(degrees) {
         rotationDegrees += degrees;
       },
@@ -44,7 +51,9 @@ export const ImageManipulator = {
           .resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true })
           .png()
           .toBuffer();
-        return createImage(pngBytes);
+        return createImage(
+          cropRegion ? await sharp(pngBytes).extract(cropRegion).toBuffer() : pngBytes,
+        );
       },
     });
   },
