@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { itemFormValuesSchema, type ItemFormValues } from '../domain/items/item-form';
 import { idSchema } from '../domain/wardrobe/field-schemas';
 import { getServices, type AppStore } from './app-store';
+import { pauseCutoutQueue } from './cutouts/cutout-atoms';
 import { readDeviceState, writeDeviceState } from './device-state';
 import { showToast, type ToastContent } from './toasts';
 
@@ -28,17 +29,20 @@ export const recoveredFormValuesAtom = atom<Partial<ItemFormValues>>({});
 
 /**
  * Stores `draft` while `pickPhotos` runs, because Android can destroy the activity behind the
- * camera or the library. A failed draft write does not block the pick.
+ * camera or the library. A failed draft write does not block the pick. The cut-out queue is
+ * paused meanwhile, which leaves the model's memory to the camera.
  */
 export async function runWithCameraDraft<Result>(
   store: AppStore,
   draft: CameraDraft | null,
   pickPhotos: () => Promise<Result>,
 ): Promise<Result> {
+  const resumeCutoutQueue = pauseCutoutQueue(store);
   await writeDeviceState(store, CAMERA_DRAFT_FIELD, draft).catch(() => undefined);
   try {
     return await pickPhotos();
   } finally {
+    resumeCutoutQueue();
     await writeDeviceState(store, CAMERA_DRAFT_FIELD, null).catch(() => undefined);
   }
 }

@@ -68,6 +68,14 @@ async function applyTransition<Value>(
   return { status: 'committed', value: result.value };
 }
 
+/** The write path of work that no user action started. A failed write rejects, without a toast. */
+export function commitBackgroundTransition<Value>(
+  store: AppStore,
+  transition: Transition<Value>,
+): Promise<CommitResult<Value>> {
+  return enqueueDatabaseTask(store, () => applyTransition(store, transition, {}));
+}
+
 /**
  * The write path of every user action. It never rejects: a rejection or a failed write shows its
  * toast, changes nothing, and is reported in the result. Aborting `options.signal` rolls the write

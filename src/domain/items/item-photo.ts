@@ -1,9 +1,29 @@
+import { hasOriginalPhoto } from '../cutouts/cutout-status';
+import type { Settings } from '../settings/settings';
 import type { TransitionContext, TransitionResult } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
+import { isTransparentFile, type ItemPhotoFields } from './displayed-photo';
 import type { Item } from './item';
 import { updateItems } from './item-transitions';
 
-/** Every change of an item's photo goes through here. It discards the previous photo's cut-out. */
+function getPhotoFields(item: Item, fileName: string | null, settings: Settings): ItemPhotoFields {
+  const isCutout = fileName !== null && isTransparentFile(fileName);
+  if (isCutout && hasOriginalPhoto(item)) {
+    return { photoFileName: item.photoFileName, cutoutFileName: fileName, cutoutStatus: 'applied' };
+  }
+  const isQueued = fileName !== null && !isCutout && settings.removeBackgroundsAutomatically;
+  return {
+    photoFileName: fileName,
+    cutoutFileName: null,
+    cutoutStatus: isQueued ? 'pending' : 'none',
+  };
+}
+
+/**
+ * Every new or removed photo goes through here. A photo with a background discards the previous
+ * cut-out and is queued for its own. A transparent image becomes the cut-out of an item that has
+ * an original, and else the item's only picture.
+ */
 export function setItemPhoto(
   wardrobe: Wardrobe,
   itemId: string,
@@ -13,7 +33,7 @@ export function setItemPhoto(
   return updateItems(
     wardrobe,
     [itemId],
-    () => ({ photoFileName, cutoutFileName: null, cutoutStatus: 'none' }),
+    (item) => getPhotoFields(item, photoFileName, wardrobe.settings),
     context,
   );
 }

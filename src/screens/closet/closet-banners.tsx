@@ -15,6 +15,7 @@ import { backupPromptMessageAtom, dismissBackupPrompt } from '../../state/backup
 import { batchPhotosAtom } from '../../state/photo-batch';
 import { useAppActions } from '../../state/use-app-actions';
 import { invalidRecordCountAtom, itemsAtom } from '../../state/wardrobe-atoms';
+import { ClosetCutoutBanner } from './cutouts/cutout-banners';
 import { useOpenAddRoute } from './use-open-add-route';
 
 /** Lasts until the next launch. */
@@ -26,6 +27,7 @@ export function ClosetBanners(): ReactNode {
     <>
       <InvalidRecordBanner />
       <PhotoBatchBanner />
+      <ClosetCutoutBanner />
       <BackupBanner />
       <LaundryBanner />
     </>

@@ -13,10 +13,13 @@ import { MIN_TOUCH_SIZE, RADII } from '../../components/theme/tokens';
 import { hasOpaquePhoto } from '../../domain/items/displayed-photo';
 import { formatAvailabilityHint, formatWearCount } from '../../domain/items/format-item';
 import type { Item } from '../../domain/items/item';
+import { CutoutBadge } from './cutouts/cutout-badge';
 import { useItemActions } from './use-item-actions';
 
 /** The smallest card with room for the availability badge's label. */
 const MIN_LABELED_SIZE = 130;
+/** The smallest card with room for the cut-out badge's label beside the heart. */
+const MIN_CUTOUT_LABEL_SIZE = 150;
 
 interface ItemCardProps {
   item: Item;
@@ -58,6 +61,7 @@ export function ItemCard({
           </View>
         )}
       </ItemTile>
+      <CutoutBadge item={item} hasLabel={size >= MIN_CUTOUT_LABEL_SIZE} />
       {!isSelecting && (
         <Touchable
           role="checkbox"

@@ -1,76 +1,89 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/controls/button';
+import { TextButton } from '../../components/controls/text-button';
 import { NavigationHeader } from '../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { hasOriginalPhoto, needsCutoutReview } from '../../domain/cutouts/cutout-status';
 import type { Item } from '../../domain/items/item';
-import { restoreItemPhoto, setItemPhoto } from '../../domain/items/item-photo';
-import { useAppActions } from '../../state/use-app-actions';
 import { NotFoundScreen } from '../shared/not-found-screen';
-import { usePhotoPicker, type PhotoSource } from '../shared/photos/use-photo-picker';
+import { usePhotoPicker } from '../shared/photos/use-photo-picker';
+import { CutoutControls } from './cutouts/cutout-controls';
+import { CutoutReview } from './cutouts/cutout-review';
 import { ItemPreview } from './item-preview';
 import { PhotoActions } from './photo-actions';
+import { useItemPhotoActions } from './use-item-photo-actions';
 import { useRouteItem } from './use-route-item';
 
-const PREVIEW_HEIGHT_FRACTIONS = { photo: 0.66, illustration: 0.5 };
+/** The height of the header and the controls, which the preview leaves free. */
+const SURROUNDING_HEIGHTS = { illustration: 340, original: 246, cutoutOnly: 182 };
 
 export function ItemPhotoScreen(): ReactNode {
   const item = useRouteItem();
   return item ? <ItemPhoto item={item} /> : <NotFoundScreen subject="Item" />;
 }
 
-/** Each change is committed at once and can be undone. */
+function getSurroundingHeight(item: Item): number {
+  if (item.photoFileName === null) return SURROUNDING_HEIGHTS.illustration;
+  return hasOriginalPhoto(item) ? SURROUNDING_HEIGHTS.original : SURROUNDING_HEIGHTS.cutoutOnly;
+}
+
 function ItemPhoto({ item }: { item: Item }): ReactNode {
-  const { height } = useWindowDimensions();
-  const { commitWithUndo } = useAppActions();
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const photoPicker = usePhotoPicker(() => ({ itemId: item.id, formValues: null }));
+  const { changePhoto, rotatePhotos } = useItemPhotoActions(item, photoPicker);
+  const { pickPhoto, pasteCutout, isWritingPhoto } = photoPicker;
+  if (needsCutoutReview(item)) return <CutoutReview item={item} />;
 
-  async function handlePhotoChange(photoFileName: string | null): Promise<void> {
-    await commitWithUndo(
-      (wardrobe, context) => setItemPhoto(wardrobe, item.id, photoFileName, context),
-      {
-        message: photoFileName === null ? 'Photo removed' : 'Photo saved',
-        undo: (wardrobe, _value, context) => restoreItemPhoto(wardrobe, item, context),
-      },
-    );
+  async function addPhoto(pendingFileName: Promise<string | null>): Promise<void> {
+    const fileName = await pendingFileName;
+    if (fileName !== null) await changePhoto(fileName);
   }
 
-  async function addPhoto(source: PhotoSource): Promise<void> {
-    const photoFileName = await photoPicker.pickPhoto(source);
-    if (photoFileName !== null) await handlePhotoChange(photoFileName);
-  }
-
-  const isEmpty = item.photoFileName === null && !photoPicker.isWritingPhoto;
+  const pasteButton = (
+    <TextButton
+      label="Paste cut-out"
+      isDisabled={isWritingPhoto}
+      onPress={() => addPhoto(pasteCutout())}
+    />
+  );
+  const isEmpty = item.photoFileName === null && !isWritingPhoto;
   const footer = isEmpty ? (
     <>
-      <Button icon={Camera} label="Take photo" onPress={() => addPhoto('camera')} />
+      <Button icon={Camera} label="Take photo" onPress={() => addPhoto(pickPhoto('camera'))} />
       <Button
         icon={Images}
         label="Choose from library"
         variant="secondary"
-        onPress={() => addPhoto('library')}
+        onPress={() => addPhoto(pickPhoto('library'))}
       />
+      {pasteButton}
       {photoPicker.permissionSheet}
+      {photoPicker.pasteHelpSheet}
     </>
   ) : (
-    <PhotoActions
-      photoFileName={item.photoFileName}
-      photoPicker={photoPicker}
-      onChange={handlePhotoChange}
-    />
+    <View>
+      <PhotoActions
+        photoFileName={item.photoFileName}
+        photoPicker={photoPicker}
+        onChange={changePhoto}
+        onRotate={rotatePhotos}
+      />
+      {pasteButton}
+    </View>
   );
   return (
     <Screen footer={footer}>
       <NavigationHeader title={item.name} />
       <ScreenScrollView>
-        <ItemPreview
-          item={item}
-          height={height * PREVIEW_HEIGHT_FRACTIONS[isEmpty ? 'illustration' : 'photo']}
-        />
+        {hasOriginalPhoto(item) && <CutoutControls item={item} />}
+        <ItemPreview item={item} height={safeHeight - getSurroundingHeight(item)} />
         {isEmpty && (
           <AppText color="textSecondary" align="center">
             Lay it flat on a plain background, in daylight if you can.

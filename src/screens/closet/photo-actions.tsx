@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Images from 'lucide-react-native/icons/images';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,18 +20,20 @@ interface PhotoActionsProps {
   photoFileName: string | null;
   photoPicker: PhotoPickerControls;
   onChange: (photoFileName: string | null) => unknown;
+  onRotate: () => unknown;
 }
 
-/** The buttons that add, rotate, replace and remove a photo. */
+/** The buttons that add, paste, rotate, replace and remove a photo. */
 export function PhotoActions({
   photoFileName,
   photoPicker,
   onChange,
+  onRotate,
 }: PhotoActionsProps): ReactNode {
   const { colors } = useTheme();
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
-  const { pickPhoto, rotatePhoto, isWritingPhoto, permissionSheet } = photoPicker;
+  const { pickPhoto, pasteCutout, isWritingPhoto, permissionSheet, pasteHelpSheet } = photoPicker;
 
   async function applyPhoto(pendingFileName: Promise<string | null>): Promise<void> {
     const fileName = await pendingFileName;
@@ -58,7 +61,7 @@ export function PhotoActions({
             icon={hasIcons ? RotateCw : undefined}
             label="Rotate"
             accessibilityLabel="Rotate photo"
-            onPress={() => applyPhoto(rotatePhoto(photoFileName))}
+            onPress={onRotate}
           />
           <Chip
             icon={hasIcons ? Camera : undefined}
@@ -89,11 +92,18 @@ export function PhotoActions({
               label: 'Choose from library',
               onPress: () => applyPhoto(pickPhoto('library')),
             },
+            {
+              icon: ClipboardPaste,
+              label: 'Paste cut-out',
+              description: 'A garment you copied out of a photo',
+              onPress: () => applyPhoto(pasteCutout()),
+            },
           ]}
           onClose={() => setIsSourceSheetOpen(false)}
         />
       )}
       {permissionSheet}
+      {pasteHelpSheet}
     </View>
   );
 }

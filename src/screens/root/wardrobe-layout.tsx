@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useCutoutQueue } from './use-cutout-queue';
 import { useLaunchDestination } from './use-launch-destination';
 import { useReminderSchedule, useReminderTaps } from './use-reminder';
 import { useStackOptions } from './use-stack-options';
@@ -10,5 +11,6 @@ export function WardrobeLayout(): ReactNode {
   useLaunchDestination();
   useReminderSchedule();
   useReminderTaps();
+  useCutoutQueue();
   return <Stack screenOptions={useStackOptions()} />;
 }

@@ -2,16 +2,19 @@ import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Coins from 'lucide-react-native/icons/coins';
 import Earth from 'lucide-react-native/icons/earth';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../components/layout/list-row';
+import { ListRow, SwitchRow } from '../../components/layout/list-row';
+import { setAutomaticRemoval } from '../../domain/cutouts/cutout-transitions';
 import { HEMISPHERES } from '../../domain/dates/season';
 import {
   clearExcludedPairs,
   restoreExcludedPairs,
 } from '../../domain/settings/clear-excluded-pairs';
 import { formatCount } from '../../domain/text/format-count';
+import { useServices } from '../../services/services';
 import { useAppActions } from '../../state/use-app-actions';
 import { currentSeasonAtom, excludedItemPairsAtom, settingsAtom } from '../../state/wardrobe-atoms';
 import { useSettingsUpdate } from '../shared/use-settings-update';
@@ -26,6 +29,7 @@ export function WardrobeSection(): ReactNode {
   const commitSettings = useSettingsUpdate();
   return (
     <SettingsSection title="Wardrobe">
+      <BackgroundRemovalRow />
       <ListRow
         icon={Coins}
         label="Currency"
@@ -43,6 +47,28 @@ export function WardrobeSection(): ReactNode {
       />
       <ExcludedPairsRow />
     </SettingsSection>
+  );
+}
+
+function BackgroundRemovalRow(): ReactNode {
+  const { commitTransition } = useAppActions();
+  const { removeBackgroundsAutomatically } = useAtomValue(settingsAtom);
+  const isSupported = useServices().imageSegmenter.isSupported();
+  return (
+    <SwitchRow
+      icon={Scissors}
+      label="Remove backgrounds automatically"
+      description={
+        isSupported
+          ? 'Done on your phone. Originals are always kept.'
+          : 'Not available on this phone. You can still paste cut-outs.'
+      }
+      value={isSupported && removeBackgroundsAutomatically}
+      isDisabled={!isSupported}
+      onChange={(isEnabled) =>
+        commitTransition((wardrobe) => setAutomaticRemoval(wardrobe, isEnabled))
+      }
+    />
   );
 }
 

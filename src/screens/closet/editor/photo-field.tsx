@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { getDisplayedFileName } from '../../../domain/items/displayed-photo';
 import { BLANK_ITEM_FIELDS, type ItemFields } from '../../../domain/items/item';
 import { ItemPreview } from '../item-preview';
 import { PhotoActions } from '../photo-actions';
@@ -22,21 +23,26 @@ export function PhotoField({ editor, savedItem }: PhotoFieldProps): ReactNode {
     name: ['photoFileName', 'templateId', 'category', 'colors', 'pattern'],
   });
   const baseFields = savedItem?.photoFileName === photoFileName ? savedItem : BLANK_ITEM_FIELDS;
+  const previewItem = { ...baseFields, photoFileName, templateId, category, colors, pattern };
 
   function handlePhotoChange(newFileName: string | null): void {
     editor.updateValues((values) => ({ ...values, photoFileName: newFileName }));
   }
 
+  async function handleRotate(): Promise<void> {
+    const fileName = getDisplayedFileName(previewItem);
+    const rotatedFileName = fileName && (await editor.photoPicker.rotatePhoto(fileName));
+    if (rotatedFileName !== null) handlePhotoChange(rotatedFileName);
+  }
+
   return (
     <View style={styles.field}>
-      <ItemPreview
-        item={{ ...baseFields, photoFileName, templateId, category, colors, pattern }}
-        height={PREVIEW_HEIGHT}
-      />
+      <ItemPreview item={previewItem} height={PREVIEW_HEIGHT} />
       <PhotoActions
         photoFileName={photoFileName}
         photoPicker={editor.photoPicker}
         onChange={handlePhotoChange}
+        onRotate={handleRotate}
       />
     </View>
   );

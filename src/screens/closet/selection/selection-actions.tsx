@@ -9,6 +9,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Scissors from 'lucide-react-native/icons/scissors';
 import SunSnow from 'lucide-react-native/icons/sun-snow';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -18,12 +19,15 @@ import { StyleSheet } from 'react-native';
 
 import { BottomPanel } from '../../../components/layout/bottom-panel';
 import { ActionSheet } from '../../../components/overlays/action-sheet';
+import { canRemoveBackground } from '../../../domain/cutouts/cutout-status';
 import { isArchived, type Item } from '../../../domain/items/item';
 import { MAX_OUTFIT_ITEM_COUNT } from '../../../domain/outfits/outfit';
 import { TOO_MANY_ITEMS } from '../../../domain/outfits/outfit-transitions';
+import { formatCount } from '../../../domain/text/format-count';
 import { outfitsAtom } from '../../../state/wardrobe-atoms';
 import { useWearActions } from '../../shared/use-wear-actions';
 import { AvailabilitySheet } from '../availability-sheet';
+import { useBackgroundRemoval } from '../cutouts/use-background-removal';
 import { DeleteItemsSheet } from '../delete-items-sheet';
 import { useBulkEdit } from '../use-bulk-edit';
 import { AddToCapsuleSheet, AddToOutfitSheet, AddToPackingListSheet } from './add-to-sheets';
@@ -53,6 +57,7 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
   const router = useRouter();
   const hasOutfits = useAtomValue(outfitsAtom).length > 0;
   const { logWear } = useWearActions();
+  const { isSupported, removeBackgrounds } = useBackgroundRemoval();
   const commitEdit = useBulkEdit(items);
   const [sheetName, openSheet] = useState<SheetName | null>(null);
   const onClose = (): void => openSheet(null);
@@ -63,6 +68,11 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
   const isUnwearable = isEmpty || items.some(isArchived);
   const areAllFavorites = !isEmpty && items.every((item) => item.favorite);
   const exceedsOutfitLimit = items.length > MAX_OUTFIT_ITEM_COUNT;
+  const backgroundCount = items.filter(canRemoveBackground).length;
+
+  async function handleRemoveBackgroundsPress(): Promise<void> {
+    if (await removeBackgrounds(itemIds)) onFinish();
+  }
 
   async function handleWornPress(): Promise<void> {
     if (await logWear({ itemIds })) onFinish();
@@ -81,6 +91,15 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
       label: 'Set status',
       description: 'Available, laundry, storage or archived',
       onPress: () => openSheet('status'),
+    },
+    {
+      icon: Scissors,
+      label: 'Remove backgrounds',
+      description: isSupported
+        ? `${formatCount(backgroundCount, 'photo')} to cut out`
+        : 'Not available on this phone',
+      isDisabled: !isSupported || backgroundCount === 0,
+      onPress: handleRemoveBackgroundsPress,
     },
   ];
   const addActions = [

@@ -1,6 +1,7 @@
 import { useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
+import { isTransparentFile } from '../../../domain/items/displayed-photo';
 import { useServices } from '../../../services/services';
 import {
   PHOTO_FAILURE_TOAST,
@@ -9,6 +10,7 @@ import {
 } from '../../../state/camera-draft';
 import { showToast, type ToastContent } from '../../../state/toasts';
 import { CameraDeniedSheet } from './camera-denied-sheet';
+import { PasteHelpSheet, type PasteFailure } from './paste-help-sheet';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -27,19 +29,24 @@ export interface PhotoPickerControls {
   pickSourceUris: (source: PhotoSource, maxPhotoCount: number) => Promise<string[]>;
   /** Picks and stores one photo, and returns its `fileName`. */
   pickPhoto: (source: PhotoSource) => Promise<string | null>;
+  /** Stores the clipboard's image if it is transparent, and returns its `fileName`. */
+  pasteCutout: () => Promise<string | null>;
   /** Returns the `fileName` of a copy rotated 90° clockwise. */
   rotatePhoto: (fileName: string) => Promise<string | null>;
   isWritingPhoto: boolean;
   /** Render it anywhere in the screen. */
   permissionSheet: ReactNode;
+  /** Render it in a screen that calls `pasteCutout`. */
+  pasteHelpSheet: ReactNode;
 }
 
 /** `getDraft` describes what to reopen if the app is destroyed during a pick. */
 export function usePhotoPicker(getDraft?: () => CameraDraft): PhotoPickerControls {
   const store = useStore();
-  const { photoPicker, photoStore } = useServices();
+  const { clipboard, photoPicker, photoStore } = useServices();
   const [isWritingPhoto, setIsWritingPhoto] = useState(false);
   const [isDenied, setIsDenied] = useState(false);
+  const [pasteFailure, setPasteFailure] = useState<PasteFailure | null>(null);
 
   async function pickSourceUris(source: PhotoSource, maxPhotoCount: number): Promise<string[]> {
     const result = await runWithCameraDraft(store, getDraft?.() ?? null, () =>
@@ -67,11 +74,27 @@ export function usePhotoPicker(getDraft?: () => CameraDraft): PhotoPickerControl
     return trackWrite(photoStore.importPhoto(sourceUri), PHOTO_FAILURE_TOAST);
   }
 
+  async function pasteCutout(): Promise<string | null> {
+    const sourceUri = await clipboard.readImageUri().catch(() => null);
+    if (sourceUri === null) {
+      setPasteFailure('noImage');
+      return null;
+    }
+    const fileName = await trackWrite(photoStore.importPhoto(sourceUri), PHOTO_FAILURE_TOAST);
+    if (fileName === null || isTransparentFile(fileName)) return fileName;
+    setPasteFailure('opaqueImage');
+    return null;
+  }
+
   return {
     pickSourceUris,
     pickPhoto,
+    pasteCutout,
     rotatePhoto: (fileName) => trackWrite(photoStore.rotatePhoto(fileName), ROTATION_FAILURE_TOAST),
     isWritingPhoto,
     permissionSheet: isDenied && <CameraDeniedSheet onClose={() => setIsDenied(false)} />,
+    pasteHelpSheet: pasteFailure && (
+      <PasteHelpSheet failure={pasteFailure} onClose={() => setPasteFailure(null)} />
+    ),
   };
 }

@@ -1,0 +1,1 @@
+export { CutoutReviewScreen as default } from '../../../screens/closet/cutouts/cutout-review-screen';
