@@ -81,7 +81,6 @@ export const scenarios: Scenario[] = [
   createScenario('backup-full'),
   { ...createScenario('backup-empty'), fixture: 'empty' },
   { ...createScenario('backup-never'), fixture: 'medium' },
-  { ...createScenario('backup-long-text'), fixture: 'long-text' },
   { name: 'closet-backup-prompt', fixture: 'medium' },
   createScenario('backup-unsaved', async (page) => {
     await pressButtons(page, 'Back up now');
@@ -125,7 +124,7 @@ export const scenarios: Scenario[] = [
   })),
   createScenario('restore-confirmation', openReplaceSheet),
   createRestoredScenario('restore-repeated', async (page) => {
-    await pressButtons(page, 'Restore a backup');
+    await page.getByRole('button', { name: /^Restore a backup/ }).click();
     await openReplaceSheet(page);
   }),
   { ...createScenario('restore-newer-schema', openReplaceSheet), fault: 'newer-schema' },

@@ -28,13 +28,13 @@ async function expectHeading(name) {
 
 async function pickBackup(app, bytes = backupBytes) {
   app.services.fileTransfer.queueFile('backup.zip', bytes);
-  await pressButtons('Restore a backup', 'Choose a backup file');
+  await pressButtons(/^Restore a backup/, 'Choose a backup file');
 }
 
 describe('backup', () => {
   it('saves the file and shows its date on More', async () => {
     const app = await renderWithCoat('/more');
-    await pressButtons('Backup', 'Back up now', 'Save to a folder', 'Done');
+    await pressButtons(/^Backup/, 'Back up now', 'Save to a folder', 'Done');
     expect(app.services.fileTransfer.savedFiles).toMatchObject([
       { name: 'wardrobe-backup-2027-01-22.zip' },
     ]);
@@ -54,7 +54,7 @@ describe('backup', () => {
   it('asks before leaving a backup whose directory picker was cancelled', async () => {
     const app = await renderWithCoat('/more');
     app.services.fileTransfer.setSaveCancelled(true);
-    await pressButtons('Backup', 'Back up now', 'Save to a folder', 'Back');
+    await pressButtons(/^Backup/, 'Back up now', 'Save to a folder', 'Back');
     await expectHeading('Discard this backup?');
   });
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/app-text';
 import { ItemThumbnail } from '../../components/item-thumbnail';
 import { Card } from '../../components/layout/card';
+import { HeadingGroup } from '../../components/layout/heading-group';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/wardrobe-summary';
 import type { Item } from '../../domain/items/item';
@@ -23,14 +23,7 @@ export function ItemGroupCard({ title, message, items, children }: ItemGroupCard
   const size = useColumnWidth(FEATURED_ITEM_COUNT, COLUMN_SPACING);
   return (
     <Card>
-      <View style={styles.text}>
-        <AppText role="heading" variant="bodyStrong">
-          {title}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {message}
-        </AppText>
-      </View>
+      <HeadingGroup title={title} subtitle={message} titleVariant="bodyStrong" />
       {items.length > 0 && (
         <View aria-hidden style={styles.thumbnails}>
           {selectFeaturedItems(items).map((item) => (
@@ -44,6 +37,5 @@ export function ItemGroupCard({ title, message, items, children }: ItemGroupCard
 }
 
 const styles = StyleSheet.create({
-  text: { gap: 2 },
   thumbnails: { flexDirection: 'row', gap: 6 },
 });

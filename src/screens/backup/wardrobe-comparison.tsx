@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { ListCard } from '../../components/layout/card';
+import type { TextVariant } from '../../components/theme/tokens';
 import { countPhotos } from '../../domain/backup/wardrobe-summary';
 import { formatNumber } from '../../domain/text/format-count';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
@@ -30,30 +31,15 @@ export function WardrobeComparison({
 }: {
   columns: readonly ComparisonColumn[];
 }): ReactNode {
-  const isLastColumn = (index: number): boolean => index === columns.length - 1;
   return (
     <ListCard>
       <View aria-hidden style={styles.row}>
         <View style={styles.label} />
-        {columns.map(({ label }, index) => (
-          <AppText
-            key={label}
-            variant="captionMedium"
-            color={isLastColumn(index) ? 'accent' : 'textSecondary'}
-            align="right"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.cell}
-          >
-            {label}
-          </AppText>
-        ))}
+        <Cells variant="captionMedium" texts={columns.map((column) => column.label)} />
       </View>
       {Object.entries(COUNTERS).map(([rowLabel, countRecords]) => {
-        const cells = columns.map(({ label, wardrobe }) => ({
-          label,
-          text: formatNumber(countRecords(wardrobe)),
-        }));
-        const summary = cells.map(({ label, text }) => `${label} ${text}`).join(', ');
+        const texts = columns.map(({ wardrobe }) => formatNumber(countRecords(wardrobe)));
+        const summary = columns.map(({ label }, index) => `${label} ${texts[index]}`).join(', ');
         return (
           <View
             key={rowLabel}
@@ -65,23 +51,27 @@ export function WardrobeComparison({
             <AppText variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
               {rowLabel}
             </AppText>
-            {cells.map(({ label, text }, index) => (
-              <AppText
-                key={label}
-                variant="heading"
-                color={isLastColumn(index) ? 'textPrimary' : 'textSecondary'}
-                align="right"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.cell}
-              >
-                {text}
-              </AppText>
-            ))}
+            <Cells variant="heading" texts={texts} />
           </View>
         );
       })}
     </ListCard>
   );
+}
+
+function Cells({ variant, texts }: { variant: TextVariant; texts: readonly string[] }): ReactNode {
+  return texts.map((text, columnIndex) => (
+    <AppText
+      key={columnIndex}
+      variant={variant}
+      color={columnIndex === texts.length - 1 ? 'accent' : 'textSecondary'}
+      align="right"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.cell}
+    >
+      {text}
+    </AppText>
+  ));
 }
 
 const styles = StyleSheet.create({

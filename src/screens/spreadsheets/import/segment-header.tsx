@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
+import { HeadingGroup } from '../../../components/layout/heading-group';
 
 interface SegmentHeaderProps {
   title: string;
@@ -13,14 +13,7 @@ interface SegmentHeaderProps {
 export function SegmentHeader({ title, subtitle, children }: SegmentHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {subtitle}
-        </AppText>
-      </View>
+      <HeadingGroup title={title} subtitle={subtitle} titleVariant="title" />
       {children}
     </View>
   );
@@ -28,5 +21,4 @@ export function SegmentHeader({ title, subtitle, children }: SegmentHeaderProps)
 
 const styles = StyleSheet.create({
   header: { paddingTop: 12, paddingBottom: 16, gap: 12 },
-  text: { gap: 2 },
 });
