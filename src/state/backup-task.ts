@@ -1,5 +1,5 @@
 import { BackupRefusalError, type RefusalCause } from '../domain/backup/refusal';
-import type { TaskOptions } from '../storage/backup/progress';
+import type { TaskOptions } from '../storage/progress';
 
 export type BackupTaskOptions = TaskOptions;
 

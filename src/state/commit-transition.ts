@@ -1,6 +1,6 @@
 import { unlockAchievements } from '../domain/rewards/unlock-achievements';
 import type { Transition, TransitionContext } from '../domain/wardrobe/transition';
-import type { TaskOptions } from '../storage/backup/progress';
+import type { TaskOptions } from '../storage/progress';
 import { writeWardrobeChanges } from '../storage/write-wardrobe-changes';
 import {
   committedWardrobeAtom,

@@ -5,7 +5,7 @@ import type { IdentifiedRecord } from '../domain/wardrobe/records';
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS, type Wardrobe } from '../domain/wardrobe/wardrobe';
 import type { DatabaseConnection } from '../services/database';
 import { yieldToEventLoop } from '../services/yield-to-event-loop';
-import { processWithProgress, type TaskOptions } from './backup/progress';
+import { processWithProgress, type TaskOptions } from './progress';
 import { diffRecords } from './diff-records';
 import { SETTINGS_COLLECTION } from './parse-record-rows';
 import {

@@ -15,7 +15,7 @@ import {
   PHOTO_ENTRY_PREFIX,
   RECORDS_ENTRY_NAME,
 } from './manifest';
-import { processWithProgress, type TaskOptions } from './progress';
+import { processWithProgress, type TaskOptions } from '../progress';
 import { parseRecordLines } from './record-lines';
 import { readZipDirectory, type ZipEntry } from './zip-directory';
 import { readEntry, readVerifiedEntry } from './zip-entry';

@@ -3,7 +3,7 @@ import type { Services } from '../../services/services';
 import { yieldToEventLoop } from '../../services/yield-to-event-loop';
 import type { RecordRow } from '../record-rows';
 import { calculateChecksum } from './checksum';
-import { processWithProgress, type TaskOptions } from './progress';
+import { processWithProgress, type TaskOptions } from '../progress';
 import type { BackupPhoto, VerifiedBackup } from './read-backup';
 
 /** Matches the field, not user text: inside a JSON string, each quote follows a backslash. */

@@ -11,7 +11,7 @@ import {
   serializeManifest,
   type Manifest,
 } from './manifest';
-import { processWithProgress, type TaskOptions } from './progress';
+import { processWithProgress, type TaskOptions } from '../progress';
 import { serializeRecordLines } from './record-lines';
 import { createZipWriter } from './zip-writer';
 
