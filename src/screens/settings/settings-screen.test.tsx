@@ -1,0 +1,114 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createGarmentPixels } from '../../../dev/fakes/fake-image';
+import { buildItem, buildWardrobe } from '../../../tests/support/builders';
+import { renderApp } from '../../../tests/support/render-app';
+import { enterText, pressButtons, pressControl } from '../../../tests/support/user-actions';
+
+function renderSettings(wardrobeFields) {
+  return renderApp({ wardrobe: buildWardrobe(wardrobeFields), initialUrl: '/settings' });
+}
+
+it('stores each setting without a save button', async () => {
+  const app = await renderSettings();
+  await enterText('Your name', 'Robin');
+  await pressControl('radio', 'Fast');
+  await pressControl('switch', 'Haptics');
+  await pressControl('radio', 'Southern');
+  await screen.findByText("Sets the season. It's summer now.");
+  expect((await app.readWardrobe()).settings).toMatchObject({
+    displayName: 'Robin',
+    animationSpeed: 'fast',
+    haptics: false,
+    hemisphere: 'southern',
+  });
+});
+
+it('applies the theme to the system bars at once', async () => {
+  const app = await renderSettings();
+  await pressControl('radio', 'Dark');
+  await screen.findByRole('radio', { name: 'Dark', checked: true });
+  expect(app.services.operatingSystem.getAppliedTheme()).toEqual({
+    preference: 'dark',
+    isDark: true,
+    backgroundColor: '#131312',
+  });
+});
+
+it('selects a currency found by its country', async () => {
+  await renderSettings();
+  await pressButtons(/^Currency/);
+  await enterText('Search currency or country', 'sweden');
+  await pressControl('radio', /^Swedish Krona/);
+  expect(await screen.findByRole('button', { name: 'Currency, SEK' })).toBeOnTheScreen();
+});
+
+it('clears the excluded pairs with undo', async () => {
+  await renderSettings({
+    items: [buildItem({ id: 'shirt' }), buildItem({ id: 'skirt' })],
+    excludedItemPairs: [{ id: 'pair', itemIds: ['shirt', 'skirt'] }],
+  });
+  await pressButtons(/^Clear "Not this pair"/);
+  expect(await screen.findByText('No pairs to clear')).toBeOnTheScreen();
+  await pressButtons('Undo');
+  expect(await screen.findByText('Ideas keep 1 pair apart')).toBeOnTheScreen();
+});
+
+it('returns to Settings after a replay of the tutorial', async () => {
+  const app = await renderSettings();
+  await pressButtons('Replay tutorial', 'Next', 'Next', 'Next', 'Next', 'Done');
+  expect(app.getPathname()).toBe('/settings');
+});
+
+describe('daily reminder', () => {
+  it('schedules the selected time', async () => {
+    const { services } = await renderSettings();
+    await pressControl('switch', /^Daily reminder/);
+    await pressButtons('Reminder time, 8:00 PM');
+    for (const name of ['AM', 'Hour 7', 'Minute 45']) await pressControl('radio', name);
+    await pressButtons('Set to 7:45 AM');
+    await waitFor(() => expect(services.reminderScheduler.getScheduledTime()).toBe('07:45'));
+  });
+
+  it('stays off and links to the system settings when the permission is denied', async () => {
+    const { services } = await renderSettings();
+    services.reminderScheduler.setPermissionStatus('denied');
+    await pressControl('switch', /^Daily reminder/);
+    await pressButtons('Open settings');
+    expect(screen.getByRole('switch', { name: /^Daily reminder/ })).not.toBeChecked();
+    expect(services.operatingSystem.getAppSettingsOpenCount()).toBe(1);
+  });
+
+  it('reschedules on foreground', async () => {
+    const app = await renderApp({
+      wardrobe: buildWardrobe({ settings: { notificationsOn: true } }),
+    });
+    await app.services.reminderScheduler.cancelReminder();
+    await app.setAppState('active');
+    await waitFor(() => expect(app.services.reminderScheduler.getScheduledTime()).toBe('20:00'));
+  });
+
+  it('opens the wear log on a tap while the app runs', async () => {
+    const app = await renderApp();
+    await act(() => app.services.reminderScheduler.tapReminder());
+    expect(app.getPathname()).toBe('/wear/log');
+  });
+
+  it('opens the wear log when a tap launches the app', async () => {
+    const app = await renderApp({
+      prepareServices: ({ reminderScheduler }) => reminderScheduler.tapReminder(),
+    });
+    await waitFor(() => expect(app.getPathname()).toBe('/wear/log'));
+  });
+
+  it('yields to an interrupted photo pick at launch', async () => {
+    const app = await renderApp({
+      prepareServices({ reminderScheduler, photoPicker }) {
+        reminderScheduler.tapReminder();
+        photoPicker.setPendingPhotos([createGarmentPixels()]);
+      },
+    });
+    await app.advanceTime(1000);
+    expect(app.getPathname()).toBe('/items/new');
+  });
+});
