@@ -1,4 +1,4 @@
-import { pressButtons } from '../../browser/page-actions';
+import { pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const CARD_NAMES = ['closet', 'outfits', 'plan', 'insights', 'more'];
@@ -10,5 +10,10 @@ export const scenarios: Scenario[] = [
     fixture: null,
     steps: (page) => pressButtons(page, 'Get started', ...Array<string>(index).fill('Next')),
   })),
-  { name: 'tutorial-replay', path: '/tutorial', fixture: 'empty' },
+  {
+    name: 'tutorial-replay',
+    path: '/tutorial',
+    fixture: 'empty',
+    steps: (page) => scrollDown(page, 1000),
+  },
 ];

@@ -5,8 +5,8 @@ import { containsAllWords, normalizeSearchText, splitSearchWords } from '../text
 export interface Currency {
   code: string;
   name: string;
-  /** Undefined when several countries share the currency. */
-  country: string | undefined;
+  /** The country that uses the currency, or the number of them. */
+  description: string | undefined;
 }
 
 /** ISO 4217 codes of funds, metals and units of account, in which no shop prices clothes. */
@@ -18,6 +18,11 @@ const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY', 'INR', 'CHF'];
 
 const RETAIL_RECORDS = ISO_4217_RECORDS.filter(({ code }) => !NON_RETAIL_CODES.includes(code));
 const RECORDS_BY_CODE = new Map(RETAIL_RECORDS.map((record) => [record.code, record]));
+
+function describeCountries(countries: readonly string[]): string | undefined {
+  if (countries.length > 1) return `${countries.length} countries and territories`;
+  return countries[0]?.replace(' (The)', '');
+}
 
 /**
  * Matches `query` against code, name and countries. The order is an exact code, `selectedCode`, the
@@ -33,7 +38,6 @@ export function searchCurrencies(query: string, selectedCode: string): Currency[
     const { currency: name = code, countries = [] } = RECORDS_BY_CODE.get(code) ?? {};
     const searchText = normalizeSearchText([code, name, ...countries].join(' '));
     if (!containsAllWords(searchText, words)) return [];
-    const country = countries.length === 1 ? countries[0]?.replace(' (The)', '') : undefined;
-    return { code, name, country };
+    return { code, name, description: describeCountries(countries) };
   });
 }

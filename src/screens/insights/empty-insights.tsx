@@ -14,7 +14,7 @@ import { formatCount } from '../../domain/text/format-count';
 import { ScoreGauge } from './score-gauge';
 
 const GAUGE_HEIGHT_FRACTION = 0.17;
-const SLOT_SIZE = 72;
+const SLOT_SIZE = 68;
 const PLACEHOLDER_GARMENTS: readonly ArtworkGarment[] = [
   { illustrationId: 'shirt', colors: ['lightBlue'] },
   { illustrationId: 'jeans', colors: ['blue'] },
@@ -48,17 +48,17 @@ export function EmptyInsights({ items }: { items: readonly Item[] }): ReactNode 
       artwork={artwork}
       title={
         items.length === 0
-          ? 'Get to know your closet'
+          ? 'Meet your closet'
           : `${formatCount(missingItemCount, 'more item')} to go`
       }
-      message={`Just add ${MIN_SCORED_ITEM_COUNT} items to see your style score, your colors and what's waiting to be worn.`}
+      message={`Just add ${MIN_SCORED_ITEM_COUNT} items to see your style score, your colors and more.`}
       action={{ label: 'Add an item', onPress: () => router.navigate('/items/templates') }}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  artwork: { gap: 20 },
+  artwork: { gap: 16 },
   slots: { flexDirection: 'row', gap: GRID_GAP },
   emptySlot: {
     width: SLOT_SIZE,

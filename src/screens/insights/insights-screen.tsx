@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { TabHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/screen';
@@ -28,17 +28,23 @@ export function InsightsScreen(): ReactNode {
 
 function InsightSections({ insights }: { insights: Insights }): ReactNode {
   const { items, styleScore } = insights;
+  // The sections below the first screenful mount in a second, interruptible render.
+  const hasPainted = useDeferredValue(true, false);
   if (styleScore === null) return <EmptyInsights items={items} />;
   return (
     <>
       <ScoreCard score={styleScore} counts={insights.scoreCounts} nextStep={insights.nextStep} />
       <ColorChart colorCounts={insights.colorCounts} />
       <UnderusedSection groups={insights.underusedGroups} />
-      <CategoryChart categoryCounts={insights.categoryCounts} totalItemCount={items.length} />
-      <MostWornSection usages={insights.mostWornUsages} />
-      <WearPeriodsCard periods={insights.wearPeriods} totalItemCount={items.length} />
-      <GrowthChart monthCounts={insights.monthCounts} />
-      <ValueCard closetValue={insights.closetValue} />
+      {hasPainted && (
+        <>
+          <CategoryChart categoryCounts={insights.categoryCounts} totalItemCount={items.length} />
+          <MostWornSection usages={insights.mostWornUsages} />
+          <WearPeriodsCard periods={insights.wearPeriods} totalItemCount={items.length} />
+          <GrowthChart monthCounts={insights.monthCounts} />
+          <ValueCard closetValue={insights.closetValue} />
+        </>
+      )}
     </>
   );
 }

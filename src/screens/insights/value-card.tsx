@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { ItemThumbnail } from '../../components/item-thumbnail';
+import { Card } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
-import { StatisticRow } from '../../components/layout/statistic-row';
 import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
 import type { ClosetValue, ItemCost } from '../../domain/insights/closet-value';
 import { formatWearCount } from '../../domain/items/format-item';
@@ -27,20 +27,23 @@ export function ValueCard({ closetValue }: { closetValue: ClosetValue }): ReactN
       </InsightCard>
     );
   }
+
+  const averagePriceText = formatAmount(Math.round(totalPrice / pricedItemCount));
   return (
     <InsightCard
       title="Closet value"
       subtitle={unpricedItemCount > 0 ? `Leaves out ${unpricedText} without a price` : undefined}
     >
-      <StatisticRow
-        statistics={[
-          {
-            value: formatAmount(Math.round(totalPrice)),
-            label: `for ${formatCount(pricedItemCount, 'item')}`,
-          },
-          { value: formatAmount(Math.round(totalPrice / pricedItemCount)), label: 'average price' },
-        ]}
-      />
+      <Card tone="accent">
+        <View>
+          <AppText variant="title" color="accent" align="center" maxFontSizeMultiplier={1.2}>
+            {formatAmount(Math.round(totalPrice))}
+          </AppText>
+          <AppText variant="small" align="center">
+            {`${formatCount(pricedItemCount, 'item')} · ${averagePriceText} on average`}
+          </AppText>
+        </View>
+      </Card>
       <CostRanking title="Best cost per wear" costs={closetValue.lowestCosts} />
       <CostRanking title="Worst cost per wear" costs={closetValue.highestCosts} />
       {unwornPricedItemCount > 0 && (

@@ -10,8 +10,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
-import { IconTile } from '../../components/icon-tile';
 import { ListCard } from '../../components/layout/card';
+import { FactRow } from '../../components/layout/fact-row';
 import { NavigationHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
@@ -21,27 +21,30 @@ const PRIVACY_FACTS = [
   {
     icon: Smartphone,
     title: 'Only on this phone',
-    text: "There's no account and no server. The app never connects to the internet.",
+    description: "There's no account and no server. The app never connects to the internet.",
   },
   {
     icon: EyeOff,
     title: 'No tracking, no ads',
-    text: 'Nobody is told what you own, what you wear or how you use the app.',
+    description: 'Nobody is told what you own, what you wear or how you use the app.',
   },
   {
     icon: Camera,
     title: 'Your photos stay here',
-    text: 'Location data is removed from each one. Colors and cut-outs are worked out on your phone.',
+    description:
+      'Location data is removed from each one. Colors and cut-outs are worked out on your phone.',
   },
   {
     icon: CloudOff,
     title: 'No cloud',
-    text: 'Your wardrobe is left out of iCloud and Google backups. Deleting the app deletes it.',
+    description:
+      'Your wardrobe is left out of iCloud and Google backups. Deleting the app deletes it.',
   },
   {
     icon: HardDriveDownload,
     title: 'You hold the backup',
-    text: "The backup file is how your wardrobe reaches a new phone. It isn't encrypted, so keep it somewhere you trust.",
+    description:
+      "The backup file is how your wardrobe reaches a new phone. It isn't encrypted, so keep it somewhere you trust.",
   },
 ];
 
@@ -61,20 +64,11 @@ export function AboutScreen(): ReactNode {
             {`Version ${operatingSystem.getAppVersion()}`}
           </AppText>
         </View>
-        <AppText role="heading" variant="heading">
-          Your privacy
-        </AppText>
-        {PRIVACY_FACTS.map(({ icon, title, text }) => (
-          <View key={title} style={styles.fact}>
-            <IconTile icon={icon} />
-            <View style={styles.factText}>
-              <AppText variant="bodyMedium">{title}</AppText>
-              <AppText variant="small" color="textSecondary">
-                {text}
-              </AppText>
-            </View>
-          </View>
-        ))}
+        <ListCard>
+          {PRIVACY_FACTS.map((fact) => (
+            <FactRow key={fact.title} {...fact} />
+          ))}
+        </ListCard>
         <ListCard>
           <ListRow
             icon={ScrollText}
@@ -91,6 +85,4 @@ export function AboutScreen(): ReactNode {
 const styles = StyleSheet.create({
   identity: { alignItems: 'center' },
   appName: { marginTop: 12 },
-  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
-  factText: { flex: 1, gap: 2 },
 });

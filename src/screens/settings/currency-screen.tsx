@@ -34,7 +34,7 @@ export function CurrencyScreen(): ReactNode {
       <View style={styles.header}>
         <SearchField label="Search currency or country" value={query} onChange={setQuery} />
         <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-          {"Only the symbol changes. Prices aren't converted."}
+          {"Your prices won't be converted"}
         </AppText>
       </View>
       {currencies.length > 0 ? (
@@ -59,7 +59,7 @@ export function CurrencyScreen(): ReactNode {
   );
 }
 
-function CurrencyRow({ currency: { code, name, country } }: { currency: Currency }): ReactNode {
+function CurrencyRow({ currency: { code, name, description } }: { currency: Currency }): ReactNode {
   const styles = useStyles();
   const goBack = useGoBack();
   const commitSettings = useSettingsUpdate();
@@ -82,7 +82,7 @@ function CurrencyRow({ currency: { code, name, country } }: { currency: Currency
       <RadioRow
         leading={codeBadge}
         label={name}
-        description={country}
+        description={description}
         isSelected={isSelected}
         onPress={handlePress}
       />

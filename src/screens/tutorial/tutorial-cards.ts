@@ -23,19 +23,19 @@ export const TUTORIAL_CARDS: readonly TutorialCard[] = [
   {
     tabLabel: 'Outfits',
     title: 'Know what to wear',
-    text: 'Build outfits, or get ideas made from your own clothes. Log what you wore in seconds, and plan the days ahead.',
+    text: 'Build outfits, or shuffle through ideas made from your clothes. Log what you wore in seconds, and plan the days ahead.',
     Picture: OutfitsPicture,
   },
   {
     tabLabel: 'Plan',
     title: 'Do more with less',
-    text: 'Gather a capsule where everything goes together. For a trip, get a checklist that packs from your own closet.',
+    text: 'Build a capsule where everything goes together. Traveling? Get a checklist that packs from your own closet.',
     Picture: PlanPicture,
   },
   {
     tabLabel: 'Insights',
     title: 'See what works',
-    text: 'Learn your colors, what you wear most and what each wear costs. Rediscover the pieces you forgot.',
+    text: 'Learn your colors, what you wear most and what each wear costs. Then rediscover the pieces at the back of the closet.',
     Picture: InsightsPicture,
   },
   {

@@ -15,15 +15,17 @@ const RESERVED_HEIGHT = 364;
 interface TutorialPageProps {
   card: TutorialCard;
   isCurrent: boolean;
+  /** Bounds the page, so that large text scrolls. Undefined until the pager is measured. */
+  height: number | undefined;
 }
 
-export function TutorialPage({ card, isCurrent }: TutorialPageProps): ReactNode {
+export function TutorialPage({ card, isCurrent, height }: TutorialPageProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const contentWidth = useColumnWidth(1);
   const { pictureHeight, titleVariant } = useTutorialLayout(RESERVED_HEIGHT);
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={{ width, height }}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={[styles.pictureFrame, { height: pictureHeight }]}>
           <ScaledPicture maxSize={Math.min(contentWidth, pictureHeight)}>
@@ -33,7 +35,7 @@ export function TutorialPage({ card, isCurrent }: TutorialPageProps): ReactNode 
         <AppText variant="smallStrong" color="accent" align="center">
           {card.tabLabel}
         </AppText>
-        <AppText role="heading" variant={titleVariant} align="center">
+        <AppText role="heading" variant={titleVariant} align="center" maxFontSizeMultiplier={1.25}>
           {card.title}
         </AppText>
         <AppText color="textSecondary" align="center">
@@ -45,9 +47,9 @@ export function TutorialPage({ card, isCurrent }: TutorialPageProps): ReactNode 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, gap: 4 },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, gap: 6 },
   pictureFrame: {
-    marginBottom: 20,
+    marginBottom: 18,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -30,6 +30,7 @@ export function TutorialPager({ finishLabel, onFinish, onExit }: TutorialPagerPr
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const scrolledIndexRef = useRef(0);
   const [pageIndex, setPageIndex] = useState(0);
+  const [pageHeight, setPageHeight] = useState<number>();
   const isLastPage = pageIndex === LAST_PAGE_INDEX;
 
   function showPage(index: number): void {
@@ -70,13 +71,20 @@ export function TutorialPager({ finishLabel, onFinish, onExit }: TutorialPagerPr
         ref={scrollViewRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         bounces={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
         onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}
       >
         {TUTORIAL_CARDS.map((card, index) => (
-          <TutorialPage key={card.tabLabel} card={card} isCurrent={index === pageIndex} />
+          <TutorialPage
+            key={card.tabLabel}
+            card={card}
+            isCurrent={index === pageIndex}
+            height={pageHeight}
+          />
         ))}
       </ScrollView>
     </Screen>

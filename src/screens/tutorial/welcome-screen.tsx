@@ -15,7 +15,7 @@ import { TutorialPager } from './tutorial-pager';
 import { useTutorialLayout } from './use-tutorial-layout';
 
 /** The height of the texts, the name field and the footer. */
-const RESERVED_HEIGHT = 430;
+const RESERVED_HEIGHT = 424;
 
 /** The first launch. Setting `tutorialDone` makes the root navigator open the Closet. */
 export function WelcomeScreen(): ReactNode {
@@ -64,11 +64,16 @@ function WelcomeStep({ displayName, onDisplayNameChange, onStart }: WelcomeStepP
           </ScaledPicture>
         </View>
         <View style={styles.texts}>
-          <AppText role="heading" variant={titleVariant} align="center">
+          <AppText
+            role="heading"
+            variant={titleVariant}
+            align="center"
+            maxFontSizeMultiplier={1.25}
+          >
             {'Love the clothes\nyou already own'}
           </AppText>
           <AppText color="textSecondary" align="center">
-            Welcome to Wardrobe. It all stays on this phone: no account, no cloud, no ads.
+            {'Your wardrobe stays on this phone.\nNo account, no cloud, no ads.'}
           </AppText>
         </View>
         <DisplayNameField value={displayName} onChangeText={onDisplayNameChange} />
@@ -78,7 +83,7 @@ function WelcomeStep({ displayName, onDisplayNameChange, onStart }: WelcomeStepP
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: 4, gap: 16 },
+  content: { justifyContent: 'space-evenly', paddingBottom: 0, gap: 12 },
   picture: { alignItems: 'center' },
-  texts: { gap: 4 },
+  texts: { gap: 8 },
 });
