@@ -4,6 +4,7 @@ import { Platform, Share } from 'react-native';
 
 import type { ExportFile, FilePickResult, FileTransfer } from '../services/file-transfer';
 import { createUniqueDirectory, deleteIfExists } from './directories';
+import { appendFileBytes, readFileBytes } from './file-bytes';
 
 const COPY_CHUNK_BYTE_COUNT = 4 * 1024 * 1024;
 /** The codes with which `pickDirectoryAsync` rejects on iOS and on Android. */
@@ -11,16 +12,6 @@ const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER
 
 function getTransferDirectory(): Directory {
   return new Directory(Paths.cache, 'transfers');
-}
-
-async function readFileBytes(file: File, offset: number, length: number): Promise<Uint8Array> {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return await handle.readBytes(length);
-  } finally {
-    handle.close();
-  }
 }
 
 async function pickFile(): Promise<FilePickResult> {
@@ -31,7 +22,13 @@ async function pickFile(): Promise<FilePickResult> {
   // iOS returns a temporary copy. Android returns the user's own document, under an opaque URI:
   // only a copy into a directory has the document's name.
   const directory = createUniqueDirectory(getTransferDirectory());
-  await (Platform.OS === 'ios' ? pickedFile.move(directory) : pickedFile.copy(directory));
+  try {
+    await (Platform.OS === 'ios' ? pickedFile.move(directory) : pickedFile.copy(directory));
+  } catch (error) {
+    // After a copy that filled the disk, the partial file would keep it full.
+    deleteIfExists(directory);
+    throw error;
+  }
   const [file] = directory.list();
   if (!(file instanceof File)) throw new Error(`${pickedFile.uri} is not a file`);
 
@@ -57,6 +54,9 @@ async function pickDirectory(): Promise<Directory | null> {
 
 /** Returns `fileName`, numbered as in `name_2.zip` when `directory` already contains it. */
 function findUnusedFileName(directory: Directory, fileName: string): string {
+  // Android's document provider numbers the name itself. There, `list` would also block the
+  // JavaScript thread with one provider query for each entry.
+  if (Platform.OS === 'android') return fileName;
   const usedNames = new Set(directory.list().map((entry) => entry.name));
   let candidateName = fileName;
   for (let copyNumber = 2; usedNames.has(candidateName); copyNumber += 1) {
@@ -87,7 +87,7 @@ async function createExportFile(fileName: string, mimeType: string): Promise<Exp
   file.create();
 
   return {
-    appendBytes: (bytes) => file.write(bytes, { append: true }),
+    appendBytes: (bytes) => appendFileBytes(file, bytes),
     async saveToDirectory() {
       const directory = await pickDirectory();
       if (!directory) return 'cancelled';

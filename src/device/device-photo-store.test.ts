@@ -1,13 +1,18 @@
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 
 import {
+  fillDiskDuringWrites,
   listFileNames,
   resetFileSystem,
   writeFile,
 } from '../../tests/support/expo-mocks/file-system';
-import { retainedObjects } from '../../tests/support/expo-mocks/image-manipulator';
+import {
+  manipulatorState,
+  retainedObjects,
+} from '../../tests/support/expo-mocks/image-manipulator';
 import { createDevicePhotoStore } from './device-photo-store';
 
 jest.mock('expo-image-manipulator', () =>
@@ -19,7 +24,10 @@ jest.mock('expo-image', () => ({
 
 const photoStore = createDevicePhotoStore();
 
-beforeEach(resetFileSystem);
+beforeEach(() => {
+  resetFileSystem();
+  manipulatorState.isDiskFull = false;
+});
 afterEach(() => jest.restoreAllMocks());
 
 function createImage({ width = 40, height = 20, background = '#222F4F' } = {}) {
@@ -124,12 +132,27 @@ it('resolves a fileName to the URI of its file', async () => {
 });
 
 it('leaves no file when writeBytes fails midway', async () => {
-  jest.spyOn(File.prototype, 'write').mockImplementation(async function (bytes) {
-    this.writeSync(bytes.slice(0, 1));
-    throw new Error('No space left on device');
-  });
+  fillDiskDuringWrites();
   await expect(photoStore.writeBytes('a.jpg', Uint8Array.of(1, 2))).rejects.toThrow('No space');
   expect([...listFileNames(Paths.document), ...listFileNames(Paths.cache)]).toEqual([]);
+});
+
+it('keeps a stored photo when writeBytes receives its name', async () => {
+  await photoStore.writeBytes('a.jpg', Uint8Array.of(1));
+  await expect(photoStore.writeBytes('a.jpg', Uint8Array.of(2))).rejects.toThrow('exists');
+  expect([...(await photoStore.readBytes('a.jpg'))]).toEqual([1]);
+});
+
+it.each([
+  ['JPEG', '#222F4F'],
+  ['PNG', '#222F4F80'],
+])('stores no truncated %s when the disk fills up during encoding', async (_format, background) => {
+  const fileName = await importImage(createImage({ background }).png());
+  manipulatorState.isDiskFull = true;
+  await expect(photoStore.rotatePhoto(fileName)).rejects.toThrow(
+    Platform.select({ ios: 'No space', android: 'truncated' }),
+  );
+  expect([...listFileNames(Paths.document), ...listFileNames(Paths.cache)]).toEqual([fileName]);
 });
 
 it('lists no file before the photo directory exists', async () => {

@@ -5,6 +5,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { MAX_PHOTO_EDGE_PIXELS, type PhotoStore } from '../services/photo-store';
 import { deleteIfExists, ensureDirectory } from './directories';
+import { appendFileBytes } from './file-bytes';
 import {
   findVisibleFractions,
   isImageTransparent,
@@ -30,11 +31,14 @@ export function createDevicePhotoStore(): PhotoStore {
     return file.move(new File(ensureDirectory(photoDirectory), fileName));
   }
 
-  async function writeFile(fileName: string, ...content: Parameters<File['write']>): Promise<void> {
+  async function writeFile(
+    fileName: string,
+    writeContent: (file: File) => Promise<void>,
+  ): Promise<void> {
     const partialFile = new File(Paths.cache, PARTIAL_FILE_DIRECTORY_NAME, generateUuid());
     try {
       partialFile.create({ intermediates: true });
-      await partialFile.write(...content);
+      await writeContent(partialFile);
       await moveToPhotoDirectory(partialFile, fileName);
     } catch (error) {
       deleteIfExists(partialFile);
@@ -75,8 +79,9 @@ export function createDevicePhotoStore(): PhotoStore {
     getPhotoUri,
     readPixels: (fileName, maxEdgePixels) => readImagePixels(getPhotoUri(fileName), maxEdgePixels),
     readBytes: (fileName) => new File(photoDirectory, fileName).bytes(),
-    writeBytes: (fileName, bytes) => writeFile(fileName, bytes),
-    writeBase64: (fileName, base64) => writeFile(fileName, base64, { encoding: 'base64' }),
+    writeBytes: (fileName, bytes) => writeFile(fileName, (file) => appendFileBytes(file, bytes)),
+    writeBase64: (fileName, base64) =>
+      writeFile(fileName, (file) => file.write(base64, { encoding: 'base64' })),
     listFileNames: async () =>
       photoDirectory.exists ? photoDirectory.list().map((file) => file.name) : [],
     deletePhoto: async (fileName) => deleteIfExists(new File(photoDirectory, fileName)),

@@ -6,15 +6,21 @@ import {
   type ImageManipulatorContext,
   type ImageRef,
 } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import type { PixelBuffer } from '../services/photo-store';
 import { findVisibleBounds } from '../services/visible-bounds';
+import { readFileBytes } from './file-bytes';
 
 const JPEG_QUALITY = 0.85;
 const TRANSPARENCY_SAMPLE_EDGE_PIXELS = 64;
 const BOUNDS_SAMPLE_EDGE_PIXELS = 256;
 /** Resampling can lower the alpha of an opaque pixel by a rounding error. */
 const MIN_OPAQUE_ALPHA = 250;
+/** The end-of-image marker. */
+const JPEG_TRAILER = [0xff, 0xd9];
+/** The checksum of the IEND chunk. */
+const PNG_TRAILER = [0xae, 0x42, 0x60, 0x82];
 
 /** The edges of a rectangle, as fractions of an image's width and height. */
 type EdgeFractions = Record<'left' | 'top' | 'right' | 'bottom', number>;
@@ -47,6 +53,16 @@ async function cropImage(
   });
 }
 
+/** Deletes `file` and throws when it lacks the trailer of `format`. */
+async function assertImageComplete(file: File, format: SaveFormat): Promise<void> {
+  const expectedTrailer = format === SaveFormat.PNG ? PNG_TRAILER : JPEG_TRAILER;
+  const offset = Math.max(0, file.size - expectedTrailer.length);
+  const trailer = await readFileBytes(file, offset, expectedTrailer.length);
+  if (expectedTrailer.every((byte, index) => trailer[index] === byte)) return;
+  file.delete();
+  throw new Error(`The ${format} file ${file.uri} is truncated`);
+}
+
 /** Writes an upright copy without metadata to the cache directory. It never upscales. */
 export async function renderImage(
   sourceUri: string,
@@ -62,7 +78,10 @@ export async function renderImage(
     if (rotationDegrees) context.rotate(rotationDegrees);
     image = await context.renderAsync();
     const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
-    return new File(uri);
+    const file = new File(uri);
+    // On Android, `saveAsync` ignores the encoder's result, so it also resolves on a full disk.
+    if (Platform.OS === 'android') await assertImageComplete(file, format);
+    return file;
   } finally {
     image?.release();
     context.release();

@@ -22,7 +22,7 @@ export interface PhotoStore {
   /** Decodes the photo, scaled so that its longer edge is at most `maxEdgePixels`. */
   readPixels: (fileName: string, maxEdgePixels: number) => Promise<PixelBuffer>;
   readBytes: (fileName: string) => Promise<Uint8Array>;
-  /** Writes a complete file or, on failure, no file under `fileName`. */
+  /** Writes a complete file or, on failure, no file under `fileName`. Rejects a name in use. */
   writeBytes: (fileName: string, bytes: Uint8Array) => Promise<void>;
   /** Like `writeBytes`, but decodes outside the JavaScript thread. */
   writeBase64: (fileName: string, base64: string) => Promise<void>;

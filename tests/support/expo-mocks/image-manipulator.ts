@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { v4 as generateUuid } from 'uuid';
 
@@ -8,6 +9,9 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
 /** The contexts and images on which `release` has not been called. */
 export const retainedObjects = new Set();
+
+/** While `isDiskFull` is true, `saveAsync` rejects on iOS and writes a truncated file on Android. */
+export const manipulatorState = { isDiskFull: false };
 
 function createSharedObject(methods) {
   const sharedObject = { ...methods, release: () => retainedObjects.delete(sharedObject) };
@@ -26,7 +30,10 @@ async function createImage(pngBytes) {
     width,
     height,
     async saveAsync({ format }) {
-      const bytes = new Uint8Array(await sharp(pngBytes).toFormat(format).toBuffer());
+      const { isDiskFull } = manipulatorState;
+      if (isDiskFull && Platform.OS === 'ios') throw new Error('No space left on device');
+      const encodedBytes = await sharp(pngBytes).toFormat(format).toBuffer();
+      const bytes = new Uint8Array(isDiskFull ? encodedBytes.subarray(0, -10) : encodedBytes);
       return { uri: writeFile(Paths.cache, `ImageManipulator/${generateUuid()}`, bytes).uri };
     },
   });
