@@ -35,6 +35,17 @@ it('returns denied without launching the camera when permission is denied', asyn
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
+it('returns denied when Android 9 denies the storage permission at launch', async () => {
+  const code = 'ERR_USER_REJECTED_PERMISSIONS';
+  ImagePicker.launchCameraAsync.mockRejectedValue(Object.assign(new Error(), { code }));
+  expect(await devicePhotoPicker.takePhoto()).toEqual({ status: 'denied' });
+});
+
+it('rejects when the camera fails for another reason', async () => {
+  ImagePicker.launchCameraAsync.mockRejectedValue(new Error('Camera not available'));
+  await expect(devicePhotoPicker.takePhoto()).rejects.toThrow('Camera not available');
+});
+
 it('returns cancelled when the camera is dismissed', async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue(CANCELED_RESULT);
   expect(await devicePhotoPicker.takePhoto()).toEqual({ status: 'cancelled' });

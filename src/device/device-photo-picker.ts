@@ -11,6 +11,8 @@ import type { PhotoPicker, PhotoPickResult } from '../services/photo-picker';
 
 /** With `quality` 1 the picker copies the file; the photo store does the only compression. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+/** Before Android 10, the camera also needs the storage permission, which it requests at launch. */
+const PERMISSION_DENIED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
 function convertResult(result: ImagePickerResult, maxPhotoCount = Infinity): PhotoPickResult {
   if (result.canceled) return { status: 'cancelled' };
@@ -22,7 +24,14 @@ function convertResult(result: ImagePickerResult, maxPhotoCount = Infinity): Pho
 export const devicePhotoPicker: PhotoPicker = {
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
-    return granted ? convertResult(await launchCameraAsync(PICKER_OPTIONS)) : { status: 'denied' };
+    if (!granted) return { status: 'denied' };
+    try {
+      return convertResult(await launchCameraAsync(PICKER_OPTIONS));
+    } catch (error) {
+      if ((error as { code?: unknown }).code === PERMISSION_DENIED_CODE)
+        return { status: 'denied' };
+      throw error;
+    }
   },
   // The system library picker needs no permission.
   async pickLibraryPhotos(maxPhotoCount) {
