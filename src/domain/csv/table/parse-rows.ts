@@ -24,11 +24,19 @@ function repairQuotes(text: string, delimiter: Delimiter): string {
   );
 }
 
+/** Excel can save a formatted sheet with a million empty rows, which are slow to parse. */
+function removeTrailingEmptyCells(text: string, delimiter: Delimiter): string {
+  let length = text.length;
+  while (text[length - 1] === delimiter || text[length - 1] === '\n') length -= 1;
+  return text.slice(0, length);
+}
+
 /** Returns up to `maxRowCount` non-empty rows of `text`, whose line ends must be "\n". */
 export function parseRows(text: string, delimiter: Delimiter, maxRowCount: number): SourceRow[] {
   const rows: SourceRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(`${repairQuotes(text, delimiter)}\n`, {
+  const repairedText = repairQuotes(removeTrailingEmptyCells(text, delimiter), delimiter);
+  Papa.parse<string[]>(`${repairedText}\n`, {
     delimiter,
     newline: '\n',
     step: ({ data }, parser) => {

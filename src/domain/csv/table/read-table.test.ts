@@ -158,9 +158,15 @@ describe('refusals', () => {
     ['fileTooLarge', Buffer.alloc(10 * 1024 * 1024 + 1)],
     ['tooManyRows', Buffer.from(`Name,Size\n${'Shirt,M\n'.repeat(10_001)}`)],
     ['tooManyColumns', Buffer.from('a,'.repeat(501))],
+    ['tooManyCells', Buffer.from(`${'"a",'.repeat(101)}\n`.repeat(10_000))],
     ['cellTooLong', Buffer.from('a'.repeat(50_001))],
   ])('refuses a file with cause %s', (cause, bytes) => {
     expect(readTable(bytes)).toEqual({ status: 'refused', cause });
+  });
+
+  it('accepts a sheet that ends with a million empty rows', () => {
+    const text = `Name,Color,Size\nShirt,,\n${',,\n'.repeat(1_048_574)}`;
+    expect(importSheet(text).listValues('name')).toEqual(['Shirt']);
   });
 
   it('accepts exactly 10,000 rows', () => {

@@ -1,10 +1,11 @@
 import { createTable } from './create-table';
 import { detectDelimiter } from './detect-delimiter';
-import { DELIMITERS, parseRows } from './parse-rows';
+import { DELIMITERS, parseRows, type Delimiter } from './parse-rows';
 import {
   MAX_CELL_LENGTH,
   MAX_COLUMN_COUNT,
   MAX_FILE_BYTE_COUNT,
+  MAX_FILLED_CELL_COUNT,
   MAX_ROW_COUNT,
   type RefusalCause,
 } from './refusals';
@@ -38,11 +39,20 @@ function refuseFile(cause: RefusalCause): TableResult {
   return { status: 'refused', cause };
 }
 
+/** Bounds the memory of `parseRows`, which grows with the cell count. Quotes are not interpreted. */
+function hasTooManyCells(text: string, delimiter: Delimiter): boolean {
+  const filledCell = new RegExp(`[^${delimiter}\\n]+`, 'g');
+  let cellCount = 0;
+  while (cellCount <= MAX_FILLED_CELL_COUNT && filledCell.test(text)) cellCount += 1;
+  return cellCount > MAX_FILLED_CELL_COUNT;
+}
+
 function parseTable(text: string): TableResult {
   const declaredDelimiter = SEPARATOR_LINE.exec(text)?.[1];
   const body = text.replace(SEPARATOR_LINE, '');
   const delimiter =
     DELIMITERS.find((candidate) => candidate === declaredDelimiter) ?? detectDelimiter(body);
+  if (hasTooManyCells(body, delimiter)) return refuseFile('tooManyCells');
 
   const sourceRows = parseRows(body, delimiter, MAX_SOURCE_ROW_COUNT);
   if (sourceRows.length === MAX_SOURCE_ROW_COUNT) return refuseFile('tooManyRows');

@@ -4,6 +4,7 @@ const MAX_FILE_MEGABYTES = 10;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 10_000;
 export const MAX_COLUMN_COUNT = 500;
+export const MAX_FILLED_CELL_COUNT = 1_000_000;
 export const MAX_CELL_LENGTH = 50_000;
 
 const SAVE_INSTRUCTIONS =
@@ -22,6 +23,10 @@ export const REFUSALS = {
   tooManyColumns: {
     title: 'This file has too many columns',
     message: `The limit is ${formatCount(MAX_COLUMN_COUNT, 'column')}. Remove the ones you don't need and choose it again.`,
+  },
+  tooManyCells: {
+    title: 'This file has too many cells',
+    message: `The limit is ${formatCount(MAX_FILLED_CELL_COUNT, 'filled cell')}. Remove the columns you don't need and choose it again.`,
   },
   cellTooLong: {
     title: 'A cell in this file is too long',
