@@ -27,6 +27,8 @@ export interface FakeDatabase extends Database {
   corruptFile: () => void;
   /** Reopens the file, so call it outside a transaction. */
   exportFiles: () => DatabaseFiles;
+  /** Ends the use of the database. sql.js holds at most 4,096 open files in one process. */
+  closeFile: () => void;
 }
 
 /** Real SQLite, in memory. */
@@ -112,5 +114,6 @@ export function createFakeDatabase(
     },
     corruptFile: () => replaceFile(CORRUPT_FILE),
     exportFiles,
+    closeFile: () => sqlite.close(),
   };
 }

@@ -1,4 +1,4 @@
-import type { FileTransfer, ReadableFile } from '../../src/services/file-transfer';
+import type { FileTransfer, PickedFile, ReadableFile } from '../../src/services/file-transfer';
 
 interface DeliveredFile {
   name: string;
@@ -12,7 +12,7 @@ export interface FakeFileTransfer extends FileTransfer {
   readonly sharedTexts: readonly string[];
   /** Queues the file of one pick. A pick with an empty queue is `cancelled`. */
   queueFile: (name: string, content: Uint8Array | string) => void;
-  /** Returns the names of the export files that have not been deleted. */
+  /** Returns the names of the export files and picked copies that have not been deleted. */
   listCachedFileNames: () => string[];
   /** While `isCancelled` is true, the user dismisses the directory picker. */
   setSaveCancelled: (isCancelled: boolean) => void;
@@ -32,6 +32,7 @@ export function createReadableFile(name: string, content: Uint8Array | string): 
 export function createFakeFileTransfer(): FakeFileTransfer {
   const queuedFiles: ReadableFile[] = [];
   const cachedFileNames = new Set<string>();
+  const cachedCopies = new Set<ReadableFile>();
   const savedFiles: DeliveredFile[] = [];
   const sharedFiles: DeliveredFile[] = [];
   const sharedTexts: string[] = [];
@@ -42,11 +43,25 @@ export function createFakeFileTransfer(): FakeFileTransfer {
     if (isWriteFailing) throw new Error(`No space left on device to write ${name}`);
   }
 
+  function createCachedCopy(file: ReadableFile): PickedFile {
+    cachedCopies.add(file);
+    return {
+      ...file,
+      async readBytes(offset, length) {
+        if (!cachedCopies.has(file)) throw new Error(`The copy of ${file.name} does not exist`);
+        return file.readBytes(offset, length);
+      },
+      async deleteCopy() {
+        cachedCopies.delete(file);
+      },
+    };
+  }
+
   return {
     async pickFile() {
       const file = queuedFiles.shift();
       if (!file) return { status: 'cancelled' };
-      return { status: 'picked', file: { ...file, async deleteCopy() {} } };
+      return { status: 'picked', file: createCachedCopy(file) };
     },
     async createExportFile(name, mimeType) {
       const chunks: Uint8Array[] = [];
@@ -79,14 +94,20 @@ export function createFakeFileTransfer(): FakeFileTransfer {
     async shareText(text) {
       sharedTexts.push(text);
     },
-    deleteCachedFiles: async () => cachedFileNames.clear(),
+    async deleteCachedFiles() {
+      cachedFileNames.clear();
+      cachedCopies.clear();
+    },
     savedFiles,
     sharedFiles,
     sharedTexts,
     queueFile(name, content) {
       queuedFiles.push(createReadableFile(name, content));
     },
-    listCachedFileNames: () => [...cachedFileNames],
+    listCachedFileNames: () => [
+      ...cachedFileNames,
+      ...Array.from(cachedCopies, (file) => file.name),
+    ],
     setSaveCancelled(isCancelled) {
       isSaveCancelled = isCancelled;
     },

@@ -50,6 +50,7 @@ export function createFakePhotoStore(idGenerator: IdGenerator): FakePhotoStore {
 
   async function writeBytes(fileName: string, bytes: Uint8Array): Promise<void> {
     if (isWriteFailing) throw new Error(`No space left on device to write ${fileName}`);
+    if (files.has(fileName)) throw new Error(`Photo file ${fileName} already exists`);
     files.set(fileName, new Uint8Array(bytes));
   }
 

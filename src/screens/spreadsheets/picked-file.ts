@@ -2,13 +2,13 @@ import { atom } from 'jotai';
 
 import { readTable, type TableResult } from '../../domain/csv/table/read-table';
 import { MAX_FILE_BYTE_COUNT } from '../../domain/csv/table/refusals';
-import type { ReadableFile } from '../../services/file-transfer';
+import type { PickedFile } from '../../services/file-transfer';
 import { yieldToEventLoop } from '../../services/yield-to-event-loop';
 import { getServices, type AppStore } from '../../state/app-store';
 import { showToast } from '../../state/toasts';
 
 /** The file that the import screen shows. `pickId` differs for each pick, also of the same file. */
-export const pickedFileAtom = atom<{ pickId: string; file: ReadableFile } | null>(null);
+export const pickedFileAtom = atom<{ pickId: string; file: PickedFile } | null>(null);
 
 /** Opens the file picker. Resolves true after storing the picked file in `pickedFileAtom`. */
 export async function pickSpreadsheet(store: AppStore): Promise<boolean> {
@@ -24,10 +24,17 @@ export async function pickSpreadsheet(store: AppStore): Promise<boolean> {
   }
 }
 
-export async function readPickedFile(file: ReadableFile): Promise<TableResult> {
+async function readFileTable(file: PickedFile): Promise<TableResult> {
   if (file.byteCount > MAX_FILE_BYTE_COUNT) return { status: 'refused', cause: 'fileTooLarge' };
   const bytes = await file.readBytes(0, file.byteCount).catch(() => null);
   if (bytes === null) return { status: 'refused', cause: 'unreadable' };
   await yieldToEventLoop();
   return readTable(bytes);
+}
+
+/** Deletes the cached copy of a refused file, which can be of any size. */
+export async function readPickedFile(file: PickedFile): Promise<TableResult> {
+  const result = await readFileTable(file);
+  if (result.status === 'refused') await file.deleteCopy().catch(() => undefined);
+  return result;
 }

@@ -96,6 +96,12 @@ describe('import', () => {
     expect(await screen.findByText(/"CSV UTF-8"/)).toBeOnTheScreen();
   });
 
+  it('deletes the cached copy of a refused file', async () => {
+    const app = await openPreview('');
+    await screen.findByText('This file has no items');
+    expect(app.services.fileTransfer.listCachedFileNames()).toEqual([]);
+  });
+
   it('asks before importing the same rows twice', async () => {
     const app = await openPreview();
     await completeImport();

@@ -8,7 +8,7 @@ import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import type { TableResult } from '../../../domain/csv/table/read-table';
 import { REFUSALS } from '../../../domain/csv/table/refusals';
-import type { ReadableFile } from '../../../services/file-transfer';
+import type { PickedFile } from '../../../services/file-transfer';
 import { pickedFileAtom, pickSpreadsheet, readPickedFile } from '../picked-file';
 import { SpreadsheetArtwork } from '../spreadsheet-artwork';
 import { ImportEditor } from './import-editor';
@@ -28,7 +28,7 @@ export function ImportScreen(): ReactNode {
   );
 }
 
-function FileImport({ file }: { file: ReadableFile }): ReactNode {
+function FileImport({ file }: { file: PickedFile }): ReactNode {
   const [result, setResult] = useState<TableResult | null>(null);
   useEffect(() => {
     void readPickedFile(file).then(setResult);
