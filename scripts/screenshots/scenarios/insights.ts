@@ -33,7 +33,7 @@ export const scenarios: Scenario[] = [
     name: 'insights-three-items',
     path,
     fixture: 'empty',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await addItems(page, 3);
       await scrollToSection(page, 'Your colors');
     },

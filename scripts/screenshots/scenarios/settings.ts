@@ -13,7 +13,7 @@ export const scenarios: Scenario[] = [
     name: 'settings-reminder-denied',
     path: '/settings',
     fault: 'denied',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await page.getByRole('switch', { name: 'Daily reminder' }).click();
       await scrollDown(page, 300);
     },
@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
     name: 'erase-failed-write',
     path: '/settings/erase',
     fault: 'failed-write',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await page.getByLabel('Type ERASE to confirm').fill('ERASE');
       await pressButtons(page, 'Erase everything');
     },

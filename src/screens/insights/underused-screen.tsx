@@ -6,6 +6,7 @@ import { AppText } from '../../components/app-text';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { EmptyState } from '../../components/layout/empty-state';
 import { NavigationHeader } from '../../components/layout/headers';
+import { HeadingGroup } from '../../components/layout/heading-group';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { ScreenList } from '../../components/layout/screen-list';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
@@ -40,12 +41,7 @@ function renderEntry({ item: entry }: { item: ListEntry }): ReactNode {
   if (entry.type === 'item') return <UnderusedRow usage={entry.usage} />;
   return (
     <View style={styles.groupHeader}>
-      <AppText role="heading" variant="heading">
-        {entry.title}
-      </AppText>
-      <AppText variant="small" color="textSecondary">
-        {entry.subtitle}
-      </AppText>
+      <HeadingGroup title={entry.title} subtitle={entry.subtitle} titleVariant="heading" />
     </View>
   );
 }
