@@ -19,8 +19,14 @@ interface SheetStack {
 
 const SheetStackContext = createContext<SheetStack | null>(null);
 
+interface SheetHostProps {
+  children: ReactNode;
+  /** Rendered above every sheet, and never hidden from screen readers. */
+  overlay?: ReactNode;
+}
+
 /** Renders open sheets above `children`, and hides `children` from screen readers meanwhile. */
-export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+export function SheetHost({ children, overlay }: SheetHostProps): ReactNode {
   const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
   return (
     <SheetStackContext value={{ sheetIds, setSheetIds }}>
@@ -29,15 +35,24 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           {children}
         </View>
       </PortalProvider>
+      {overlay}
     </SheetStackContext>
   );
 }
 
+function useSheetStack(): SheetStack {
+  const sheetStack = use(SheetStackContext);
+  if (!sheetStack) throw new Error('useSheetStack requires a SheetHost ancestor');
+  return sheetStack;
+}
+
+export function useHasOpenSheet(): boolean {
+  return useSheetStack().sheetIds.length > 0;
+}
+
 /** Registers a sheet while it is mounted. `isCovered` is true while a later sheet is open. */
 export function useSheetRegistration(): { isCovered: boolean } {
-  const sheetStack = use(SheetStackContext);
-  if (!sheetStack) throw new Error('Sheet requires a SheetHost ancestor');
-  const { sheetIds, setSheetIds } = sheetStack;
+  const { sheetIds, setSheetIds } = useSheetStack();
   const sheetId = useId();
   useEffect(() => {
     setSheetIds((ids) => [...ids, sheetId]);

@@ -30,10 +30,9 @@ export function RootLayout(): ReactNode {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <AppThemeProvider>
-              <SheetHost>
+              <SheetHost overlay={<ToastHost />}>
                 <RootNavigator />
               </SheetHost>
-              <ToastHost />
               <UnlockToast />
             </AppThemeProvider>
           </KeyboardProvider>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/app-text';
 import { TextButton } from '../../components/controls/text-button';
 import { Icon } from '../../components/icon';
+import { useHasOpenSheet } from '../../components/overlays/sheet-host';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
@@ -18,17 +19,25 @@ const MESSAGE_TIMEOUT_MILLISECONDS = 4000;
 const ACTION_TIMEOUT_MILLISECONDS = 8000;
 /** Keeps toasts above the tab bar and a screen's primary button. */
 const BOTTOM_OFFSET = 76;
+/** Keeps toasts below the header of a full-screen sheet. */
+const TOP_OFFSET = 60;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useAtomValue(toastsAtom);
   const clearance = useAtomValue(toastClearanceAtom);
+  // A sheet's buttons occupy the bottom of the screen, so toasts move to the top.
+  const hasOpenSheet = useHasOpenSheet();
+  const position = hasOpenSheet
+    ? { top: insets.top + TOP_OFFSET }
+    : { bottom: insets.bottom + BOTTOM_OFFSET + clearance };
   return (
     <KeyboardStickyView
+      enabled={!hasOpenSheet}
       pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET + clearance }]}
+      style={[styles.host, position]}
     >
       {toasts.map((toast) => (
         <ToastCard key={toast.id} toast={toast} />
