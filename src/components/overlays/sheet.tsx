@@ -18,8 +18,11 @@ import { createThemedStyles, useTheme } from '../theme/theme';
 import { RADII, SCREEN_MARGIN } from '../theme/tokens';
 import { ModalPortal } from './modal-portal';
 import { SheetContext } from './sheet-context';
+import { useOpeningRetry } from './use-opening-retry';
 
 const EDGE_PADDING = 12;
+/** By default a drag in any direction moves the sheet, which on Android cancels a horizontal scroll. */
+const DRAG_ACTIVATION_RANGE: [number, number] = [-8, 8];
 
 export interface SheetProps {
   title: string;
@@ -48,14 +51,17 @@ function SheetOverlay({ title, onClose, children, footer }: SheetProps): ReactNo
   const { animationDuration } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const openingProps = useOpeningRetry();
 
   return (
     <SheetContext value={{ footer, onFooterLayout: setFooterHeight }}>
       <BottomSheet
+        {...openingProps}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        activeOffsetY={DRAG_ACTIVATION_RANGE}
         onClose={onClose}
         topInset={insets.top + EDGE_PADDING}
         animationConfigs={{ duration: animationDuration, easing: Easing.out(Easing.cubic) }}
