@@ -55,7 +55,14 @@ export const scenarios: Scenario[] = [
     'More actions',
     'Share as image',
   ),
-  createScenario('mixer-full', '/outfits/mixer', 'Pin shoes', 'Shuffle'),
+  {
+    name: 'mixer-full',
+    path: '/outfits/mixer',
+    async steps(page) {
+      await page.getByRole('checkbox', { name: 'Pin shoes' }).click();
+      await pressButtons(page, 'Shuffle');
+    },
+  },
   { name: 'mixer-empty', path: '/outfits/mixer', fixture: 'empty' },
   { name: 'mixer-large', path: '/outfits/mixer', fixture: 'large' },
   { name: 'capsule-outfit-count', path: '/capsules/capsule-spring' },

@@ -39,7 +39,12 @@ export function suitsClimate(profile: ItemProfile, climate: Climate): boolean {
   }
 }
 
-export function scoreForClimate({ warmthLevel, tags }: ItemProfile, climate: Climate): number {
+export function scoreForClimate(
+  { slot, warmthLevel, tags }: ItemProfile,
+  climate: Climate,
+): number {
   const { level, weight } = WARMTH_TARGETS[climate];
-  return -weight * Math.abs(warmthLevel + (tags.longSleeves ? 1 : 0) - level);
+  // In the cold, a light one-piece cannot be offset by a warm bottom.
+  const coverage = slot === 'onePiece' && climate === 'cold' ? 1.6 : 1;
+  return -weight * coverage * Math.abs(warmthLevel + (tags.longSleeves ? 1 : 0) - level);
 }

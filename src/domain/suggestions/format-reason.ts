@@ -4,7 +4,13 @@ import type { BodySlot } from '../flat-lay/body-slot';
 import type { Pattern } from '../items/item-attributes';
 import { findItemTemplate } from '../templates/item-traits';
 import { suitsClimate } from './climate-rules';
-import { getItemProfile, isBagOrAccessory, isLayer, type ItemProfile } from './item-profile';
+import {
+  getItemProfile,
+  isBagOrAccessory,
+  isBaseItem,
+  isLayer,
+  type ItemProfile,
+} from './item-profile';
 import { suitsDressCode, type DressCode } from './occasion-rules';
 import type { Conditions } from './rank-items';
 import type { Suggestion } from './suggest-outfit';
@@ -12,12 +18,14 @@ import { isAvailable, type SuggestionContext } from './suggestion-context';
 
 const MIN_NOTABLE_IDLE_DAY_COUNT = 21;
 
-const SLOT_NOUNS: Partial<Record<BodySlot, string>> = {
-  top: 'tops',
-  bottom: 'bottoms',
+type SlotNouns = Partial<Record<BodySlot, string>>;
+
+/** The slots that a reason may name as lacking for an occasion, and for a climate. */
+const OCCASION_SLOT_NOUNS: SlotNouns = { top: 'tops', bottom: 'bottoms', shoes: 'shoes' };
+const CLIMATE_SLOT_NOUNS: SlotNouns = {
+  ...OCCASION_SLOT_NOUNS,
   onePiece: 'dresses',
   outerwear: 'coats',
-  shoes: 'shoes',
 };
 
 const OCCASION_PHRASES: Record<DressCode, string> = {
@@ -60,44 +68,49 @@ function describeCompromise(
 ): string {
   const requirements = [
     {
+      nouns: CLIMATE_SLOT_NOUNS,
       phrase: `${climate} weather`,
       isMet: (profile: ItemProfile) => suitsClimate(profile, climate),
     },
     {
+      nouns: OCCASION_SLOT_NOUNS,
       phrase: OCCASION_PHRASES[occasion],
       isMet: (profile: ItemProfile) => suitsDressCode(profile, occasion),
     },
   ];
   const profiles = [...outfit, ...candidates];
-  for (const { phrase, isMet } of requirements) {
+  for (const { nouns, phrase, isMet } of requirements) {
     for (const { slot } of outfit) {
       // An item without a template may be what is needed, so its slot is never reported as missing.
       const hasSuitableItem = profiles.some(
         (profile) => profile.slot === slot && (isMet(profile) || !findItemTemplate(profile.item)),
       );
-      if (SLOT_NOUNS[slot] && !hasSuitableItem) {
-        return `The closest match: no ${SLOT_NOUNS[slot]} for ${phrase} are available.`;
+      if (nouns[slot] && !hasSuitableItem) {
+        return `The closest match: no ${nouns[slot]} for ${phrase} are available.`;
       }
     }
   }
   return `The closest match for ${OCCASION_PHRASES[occasion]} in ${climate} weather.`;
 }
 
-function describeIdleItem(
-  outfit: Outfit,
+/** With several unlogged garments the user may simply not log, so the fact says nothing. */
+function describeUnloggedItem(
+  garments: Outfit,
   { idleDayCounts }: SuggestionContext,
 ): string | undefined {
-  const garments = outfit.filter((profile) => !isBagOrAccessory(profile));
+  const [unloggedItem, ...otherItems] = garments.filter(({ item }) => !idleDayCounts.has(item.id));
+  return unloggedItem && otherItems.length === 0 && garments.length > 1
+    ? `You haven't logged a day in ${formatReference(unloggedItem)} yet.`
+    : undefined;
+}
+
+function describeIdleItem(
+  garments: Outfit,
+  { idleDayCounts }: SuggestionContext,
+): string | undefined {
   const getIdleDayCount = ({ item }: ItemProfile): number => idleDayCounts.get(item.id) ?? 0;
   const maxDayCount = Math.max(...garments.map(getIdleDayCount));
   const idleItem = garments.find((profile) => getIdleDayCount(profile) === maxDayCount);
-  const [unwornItem, ...otherUnwornItems] = garments.filter(
-    ({ item }) => !idleDayCounts.has(item.id),
-  );
-
-  if (unwornItem && otherUnwornItems.length === 0 && garments.length > 1) {
-    return `You haven't logged a day in ${formatReference(unwornItem)} yet.`;
-  }
   return idleItem && maxDayCount >= MIN_NOTABLE_IDLE_DAY_COUNT
     ? `You haven't worn ${formatReference(idleItem)} in ${formatDuration(maxDayCount)}.`
     : undefined;
@@ -148,9 +161,12 @@ export function formatReason(
 ): string {
   const outfit = suggestion.items.map(getItemProfile);
   if (!suggestion.isExactMatch) return describeCompromise(outfit, context, conditions);
+  const garments = outfit.filter((profile) => !isBagOrAccessory(profile));
   return (
-    describeIdleItem(outfit, context) ??
+    describeUnloggedItem(garments, context) ??
+    describeIdleItem(garments.filter(isBaseItem), context) ??
     describePattern(outfit) ??
+    describeIdleItem(garments, context) ??
     describeColors(outfit) ??
     describeSingleItem(outfit, conditions) ??
     'Everything here is ready to wear.'

@@ -1,6 +1,5 @@
 import type { Item } from '../items/item';
-import type { Climate } from '../packing/packing-list';
-import { getItemProfile, isBagOrAccessory, isLayer } from './item-profile';
+import { getItemProfile } from './item-profile';
 import { MISMATCH_WEIGHTS, rankForOutfit, rankItems, type Conditions } from './rank-items';
 import { createRotation } from './rotation';
 import { createShortlist } from './search-outfits';
@@ -36,15 +35,4 @@ export function listAlternatives(
       ? matchingItems
       : createShortlist(pool, keptItems, context.isAllowedPair, context.excludedPairs);
   return rankForOutfit(alternatives, keptItems).map(({ profile }) => profile.item);
-}
-
-/** True when `outfitItems` is still a complete outfit without `item`. */
-export function isOptionalItem(
-  item: Item,
-  outfitItems: readonly Item[],
-  climate: Climate,
-): boolean {
-  const profile = getItemProfile(item);
-  if (!isLayer(profile)) return isBagOrAccessory(profile);
-  return climate !== 'cold' || outfitItems.map(getItemProfile).filter(isLayer).length > 1;
 }

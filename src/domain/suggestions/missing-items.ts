@@ -25,7 +25,7 @@ const SHORTAGES: Record<Exclude<MissingItems['cause'], 'combination'>, Shortage>
   base: {
     slots: ['top', 'bottom', 'onePiece'],
     pluralNoun: 'main pieces',
-    title: 'Outfits start with a few pieces',
+    title: 'A few pieces are missing',
     message: 'Add a top and a bottom, or a dress, and they come together here.',
   },
   top: {

@@ -61,7 +61,13 @@ const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
     targetFormality: 3.5,
     baseFormality: [2.5, 5],
     otherFormality: [2, 5],
-    isExcluded: ({ tags }) => tags.shorts || tags.rugged || tags.daytime || tags.weatherproof,
+    isExcluded: ({ slot, tags }) =>
+      tags.shorts ||
+      tags.rugged ||
+      tags.daytime ||
+      tags.weatherproof ||
+      tags.longSleeves ||
+      (slot === 'midLayer' && tags.bulky),
     isPreferred: ({ tags }) => tags.partywear || tags.heeled,
   },
   sport: {
@@ -115,7 +121,8 @@ export function suitsDressCodeAsPair(
 export function scoreForDressCode(profile: ItemProfile, dressCode: DressCode): number {
   const rule = DRESS_CODE_RULES[dressCode];
   if (rule.isPreferred?.(profile)) return 1.5;
-  // Without a forecast, rain and trail gear is a last resort, and so is activewear in town.
-  const isGear = profile.tags.weatherproof || profile.item.category === 'activewear';
-  return (isGear ? -2.5 : 0) - 0.5 * Math.abs(profile.formalityLevel - rule.targetFormality);
+  // Rain and trail gear, black tie, and activewear outside sport are rarely what the day calls for.
+  const isSpecialized =
+    profile.tags.weatherproof || profile.tags.blackTie || profile.item.category === 'activewear';
+  return (isSpecialized ? -2.5 : 0) - 0.5 * Math.abs(profile.formalityLevel - rule.targetFormality);
 }

@@ -5,9 +5,11 @@ import { rankForOutfit, scoreWithOutfit, type Pools, type RankedItem } from './r
 import { canJoinOutfit } from './search-outfits';
 
 const MAX_CANDIDATE_COUNT = 30;
+/** The most that the warmth levels of a top and a jacket add up to in mild weather. */
+const MAX_MILD_WARMTH_SUM = 7;
 /** An optional item that would lower the outfit's score by more than this is left out. */
 const MIN_OUTFIT_SCORE = -1.5;
-/** An outfit of this many items gets no bag and no accessory. */
+/** An outfit of this many items gets no bag and no accessory. A one-piece counts as two. */
 const FULL_OUTFIT_ITEM_COUNT = 5;
 
 function isUsefulAccessory(
@@ -33,6 +35,10 @@ export function addOptionalItems(
   isMatchingPair: PairRule,
 ): ItemProfile[] {
   const outfit = [...requiredItems];
+  const torsoWarmthLevel = outfit.find(coversTorso)?.warmthLevel ?? 0;
+  const needsWarmth = climate === 'cold' || torsoWarmthLevel === 1;
+  const isEssential = (profile: ItemProfile): boolean =>
+    profile.tags.headCovering === true || (needsWarmth && isLayer(profile));
 
   function addBestItem(...candidatePools: RankedItem[][]): void {
     const candidates = candidatePools
@@ -41,17 +47,15 @@ export function addOptionalItems(
         ({ profile, mismatch }) => mismatch === 0 && canJoinOutfit(profile, outfit, isMatchingPair),
       );
     const bestItem = rankForOutfit(candidates, outfit).find(
-      ({ profile }) =>
-        profile.tags.headCovering || scoreWithOutfit(profile, outfit) >= MIN_OUTFIT_SCORE,
+      ({ profile }) => isEssential(profile) || scoreWithOutfit(profile, outfit) >= MIN_OUTFIT_SCORE,
     );
     if (bestItem) outfit.push(bestItem.profile);
   }
 
-  const torsoWarmthLevel = outfit.find(coversTorso)?.warmthLevel ?? 0;
   const hasLayer = outfit.some((profile) => isLayer(profile) || profile.tags.suit);
   if (climate === 'mild' && !hasLayer) {
     const jackets = pools.outerwear.filter(
-      ({ profile }) => profile.warmthLevel + torsoWarmthLevel <= 7,
+      ({ profile }) => profile.warmthLevel + torsoWarmthLevel <= MAX_MILD_WARMTH_SUM,
     );
     addBestItem(jackets, pools.midLayer);
   }
@@ -61,9 +65,11 @@ export function addOptionalItems(
   const accessories = pools.accessory.filter(({ profile }) =>
     isUsefulAccessory(profile, outfit, climate),
   );
+  const maxItemCount =
+    FULL_OUTFIT_ITEM_COUNT - (outfit.some(({ slot }) => slot === 'onePiece') ? 1 : 0);
   // A scarf matters more than a bag in the cold.
   for (const pool of climate === 'cold' ? [accessories, pools.bag] : [pools.bag, accessories]) {
-    if (outfit.length < FULL_OUTFIT_ITEM_COUNT) addBestItem(pool);
+    if (outfit.length < maxItemCount) addBestItem(pool);
   }
   return outfit;
 }

@@ -6,7 +6,7 @@ import type { PairRule, PairRules } from './pair-rules';
 import { createRandomScorer, groupIntoPools, type Pools, type RankedItem } from './rank-items';
 import { canJoinOutfit, searchOutfits } from './search-outfits';
 
-/** Counting stops here. A capsule of 60 items has at most 900 outfits. */
+/** Counting stops here. A capsule of 60 items has at most 900. */
 export const MAX_COMBINATION_COUNT = 1000;
 
 /** A top and a bottom, in that order, or a one-piece. */

@@ -23,6 +23,8 @@ it.each([
   ['a tie without a collar', 'tie, turtleneck'],
   ['a second jacket over a suit', 'suit, leather-jacket'],
   ['shorts with a briefcase', 'shorts, briefcase'],
+  ['a sports bra with everyday shorts', 'sports-bra, shorts'],
+  ['a leather jacket with linen pants', 'leather-jacket, linen-pants'],
   ['tall boots with wide legs', 'knee-high-boots, wide-leg-jeans'],
 ])('allows, but does not match, %s', (_rule, descriptions) => {
   const [first, second] = createProfiles(descriptions);

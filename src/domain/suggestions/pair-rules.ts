@@ -1,3 +1,4 @@
+import type { ColorKey } from '../colors/palette';
 import type { Season } from '../dates/season';
 import { haveColorClash, isColorNearMiss } from './color-rules';
 import {
@@ -20,6 +21,13 @@ export interface PairRules {
 }
 
 const MAX_FORMALITY_GAP = 2;
+/** The few colors that can be worn from head to toe. */
+const TONAL_SCORES: Partial<Record<ColorKey, number>> = {
+  black: -0.3,
+  navy: -2,
+  white: -2,
+  cream: -2,
+};
 
 export function getOnlySeason({ item }: ItemProfile): Season | undefined {
   return item.seasons.length === 1 ? item.seasons[0] : undefined;
@@ -44,19 +52,27 @@ function isClothing(profile: ItemProfile): boolean {
 
 function isTooFormal(formal: ItemProfile, other: ItemProfile): boolean {
   if (!formal.isFormalityKnown || !other.isFormalityKnown) return false;
+  const isSportsBra = other.tags.athletic && other.tags.revealing;
+  if (isSportsBra && formal.slot === 'bottom') return formal.formalityLevel > 1;
   const isGear = other.tags.athletic || (other.tags.weatherproof && other.slot === 'shoes');
   if (isGear) return formal.formalityLevel >= 3;
   if (formal.tags.partywear && (other.tags.rugged || other.formalityLevel === 1)) return true;
+  if (formal.tags.collared && other.tags.shorts && other.formalityLevel === 1) return true;
   const isDressy = formal.tags.business || (formal.tags.partywear && formal.formalityLevel >= 4);
   if (isDressy && other.formalityLevel <= 2 && !other.tags.denim) return true;
-  if (formal.formalityLevel === 5 && isBaseItem(formal) && other.tags.bulky) return true;
+  const isEverydayItem = other.tags.bulky || (other.tags.boots && !other.tags.heeled);
+  if (formal.formalityLevel === 5 && isEverydayItem) return true;
+  if (isDressy && formal.tags.partywear && other.tags.preppy) return true;
   // Heels are also worn with jeans and a T-shirt.
   if (formal.tags.heeled) return other.formalityLevel === 1 || other.tags.rugged === true;
   return formal.formalityLevel - other.formalityLevel > MAX_FORMALITY_GAP;
 }
 
 function isTooWarm(warm: ItemProfile, other: ItemProfile): boolean {
-  if (warm.warmthLevel < 4 || other.warmthLevel > 1) return false;
+  if (other.warmthLevel > 1) return false;
+  const isWinterJacket = warm.slot === 'outerwear' && warm.item.seasons.includes('winter');
+  if (isWinterJacket && other.slot === 'bottom' && !other.tags.skirt) return true;
+  if (warm.warmthLevel < 4) return false;
   if (warm.slot === 'shoes' && warm.tags.weatherproof) return false;
   // A short skirt goes with a sweater or boots, and a light top goes under a jacket with boots.
   const isAcceptedContrast = other.tags.skirt || (coversTorso(other) && warm.slot === 'shoes');
@@ -65,6 +81,7 @@ function isTooWarm(warm: ItemProfile, other: ItemProfile): boolean {
 
 function hasLayeringConflict(outer: ItemProfile, inner: ItemProfile): boolean {
   if (outer.tags.tailored && inner.tags.bulky) return true;
+  if (outer.tags.longCoat && inner.slot === 'midLayer' && inner.tags.rugged) return true;
   if (outer.tags.needsCollar && coversTorso(inner)) return !inner.tags.collared;
   if (inner.tags.suit && isLayer(outer)) return !outer.tags.longCoat;
   return outer.slot === 'midLayer' && coversTorso(inner) && inner.warmthLevel >= 3;
@@ -127,7 +144,7 @@ export function createPairRules(excludedPairs: PairIndex): PairRules {
 function scoreColors(first: ItemProfile, second: ItemProfile): number {
   if (first.mainColor === undefined || second.mainColor === undefined) return 0;
   if (first.mainColor === second.mainColor) {
-    if (isClothing(first) && isClothing(second)) return first.mainColor === 'black' ? -0.3 : -2;
+    if (isClothing(first) && isClothing(second)) return TONAL_SCORES[first.mainColor] ?? -4.5;
     // Shoes and a bag in one color tie an outfit together.
     return isClothing(first) || isClothing(second) ? 0.2 : 0.8;
   }
@@ -137,6 +154,7 @@ function scoreColors(first: ItemProfile, second: ItemProfile): number {
 
 function scoreSharedStyle({ slot, tags }: ItemProfile, other: ItemProfile): number {
   if (tags.partywear && other.tags.heeled) return 1;
+  if (tags.partywear && other.tags.preppy) return -2;
   return slot === 'bottom' && tags.athletic && !other.tags.sporty ? -1 : 0;
 }
 

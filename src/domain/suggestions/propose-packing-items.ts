@@ -28,15 +28,22 @@ import type { SuggestionContext } from './suggestion-context';
 const MAX_EXTRA_CANDIDATES_PER_SLOT = 15;
 
 /** Returns the number of items to pack for each slot, in the order in which they are chosen. */
-function calculateSlotCounts(trip: TripFields): [BodySlot, number][] {
+function calculateSlotCounts(trip: TripFields, packedOutfitCount: number): [BodySlot, number][] {
   const outfitCount = countRequiredOutfits(trip);
+  const outerwearCount = trip.climate === 'hot' ? 0 : 1;
+  if (packedOutfitCount === outfitCount)
+    return [
+      ['shoes', 1],
+      ['outerwear', outerwearCount],
+    ];
+
   const isLongTrip = outfitCount >= 4;
   return [
     ['shoes', isLongTrip ? 2 : 1],
     ['bottom', Math.floor(outfitCount / 3) + 1],
     ['top', Math.floor(outfitCount / 2) + 1],
     ['onePiece', isLongTrip ? 1 : 0],
-    ['outerwear', trip.climate === 'hot' ? 0 : 1],
+    ['outerwear', outerwearCount],
     ['midLayer', trip.climate === 'cold' ? 1 : 0],
   ];
 }
@@ -75,8 +82,9 @@ function selectCoreItems(
       : { candidates: suitableItems, count: count - packedCount };
   }
 
+  const { dailyOutfits } = createPackingOutfits(packedItems, trip, context);
+  const slotCounts = calculateSlotCounts(trip, dailyOutfits.length);
   // Layers are chosen last, to go with the clothes under them.
-  const slotCounts = calculateSlotCounts(trip);
   const isLayerSlot = ([slot]: [BodySlot, number]): boolean =>
     slot === 'outerwear' || slot === 'midLayer';
   for (const stage of [

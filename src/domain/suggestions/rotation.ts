@@ -6,10 +6,14 @@ import type { SuggestionContext } from './suggestion-context';
 /** An item is due again after this many days. */
 const MAX_IDLE_DAY_COUNT = 60;
 const MAX_IDLE_SCORE = 4;
+const JUST_WORN_DAY_COUNT = 2;
+const JUST_WORN_PENALTY = 2;
 const SHOWN_ITEM_PENALTY = 3;
 /** The share of a shown item's penalty that remains after each further suggestion. */
 const SHOWN_PENALTY_DECAY = 0.85;
 const REPEATED_BASE_PENALTY = 3;
+/** Between that of a new outfit, 0, and that of the oldest known one, 1. */
+const REPEATED_BASE_RECENCY = 0.5;
 const FAVORITE_BONUS = 0.2;
 /** Shoes, layers and bags are chosen more for the outfit than for rotation. */
 const SUPPORTING_ITEM_WEIGHT = 0.4;
@@ -18,20 +22,25 @@ const MAX_INDEXED_BASE_ITEM_COUNT = 6;
 
 /** Steers suggestions away from what was worn or shown lately. */
 export interface Rotation {
-  scoreItem: (profile: ItemProfile) => number;
+  /** `idleWeight` scales the bonus for idle days. */
+  scoreItem: (profile: ItemProfile, idleWeight?: number) => number;
   /** Penalizes a top and a bottom that were together lately. */
   scoreBase: (profile: ItemProfile, outfit: readonly ItemProfile[]) => number;
   /** Returns 0 for a new outfit, and otherwise more the later it was worn or shown. */
   getRecency: (outfit: readonly ItemProfile[]) => number;
 }
 
-/** Outfits with the same base and shoes have the same key. */
-function createOutfitKey(outfit: readonly ItemProfile[]): string {
+function createBaseKey(outfit: readonly ItemProfile[]): string {
   return outfit
-    .filter((profile) => isBaseItem(profile) || profile.slot === 'shoes')
-    .map((profile) => profile.item.id)
+    .filter(isBaseItem)
+    .map(({ item }) => item.id)
     .sort()
     .join(' ');
+}
+
+/** Outfits with the same base and shoes have the same key. */
+function createOutfitKey(outfit: readonly ItemProfile[]): string {
+  return `${createBaseKey(outfit)} ${outfit.find(({ slot }) => slot === 'shoes')?.item.id ?? ''}`;
 }
 
 /** `shownOutfits` has the item ids of earlier suggestions, oldest first. */
@@ -45,6 +54,8 @@ export function createRotation(
   const recencyByKey = new Map(
     outfits.map((outfit, index) => [createOutfitKey(outfit), index + 1]),
   );
+  // The first suggestion also avoids a recently worn base with other shoes.
+  const avoidedBaseKeys = new Set(shownOutfits.length === 0 ? outfits.map(createBaseKey) : []);
   const basePairs = createPairIndex(
     outfits.map((outfit) =>
       outfit
@@ -61,18 +72,21 @@ export function createRotation(
   });
 
   return {
-    scoreItem(profile) {
+    scoreItem(profile, idleWeight = 1) {
       const { item } = profile;
       const idleDayCount = Math.max(idleDayCounts.get(item.id) ?? MAX_IDLE_DAY_COUNT, 0);
       const idleScore = MAX_IDLE_SCORE * Math.sqrt(Math.min(idleDayCount / MAX_IDLE_DAY_COUNT, 1));
-      const score =
-        idleScore + (item.favorite ? FAVORITE_BONUS : 0) - (shownPenalties.get(item.id) ?? 0);
+      const wornPenalty = idleDayCount <= JUST_WORN_DAY_COUNT ? JUST_WORN_PENALTY : 0;
+      const penalty = wornPenalty + (shownPenalties.get(item.id) ?? 0);
+      const score = idleScore * idleWeight + (item.favorite ? FAVORITE_BONUS : 0) - penalty;
       return isBaseItem(profile) ? score : score * SUPPORTING_ITEM_WEIGHT;
     },
     scoreBase: (profile, outfit) =>
       outfit.some(({ item }) => hasPair(basePairs, item.id, profile.item.id))
         ? -REPEATED_BASE_PENALTY
         : 0,
-    getRecency: (outfit) => recencyByKey.get(createOutfitKey(outfit)) ?? 0,
+    getRecency: (outfit) =>
+      recencyByKey.get(createOutfitKey(outfit)) ??
+      (avoidedBaseKeys.has(createBaseKey(outfit)) ? REPEATED_BASE_RECENCY : 0),
   };
 }

@@ -7,6 +7,7 @@ export const TEMPLATE_IDS_BY_STYLE_TAG = {
   sporty: ['t-shirt', 'v-neck-t-shirt', 'graphic-t-shirt', 'long-sleeve-t-shirt', 'tank-top', 'sweatshirt', 'hoodie', 'zip-hoodie', 'leggings', 'sweatpants', 'shorts', 'windbreaker', 'fleece-jacket', 'puffer-jacket', 'puffer-vest', 'sneakers', 'running-shoes', 'duffel-bag', 'belt-bag', 'baseball-cap', 'beanie'],
   weatherproof: ['hiking-boots', 'rain-boots', 'snow-boots', 'raincoat', 'windbreaker', 'fleece-jacket', 'ski-jacket', 'hiking-pants'],
   rugged: ['flannel-shirt', 'rugby-shirt', 'cable-knit-sweater', 'cargo-pants', 'cargo-shorts', 'overshirt', 'field-jacket', 'puffer-vest', 'parka', 'backpack'],
+  preppy: ['polo-shirt', 'chinos', 'loafers', 'boat-shoes', 'chelsea-boots', 'desert-boots'],
   partywear: ['cocktail-dress', 'slip-dress', 'mini-dress', 'camisole', 'corset-top', 'off-shoulder-top', 'halter-top', 'tube-top', 'leather-pants', 'heeled-sandals', 'faux-fur-coat', 'clutch'],
   blackTie: ['evening-gown', 'tuxedo', 'bow-tie'],
   daytime: ['quarter-zip-sweater', 'sweater-vest', 'shirt-dress', 'pinafore-dress', 'tote-bag', 'straw-bag', 'briefcase', 'messenger-bag', 'watch', 'sunglasses', 'sun-hat', 'beanie'],
@@ -27,7 +28,7 @@ export const TEMPLATE_IDS_BY_STYLE_TAG = {
   tallBoots: ['knee-high-boots', 'rain-boots'],
   looseLegs: ['wide-leg-jeans', 'flared-jeans', 'wide-leg-pants', 'linen-pants', 'cargo-pants', 'trousers', 'dress-pants', 'chinos', 'jumpsuit', 'suit'],
   heeled: ['heels', 'block-heels', 'heeled-sandals', 'heeled-boots', 'wedges'],
-  business: ['oxford-shoes', 'derby-shoes', 'briefcase'],
+  business: ['vest', 'oxford-shoes', 'derby-shoes', 'briefcase'],
   jewelry: ['necklace', 'earrings', 'bracelet', 'watch'],
   /** Part of every outfit of a user who owns one. */
   headCovering: ['hijab'],

@@ -73,7 +73,7 @@ describe('formatReason', () => {
   it('names the garment that has been idle the longest', () => {
     const wearEntries = [
       buildWearEntry({ date: '2026-12-04', itemIds: ['ankle-boots'] }),
-      buildWearEntry({ date: '2026-12-30', itemIds: ['shirt', 'jeans'] }),
+      buildWearEntry({ date: '2027-01-10', itemIds: ['shirt', 'jeans'] }),
     ];
     expect(getReason(createDescribedItems('shirt, jeans, ankle-boots'), {}, { wearEntries })).toBe(
       "You haven't worn these ankle boots in 7 weeks.",

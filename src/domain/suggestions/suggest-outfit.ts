@@ -28,6 +28,7 @@ import type { SuggestionContext } from './suggestion-context';
 
 /** The search for an outfit that was not worn or shown lately stops after this many. */
 const MAX_EXAMINED_OUTFIT_COUNT = 400;
+const MIN_IDLE_WEIGHT = 0.3;
 
 export interface SuggestionRequest extends Conditions {
   seed: number;
@@ -143,11 +144,11 @@ export function suggestOutfit(
   const pinnedItems = selectRecords(context.items, request.pinnedItemIds).map(getItemProfile);
   const rotation = createRotation(context, request.shownOutfits);
   const getRandomScore = createRandomScorer(request.seed);
-  const pools = rankItems(
-    context,
-    request,
-    (profile) => rotation.scoreItem(profile) + getRandomScore(),
-  );
+  const pools = rankItems(context, request, (profile) => {
+    const randomScore = getRandomScore();
+    // With a constant weight, one neglected item would be in the first suggestion of every day.
+    return rotation.scoreItem(profile, MIN_IDLE_WEIGHT + randomScore / 2) + randomScore;
+  });
 
   function* runSearchPass({
     plans,

@@ -2,6 +2,7 @@ import { countDaysBetween, type LocalDate } from '../dates/local-date';
 import type { Item } from '../items/item';
 import type { Occasion } from '../outfits/outfit';
 import { selectRecords } from '../wardrobe/records';
+import { isCompleteOutfit } from './is-complete-outfit';
 import { getItemProfile } from './item-profile';
 import { proposeConditions } from './propose-conditions';
 import { canJoinOutfit } from './search-outfits';
@@ -101,11 +102,8 @@ export function refreshSession(
     }
   }
   const keptItemIds = getItemIds(keptItems);
-  const hasShoes = (profiles: SuggestionContext['candidates']): boolean =>
-    profiles.some(({ slot }) => slot === 'shoes');
-  const lacksShoes = !hasShoes(keptItems.map(getItemProfile)) && hasShoes(context.candidates);
-  const isIntact = session.itemIds.length > 0 && keptItemIds.length === session.itemIds.length;
-  if (isIntact && !lacksShoes) return session;
+  const isIntact = keptItemIds.length === session.itemIds.length;
+  if (isIntact && isCompleteOutfit(keptItems, context, session.climate)) return session;
 
   const request = {
     ...session,

@@ -1,14 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
-import { IconButton } from '../../../components/controls/icon-button';
 import { Touchable } from '../../../components/controls/touchable';
+import { Icon } from '../../../components/icon';
 import { ItemImage } from '../../../components/item-image';
 import { createThemedStyles } from '../../../components/theme/theme';
-import { RADII } from '../../../components/theme/tokens';
+import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
 import type { Item } from '../../../domain/items/item';
 import {
   findRowItem,
@@ -19,15 +19,17 @@ import {
 import { useCenteredSelection } from './use-centered-selection';
 import type { MixerState } from './use-mixer';
 
-const VISIBLE_CELL_COUNT = 3.3;
+/** The distance of the highlighted middle column from each side of the screen. */
+export const OUTFIT_COLUMN_INSET = '32%';
+const VISIBLE_CELL_COUNT = 3;
 const IMAGE_SIZES: Record<MixerSlot, number> = {
-  outerwear: 116,
-  midLayer: 84,
-  top: 116,
-  bottom: 124,
-  shoes: 76,
-  bag: 68,
-  accessory: 68,
+  outerwear: 104,
+  midLayer: 76,
+  top: 112,
+  bottom: 116,
+  shoes: 72,
+  bag: 60,
+  accessory: 56,
 };
 
 /** The items of one slot. The centered one is in the outfit; the first cell stands for none. */
@@ -45,11 +47,12 @@ export function MixerCarousel({
   const cells = [null, ...items];
   const selectedItem = findRowItem(mixer.outfitItems, slot) ?? null;
   const selectedIndex = Math.max(cells.indexOf(selectedItem), 0);
-  const [initialIndex] = useState(selectedIndex);
   const isPinned = selectedItem !== null && mixer.pinnedItems.includes(selectedItem);
   const label = MIXER_SLOT_LABELS[slot];
-  const scrollProps = useCenteredSelection<Item | null>(selectedIndex, cellWidth, (index) =>
-    mixer.selectItem(slot, cells[index] ?? null),
+  const { listKey, ...scrollProps } = useCenteredSelection<Item | null>(
+    selectedIndex,
+    cellWidth,
+    (index) => mixer.selectItem(slot, cells[index] ?? null),
   );
 
   function renderCell({ item }: { item: Item | null }): ReactElement {
@@ -84,6 +87,7 @@ export function MixerCarousel({
   return (
     <View style={styles.row}>
       <FlatList
+        key={listKey}
         {...scrollProps}
         role="radiogroup"
         aria-label={label}
@@ -92,7 +96,6 @@ export function MixerCarousel({
         keyExtractor={(item) => item?.id ?? 'none'}
         renderItem={renderCell}
         getItemLayout={(_cells, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
-        initialScrollIndex={initialIndex}
         initialNumToRender={3}
         windowSize={3}
         snapToInterval={cellWidth}
@@ -102,14 +105,21 @@ export function MixerCarousel({
         contentContainerStyle={{ paddingHorizontal: (windowWidth - cellWidth) / 2 }}
       />
       {selectedItem && (
-        <View style={styles.pinButton}>
-          <IconButton
-            icon={isPinned ? Lock : LockOpen}
-            label={`${isPinned ? 'Unpin' : 'Pin'} ${label.toLowerCase()}`}
-            variant={isPinned ? 'primary' : 'secondary'}
-            onPress={() => mixer.togglePin(selectedItem)}
-          />
-        </View>
+        <Touchable
+          role="checkbox"
+          aria-label={`Pin ${label.toLowerCase()}`}
+          aria-checked={isPinned}
+          onPress={() => mixer.togglePin(selectedItem)}
+          style={styles.pinButton}
+        >
+          <View style={[styles.pin, isPinned && styles.activePin]}>
+            <Icon
+              icon={isPinned ? Lock : LockOpen}
+              size={14}
+              color={isPinned ? 'textInverse' : 'textSecondary'}
+            />
+          </View>
+        </Touchable>
       )}
     </View>
   );
@@ -118,7 +128,7 @@ export function MixerCarousel({
 const useStyles = createThemedStyles((colors) => ({
   row: { justifyContent: 'center' },
   cell: { alignItems: 'center', justifyContent: 'center' },
-  unselectedImage: { opacity: 0.5, transform: [{ scale: 0.66 }] },
+  unselectedImage: { opacity: 0.8, transform: [{ scale: 0.7 }] },
   emptyCell: {
     paddingHorizontal: 8,
     paddingVertical: 6,
@@ -127,5 +137,21 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.textSecondary,
   },
-  pinButton: { position: 'absolute', right: 8 },
+  pinButton: {
+    position: 'absolute',
+    right: OUTFIT_COLUMN_INSET,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    marginRight: -MIN_TOUCH_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pin: {
+    padding: 6,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  activePin: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
 }));

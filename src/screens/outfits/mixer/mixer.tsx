@@ -12,7 +12,7 @@ import type { Item } from '../../../domain/items/item';
 import { describeMissingItems } from '../../../domain/suggestions/missing-items';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 import { MissingItemsState } from '../../shared/suggestions/missing-items-state';
-import { MixerCarousel } from './mixer-carousel';
+import { MixerCarousel, OUTFIT_COLUMN_INSET } from './mixer-carousel';
 import { useMixer } from './use-mixer';
 
 interface MixerProps {
@@ -69,8 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: '32%',
-    right: '32%',
+    left: OUTFIT_COLUMN_INSET,
+    right: OUTFIT_COLUMN_INSET,
     borderRadius: RADII.card,
     backgroundColor: colors.imageBackground,
   },

@@ -7,6 +7,8 @@ import { useTheme } from '../../../components/theme/theme';
 const SETTLE_TIMEOUT_MILLISECONDS = 140;
 
 interface CenteredSelection<Entry> {
+  listKey: number;
+  initialScrollIndex: number;
   ref: RefObject<FlatList<Entry> | null>;
   onScroll: (event: ScrollEvent) => void;
   onScrollBeginDrag: () => void;
@@ -29,12 +31,20 @@ export function useCenteredSelection<Entry>(
   const [hasSettled, setHasSettled] = useState(true);
   const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const scrollToSelection = useEffectEvent(() => {
-    // A longer animation would render, and could select, every cell on the way.
-    const animated = animationDuration > 0 && Math.abs(selectedIndex - centeredIndex) === 1;
-    listRef.current?.scrollToOffset({ offset: selectedIndex * cellWidth, animated });
-  });
-  useEffect(() => scrollToSelection(), [selectedIndex, cellWidth]);
+  // A distant selection remounts the list at that cell. Scrolling there would show blank cells.
+  const [mount, setMount] = useState({ listKey: 0, initialScrollIndex: selectedIndex });
+  const [previousIndex, setPreviousIndex] = useState(selectedIndex);
+  if (selectedIndex !== previousIndex) {
+    setPreviousIndex(selectedIndex);
+    setCenteredIndex(selectedIndex);
+    if (Math.abs(selectedIndex - centeredIndex) > 1)
+      setMount({ listKey: mount.listKey + 1, initialScrollIndex: selectedIndex });
+  }
+
+  const isAnimated = animationDuration > 0 && selectedIndex !== mount.initialScrollIndex;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: selectedIndex * cellWidth, animated: isAnimated });
+  }, [selectedIndex, cellWidth, isAnimated]);
 
   const selectCenteredCell = useEffectEvent(() => {
     if (centeredIndex !== selectedIndex) onSelect(centeredIndex);
@@ -44,6 +54,7 @@ export function useCenteredSelection<Entry>(
   }, [hasSettled, isDragging]);
 
   return {
+    ...mount,
     ref: listRef,
     onScroll({ nativeEvent }) {
       setCenteredIndex(Math.round(nativeEvent.contentOffset.x / cellWidth));

@@ -14,13 +14,14 @@ import { ListRow } from '../../../components/layout/list-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import type { Item } from '../../../domain/items/item';
-import { isOptionalItem, listAlternatives } from '../../../domain/suggestions/list-alternatives';
+import { isCompleteOutfit } from '../../../domain/suggestions/is-complete-outfit';
+import { listAlternatives } from '../../../domain/suggestions/list-alternatives';
 import type { SuggestionContext } from '../../../domain/suggestions/suggestion-context';
 import {
   replaceSessionItem,
   type SuggestionSession,
 } from '../../../domain/suggestions/suggestion-session';
-import { selectRecords } from '../../../domain/wardrobe/records';
+import { removeRecord, selectRecords } from '../../../domain/wardrobe/records';
 import { toggleValue } from '../../../domain/wardrobe/toggle-value';
 import { ExcludePairSheet } from './exclude-pair-sheet';
 
@@ -97,7 +98,7 @@ export function SuggestionItemSheet({
             onPress={() => setIsPairSheetOpen(true)}
           />
         )}
-        {isOptionalItem(item, outfitItems, session.climate) && (
+        {isCompleteOutfit(removeRecord(outfitItems, item.id), context, session.climate) && (
           <ListRow
             icon={CircleMinus}
             label="Leave it out"

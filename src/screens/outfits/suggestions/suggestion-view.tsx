@@ -3,14 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
-import { Chip, ChipRow } from '../../../components/controls/chip';
 import { IconButton } from '../../../components/controls/icon-button';
 import { ButtonRow } from '../../../components/layout/button-row';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII, SCREEN_MARGIN } from '../../../components/theme/tokens';
 import type { Item } from '../../../domain/items/item';
-import { OCCASION_LABELS, OCCASIONS } from '../../../domain/outfits/outfit';
 import { formatReason } from '../../../domain/suggestions/format-reason';
 import { describeMissingItems } from '../../../domain/suggestions/missing-items';
 import {
@@ -28,6 +26,7 @@ import {
 } from '../../shared/suggestions/suggested-outfit-actions';
 import { useSuggestedOutfit } from '../../shared/suggestions/use-suggested-outfit';
 import { ClimatePicker } from './climate-picker';
+import { OccasionPicker } from './occasion-picker';
 import { SuggestionFlatLay } from './suggestion-flat-lay';
 import { SuggestionItemSheet } from './suggestion-item-sheet';
 import { useSuggestionSession } from './use-suggestion-session';
@@ -46,6 +45,7 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
   const width = useColumnWidth(1);
   const [flatLayHeight, setFlatLayHeight] = useState(MIN_FLAT_LAY_HEIGHT);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
+  const [isHintVisible, setIsHintVisible] = useState(true);
   const selectedItem = items.find((item) => item.id === selectedItemId);
 
   function changeRequest(changes: SessionChanges): void {
@@ -75,19 +75,10 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
 
   return (
     <>
-      <View role="radiogroup" aria-label="Occasion">
-        <ChipRow>
-          {OCCASIONS.map((occasion) => (
-            <Chip
-              key={occasion}
-              role="radio"
-              label={OCCASION_LABELS[occasion]}
-              isSelected={occasion === session.occasion}
-              onPress={() => changeRequest({ occasion })}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <OccasionPicker
+        value={session.occasion}
+        onChange={(occasion) => changeRequest({ occasion })}
+      />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.card}>
           <View style={styles.cardControls}>
@@ -106,9 +97,23 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
               pinnedItemIds={session.pinnedItemIds}
               width={width}
               height={Math.max(flatLayHeight, MIN_FLAT_LAY_HEIGHT)}
-              onItemPress={(item) => setSelectedItemId(item.id)}
+              onItemPress={(item) => {
+                setSelectedItemId(item.id);
+                setIsHintVisible(false);
+              }}
             />
           </View>
+          {isHintVisible && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+              style={styles.hint}
+            >
+              Tap a piece to pin or swap it
+            </AppText>
+          )}
         </View>
         <View aria-live="polite" style={styles.description}>
           <AppText role="heading" variant="heading" numberOfLines={2}>
@@ -143,7 +148,8 @@ const useStyles = createThemedStyles((colors) => ({
   card: { flexGrow: 1, borderRadius: RADII.card, backgroundColor: colors.imageBackground },
   cardControls: { zIndex: 1, flexDirection: 'row', paddingTop: 2, paddingLeft: 8, paddingRight: 2 },
   // The flat lay's own padding may overlap the controls.
-  flatLay: { flexGrow: 1, minHeight: MIN_FLAT_LAY_HEIGHT, marginTop: -16 },
+  flatLay: { flexGrow: 1, minHeight: MIN_FLAT_LAY_HEIGHT, marginTop: -12, marginBottom: 12 },
+  hint: { position: 'absolute', left: 0, right: 0, bottom: 8, pointerEvents: 'none' },
   description: { gap: 2, paddingTop: 14 },
   actions: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
 }));

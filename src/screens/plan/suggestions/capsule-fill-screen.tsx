@@ -73,7 +73,7 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
       />
       <AppText variant="small" color="textSecondary">
         {isShort
-          ? 'These are all the available pieces that fit its season and targets. Tap one to leave it out.'
+          ? 'Your available pieces for this season meet only some of the targets. Tap one to leave it out.'
           : 'Chosen to meet your targets and add the most outfits. Tap a piece to leave it out.'}
       </AppText>
     </View>

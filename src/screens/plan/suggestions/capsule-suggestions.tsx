@@ -25,7 +25,7 @@ export function CapsuleSuggestions({ capsule }: { capsule: Capsule }): ReactNode
       {!isCapsuleFull(capsule) && (
         <ProposalLink
           label="Fill from my closet"
-          description="The pieces that add the most outfits"
+          description="Pieces that add the most outfits"
           onPress={() => router.navigate(`/capsules/${capsule.id}/fill`)}
         />
       )}

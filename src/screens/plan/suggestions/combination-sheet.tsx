@@ -35,7 +35,7 @@ export function CombinationSheet({
       <FlatLay items={items} width={width} height={Math.min(width, MAX_FLAT_LAY_HEIGHT)} />
       <ButtonRow>
         <AppText variant="small" color="textSecondary" style={styles.itemNames}>
-          {items.map((item) => item.name).join(' · ')}
+          {items.map((item) => item.name).join(', ')}
         </AppText>
         <PlanAndShareButtons outfit={outfit} />
       </ButtonRow>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
 import { EmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
+import { HeadingGroup } from '../../../components/layout/heading-group';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useGoBack } from '../../../components/use-go-back';
@@ -41,12 +41,11 @@ export function CombinationsBrowser({
 
   const header = (
     <View style={styles.header}>
-      <AppText role="heading" variant="title">
-        {formatCombinationSummary(itemCount, tiles.length)}
-      </AppText>
-      <AppText variant="small" color="textSecondary">
-        Each top and bottom that go together counts once, and so does each dress.
-      </AppText>
+      <HeadingGroup
+        title={formatCombinationSummary(itemCount, tiles.length)}
+        titleVariant="title"
+        subtitle="Each top and bottom that go together counts once, and so does each dress."
+      />
     </View>
   );
 
@@ -84,4 +83,4 @@ export function CombinationsBrowser({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 4, paddingTop: 4, paddingBottom: 16 } });
+const styles = StyleSheet.create({ header: { paddingTop: 4, paddingBottom: 16 } });

@@ -54,7 +54,7 @@ export function CombinationsCard({
               items={items}
               width={previewWidth}
               height={previewWidth + 6}
-              background="surface"
+              background="raisedSurface"
               isSummary
             />
           ))}

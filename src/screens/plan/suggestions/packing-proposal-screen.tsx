@@ -5,11 +5,11 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
 import { Icon } from '../../../components/icon';
 import { ItemTile } from '../../../components/item-tile';
 import { ListCard } from '../../../components/layout/card';
 import { NavigationHeader, SectionHeader } from '../../../components/layout/headers';
+import { HeadingGroup } from '../../../components/layout/heading-group';
 import { SwitchRow } from '../../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
@@ -115,14 +115,11 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
     >
       <NavigationHeader title={TITLE} backButton="close" />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={styles.heading}>
-          <AppText role="heading" variant="title" aria-live="polite">
-            {formatCombinationSummary(items.length, combinations.bases.length)}
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {formatDayCoverage(dailyOutfits.length, packingList)}
-          </AppText>
-        </View>
+        <HeadingGroup
+          title={formatCombinationSummary(items.length, combinations.bases.length)}
+          titleVariant="title"
+          subtitle={formatDayCoverage(dailyOutfits.length, packingList)}
+        />
         <DailyOutfits packingList={packingList} dailyOutfits={dailyOutfits} />
         {canPlanDays && (
           <ListCard>
@@ -171,7 +168,6 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
 
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: 16 },
-  heading: { gap: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
   swapBadge: {
     position: 'absolute',

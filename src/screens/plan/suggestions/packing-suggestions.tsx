@@ -36,7 +36,7 @@ export function PackingSuggestions({
       {needsOutfits && (
         <ProposalLink
           label="Pack from my closet"
-          description="A few pieces, an outfit for every day"
+          description="An outfit for every day"
           onPress={() => router.navigate(`/packing/${packingList.id}/proposal`)}
         />
       )}

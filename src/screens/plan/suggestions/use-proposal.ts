@@ -4,8 +4,8 @@ import { useState } from 'react';
 import type { Item } from '../../../domain/items/item';
 import { haveSameIds } from '../../../domain/wardrobe/have-same-ids';
 import { selectRecords } from '../../../domain/wardrobe/records';
+import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 import { useAppActions } from '../../../state/use-app-actions';
-import { itemsAtom } from '../../../state/wardrobe-atoms';
 
 const MAX_SHUFFLE_ATTEMPT_COUNT = 3;
 
@@ -15,17 +15,18 @@ interface ProposalState {
   shuffleProposal: () => void;
 }
 
-/** Holds the result of `proposeItems`, which is called again when the closet's items change. */
+/** Holds the result of `proposeItems`, which is called again when the number of candidates changes. */
 export function useProposal(proposeItems: (seed: number) => Item[]): ProposalState {
   const { showToast } = useAppActions();
-  const closetItems = useAtomValue(itemsAtom);
+  const context = useAtomValue(suggestionContextAtom);
+  const candidateCount = context.candidates.length;
   const createState = (seed: number) => ({
-    closetItems,
+    candidateCount,
     seed,
     itemIds: proposeItems(seed).map((item) => item.id),
   });
   const [state, setState] = useState(() => createState(0));
-  if (state.closetItems !== closetItems) setState(createState(state.seed));
+  if (state.candidateCount !== candidateCount) setState(createState(state.seed));
 
   function shuffleProposal(): void {
     for (let attempt = 1; attempt <= MAX_SHUFFLE_ATTEMPT_COUNT; attempt += 1) {
@@ -37,7 +38,7 @@ export function useProposal(proposeItems: (seed: number) => Item[]): ProposalSta
   }
 
   return {
-    items: selectRecords(closetItems, state.itemIds),
+    items: selectRecords(context.items, state.itemIds),
     setItemIds: (itemIds) => setState({ ...state, itemIds }),
     shuffleProposal,
   };

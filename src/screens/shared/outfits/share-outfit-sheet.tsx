@@ -84,7 +84,7 @@ function OutfitPoster({ name, items }: SharedOutfit): ReactNode {
             numberOfLines={3}
             allowFontScaling={false}
           >
-            {mainItems.map((item) => item.name).join(' · ')}
+            {mainItems.map((item) => item.name).join(', ')}
           </AppText>
           <View style={styles.palette}>
             {colorKeys.map((colorKey) => (
