@@ -2,7 +2,7 @@ import type { Lab65 } from 'culori';
 
 import { calculateSquaredDistance, mergeSamples, type ColorSample } from './color-sample';
 
-const MAX_CLUSTER_COUNT = 12;
+const MAX_CLUSTER_COUNT = 10;
 const ITERATION_COUNT = 4;
 
 /** Deterministic k-means++: each centroid is the sample with the largest area times squared distance. */

@@ -12,7 +12,7 @@ export interface ColorSample {
 }
 
 /** Folds and shadows change the lightness of a surface more than its hue or chroma. */
-const LIGHTNESS_WEIGHT = 0.5;
+const LIGHTNESS_WEIGHT = 0.3;
 
 export function calculateSquaredDistance(first: Lab65, second: Lab65): number {
   const deltaL = (first.l - second.l) * LIGHTNESS_WEIGHT;

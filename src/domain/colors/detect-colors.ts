@@ -16,8 +16,7 @@ const SOFTMAX_TEMPERATURE = 2.5;
 /** An image whose border has a smaller opaque fraction is a cut-out. */
 const MIN_OPAQUE_BORDER_SHARE = 0.9;
 
-const LIGHTNESS_TOLERANCE = 1;
-const calculateDifference = differenceCiede2000(LIGHTNESS_TOLERANCE);
+const calculateDifference = differenceCiede2000();
 
 /** Returns the probability of each palette key, from the difference to its nearest shade. */
 function classifyColor(color: Lab65): { colorKey: ColorKey; probability: number }[] {

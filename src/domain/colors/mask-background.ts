@@ -5,7 +5,7 @@ import { calculateSquaredDistance, type ColorSample } from './color-sample';
 /** The Lab distance over which two clusters count as the same surface. */
 const SURFACE_SIGMA = 5;
 /** A higher exponent suppresses a color more strongly when the border has it too. */
-const MASK_EXPONENT = 4;
+const MASK_EXPONENT = 2;
 
 export interface WeightedColor {
   color: Lab65;

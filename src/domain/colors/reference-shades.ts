@@ -13,7 +13,7 @@ const SHADE_HEXES: Partial<Record<ColorKey, readonly string[]>> = {
   white: ['#E8E8E8', '#D4D4D4', '#DAD7D1', '#D5DAE2', '#DAD6DD'],
   cream: ['#F7F1DE', '#E4DCC5', '#F2E6B8'],
   beige: ['#C8B79E', '#B5A58D', '#DCC7B4', '#A39680'],
-  tan: ['#C49A6C', '#A67B4F', '#A88C66'],
+  tan: ['#D6A76F', '#C49A6C', '#A67B4F', '#A88C66'],
   brown: ['#3B261D', '#4E382C', '#85552F', '#725A4A', '#86655A', '#2C1B15'],
   burgundy: ['#4A141F', '#5E1A2C', '#841D3D', '#66323B'],
   red: ['#A51C24', '#D81E2C', '#E5443F', '#BE1F3E', '#B04444'],
