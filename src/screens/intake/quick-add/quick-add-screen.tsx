@@ -40,8 +40,10 @@ export function QuickAddScreen(): ReactNode {
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
   const [categories, setCategories] = useState<Category[]>([]);
-  const [selectedTemplate, setSelectedTemplate] = useState(BASIC_TEMPLATES[0]);
+  const [pressedTemplate, setPressedTemplate] = useState<Template>();
   const templates = listTemplates(query, categories);
+  const selectedTemplate =
+    templates.find((template) => template === pressedTemplate) ?? templates[0];
 
   function renderTile(template: Template, size: number): ReactNode {
     const colorKeys = listEntryColors(entries, template);
@@ -54,7 +56,7 @@ export function QuickAddScreen(): ReactNode {
         isSelected={template === selectedTemplate}
         onPress={() => {
           Keyboard.dismiss();
-          setSelectedTemplate(template);
+          setPressedTemplate(template);
         }}
       />
     );

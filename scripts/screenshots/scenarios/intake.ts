@@ -1,0 +1,129 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { ColorKey } from '../../../src/domain/colors/palette';
+import { createGarmentPhoto } from '../../browser/garment-photo';
+import { pickFiles, pressButtons } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const QUICK_ADD = { path: '/items/quick-add', fixture: 'empty' } as const;
+const BATCH = { path: '/items/photo-batch', fixture: 'empty' } as const;
+const ADD_PHOTOS_PATH = '/items/add-photos';
+const UNREADABLE_PHOTO = {
+  name: 'broken.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('not an image'),
+};
+
+function getLibraryButton(page: Page): Locator {
+  return page.getByRole('button', { name: 'Choose from library' });
+}
+
+async function addEntries(page: Page): Promise<void> {
+  const colorsByGarment = {
+    Shirt: ['Light blue'],
+    Jeans: ['Black', 'Blue'],
+    'T-shirt': ['Black', 'Black', 'Black', 'White', 'Olive'],
+  };
+  for (const [name, colors] of Object.entries(colorsByGarment)) {
+    await page.getByRole('radio', { name, exact: true }).click();
+    await pressButtons(page, ...colors);
+  }
+}
+
+async function searchGarments(page: Page, query: string): Promise<void> {
+  await pressButtons(page, 'Search garments');
+  await page.getByRole('searchbox').fill(query);
+}
+
+/** Returns steps that pick one photo in each of `colorKeys`, then press `buttonNames`. */
+function createPhotoSteps(colorKeys: ColorKey[], ...buttonNames: string[]): Scenario['steps'] {
+  return async (page) => {
+    await pickFiles(
+      getLibraryButton(page),
+      await Promise.all(colorKeys.map((colorKey) => createGarmentPhoto(colorKey))),
+    );
+    await page.getByRole('button', { name: /^(Other color|Undo)$/ }).waitFor();
+    await pressButtons(page, ...buttonNames);
+  };
+}
+
+const COLOR_KEYS: ColorKey[] = ['olive', 'navy', 'red', 'white', 'teal'];
+
+export const scenarios: Scenario[] = [
+  { name: 'quick-add-empty', ...QUICK_ADD },
+  { name: 'quick-add-full', ...QUICK_ADD, steps: addEntries },
+  { name: 'quick-add-search', ...QUICK_ADD, steps: (page) => searchGarments(page, 'boots') },
+  { name: 'quick-add-no-results', ...QUICK_ADD, steps: (page) => searchGarments(page, 'zzz') },
+  {
+    name: 'quick-add-discard',
+    ...QUICK_ADD,
+    steps: (page) => pressButtons(page, 'Navy', 'Red', 'Close'),
+  },
+  {
+    name: 'quick-add-failed-save',
+    ...QUICK_ADD,
+    fault: 'failed-write',
+    steps: (page) => pressButtons(page, 'Navy', 'Add 1 item'),
+  },
+  { name: 'photo-batch-empty', ...BATCH },
+  {
+    name: 'photo-batch-denied',
+    ...BATCH,
+    fault: 'denied',
+    steps: (page) => pressButtons(page, 'Take photos'),
+  },
+  { name: 'photo-batch-first', ...BATCH, steps: createPhotoSteps(COLOR_KEYS) },
+  {
+    name: 'photo-batch-candidates',
+    path: BATCH.path,
+    steps: createPhotoSteps(COLOR_KEYS, 'T-shirt'),
+  },
+  { name: 'photo-batch-color-sheet', ...BATCH, steps: createPhotoSteps(COLOR_KEYS, 'Other color') },
+  { name: 'photo-batch-search', ...BATCH, steps: createPhotoSteps(COLOR_KEYS, 'Search garments') },
+  { name: 'photo-batch-menu', ...BATCH, steps: createPhotoSteps(COLOR_KEYS, 'More options') },
+  {
+    name: 'photo-batch-discard',
+    ...BATCH,
+    steps: createPhotoSteps(COLOR_KEYS, 'More options', 'Discard 5 remaining photos'),
+  },
+  {
+    name: 'photo-batch-unreadable',
+    ...BATCH,
+    steps: async (page) => {
+      await pickFiles(getLibraryButton(page), [
+        UNREADABLE_PHOTO,
+        await createGarmentPhoto('lightBlue'),
+      ]);
+      await page.getByRole('button', { name: 'Other color' }).waitFor();
+    },
+  },
+  {
+    name: 'photo-batch-summary',
+    ...BATCH,
+    steps: createPhotoSteps(COLOR_KEYS, ...COLOR_KEYS.map(() => 'T-shirt')),
+  },
+  {
+    name: 'closet-unreviewed-photos',
+    ...BATCH,
+    steps: createPhotoSteps(COLOR_KEYS, 'T-shirt', 'Close'),
+  },
+  { name: 'add-photos-full', path: ADD_PHOTOS_PATH },
+  { name: 'add-photos-long-text', path: ADD_PHOTOS_PATH, fixture: 'long-text' },
+  { name: 'add-photos-saved', path: ADD_PHOTOS_PATH, steps: createPhotoSteps(['navy']) },
+  {
+    name: 'add-photos-picker',
+    path: ADD_PHOTOS_PATH,
+    steps: (page) => pressButtons(page, 'Choose an item'),
+  },
+  { name: 'add-photos-empty', path: ADD_PHOTOS_PATH, fixture: 'empty' },
+  {
+    name: 'item-editor-detected-colors',
+    path: '/items/new?templateId=t-shirt',
+    fixture: 'empty',
+    steps: async (page) => {
+      await pressButtons(page, 'Add photo');
+      await pickFiles(getLibraryButton(page), await createGarmentPhoto('navy'));
+      await page.getByRole('radio', { name: 'Navy' }).waitFor();
+    },
+  },
+];

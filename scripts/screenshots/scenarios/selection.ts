@@ -1,0 +1,40 @@
+import { pressButtons } from '../../browser/page-actions';
+import type { Scenario } from '../scenario';
+
+const SELECTED_ITEM_COUNT = 3;
+
+/** Returns steps that select the first items of the Closet, then press `buttonNames`. */
+function createSelectionSteps(...buttonNames: string[]): Scenario['steps'] {
+  return async (page) => {
+    await pressButtons(page, 'Sort and view', 'Select items');
+    for (let index = 0; index < SELECTED_ITEM_COUNT; index += 1) {
+      await page.getByRole('checkbox').nth(index).click();
+    }
+    await pressButtons(page, ...buttonNames);
+  };
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'selection-empty', steps: (page) => pressButtons(page, 'Sort and view', 'Select items') },
+  { name: 'selection-three-items', steps: createSelectionSteps() },
+  { name: 'selection-favorite', steps: createSelectionSteps('Favorite') },
+  { name: 'selection-edit-menu', steps: createSelectionSteps('Edit') },
+  { name: 'selection-seasons', steps: createSelectionSteps('Edit', 'Set seasons') },
+  { name: 'selection-tags', steps: createSelectionSteps('Edit', 'Set tags') },
+  { name: 'selection-status', steps: createSelectionSteps('Edit', 'Set status') },
+  { name: 'selection-add-menu', steps: createSelectionSteps('Add to') },
+  { name: 'selection-outfits', steps: createSelectionSteps('Add to', 'A saved outfit') },
+  { name: 'selection-capsules', steps: createSelectionSteps('Add to', 'A capsule') },
+  { name: 'selection-trips', steps: createSelectionSteps('Add to', 'A trip') },
+  { name: 'selection-delete', steps: createSelectionSteps('Select all', 'Delete') },
+  {
+    name: 'selection-no-capsules',
+    path: '/items/quick-add',
+    fixture: 'empty',
+    steps: async (page) => {
+      await pressButtons(page, 'Navy', 'Add 1 item');
+      await page.getByRole('button', { name: /^Navy T-shirt/ }).click({ delay: 800 });
+      await pressButtons(page, 'Add to', 'A capsule');
+    },
+  },
+];
