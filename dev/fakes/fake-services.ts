@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 
+import type { Database } from '../../src/services/database';
 import type { Services } from '../../src/services/services';
 import { createFakeClipboard, type FakeClipboard } from './fake-clipboard';
 import { createFakeDatabase, type FakeDatabase } from './fake-database';
@@ -32,12 +33,12 @@ export interface FakeServices extends Services {
   operatingSystem: FakeOperatingSystem;
 }
 
-/** Returns a new in-memory device, for Jest and Node scripts. */
-export async function createFakeServices(
-  now: string | Date = '2027-01-22T12:00:00.000Z',
-): Promise<FakeServices> {
+export function createFakeServicesWithDatabase<AnyDatabase extends Database>(
+  database: AnyDatabase,
+  now: string | Date,
+): Omit<FakeServices, 'database'> & { database: AnyDatabase } {
   return {
-    database: createFakeDatabase(await initSqlJs()),
+    database,
     photoPicker: createFakePhotoPicker(),
     photoStore: createFakePhotoStore(fakeIdGenerator),
     imageSegmenter: createFakeImageSegmenter(),
@@ -50,4 +51,11 @@ export async function createFakeServices(
     idGenerator: fakeIdGenerator,
     operatingSystem: createFakeOperatingSystem(),
   };
+}
+
+/** Returns a new in-memory device, for Jest and Node scripts. */
+export async function createFakeServices(
+  now: string | Date = '2027-01-22T12:00:00.000Z',
+): Promise<FakeServices> {
+  return createFakeServicesWithDatabase(createFakeDatabase(await initSqlJs()), now);
 }
