@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 
 import { WardrobeApp } from '../../src/wardrobe-app';
 import { simulateFontScale } from './font-scale';
@@ -11,7 +12,7 @@ export async function mountApp(options: PreviewOptions): Promise<void> {
   await prepareDatabase(services.database, options);
   if (options.fontScale) simulateFontScale(options.fontScale);
 
-  // For the browser console, as in `previewServices.reminderScheduler.tapReminder()`.
-  Object.assign(window, { previewServices: services });
+  // For browser tests and the console, as in `previewServices.reminderScheduler.tapReminder()`.
+  Object.assign(window, { previewServices: services, previewRouter: router });
   registerRootComponent(() => <WardrobeApp services={services} />);
 }

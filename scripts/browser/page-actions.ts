@@ -1,5 +1,8 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
+const IDLE_MILLISECONDS = 300;
+const IDLE_TIMEOUT_MILLISECONDS = 2_000;
+
 /** Clicks `button`, which opens the photo picker or the file picker, and picks `files`. */
 export async function pickFiles(
   button: Locator,
@@ -22,4 +25,20 @@ export async function scrollDown(page: Page, distancePixels: number): Promise<vo
 /** Clicks the button with each exact accessible name, in order. */
 export async function pressButtons(page: Page, ...names: string[]): Promise<void> {
   for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Waits until the DOM has not changed for IDLE_MILLISECONDS, or for the timeout. */
+export async function waitUntilIdle(page: Page): Promise<void> {
+  await page.evaluate(
+    ([idleMilliseconds, timeoutMilliseconds]) =>
+      new Promise((resolve) => {
+        let idleTimer = setTimeout(resolve, idleMilliseconds);
+        setTimeout(resolve, timeoutMilliseconds);
+        new MutationObserver(() => {
+          clearTimeout(idleTimer);
+          idleTimer = setTimeout(resolve, idleMilliseconds);
+        }).observe(document.body, { attributes: true, childList: true, subtree: true });
+      }),
+    [IDLE_MILLISECONDS, IDLE_TIMEOUT_MILLISECONDS],
+  );
 }

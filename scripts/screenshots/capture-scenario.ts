@@ -3,14 +3,13 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { openPreview } from '../browser/open-preview';
+import { waitUntilIdle } from '../browser/page-actions';
 import { collectPageErrors, findAccessibilityViolations } from '../browser/page-checks';
 import type { Scenario } from './scenario';
 
 export const THEMES = ['light', 'dark'] as const;
 
 const STEP_TIMEOUT_MILLISECONDS = 20_000;
-const IDLE_MILLISECONDS = 300;
-const IDLE_TIMEOUT_MILLISECONDS = 2_000;
 const MAX_LOG_MESSAGE_LENGTH = 400;
 
 interface CaptureOptions {
@@ -22,22 +21,6 @@ interface CaptureOptions {
 interface CaptureResult {
   imagePaths: string[];
   failures: string[];
-}
-
-/** Waits until the DOM has not changed for IDLE_MILLISECONDS, or for the timeout. */
-async function waitUntilIdle(page: Page): Promise<void> {
-  await page.evaluate(
-    ([idleMilliseconds, timeoutMilliseconds]) =>
-      new Promise((resolve) => {
-        let idleTimer = setTimeout(resolve, idleMilliseconds);
-        setTimeout(resolve, timeoutMilliseconds);
-        new MutationObserver(() => {
-          clearTimeout(idleTimer);
-          idleTimer = setTimeout(resolve, idleMilliseconds);
-        }).observe(document.body, { attributes: true, childList: true, subtree: true });
-      }),
-    [IDLE_MILLISECONDS, IDLE_TIMEOUT_MILLISECONDS],
-  );
 }
 
 export async function openScenario(page: Page, scenario: Scenario): Promise<void> {
