@@ -20,12 +20,42 @@ const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
 const LEAF_PACKAGE_PATTERN =
   /^(@expo\/.+|expo(-.+)?|onnxruntime-web|react-native(-web|-worklets)?)$/;
 
+/** The bundled dependencies of the leaf packages. `npm run check:bundles` reports a missing one. */
+const INDIRECT_PACKAGE_NAMES = [
+  '@babel/runtime',
+  '@expo/devtools',
+  '@radix-ui/react-slot',
+  '@react-native/asset-utils',
+  '@react-native/js-polyfills',
+  '@react-native/normalize-colors',
+  '@react-native/virtualized-lists',
+  '@ungap/structured-clone',
+  'abort-controller',
+  'await-lock',
+  'base64-js',
+  'expo-application',
+  'expo-glass-effect',
+  'expo-modules-core',
+  'flow-enums-runtime',
+  'memoize-one',
+  'metro-runtime',
+  'nullthrows',
+  'promise',
+  'regenerator-runtime',
+  'stacktrace-parser',
+  'standard-navigation',
+  'whatwg-fetch',
+  'whatwg-url-minimum',
+];
+
 /** Development dependencies whose files are copied into the app as assets. */
 const ASSET_PACKAGE_NAMES = ['onnxruntime-web'];
 
-/** For packages that are published without a license file. */
+/** By scope or by unscoped name, for packages that are published without a license file. */
 const COPYRIGHT_HOLDERS: Record<string, string> = {
+  '@react-native': 'Meta Platforms, Inc. and affiliates',
   'expo-router': '650 Industries, Inc.',
+  'metro-runtime': 'Meta Platforms, Inc. and affiliates',
   'onnxruntime-web': 'Microsoft Corporation',
 };
 
@@ -67,15 +97,17 @@ function createPackageNotice(packageDirectory: string): LicenseNotice {
     .find((candidate) => /^licen[cs]e/i.test(candidate));
   if (fileName) return { name, license, text: readLicenseText(packageDirectory, fileName) };
 
-  const copyright = `Copyright (c) ${COPYRIGHT_HOLDERS[name] ?? `the authors of ${name}`}`;
+  const holder = COPYRIGHT_HOLDERS[name.replace(/\/.*/, '')] ?? `the authors of ${name}`;
   const terms = readLicenseText(__dirname, `${license.replace('MIT/X11', 'MIT')}.txt`);
-  return { name, license, text: `${copyright}\n\n${terms}` };
+  return { name, license, text: `Copyright (c) ${holder}\n\n${terms}` };
 }
 
 function collectPackageNotices(): LicenseNotice[] {
   const directories = new Set([
     ...listDependencyDirectories(PROJECT_DIRECTORY),
-    ...ASSET_PACKAGE_NAMES.map((name) => findPackageDirectory(name)),
+    ...[...INDIRECT_PACKAGE_NAMES, ...ASSET_PACKAGE_NAMES].map((name) =>
+      findPackageDirectory(name),
+    ),
   ]);
   const noticesByName = new Map<string, LicenseNotice>();
   // The iteration also visits the directories that it adds.
@@ -103,7 +135,7 @@ function createModelNotice(): LicenseNotice {
   return { name: 'U2-Netp cut-out model', license: 'Apache-2.0', text };
 }
 
-/** Lists the model, the fonts, and the packages that package.json ships with their dependencies. */
+/** Lists the model, the fonts, and the packages that ship in the app. */
 export function collectLicenseNotices(): LicenseNotice[] {
   return [
     createModelNotice(),
