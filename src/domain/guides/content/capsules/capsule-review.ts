@@ -45,7 +45,7 @@ export const CAPSULE_REVIEW_GUIDE: GuideContent = {
     { type: 'heading', text: 'Learn from the overworked' },
     {
       type: 'paragraph',
-      text: 'A garment that did double duty shows what you need more of, and it will also wear out early. Look through the rest of your closet for its nearest relative in cut and color, and bring that in to share the load.',
+      text: 'A garment worn twice its share shows what you rely on, and it will also wear out early. Look through the rest of your closet for its nearest relative in cut and color, and bring that in to share the load.',
     },
     { type: 'heading', text: 'Set up the next one' },
     {

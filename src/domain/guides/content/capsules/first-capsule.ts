@@ -44,7 +44,7 @@ export const FIRST_CAPSULE_GUIDE: GuideContent = {
     { type: 'heading', text: 'Try it for a month' },
     {
       type: 'paragraph',
-      text: "Move the remaining clothes to the far end of the rail, and give nothing away yet. Whenever you miss a piece, bring it back and send out one you haven't touched. After four weeks of these trades, what is left reflects how you really dress.",
+      text: "Move the remaining clothes to the far end of the closet, and give nothing away yet. Whenever you miss a piece, bring it back and send out one you haven't touched. After four weeks of these trades, what is left reflects how you really dress.",
     },
     {
       type: 'tip',

@@ -2,7 +2,7 @@ import type { GuideContent } from '../../guide';
 
 export const OUTFIT_MATH_GUIDE: GuideContent = {
   title: 'Nine pieces, 36 outfits',
-  summary: 'Why a few compatible clothes go further than a full rail.',
+  summary: 'Why a few compatible clothes go further than a full closet.',
   coverGarment: ['sweater', 'cream', 'striped', 'navy'],
   blocks: [
     {
@@ -27,7 +27,7 @@ export const OUTFIT_MATH_GUIDE: GuideContent = {
     { type: 'heading', text: 'Where the outfits go missing' },
     {
       type: 'paragraph',
-      text: 'The sum only holds when every piece suits every other. Suppose one of the four tops works with a single pair of pants. You lose two of the 12 pairs, and with them six of the 36 outfits. A large closet can feel empty for exactly this reason: it is full of things that have one partner each.',
+      text: 'The math only holds when every piece suits every other. Suppose one of the four tops works with a single pair of pants. You lose two of the 12 pairs, and with them six of the 36 outfits. A large closet can feel empty for exactly this reason: it is full of things that have one partner each.',
     },
     { type: 'heading', text: 'Test your own nine' },
     {

@@ -48,7 +48,7 @@ export const TEN_BY_TEN_GUIDE: GuideContent = {
         'Wear a buttoned shirt open, as a light jacket',
         'Reverse the order of two layers',
         'Tuck in what you normally leave loose',
-        'Put the smarter shoes with the most relaxed outfit',
+        'Put the dressier shoes with the most relaxed outfit',
         'Dress in a single color, or as near to it as you can',
       ],
     },

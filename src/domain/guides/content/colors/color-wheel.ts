@@ -12,7 +12,7 @@ export const COLOR_WHEEL_GUIDE: GuideContent = {
     { type: 'heading', text: 'Neighbors blend' },
     {
       type: 'paragraph',
-      text: 'Adjacent colors share an ingredient, so the eye slides easily from one to the next. A green sweater over a light blue shirt works for this reason, and so does burgundy with pink. Make one of them clearly darker to keep the edges from blurring.',
+      text: 'Adjacent colors share an ingredient, so the eye slides easily from one to the next. A green sweater over a light blue shirt works for this reason, and so does burgundy with rust. Make one of them clearly darker to keep the edges from blurring.',
     },
     {
       type: 'swatches',

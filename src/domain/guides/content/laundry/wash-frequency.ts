@@ -15,14 +15,14 @@ export const WASH_FREQUENCY_GUIDE: GuideContent = {
       entries: [
         ['Every wear', 'Underwear, socks, tights, swimwear and workout gear.'],
         ['1 to 2 wears', 'T-shirts, tank tops, shirts and close-fitting dresses.'],
-        ['3 to 4 wears', 'Pajamas, bras, chinos, skirts and shorts.'],
+        ['2 to 4 wears', 'Pajamas, bras, chinos, skirts and shorts.'],
         ['5 to 10 wears', 'Jeans, wool trousers, and sweaters or hoodies worn over another layer.'],
         ['Once or twice a season', 'Coats, blazers, suits, scarves and gloves.'],
       ],
     },
     {
       type: 'paragraph',
-      text: 'Hot weather, smoke, cooking and crowded commutes all lower these numbers. Wash straight away after caring for someone sick or handling chemicals, and sooner in pollen season if you have allergies. Fiber counts as well: polyester clings to body oils and smells quickly, whereas wool stays fresh for days.',
+      text: 'Hot weather, smoke, cooking and crowded commutes all lower these numbers. Wash right away after caring for someone sick or handling chemicals, and sooner in pollen season if you have allergies. Fiber counts as well: polyester clings to body oils and smells quickly, whereas wool stays fresh for days.',
     },
     { type: 'heading', text: 'The evening check' },
     {
@@ -46,7 +46,7 @@ export const WASH_FREQUENCY_GUIDE: GuideContent = {
     { type: 'heading', text: 'Give the in-between clothes a home' },
     {
       type: 'paragraph',
-      text: "Worn-once things tend to pile up on a chair, where they crease until they need washing anyway. Set aside three hooks or a hand's width of rail for them, and dress from there first. When the space is full, something has to be worn or laundered.",
+      text: "Worn-once things tend to pile up on a chair, where they crease until they need washing anyway. Set aside three hooks or a hand's width of the closet rod for them, and dress from there first. When the space is full, something has to be worn or laundered.",
     },
     {
       type: 'tip',

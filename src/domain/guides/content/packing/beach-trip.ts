@@ -37,7 +37,7 @@ export const BEACH_TRIP_GUIDE: GuideContent = {
     { type: 'heading', text: 'Do the sunscreen math' },
     {
       type: 'paragraph',
-      text: 'An adult needs about one ounce (30 ml) to cover the body, reapplied every two hours and after swimming. At that rate a cabin-size bottle lasts a single long beach day. Put a full-size one in a checked bag, and reduce the area you have to cover by swimming in a rash guard. Use SPF 30 or higher, labeled broad spectrum.',
+      text: 'An adult needs about one ounce (30 ml) to cover the body, reapplied every two hours and after swimming. At that rate a travel-size bottle lasts a single long beach day. Put a full-size one in a checked bag, and reduce the area you have to cover by swimming in a rash guard. Use SPF 30 or higher, labeled broad spectrum.',
     },
     { type: 'heading', text: 'Each evening' },
     {

@@ -16,7 +16,7 @@ export const BUSINESS_TRIP_GUIDE: GuideContent = {
         'One navy or charcoal suit, or a jacket with matching skirt or dress',
         'One contrasting pair of trousers or dark jeans',
         'Three shirts or blouses, and a fine sweater',
-        'One pair of smart shoes that you can walk a mile in',
+        'One pair of dress shoes that you can walk a mile in',
         'Underwear and socks for each day, with one spare set',
       ],
     },

@@ -13,7 +13,7 @@ export const CARRY_ON_WEEK_GUIDE: GuideContent = {
     {
       type: 'checklist',
       entries: [
-        'Five tops, including one that is smart enough for dinner',
+        'Five tops, including one that is dressy enough for dinner',
         'Four small extras, such as a scarf, a belt, a hat and sunglasses',
         'Three bottoms, or two and a dress',
         'Two pairs of shoes, both broken in',

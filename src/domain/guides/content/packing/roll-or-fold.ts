@@ -40,7 +40,7 @@ export const ROLL_OR_FOLD_GUIDE: GuideContent = {
     { type: 'heading', text: 'Bundle for a single destination' },
     {
       type: 'paragraph',
-      text: 'Stack your garments flat with the most easily creased at the bottom, sleeves and legs hanging outward. Set a pouch of socks in the center and wrap each piece around it in turn. The curves leave almost no marks, but you have to undo the whole parcel to reach anything.',
+      text: 'Stack your garments flat with the most easily creased at the bottom, sleeves and legs hanging outward. Set a pouch of socks in the center and wrap each piece around it in turn. The curves leave almost no marks, but you have to undo the whole bundle to reach anything.',
     },
     { type: 'heading', text: 'Load in this order' },
     {

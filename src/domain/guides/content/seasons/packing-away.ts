@@ -55,7 +55,7 @@ export const PACKING_AWAY_GUIDE: GuideContent = {
     { type: 'heading', text: 'Choose the spot' },
     {
       type: 'paragraph',
-      text: 'Clothes like the conditions that people do: a steady temperature below about 75°F (24°C), and humidity near 50 percent. Mildew becomes a risk above 65 percent. Attics get hot enough to ruin elastic, and basements and garages tend to be damp, so under a bed or on top of a wardrobe is usually best.',
+      text: 'Clothes like the conditions that people do: a steady temperature below about 75°F (24°C), and humidity near 50 percent. Mildew becomes a risk above 60 percent. Attics get hot enough to ruin elastic, and basements and garages tend to be damp, so under a bed or on a high closet shelf is usually best.',
     },
     {
       type: 'paragraph',

@@ -33,7 +33,7 @@ export const SEASONAL_SWAP_GUIDE: GuideContent = {
     },
     {
       type: 'garments',
-      caption: 'These stay on the rail in every month.',
+      caption: 'These stay in the closet all year.',
       garments: [
         ['tshirt', 'white'],
         ['denimJacket', 'blue'],

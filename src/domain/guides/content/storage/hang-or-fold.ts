@@ -9,7 +9,7 @@ export const HANG_OR_FOLD_GUIDE: GuideContent = {
       type: 'paragraph',
       text: 'Gravity works on clothes all day. It pulls wrinkles out of woven cloth, which is stable, and drags knitted cloth out of shape, because a knit is made of loops. So give the fabric a gentle tug. If it stretches, fold it, and if it holds firm, hang it.',
     },
-    { type: 'heading', text: 'On the rail' },
+    { type: 'heading', text: 'On a hanger' },
     {
       type: 'garments',
       caption: 'Woven and tailored pieces keep their shape on hangers.',

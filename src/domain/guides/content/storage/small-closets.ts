@@ -9,10 +9,10 @@ export const SMALL_CLOSETS_GUIDE: GuideContent = {
       type: 'paragraph',
       text: 'A cramped closet usually has plenty of empty space in the wrong places: under the shirts, above the shelf and behind the door. Reclaiming it takes a tape measure and about two hours.',
     },
-    { type: 'heading', text: 'Sort the rail by length' },
+    { type: 'heading', text: 'Hang by length' },
     {
       type: 'paragraph',
-      text: 'Move all the long garments to one end. Under the short ones you will uncover a clear block of floor, often three feet (90 cm) high, that can take a chest of drawers or a low bookcase from another room.',
+      text: 'Move all the long garments to one end. Under the short ones you will uncover a clear space, about two feet (60 cm) high below a standard rod, that can take a shoe rack or a nightstand from another room.',
     },
     {
       type: 'definitions',
@@ -41,16 +41,16 @@ export const SMALL_CLOSETS_GUIDE: GuideContent = {
       type: 'checklist',
       entries: [
         'Remove empty hangers and keep them by the laundry basket',
-        'Move thick knits and hoodies off the rail, where each takes the room of three shirts',
+        'Move thick knits and hoodies off the rod, where each takes the room of three shirts',
         'Set shoes heel to toe, which narrows every pair',
-        'Hang belts, scarves and bags on the inside of the door',
+        'Hang belts, scarves and canvas totes on the inside of the door',
         'Fill suitcases with ski wear or spare bedding',
       ],
     },
     { type: 'heading', text: 'Respect the limit' },
     {
       type: 'paragraph',
-      text: 'Allow roughly an inch (2.5 cm) of rail for a shirt, two for a jacket and three or four for a coat. A four-foot rail therefore holds about 30 shirts, five jackets and two coats. Beyond that, clothes crush each other and air stops circulating. You should be able to slide the hangers aside with one hand.',
+      text: 'Allow roughly an inch (2.5 cm) of rod for a shirt, two for a jacket and three or four for a coat. A four-foot rod therefore holds about 30 shirts, five jackets and two coats. Beyond that, clothes crush each other and air stops circulating. You should be able to slide the hangers aside with one hand.',
     },
     {
       type: 'tip',

@@ -63,7 +63,7 @@ export const DRESS_CODES_GUIDE: GuideContent = {
     },
     {
       type: 'tip',
-      text: 'If you are torn between two levels, arrive in the smarter one. A jacket or tie can come off at the door.',
+      text: 'If you are torn between two levels, arrive in the dressier one. A jacket or tie can come off at the door.',
     },
   ],
 };

@@ -50,7 +50,7 @@ export const OUTFIT_FORMULAS_GUIDE: GuideContent = {
     { type: 'heading', text: 'Why these work' },
     {
       type: 'paragraph',
-      text: 'Each has a third element beyond what is needed to be dressed, or one deliberate mismatch. The overshirt turns a T-shirt and jeans into a decision. Sneakers relax the trousers, and the trousers smarten the sneakers. When it is too hot for a layer, a belt, a cap or a necklace can take over that duty.',
+      text: 'Each has a third element beyond what is needed to be dressed, or one deliberate mismatch. The overshirt turns a T-shirt and jeans into a decision. Sneakers relax the trousers, and the trousers dress up the sneakers. When it is too hot for a layer, a belt, a cap or a necklace can take over that duty.',
     },
     { type: 'heading', text: 'Keep a short list' },
     {
@@ -59,7 +59,7 @@ export const OUTFIT_FORMULAS_GUIDE: GuideContent = {
     },
     {
       type: 'tip',
-      text: 'Name one outfit as your default for mornings when you oversleep, and make sure that it needs no ironing.',
+      text: 'Keep one outfit in reserve for mornings when you oversleep, and make sure that it needs no ironing.',
     },
   ],
 };

@@ -7,7 +7,7 @@ export const UNWORN_CLOTHES_GUIDE: GuideContent = {
   blocks: [
     {
       type: 'paragraph',
-      text: 'Nearly every closet has a few things that survive each clear-out and still never get worn. You like them, or you would have let them go. Something small is in the way, and it helps to find out exactly what.',
+      text: 'Nearly every closet has a few things that survive each cleanout and still never get worn. You like them, or you would have let them go. Something small is in the way, and it helps to find out exactly what.',
     },
     { type: 'heading', text: 'Name the obstacle' },
     {
@@ -45,7 +45,7 @@ export const UNWORN_CLOTHES_GUIDE: GuideContent = {
     {
       type: 'steps',
       entries: [
-        'Pick a single neglected item. The Insights tab lists the ones that have waited more than 90 days.',
+        'Pick a single neglected item. The Insights tab lists yours under "Waiting to be worn."',
         "Build two complete outfits around it on an evening when you aren't rushed.",
         'Hang it at the front, and wear it for a whole ordinary day within the week.',
         'That night, ask whether you would be glad to put it on again.',
