@@ -6,7 +6,11 @@ import { useEffect, useRef, type RefObject } from 'react';
 export function useListScrollReset(resetKey: unknown): RefObject<LegendListRef | null> {
   const listRef = useRef<LegendListRef>(null);
   useScrollToTop(listRef);
+  const previousKeyRef = useRef(resetKey);
   useEffect(() => {
+    // Effects also run when a hidden tab becomes visible, which must keep its scroll offset.
+    if (previousKeyRef.current === resetKey) return;
+    previousKeyRef.current = resetKey;
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
   return listRef;

@@ -32,7 +32,14 @@ export function TabsLayout(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name, label }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: label }} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title: label }}
+          // React Activity cleans up the effects of an unfocused tab, which ends its atom
+          // subscriptions. It would also rebuild every Skia canvas, so `useInsights` ends its own.
+          activityEnabled={name !== 'insights'}
+        />
       ))}
     </Tabs>
   );

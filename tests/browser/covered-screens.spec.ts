@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+
+import { openPreview } from '../../scripts/browser/open-preview';
+import { pressButtons, scrollDown } from '../../scripts/browser/page-actions';
+import { waitUntilSettled } from '../../scripts/browser/wait-until-settled';
+import { test } from './support/fixtures';
+
+/** Three times the drawings of one screenful; the medium fixture has 300 items. */
+const MAX_ILLUSTRATION_COUNT = 60;
+
+async function countIllustrations(page) {
+  await waitUntilSettled(page);
+  return page.locator('svg[viewBox="0 0 200 200"]').count();
+}
+
+test('keeps the Closet virtualized when a wear is logged above it', async ({ page }) => {
+  await openPreview(page, { fixture: 'medium' });
+
+  await pressButtons(page, 'Log what you wore');
+  await page.getByRole('checkbox').first().click();
+  await pressButtons(page, 'Log 1 item');
+
+  expect(await countIllustrations(page)).toBeLessThan(MAX_ILLUSTRATION_COUNT);
+});
+
+test('keeps the underused list virtualized when a wear is logged above it', async ({ page }) => {
+  await openPreview(page, { fixture: 'medium', path: '/insights/underused' });
+
+  await page.getByText('Never worn').first().click();
+  await pressButtons(page, 'Mark worn today', 'Back');
+
+  expect(await countIllustrations(page)).toBeLessThan(MAX_ILLUSTRATION_COUNT);
+});
+
+test('keeps the scroll offset of the Closet across a tab switch', async ({ page }) => {
+  await openPreview(page, { fixture: 'medium' });
+  await waitUntilSettled(page);
+  await scrollDown(page, 900);
+  await waitUntilSettled(page);
+  const favoriteButton = page.getByRole('checkbox').first();
+  const expectedBox = await favoriteButton.boundingBox();
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('tab', { name: 'Closet' }).click();
+  await waitUntilSettled(page);
+
+  expect(await favoriteButton.boundingBox()).toEqual(expectedBox);
+});
