@@ -29,9 +29,14 @@ export function createRandomInput(seed, app) {
     return [...new Set(Array.from({ length: pickInteger(1, maxLength) }, pickElement))];
   }
 
+  /** Prefers the last `values`, so that consecutive steps often concern the same records. */
+  function pickRecent(values) {
+    return pickValue(values.slice(-pickValue([1, 1, 4, values.length])));
+  }
+
   function pickRecordId(records) {
     const isStale = records.length === 0 || pickInteger(1, STALE_ID_INTERVAL) === 1;
-    return isStale ? 'stale-id' : pickValue(records).id;
+    return isStale ? 'stale-id' : pickRecent(records).id;
   }
 
   function pickId(collectionName) {
@@ -42,6 +47,7 @@ export function createRandomInput(seed, app) {
     pickValue,
     pickInteger,
     pickList,
+    pickRecent,
     pickRecordId,
     pickId,
     pickItemIds: (maxLength = 6) => pickList(maxLength, () => pickId('items')),

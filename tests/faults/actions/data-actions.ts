@@ -67,7 +67,7 @@ export const DATA_ACTIONS = {
   },
   restoreBackup(app, input) {
     if (app.model.backups.length === 0) return { status: 'unavailable' };
-    const { bytes, wardrobe } = input.pickValue(app.model.backups);
+    const { bytes, wardrobe } = input.pickRecent(app.model.backups);
     return replaceWardrobe(app, wardrobe, () =>
       restoreBytes(app.store, bytes, pickTaskOptions(input)),
     );

@@ -1,11 +1,14 @@
 import { dismissToast, toastsAtom } from '../../../src/state/toasts';
 import { assertUndone } from '../invariants';
 
-/** The app offers only the latest undo. Older ones put the inverse transitions under more strain. */
+/** The app offers only the latest undo. Older ones test the inverse transitions against more changes. */
 const MAX_UNDO_DEPTH = 8;
 
-async function runPendingUndo(app, pendingUndo) {
+/** A `depth` of 1 selects the latest undo. */
+async function runPendingUndo(app, depth) {
   const { store, model } = app;
+  const pendingUndo = model.pendingUndos.at(-depth);
+  if (!pendingUndo) return { status: 'unavailable' };
   const isImmediate = app.getWardrobe() === pendingUndo.wardrobeAfter;
   store.get(toastsAtom).forEach(({ id }) => dismissToast(store, id));
   await pendingUndo.runUndo();
@@ -19,13 +22,7 @@ async function runPendingUndo(app, pendingUndo) {
 }
 
 export const UNDO_ACTIONS = {
-  undoLatestAction(app) {
-    const pendingUndo = app.model.pendingUndos.at(-1);
-    return pendingUndo ? runPendingUndo(app, pendingUndo) : { status: 'unavailable' };
-  },
-  undoEarlierAction(app, input) {
-    const pendingUndos = app.model.pendingUndos.slice(-MAX_UNDO_DEPTH, -1);
-    if (pendingUndos.length === 0) return { status: 'unavailable' };
-    return runPendingUndo(app, input.pickValue(pendingUndos));
-  },
+  undoLatestAction: (app) => runPendingUndo(app, 1),
+  undoPreviousAction: (app) => runPendingUndo(app, 2),
+  undoEarlierAction: (app, input) => runPendingUndo(app, input.pickInteger(3, MAX_UNDO_DEPTH)),
 };
