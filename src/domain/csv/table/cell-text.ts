@@ -3,7 +3,9 @@ const PLACEHOLDER_PATTERN =
 const NON_PRINTABLE_ASCII = /[^ -~]/;
 const INVISIBLE_CHARACTER = /(?![\n\t])[\p{Cc}\u200b\ufeff]/gu;
 /** Notion appends the page address to each value of a relation property. */
-const NOTION_LINK = / \(https:\/\/www\.notion\.so\/[^)]*\)/g;
+const NOTION_LINK = / \(https:\/\/www\.notion\.so\/[^()]*\)/g;
+/** Normalization takes quadratic time in a run of combining marks. No script needs more than 30. */
+const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
 const MAX_EXCERPT_LENGTH = 48;
 
 /** True for an empty cell and for text that stands for one, such as "n/a". */
@@ -24,6 +26,7 @@ export function cleanCellText(cell: string): string {
   const text = cell.replace(NOTION_LINK, '');
   if (!NON_PRINTABLE_ASCII.test(text)) return text;
   return text
+    .replace(EXCESS_COMBINING_MARKS, '$1')
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTER, '')
     .replace(/[\t\u00a0\u202f]/g, ' ')

@@ -169,6 +169,11 @@ describe('refusals', () => {
     expect(importSheet(text).listValues('name')).toEqual(['Shirt']);
   });
 
+  it('keeps 30 combining marks of a longer run', () => {
+    const text = `Name,Notes\nShirt,x${'\u0301'.repeat(100)}`;
+    expect(importSheet(text).listValues('notes')).toEqual([`x${'\u0301'.repeat(30)}`]);
+  });
+
   it('accepts exactly 10,000 rows', () => {
     expect(
       readTable(Buffer.from(`Name,Size\n${'Shirt,M\n'.repeat(10_000)}`)).table.rows,

@@ -1,4 +1,4 @@
-const TAG_PATTERN = /\s*"((?:[^"]|"")*)"|[^,;|#\n]+/g;
+const TAG_PATTERN = /[^\S\n]*"((?:[^"]|"")*)"|[^,;|#\n]+/g;
 const RESERVED_CHARACTER = /[,;|#\n"]/;
 
 /** Splits a list of tags. A tag in double quotes can contain separators. */
