@@ -72,8 +72,8 @@ describe('text that fits no field', () => {
   });
 
   it('is reported when the notes exceed their limit', () => {
-    expect(listMessages(`Name,Notes\nShirt,${'a'.repeat(600)}`)).toEqual([
-      'The notes were cut from 600 to 500 characters.',
+    expect(listMessages(`Name,Notes\nShirt,${'a'.repeat(500)} hand wash`)).toEqual([
+      'The notes were cut from 510 to 500 characters. Everything from "hand wash" on is left out.',
     ]);
   });
 });

@@ -1,6 +1,5 @@
 import type { LocalDate } from '../../dates/local-date';
 import type { ItemFields } from '../../items/item';
-import { scoreHeader } from '../mapping/headers';
 import type { ColumnMapping, ImportField } from '../mapping/import-field';
 import { proposeMapping } from '../mapping/propose-mapping';
 import {
@@ -8,10 +7,10 @@ import {
   type DetectedFormats,
   type ValueFormats,
 } from '../mapping/value-formats';
-import { quoteExcerpt } from '../table/cell-text';
 import { createSkipWarning } from '../table/row-warnings';
 import type { ImportWarning, Table } from '../table/table';
 import { createFieldTextReader } from './field-texts';
+import { listFileWarnings } from './file-warnings';
 import { readItem, type TableContext } from './read-item';
 import { RowReader } from './row-reader';
 
@@ -49,28 +48,6 @@ export function proposeOptions(table: Table): ImportOptions {
   return { mapping: proposeMapping(table), dateOrder: null, decimalSeparator: null };
 }
 
-function listFileWarnings(
-  table: Table,
-  mapping: ColumnMapping,
-  formats: DetectedFormats,
-): ImportWarning[] {
-  const messages = table.columns
-    .filter(
-      ({ header }, position) =>
-        mapping[position] === 'ignored' && scoreHeader(header, 'ignored') > 0,
-    )
-    .map(
-      ({ header }) =>
-        `A CSV file holds no photos, so the column ${quoteExcerpt(header)} is left out.`,
-    );
-  if (formats.hasMixedCurrencies) {
-    messages.push(
-      "The prices are in more than one currency and aren't converted. Each is also kept in the notes as you wrote it.",
-    );
-  }
-  return messages.map((message) => ({ rowNumber: null, message }));
-}
-
 /** Converts the rows of `table` to items. Yields the converted fraction, so that the caller can render. */
 export function* convertTableInSteps(
   table: Table,
@@ -88,7 +65,7 @@ export function* convertTableInSteps(
   };
   const readFieldTexts = createFieldTextReader(table, mapping);
   const items: PreviewItem[] = [];
-  const warnings = [...listFileWarnings(table, mapping, formats), ...table.warnings];
+  const warnings = [...table.warnings];
 
   for (const [rowIndex, row] of table.rows.entries()) {
     if (rowIndex > 0 && rowIndex % ROWS_PER_STEP === 0) yield rowIndex / table.rows.length;
@@ -107,6 +84,8 @@ export function* convertTableInSteps(
     for (const message of reader.warningMessages) warnings.push({ rowNumber, message });
   }
 
+  const fieldSets = items.map((item) => item.fields);
+  warnings.push(...listFileWarnings(table, mapping, formats, fieldSets));
   warnings.sort((first, second) => (first.rowNumber ?? 0) - (second.rowNumber ?? 0));
   return { items, warnings, formats };
 }

@@ -1,15 +1,15 @@
 import { compareCodeUnits, createSortKey } from '../../text/compare-text';
+import { findFlagTexts, parseFlag } from '../mapping/flag-columns';
 import { isKnownHeader, scoreHeader } from '../mapping/headers';
 import type { ColumnMapping, ImportField } from '../mapping/import-field';
-import { isCheckboxColumn } from '../mapping/score-values';
 import { isFormulaError, isPlaceholder } from '../table/cell-text';
 import type { Column, SourceRow, Table } from '../table/table';
 import { parseBoolean } from '../values/attributes';
 import { splitCamelCase } from '../values/phrases';
 import type { FieldTexts } from './row-reader';
 
-/** In a checkbox column of one of these fields, a yes stands for the header: "Summer", "Sold". */
-const CHECKBOX_FIELDS: readonly ImportField[] = ['seasons', 'tags', 'availabilityStatus'];
+/** Joins the cells of a field with several columns. The default is a comma. */
+const CELL_SEPARATORS: FieldTexts = { notes: '\n', wearCount: ' + ' };
 const SINGLE_LINE_FIELDS: readonly ImportField[] = ['name', 'brand', 'material', 'size'];
 const UPPERCASE_LETTERS = /\b(?:i|cpw|id|sku|url|rrp|msrp|usd|eur|gbp|uk|eu)\b|^./g;
 
@@ -23,6 +23,13 @@ function formatNotePrefix({ header }: Column): string {
   return /[:?]$/.test(label) ? `${label} ` : `${label}: `;
 }
 
+function appendText(texts: FieldTexts, field: ImportField, text: string): void {
+  if (text === '') return;
+  const previousText = texts[field];
+  texts[field] =
+    previousText === undefined ? text : previousText + (CELL_SEPARATORS[field] ?? ', ') + text;
+}
+
 /** Returns a function that groups the cells of a row by the field of their column. */
 export function createFieldTextReader(
   { columns, isItemExport }: Table,
@@ -32,13 +39,10 @@ export function createFieldTextReader(
     .map((column, position) => {
       const field = mapping[position] ?? 'notes';
       return {
-        ...column,
+        column,
         field,
         prefix: field === 'notes' ? formatNotePrefix(column) : '',
-        isCheckbox:
-          CHECKBOX_FIELDS.includes(field) &&
-          !isKnownHeader(column.header) &&
-          isCheckboxColumn(column),
+        flagTexts: findFlagTexts(column, field),
         isSingleLine: SINGLE_LINE_FIELDS.includes(field) && !isItemExport,
       };
     })
@@ -46,22 +50,27 @@ export function createFieldTextReader(
     .sort(
       (first, second) =>
         compareCodeUnits(createSortKey(first.prefix), createSortKey(second.prefix)) ||
-        first.index - second.index,
+        first.column.index - second.column.index,
     );
 
   return ({ cells }) => {
     const texts: FieldTexts = {};
-    for (const { index, header, field, prefix, isCheckbox, isSingleLine } of sources) {
-      let text = cells[index] ?? '';
-      if (isCheckbox) text = parseBoolean(text) ? header : '';
-      if (isSingleLine) text = text.replace(/\s+/g, ' ');
-      if (isItemExport ? text === '' : isPlaceholder(text)) continue;
+    const flagNotes: string[] = [];
+    for (const { column, field, prefix, flagTexts, isSingleLine } of sources) {
+      const text = cells[column.index] ?? '';
+      if (text === '' || (!isItemExport && isPlaceholder(text))) continue;
       if (prefix !== '' && isFormulaError(text)) continue;
 
-      const previousText = texts[field];
-      const separator = field === 'notes' ? '\n' : ', ';
-      texts[field] = (previousText === undefined ? '' : previousText + separator) + prefix + text;
+      const isFlagSet = flagTexts && parseFlag(text);
+      if (flagTexts === null || isFlagSet === null) {
+        appendText(texts, field, prefix + (isSingleLine ? text.replace(/\s+/g, ' ') : text));
+        continue;
+      }
+      appendText(texts, field, isFlagSet ? flagTexts.setText : flagTexts.unsetText);
+      // The date that set the flag has no field of its own.
+      if (parseBoolean(text) === null) flagNotes.push(formatNotePrefix(column) + text);
     }
+    appendText(texts, 'notes', flagNotes.join('\n'));
     return texts;
   };
 }

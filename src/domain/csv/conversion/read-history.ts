@@ -4,7 +4,13 @@ import type { ItemFields } from '../../items/item';
 import type { DetectedFormats } from '../mapping/value-formats';
 import { quoteExcerpt } from '../table/cell-text';
 import { detectDateOrder, parseDate, type DateOrder } from '../values/dates';
-import { detectDecimalSeparator, findCurrency, parseCount, parsePrice } from '../values/numbers';
+import {
+  detectDecimalSeparator,
+  findCurrency,
+  parsePrice,
+  parseWearCount,
+  removePriceRemarks,
+} from '../values/numbers';
 import type { RowReader } from './row-reader';
 
 function readPrice(reader: RowReader, formats: DetectedFormats): number | null {
@@ -16,7 +22,8 @@ function readPrice(reader: RowReader, formats: DetectedFormats): number | null {
       `The price ${quoteExcerpt(text)} is ambiguous: its separator could mark thousands or decimals. It was read as ${price}.`,
     );
   }
-  if (formats.hasMixedCurrencies && findCurrency(text) !== null) reader.copyToNotes('price');
+  const hasOwnCurrency = formats.hasMixedCurrencies && findCurrency(text) !== null;
+  if (hasOwnCurrency || removePriceRemarks(text) !== text) reader.copyToNotes('price');
   return price;
 }
 
@@ -58,7 +65,7 @@ export function readHistory(
   return {
     price: readPrice(reader, formats),
     purchasedOn: readDate(reader, 'purchasedOn', formats.dateOrder, today),
-    importedWearCount: reader.readValue('wearCount', parseCount) ?? 0,
+    importedWearCount: reader.readValue('wearCount', parseWearCount) ?? 0,
     importedLastWornOn: readDate(reader, 'lastWornOn', formats.dateOrder, today),
   };
 }

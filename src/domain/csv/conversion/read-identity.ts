@@ -2,7 +2,7 @@ import { CATEGORIES, CATEGORY_LABELS, type Category } from '../../items/category
 import { BLANK_ITEM_FIELDS } from '../../items/item';
 import { MAX_NAME_LENGTH } from '../../wardrobe/field-schemas';
 import { quoteExcerpt } from '../table/cell-text';
-import { isCategoryName, isCategoryOrGarmentName } from '../values/categories';
+import { hasGarmentWord, isCategoryName, isCategoryOrGarmentName } from '../values/categories';
 import { findGarment, GARMENT_INDEX } from '../values/garments';
 import { createPhraseKey, splitSegments } from '../values/phrases';
 import { parseTags } from '../values/tags';
@@ -14,6 +14,8 @@ interface Identity extends Garment {
 }
 
 const DEFAULT_GARMENT: Garment = { category: BLANK_ITEM_FIELDS.category, template: null };
+
+const LIST_MARKER = /^(?:\d{1,3}[.)]|[-•]) (?=\p{L})/u;
 
 const SINGULAR_CATEGORY_NOUNS: Partial<Record<Category, string>> = {
   tops: 'top',
@@ -45,8 +47,9 @@ function readGarment(reader: RowReader, sectionTitle: string): Garment | null {
   // Nothing marks the end of a section, so its title yields to a garment that cannot belong to it.
   const sectionGarment = resolveGarment({ ...texts, categoryText: sectionTitle });
   const belongsToSection =
+    ![texts.name, texts.typeText].some(hasGarmentWord) ||
     findGarment([texts.name, texts.typeText], sectionGarment?.category) !== null;
-  return garment === null || belongsToSection ? sectionGarment : garment;
+  return garment === null || belongsToSection ? (sectionGarment ?? garment) : garment;
 }
 
 function formatGarmentNoun(text: string, garment: Garment | null): string {
@@ -68,7 +71,7 @@ function composeName(reader: RowReader, garment: Garment | null): string {
   );
   const [color = ''] = splitSegments(reader.getText('colors').toLowerCase());
   const name = (noun.startsWith(`${color} `) ? noun : `${color} ${noun}`)
-    .replace(/\s+/g, ' ')
+    .replace(/[\s_]+/g, ' ')
     .trim();
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
@@ -81,7 +84,9 @@ export function readIdentity(
 ): Identity {
   const garment =
     (isItemExport ? readExportedGarment(reader) : null) ?? readGarment(reader, sectionTitle);
-  const fullName = reader.getText('name') || composeName(reader, garment);
+  const nameText = reader.getText('name');
+  const fullName =
+    (isItemExport ? nameText : nameText.replace(LIST_MARKER, '')) || composeName(reader, garment);
   const name = reader.readText('name', MAX_NAME_LENGTH, fullName) ?? fullName;
 
   for (const field of ['category', 'garmentType'] as const) {

@@ -11,7 +11,7 @@ import {
 } from '../../items/item';
 import { MAX_NOTES_LENGTH } from '../../wardrobe/field-schemas';
 import type { DetectedFormats } from '../mapping/value-formats';
-import { truncateText } from '../table/cell-text';
+import { quoteExcerpt, truncateText } from '../table/cell-text';
 import {
   parseAvailabilityStatus,
   parseBoolean,
@@ -55,10 +55,19 @@ function readSeasons(reader: RowReader, labels: readonly string[]): readonly Sea
 /** Must run last, after every other field has added its unused text to `reader.noteLines`. */
 function readNotes(reader: RowReader): string {
   const notes = [reader.getText('notes'), ...reader.noteLines].join('\n').trim();
-  if (notes.length > MAX_NOTES_LENGTH) {
-    reader.addWarning(`The notes were cut from ${notes.length} to ${MAX_NOTES_LENGTH} characters.`);
+  const truncatedNotes = truncateText(notes, MAX_NOTES_LENGTH);
+  if (truncatedNotes !== notes) {
+    const excerpt = quoteExcerpt(notes.slice(truncatedNotes.length).trim());
+    reader.addWarning(
+      `The notes were cut from ${notes.length} to ${MAX_NOTES_LENGTH} characters. Everything from ${excerpt} on is left out.`,
+    );
   }
-  return truncateText(notes, MAX_NOTES_LENGTH);
+  return truncatedNotes;
+}
+
+/** The words of a brand, as in "Blue Harbor shirt", do not describe the item. */
+function removeLeadingBrand(name: string, brand: string): string {
+  return name.toLowerCase().startsWith(`${brand.toLowerCase()} `) ? name.slice(brand.length) : name;
 }
 
 export function readItem(
@@ -67,7 +76,9 @@ export function readItem(
   context: TableContext,
 ): ItemFields {
   const { name, category, template } = readIdentity(reader, sectionTitle, context.isItemExport);
-  const description = context.isItemExport ? '' : reader.getText('name') || name;
+  const description = context.isItemExport
+    ? ''
+    : removeLeadingBrand(reader.getText('name') || name, reader.getText('brand'));
   const tags = readTags(reader);
   const defaultSeasons = template && !context.hasSeasonColumn ? template.defaultSeasons : [];
   return {

@@ -1,5 +1,6 @@
 import type { Category } from '../../items/category';
 import type { Template } from '../../templates/template';
+import { findTemplate } from '../../templates/templates';
 import { findCategoryTerms, isCategoryName } from '../values/categories';
 import { findGarment } from '../values/garments';
 
@@ -25,6 +26,14 @@ const NARROWER_CATEGORIES: Partial<Record<Category, readonly Category[]>> = {
 
 /** A name is weaker evidence than a sub-category, so it moves an item only into these. */
 const NAME_IMPLIED_CATEGORIES: readonly Category[] = ['bags', 'shoes'];
+
+/** By stated category, the closest template for a garment of another: a cardigan in Outerwear. */
+const SUBSTITUTE_TEMPLATE_IDS: Partial<Record<Category, Partial<Record<Category, string>>>> = {
+  outerwear: { tops: 'jacket' },
+  tops: { outerwear: 'overshirt' },
+  sleepwear: { tops: 'pajama-top', bottoms: 'pajama-pants' },
+};
+
 const LIST_SEPARATOR = /[&/+]| and /i;
 
 function resolveCategory({ name, categoryText, typeText }: GarmentTexts): Category | null {
@@ -64,11 +73,20 @@ function resolveCategory({ name, categoryText, typeText }: GarmentTexts): Catego
   return isNameMorePrecise ? nameCategory : statedTerm.category;
 }
 
+function findSubstituteTemplate(texts: readonly string[], category: Category): Template | null {
+  const garment = findGarment(texts);
+  const templateId = garment && SUBSTITUTE_TEMPLATE_IDS[category]?.[garment.category];
+  return findTemplate(templateId ?? null) ?? null;
+}
+
 /** Returns null when none of `texts` has a category or garment word. */
 export function resolveGarment(texts: GarmentTexts): Garment | null {
   const category = resolveCategory(texts);
   if (category === null) return null;
   // "Shoes" as a category does not say that the item is the template with that synonym.
   const categoryText = isCategoryName(texts.categoryText) ? '' : texts.categoryText;
-  return { category, template: findGarment([texts.name, texts.typeText, categoryText], category) };
+  const garmentTexts = [texts.name, texts.typeText, categoryText];
+  const template =
+    findGarment(garmentTexts, category) ?? findSubstituteTemplate(garmentTexts, category);
+  return { category, template };
 }

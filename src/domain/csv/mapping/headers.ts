@@ -4,28 +4,29 @@ import { IMPORT_FIELDS, type ImportField } from './import-field';
 /** The headers of each field, most specific first: "Price paid" takes priority over "Cost". */
 const HEADER_PHRASES: Record<ImportField, string> = {
   name: `name, item name, product name, title, item, clothing item, piece, garment, product, article,
-    clothing, clothes, what, model, item description, description, nom, nombre, nome, naam, artikel`,
+    clothing, clothes, what, model, item description, description, nom, nombre, nome, naam, artikel,
+    kleidungsstück, bezeichnung, vêtement, prenda`,
   category: `category, main category, master category, cat, type, item type, clothing type, kind, group,
     class, section, department, sub category, subcategory, kategorie, categorie, categoria`,
   garmentType: `garment type, sub category, subcategory, sub type, subtype, article type, item type,
     clothing type, product type, type, kind, garment, style, category, item, piece, article, typ, tipo`,
   colors: 'color, colour, colorway, colourway, shade, hue, farbe, couleur, colore, kleur',
   pattern: 'pattern, print, muster, motif',
-  seasons: 'season, seasonality, weather, time of year, saison, temporada',
+  seasons: 'season, seasonality, weather, time of year, when, saison, temporada',
   material: `material, fabric, composition, fiber, fibre, textile, made of, stoff, matiere`,
   brand: `brand, brand name, brand/store, store/brand, brand/shop, shop/brand, brand/retailer, designer,
     maker, make, manufacturer, label, marke, marque, marca, merk`,
   size: 'size, sz, größe, taille, talla, maat',
   price: `price paid, purchase price, amount paid, paid, bought for, price, price per item, cost,
-    cost per item, spent, value, retail, rrp,
-    msrp, preis, prix, precio, prezzo, prijs`,
+    cost per item, spent, amount, amt, value, retail, rrp, msrp, preis, prix, precio, prezzo, prijs`,
   purchasedOn: `purchase date, date purchased, date of purchase, date bought, date acquired, purchased on,
     bought on, purchased, bought, acquired, acquisition, purchase, buy, order date, owned since, date, year,
-    kaufdatum, gekauft, datum, fecha`,
-  wearCount: `times worn, wear count, total wears, number of wears, worn count, wears, worn, times used,
+    when, kaufdatum, gekauft, datum, fecha`,
+  wearCount: `times worn, wear count, total wears, lifetime wears, all time wears, wears to date,
+    wears total, number of wears, worn count, wears, worn, times used,
     uses, getragen`,
   lastWornOn:
-    'last worn, last worn on, date last worn, last wear, last wore, last used, worn on, date worn',
+    'last worn, last worn on, date last worn, last wear, last wore, last used, worn on, date worn, when worn',
   favorite: 'favorite, favourite, fav, fave, starred, loved, love, liked, favorit',
   tags: 'tags, keywords, labels, occasion, capsule, collection',
   availabilityStatus: 'availability, status, state',
@@ -40,7 +41,13 @@ const DECOY_KEYS = createPhraseKeys(`per, cpw, today, created, edited, modified,
   updated, added, timestamp, sold, resale, resell, selling, current, estimated, replacement, shipping, tax,
   goal, target, days since, ago, age, id, sku, code, hex, url, link, quantity, qty, rating, store, shop,
   retailer, where, from, location, owner, first, washed, cleaned, care, condition, savings, saved,
-  discount, profit, budget`);
+  discount, profit, budget, with, matching, matches, pairs, lining, hardware, color season, colour season,
+  left, to go, remaining, needed, since wash, since last, this month, this week`);
+
+/** Words that mark a price other than the one that was paid. */
+const LIST_PRICE_KEYS = createPhraseKeys(
+  'retail, rrp, msrp, original, orig, list, full, regular, value',
+);
 
 const HEADER_KEYS = new Map(
   IMPORT_FIELDS.map((field) => [field, createPhraseKeys(HEADER_PHRASES[field])]),
@@ -62,10 +69,17 @@ export function isKnownHeader(header: string): boolean {
 
 export function isDecoyHeader(header: string): boolean {
   const headerKey = createHeaderKey(
-    header.replace(/[([]/g, ' ').replace(/\/ ?(?=wear|use)/i, ' per '),
+    header
+      .replace(/[([]/g, ' ')
+      .replace(/\/ ?(?=wear|use)/i, ' per ')
+      .replace(/ per (?:unit|item|piece)/i, ''),
   );
   if (KNOWN_HEADER_KEYS.has(headerKey)) return false;
   return DECOY_KEYS.some((key) => containsKey(headerKey, key));
+}
+
+export function isListPriceHeader(header: string): boolean {
+  return LIST_PRICE_KEYS.some((key) => containsKey(createPhraseKey(header), key));
 }
 
 /** Returns 2 to 3 when `header` is a header of `field`, 1 to 2 when it is unknown but contains one, else 0. */

@@ -32,6 +32,7 @@ export type ColumnMapping = readonly ImportField[];
 const MULTI_COLUMN_FIELDS: readonly ImportField[] = [
   'colors',
   'seasons',
+  'wearCount',
   'tags',
   'notes',
   'ignored',

@@ -1,10 +1,14 @@
+import { MAX_NAME_LENGTH } from '../../wardrobe/field-schemas';
 import type { Column, Table } from '../table/table';
-import { parseAvailabilityStatus } from '../values/attributes';
+import { hasGarmentWord } from '../values/categories';
+import { findColors } from '../values/colors';
 import { parseCount } from '../values/numbers';
 import { isSeasonName } from '../values/seasons';
-import { isDecoyHeader, isKnownHeader, scoreHeader } from './headers';
+import { findFlagTexts } from './flag-columns';
+import { isDecoyHeader, isKnownHeader, isListPriceHeader, scoreHeader } from './headers';
 import {
   acceptsMultipleColumns,
+  assignField,
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
   type ColumnMapping,
@@ -13,14 +17,20 @@ import {
 import {
   calculateCompatibleShare,
   calculateDistinctiveShare,
+  calculateShare,
   hasCurrency,
   isCheckboxColumn,
 } from './score-values';
+import { findSideTableColumns } from './side-table';
+import { findWearPeriodColumns } from './wear-columns';
 
 /** Below this share of usable values a header is misleading, like a "Cost" that holds "cheap". */
 const MIN_COMPATIBLE_SHARE = 0.2;
+/** Higher, because the 1 of a rating from 1 to 5 also reads as a yes. */
+const MIN_FAVORITE_SHARE = 0.75;
 /** From this share on, values identify their field without a header. */
 const MIN_DISTINCTIVE_SHARE = 0.5;
+const MAX_LEVEL = 5;
 const ROW_NUMBER_HEADER = /^(?:(?:item )?(?:#|id|no\.?|number)|nr\.?|row|index)$/i;
 
 function isRowNumberColumn({ header, sampleValues }: Column): boolean {
@@ -36,8 +46,28 @@ function findFixedField(column: Column): ImportField | null {
   return null;
 }
 
-/** Separates the fields that share headers such as "Item", "Type" and "Category". */
+/** True for an "Amount" that counts pieces. */
+function isQuantityColumn({ header, sampleValues }: Column): boolean {
+  return /^(?:amount|amt)$/i.test(header) && sampleValues.every((value) => /^1?\d$/.test(value));
+}
+
+/** True for a warmth or a formality from 1 to 10, whose numbers are not the app's levels. */
+function hasOtherScale({ sampleValues }: Column, field: ImportField): boolean {
+  const isLevel = field === 'warmthLevel' || field === 'formalityLevel';
+  return isLevel && sampleValues.some((value) => Number(value) > MAX_LEVEL);
+}
+
+/** True for the "Name" of a family's sheet, which repeats a few values that are not garments. */
+function isOwnerColumn({ sampleValues }: Column): boolean {
+  return (
+    new Set(sampleValues).size <= sampleValues.length / 2 && !sampleValues.some(hasGarmentWord)
+  );
+}
+
+/** Separates the fields that share headers such as "Item", "Type" and "Price". */
 function calculateTieBreaker(column: Column, field: ImportField): number {
+  if (field === 'price') return isListPriceHeader(column.header) ? -1 : 0;
+  if (field === 'name' && isOwnerColumn(column)) return -0.5;
   // "Item" is the name even when it holds only garment words; "Color name" is not.
   if (field === 'name') return isKnownHeader(column.header) ? 1 : -0.5;
   return field === 'category' || field === 'garmentType'
@@ -55,19 +85,25 @@ function scoreValues(column: Column, field: ImportField): number {
 /** Returns 0 when `column` cannot be `field`. Any match of the header outranks one of values only. */
 function scoreField(column: Column, field: ImportField): number {
   const { header } = column;
-  if (field === 'availabilityStatus' && parseAvailabilityStatus(header) !== null) {
-    return parseAvailabilityStatus(header) !== 'available' && isCheckboxColumn(column) ? 1 : 0;
-  }
-  if (isDecoyHeader(header)) return 0;
+  if (field === 'availabilityStatus' && findFlagTexts(column, field)) return 1;
+  if (isDecoyHeader(header) || isQuantityColumn(column) || hasOtherScale(column, field)) return 0;
 
   const headerScore = scoreHeader(header, field);
   if (headerScore > 0) {
     const compatibleShare = calculateCompatibleShare(column, field);
-    if (compatibleShare < MIN_COMPATIBLE_SHARE) return 0;
+    const minShare = field === 'favorite' ? MIN_FAVORITE_SHARE : MIN_COMPATIBLE_SHARE;
+    if (compatibleShare < minShare) return 0;
     return headerScore + compatibleShare + calculateTieBreaker(column, field);
   }
   const valueScore = isKnownHeader(header) ? 0 : scoreValues(column, field);
   return valueScore >= MIN_DISTINCTIVE_SHARE ? valueScore : 0;
+}
+
+/** Whether a column adds to a `field` that has one already. Values alone, as under "Trim", do not. */
+function canShareField(header: string, field: ImportField): boolean {
+  // Adding "Wears this year" to "Total wears" would count those wears twice.
+  if (!acceptsMultipleColumns(field) || field === 'wearCount') return false;
+  return /^(?:secondary|accent)?$/i.test(header) || scoreHeader(header, field) > 0;
 }
 
 function canHoldNames(column: Column): boolean {
@@ -83,19 +119,50 @@ function mapItemExportColumn({ header }: Column): ImportField {
   return IMPORT_FIELDS.find((field) => IMPORT_FIELD_LABELS[field] === header) ?? 'notes';
 }
 
+/** Beside an "Item" that holds only "Shirt", a "Description" such as "Blue oxford" is the name. */
+function preferDescriptiveNames(columns: readonly Column[], mapping: ColumnMapping): ColumnMapping {
+  const nameColumn = columns[mapping.indexOf('name')];
+  if (!nameColumn || mapping.includes('colors') || mapping.includes('garmentType')) return mapping;
+  const descriptionPosition = columns.findIndex(
+    (column, position) =>
+      mapping[position] === 'notes' &&
+      scoreHeader(column.header, 'name') > 0 &&
+      column.sampleValues.every((value) => value.length <= MAX_NAME_LENGTH) &&
+      calculateShare(column, (value) => findColors(value).length > 0) > MIN_DISTINCTIVE_SHARE,
+  );
+  const hasTypeNames = calculateDistinctiveShare(nameColumn, 'garmentType') > MIN_DISTINCTIVE_SHARE;
+  if (descriptionPosition === -1 || !hasTypeNames) return mapping;
+  return assignField(
+    assignField(mapping, mapping.indexOf('name'), 'garmentType'),
+    descriptionPosition,
+    'name',
+  );
+}
+
 /** Gives each field its highest-scoring column. The remaining columns are mapped to notes. */
 export function proposeMapping({ columns, isItemExport }: Table): ColumnMapping {
   if (isItemExport) return columns.map(mapItemExportColumn);
 
-  const mapping = columns.map(findFixedField);
+  const sideTableColumns = findSideTableColumns(columns);
+  const periodColumns = findWearPeriodColumns(columns);
+  const mapping = columns.map((column) =>
+    sideTableColumns.includes(column) ? 'ignored' : findFixedField(column),
+  );
   const candidates = columns
     .flatMap((column, position) =>
-      IMPORT_FIELDS.map((field) => ({ position, field, score: scoreField(column, field) })),
+      periodColumns.includes(column)
+        ? []
+        : IMPORT_FIELDS.map((field) => ({ position, field, score: scoreField(column, field) })),
     )
     .filter(({ field, score }) => field !== 'notes' && score > 0)
     .sort((first, second) => second.score - first.score || first.position - second.position);
   for (const { position, field } of candidates) {
-    if (acceptsMultipleColumns(field) || !mapping.includes(field)) mapping[position] ??= field;
+    if (!mapping.includes(field) || canShareField(columns[position]?.header ?? '', field))
+      mapping[position] ??= field;
+  }
+
+  if (!mapping.includes('wearCount')) {
+    for (const column of periodColumns) mapping[columns.indexOf(column)] ??= 'wearCount';
   }
 
   if (!mapping.includes('name')) {
@@ -104,5 +171,8 @@ export function proposeMapping({ columns, isItemExport }: Table): ColumnMapping 
     if (position === 0 || (position > 0 && !mapping.includes('garmentType')))
       mapping[position] = 'name';
   }
-  return mapping.map((field) => field ?? 'notes');
+  return preferDescriptiveNames(
+    columns,
+    mapping.map((field) => field ?? 'notes'),
+  );
 }

@@ -8,19 +8,23 @@ import {
   parseFormalityLevel,
   parseWarmthLevel,
 } from '../values/attributes';
-import { findCategoryTerms, isCategoryName, isCategoryOrGarmentName } from '../values/categories';
+import {
+  findCategoryTerms,
+  hasGarmentWord,
+  isCategoryName,
+  isCategoryOrGarmentName,
+} from '../values/categories';
 import { findColors } from '../values/colors';
 import { parseDate } from '../values/dates';
-import { findCurrency, parseCount, parsePrice } from '../values/numbers';
+import { findCurrency, parsePrice, parseWearCount } from '../values/numbers';
 import { splitSegments, splitWords } from '../values/phrases';
 import { isSeasonName, parseSeasons } from '../values/seasons';
 import type { ImportField } from './import-field';
 
 type ValuePredicates = Partial<Record<ImportField, (value: string) => boolean>>;
 
-function hasGarmentWord(value: string): boolean {
-  return findCategoryTerms(value).some(({ kind }) => kind !== 'modifier');
-}
+/** An inventory code: "T01", "TOP-12". */
+const CODE_PATTERN = /^[a-z]{1,4}[-_]?\d+$/i;
 
 /** True for "dusty rose" and "80% wool, 20% nylon", but not for an item name or a sentence. */
 function isAttributeList(value: string): boolean {
@@ -29,20 +33,20 @@ function isAttributeList(value: string): boolean {
   );
 }
 
-function isDate(value: string): boolean {
+export function isDate(value: string): boolean {
   return parseDate(value, 'dayFirst') !== null;
 }
 
 /** Whether a field can hold a value. A field that is absent here can hold any text. */
 const COMPATIBLE_VALUES: ValuePredicates = {
-  name: hasLetter,
+  name: (value) => hasLetter(value) && !CODE_PATTERN.test(value),
   category: (value) => findCategoryTerms(value).length > 0,
   garmentType: (value) => findCategoryTerms(value).length > 0,
   colors: hasLetter,
   seasons: (value) => parseSeasons(value) !== null,
   price: (value) => parsePrice(value, null) !== null,
   purchasedOn: isDate,
-  wearCount: (value) => parseCount(value) !== null,
+  wearCount: (value) => parseWearCount(value) !== null,
   lastWornOn: isDate,
   favorite: (value) => parseBoolean(value) !== null,
   availabilityStatus: (value) => parseAvailabilityStatus(value) !== null,
@@ -65,7 +69,10 @@ const DISTINCTIVE_VALUES: ValuePredicates = {
   purchasedOn: (value) => parsePrice(value, null) === null && isDate(value),
 };
 
-function calculateShare({ sampleValues }: Column, isMatch: (value: string) => boolean): number {
+export function calculateShare(
+  { sampleValues }: Column,
+  isMatch: (value: string) => boolean,
+): number {
   return sampleValues.filter(isMatch).length / sampleValues.length;
 }
 

@@ -45,6 +45,14 @@ function inferFormat<Format>(
   return formats.size === 1 ? { format, ambiguousValue: null } : { format: null, ambiguousValue };
 }
 
+function countCurrencies({ columns }: Table, priceValues: readonly string[]): number {
+  const currencyColumn = columns.find(({ header }) => /^currency$/i.test(header));
+  const currencies =
+    currencyColumn?.sampleValues.map((value) => value.toLowerCase()) ??
+    priceValues.map(findCurrency);
+  return new Set(currencies.filter(Boolean)).size;
+}
+
 export function detectValueFormats(table: Table, mapping: ColumnMapping): DetectedFormats {
   const dateValues = listDistinctValues(table, mapping, ['purchasedOn', 'lastWornOn']);
   const priceValues = listDistinctValues(table, mapping, ['price']);
@@ -55,7 +63,7 @@ export function detectValueFormats(table: Table, mapping: ColumnMapping): Detect
     ambiguousDate: dates.ambiguousValue,
     decimalSeparator: prices.format,
     ambiguousPrice: prices.ambiguousValue,
-    hasMixedCurrencies: new Set(priceValues.map(findCurrency).filter(Boolean)).size > 1,
+    hasMixedCurrencies: countCurrencies(table, priceValues) > 1,
   };
 }
 

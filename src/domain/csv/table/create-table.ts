@@ -1,10 +1,11 @@
 import { hasItemExportHeaders } from '../export/item-export';
-import { unpivotCategoryColumns } from './category-columns';
 import { cleanCellText, isPlaceholder } from './cell-text';
+import { expandDittoMarks } from './ditto-marks';
 import { applyMergedCategories } from './merged-cells';
 import type { Delimiter } from './parse-rows';
 import { checkRowStructure } from './row-warnings';
 import { selectDataRows } from './select-data-rows';
+import { unpivotLists } from './side-by-side-lists';
 import { splitHeader } from './split-header';
 import type { Column, SourceRow, Table } from './table';
 
@@ -56,12 +57,13 @@ export function createTable(sourceRows: readonly SourceRow[], delimiter: Delimit
     return createItemExportTable(firstCells, sourceRows.slice(1));
 
   const cleanRows = sourceRows.map((row) => ({ ...row, cells: row.cells.map(cleanCellText) }));
-  const splitRows = unpivotCategoryColumns(splitHeader(cleanRows));
-  const { headers, rows, warnings } = selectDataRows(splitRows);
+  const splitRows = unpivotLists(splitHeader(cleanRows));
+  const { headers, rows: dataRows, warnings } = selectDataRows(splitRows);
+  const rows = expandDittoMarks(dataRows);
   const columns = listColumns(headers, rows, isPlaceholder);
   return {
     columns,
-    rows: applyMergedCategories(rows, columns[0]),
+    rows: applyMergedCategories(rows, columns),
     warnings: [
       ...warnings,
       ...rows.flatMap((row) => checkRowStructure(row, delimiter, headers.length)),

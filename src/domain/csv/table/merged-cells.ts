@@ -1,4 +1,5 @@
 import { scoreHeader } from '../mapping/headers';
+import { hasLetter } from './cell-text';
 import type { Column, DataRow } from './table';
 
 /** A cell that is merged over several rows is saved in the first of them only. */
@@ -14,11 +15,12 @@ function hasMergedCategoryCells(
   );
 }
 
-/** When `firstColumn` names each category once, makes that the section title of the rows below it. */
+/** When the first text column names each category once, makes that the section title of the rows below it. */
 export function applyMergedCategories(
   rows: readonly DataRow[],
-  firstColumn: Column | undefined,
+  columns: readonly Column[],
 ): readonly DataRow[] {
+  const firstColumn = columns.find((column) => column.sampleValues.some(hasLetter));
   if (!firstColumn || !hasMergedCategoryCells(firstColumn, rows)) return rows;
   let sectionTitle = '';
   return rows.map((row) => {

@@ -1,15 +1,25 @@
 import { isCategoryName, isCategoryOrGarmentName } from '../values/categories';
+import { isPeriodName } from '../values/dates';
 import { findGarment } from '../values/garments';
 import { isSeasonName } from '../values/seasons';
+import { hasLetter } from './cell-text';
 import { listFilledCells, type SourceRow } from './table';
 
 const ITEM_COUNT_SUFFIX = / ?\(\d+[^)]*\)$/;
 const DECORATED_TITLE = /:$|^[-=*#]{2}/;
 const SINGULAR_CATEGORY_NAME = /\b(?:top|dress|bag)$|\S\s+shoes$/i;
+const GROUP_NAME =
+  /^(?:work|casual|formal|other|misc|miscellaneous|layers|layering|extras)$|\b(?:pieces|clothes|basics|essentials)$/i;
 
 /** True for text that cannot be the name of one item: "Tops", "Sweaters", "Winter", "Work:". */
-function isDefiniteTitle(text: string): boolean {
-  if (DECORATED_TITLE.test(text) || isSeasonName(text)) return true;
+export function isDefiniteTitle(text: string): boolean {
+  if (
+    DECORATED_TITLE.test(text) ||
+    GROUP_NAME.test(text) ||
+    isSeasonName(text) ||
+    isPeriodName(text)
+  )
+    return true;
   if (isCategoryName(text)) return !SINGULAR_CATEGORY_NAME.test(text);
   return (
     isCategoryOrGarmentName(text) && /[^s]s$/i.test(text) && findGarment([text])?.isPlural === false
@@ -23,14 +33,32 @@ function isPossibleTitle(text: string): boolean {
   return isCategoryOrGarmentName(text) && /(?:[^s]s|wear|ry)$/i.test(text);
 }
 
+/** True for "Tops, 12": a category with its item count or its cost. */
+function isCategoryTotalRow(row: SourceRow): boolean {
+  const [text = '', ...amounts] = listFilledCells(row);
+  return (
+    amounts.length > 0 && !amounts.some(hasLetter) && isCategoryName(text) && isDefiniteTitle(text)
+  );
+}
+
+/** One such row alone can be an item named "Shoes", and so can each in a sheet of names and numbers. */
+function findCategoryTotalRows(rows: readonly SourceRow[]): SourceRow[] {
+  const totalRows = rows.filter(isCategoryTotalRow);
+  const detailedRows = rows.filter((row) => row.cells.filter(hasLetter).length > 1);
+  const isDetailedSheet = detailedRows.length > (rows.length - totalRows.length) / 2;
+  return totalRows.length > 1 && isDetailedSheet ? totalRows : [];
+}
+
 /** Returns the rows that head a section, with their titles. Other one-cell rows are items. */
 export function findSectionTitles(rows: readonly SourceRow[]): ReadonlyMap<SourceRow, string> {
-  const titles = new Map<SourceRow, string>();
-  let hasDefiniteTitle = false;
+  const titles = new Map(
+    findCategoryTotalRows(rows).map((row) => [row, listFilledCells(row)[0] ?? '']),
+  );
+  let hasDefiniteTitle = titles.size > 0;
   rows.forEach((row, index) => {
     const cells = listFilledCells(row);
     const text = cells[0]?.replace(ITEM_COUNT_SUFFIX, '');
-    if (text === undefined || cells.length > 1) return;
+    if (text === undefined || cells.length > 1 || row.sectionTitle) return;
 
     const nextRow = rows[index + 1];
     if (isDefiniteTitle(text)) {
@@ -46,5 +74,7 @@ export function findSectionTitles(rows: readonly SourceRow[]): ReadonlyMap<Sourc
 /** Returns "Shoes" for the header row "Shoes, Brand, Color", whose first column lists the names. */
 export function findHeaderTitle(headers: readonly string[]): string | undefined {
   const firstHeader = headers.find((header) => header !== '');
-  return firstHeader !== undefined && isCategoryName(firstHeader) ? firstHeader : undefined;
+  return firstHeader !== undefined && isCategoryOrGarmentName(firstHeader)
+    ? firstHeader
+    : undefined;
 }

@@ -1,16 +1,18 @@
 import { isKnownHeader } from '../mapping/headers';
-import { isCategoryName } from '../values/categories';
+import { hasGarmentWord, isCategoryName } from '../values/categories';
+import { isPeriodName } from '../values/dates';
 import { isPlaceholder } from './cell-text';
 import { createSkipWarning } from './row-warnings';
 import { findHeaderTitle, findSectionTitles } from './section-rows';
 import type { SplitRows } from './split-header';
 import { listFilledCells, type DataRow, type ImportWarning, type SourceRow } from './table';
 
-const TOTAL_WORD = /\b(?:(?:sub-?)?totals?|sum|average|avg|count)\b/i;
+const TOTAL_WORD = /\b(?:(?:sub-?)?totals?|sum|summary|average|avg|count|budget|remaining)\b/i;
 const TOTAL_LABEL_PARTS =
-  /\b(?:(?:sub-?)?totals?|sum|average|avg|count|grand|of|all|per|number|items?|pieces?|costs?|price|spent|spend|value|worth|wears?|cpw|wardrobe|closet)\b|[\d\s:=().,$£€-]+/gi;
+  /\b(?:(?:sub-?)?totals?|sum|summary|average|avg|count|budget|remaining|for|grand|of|all|per|number|items?|pieces?|costs?|price|spent|spend|value|worth|wears?|cpw|wardrobe|closet)\b|[\d\s:=().,$£€-]+/gi;
 /** An amount, a formula or a formula error. */
 const CALCULATED_VALUE = /^(?:\D{0,4}\d|[=#])/;
+const FOOTNOTE_PATTERN = /^(?:\*|(?:last )?updated\b|as of\b|(?:notes?|key|legend):)/i;
 const DIVIDER_PATTERN = /^[-=_*~`#:+\s]*$/;
 
 /** True for "Total spent, 1944" and "Tops total, 12", but not for "Total eclipse tee, 25". */
@@ -19,11 +21,22 @@ function isTotalRow({ cells }: SourceRow): boolean {
   if (label === undefined) return false;
   const subject = label.replace(TOTAL_LABEL_PARTS, ' ').trim();
   return (
-    (subject === '' || isCategoryName(subject)) &&
+    (subject === '' || isCategoryName(subject) || isPeriodName(subject)) &&
     cells.every(
       (cell) => TOTAL_WORD.test(cell) || isPlaceholder(cell) || CALCULATED_VALUE.test(cell),
     )
   );
+}
+
+function isFootnoteRow(row: SourceRow): boolean {
+  const [text = '', ...otherCells] = listFilledCells(row);
+  return otherCells.length === 0 && FOOTNOTE_PATTERN.test(text) && !hasGarmentWord(text);
+}
+
+/** True for a header row without a known name, or with a garment first: "Blouse, Print, Occasion". */
+function couldBeItemRow(headerRow: SourceRow): boolean {
+  const title = findHeaderTitle(headerRow.cells);
+  return !headerRow.cells.some(isKnownHeader) || (title !== undefined && !isCategoryName(title));
 }
 
 function isRepeatedHeaderRow(row: SourceRow, lowercaseHeaders: ReadonlySet<string>): boolean {
@@ -64,7 +77,7 @@ function reorderCells(
   return orderedCells;
 }
 
-/** Returns the item rows, and a warning for each title, total, divider and repeated header. */
+/** Returns the item rows, and a warning for each title, total, divider, footnote and repeated header. */
 export function selectDataRows({ titleRows, headerRow, bodyRows }: SplitRows): {
   headers: string[];
   rows: DataRow[];
@@ -75,7 +88,7 @@ export function selectDataRows({ titleRows, headerRow, bodyRows }: SplitRows): {
   const sectionTitles = findSectionTitles(bodyRows);
   const rows: DataRow[] = [];
   const warnings = titleRows.map((row) => createSkipWarning(row, 'is above the table'));
-  if (headerRow && !headers.some(isKnownHeader)) {
+  if (headerRow && couldBeItemRow(headerRow)) {
     warnings.push(createSkipWarning(headerRow, 'looks like column names'));
   }
   const [titleAboveHeader = ''] = findSectionTitles(titleRows.slice(-1)).values();
@@ -91,6 +104,8 @@ export function selectDataRows({ titleRows, headerRow, bodyRows }: SplitRows): {
     } else if (title !== undefined) {
       sectionTitle = title;
       warnings.push(createSkipWarning(row, 'is a heading'));
+    } else if (isFootnoteRow(row)) {
+      warnings.push(createSkipWarning(row, 'is a footnote'));
     } else if (isRepeatedHeaderRow(row, lowercaseHeaders)) {
       columnIndexes = mergeHeaders(headers, row);
       sectionTitle = findHeaderTitle(row.cells) ?? sectionTitle;
@@ -99,7 +114,11 @@ export function selectDataRows({ titleRows, headerRow, bodyRows }: SplitRows): {
       const cells = columnIndexes
         ? reorderCells(row.cells, columnIndexes, headers.length)
         : row.cells;
-      rows.push({ rowNumber: row.rowNumber, cells, sectionTitle });
+      rows.push({
+        rowNumber: row.rowNumber,
+        cells,
+        sectionTitle: row.sectionTitle || sectionTitle,
+      });
     }
   }
   return { headers, rows, warnings };

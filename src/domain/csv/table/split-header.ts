@@ -1,5 +1,5 @@
 import { isKnownHeader } from '../mapping/headers';
-import { findCategoryTerms, isCategoryName } from '../values/categories';
+import { findCategoryTerms, isCategoryName, isCategoryOrGarmentName } from '../values/categories';
 import { findColors } from '../values/colors';
 import { isSeasonName } from '../values/seasons';
 import { listFilledCells, type SourceRow } from './table';
@@ -24,7 +24,11 @@ function isNumericText(cell: string): boolean {
 }
 
 function scoreHeaderRow({ cells }: SourceRow): number {
-  const itemCells = cells.filter((cell) => isItemText(cell) && !isCategoryName(cell));
+  // The first header can name the garments below it: "Jeans, Brand, Size".
+  const itemCells = cells.filter(
+    (cell, index) =>
+      isItemText(cell) && !(index === 0 ? isCategoryOrGarmentName(cell) : isCategoryName(cell)),
+  );
   return cells.filter(isKnownHeader).length - itemCells.length;
 }
 

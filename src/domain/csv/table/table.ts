@@ -3,6 +3,8 @@ export interface SourceRow {
   rowNumber: number;
   /** Trimmed, without trailing empty cells. */
   cells: readonly string[];
+  /** The title of the row's list, in a sheet with several lists side by side. */
+  sectionTitle?: string;
 }
 
 export interface DataRow extends SourceRow {

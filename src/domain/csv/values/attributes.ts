@@ -22,7 +22,8 @@ const PATTERN_INDEX = createPhraseIndex<Pattern>({
 });
 
 const AVAILABILITY_INDEX = createPhraseIndex<AvailabilityStatus>({
-  available: 'available, active, clean, current, own, owned, keep, in closet, in use, in rotation',
+  available:
+    'available, active, clean, current, own, owned, have, keep, in closet, in use, in rotation',
   laundry: 'laundry, in laundry, in the laundry, dirty, washing, in wash, in the wash, dry cleaner',
   storage: 'storage, in storage, stored, packed away, put away, off season',
   archived: `archived, archive, sold, donated, given away, gave away, retired, returned, discarded,
@@ -38,9 +39,11 @@ const MATERIAL_INDEX = createPhraseIndex({
 const YES_PATTERN =
   /^(?:(?:y|yes|yep|yeah|true|t|x|1|1[.,]0|checked|on|fave?|favou?rite|love|ja|oui|s[ií])[.!]?$|\*|✓|✔|✅|☑|★|⭐|♥|❤|👍)/i;
 const NO_PATTERN = /^(?:(?:n|no|nope|false|f|0|0[.,]0|unchecked|off|nein|non)[.!]?$|✗|✘|❌|☐|☆)/i;
+const STAR_RATING = /^(?:[*★☆⭐]\ufe0f? ?){2}/;
 
 export function parseBoolean(text: string): boolean | null {
   const normalizedText = text.normalize('NFKC');
+  if (STAR_RATING.test(normalizedText)) return null;
   if (YES_PATTERN.test(normalizedText)) return true;
   return NO_PATTERN.test(normalizedText) ? false : null;
 }

@@ -56,6 +56,10 @@ export const findCategoryTerms = memoizeByText((text): readonly CategoryTerm[] =
   );
 });
 
+export function hasGarmentWord(text: string): boolean {
+  return findCategoryTerms(text).some(({ kind }) => kind !== 'modifier');
+}
+
 /** True for "Tops" and "Shoes & bags"; false for "Boots". */
 export const isCategoryName = memoizeByText((text): boolean =>
   hasOnlyPhrases(text, CATEGORY_INDEX),

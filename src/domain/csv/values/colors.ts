@@ -48,6 +48,9 @@ const PALETTE_NAME_KEYS = new Set([
 /** Fabric words that imply a color only when no other is stated: "black denim" is not blue. */
 const FABRIC_KEYS = new Set(createPhraseKeys('denim, raw denim, chambray, heather, natural'));
 
+const BRAND_WITH_COLOR_WORD =
+  /\b(?:old navy|red wing|golden goose|stone island|white stuff|white house black market|mint velvet|black diamond|orlebar brown|gold toe)\b/gi;
+
 /** Drops a shade word that qualifies the next color: "slate blue" is blue only. */
 function findSegmentColors(segment: string): PhraseMatch<ColorKey>[] {
   const matches = findPhrases(segment, COLOR_INDEX);
@@ -61,7 +64,7 @@ function findSegmentColors(segment: string): PhraseMatch<ColorKey>[] {
 
 /** Returns the distinct palette colors that `text` names, in reading order. */
 export const findColors = memoizeByText((text): readonly ColorKey[] => {
-  const matches = splitSegments(text).flatMap(findSegmentColors);
+  const matches = splitSegments(text.replace(BRAND_WITH_COLOR_WORD, '')).flatMap(findSegmentColors);
   const statedMatches = matches.filter(({ key }) => !FABRIC_KEYS.has(key));
   return [
     ...new Set((statedMatches.length > 0 ? statedMatches : matches).map(({ value }) => value)),

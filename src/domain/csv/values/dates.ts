@@ -22,6 +22,8 @@ const IGNORED_WORD = /^(?:st|nd|rd|th|of|the|(?:mon|tue|wed|thu|fri|sat|sun)[a-z
 /** A two-digit year from this value on is in the 1900s. */
 const CENTURY_PIVOT = 60;
 const MAX_DATE_TEXT_LENGTH = 80;
+/** "Nov '22", and "Nov-22" as Excel saves a month. It saves a day without a year as "22-Nov". */
+const MONTH_AND_SHORT_YEAR = /^([a-z]{3,9})(?:-|\.? ?['’])(\d\d)$/;
 
 /** Returns the numbers and month names in `text`, without weekday, ordinal suffix and time. */
 function splitDateParts(text: string): string[] {
@@ -36,7 +38,7 @@ function splitDateParts(text: string): string[] {
   return parts?.filter((part) => !IGNORED_WORD.test(part)) ?? [];
 }
 
-function isMonthName(part: string): boolean {
+export function isMonthName(part: string): boolean {
   return part.length >= 3 && MONTH_NAMES.some((name) => name.startsWith(part));
 }
 
@@ -73,6 +75,12 @@ function createPartialDate(parts: readonly string[]): LocalDate | null {
   return year === undefined ? null : createDate(year, month, '1');
 }
 
+/** True for "January", "2024" and "March 2024". */
+export function isPeriodName(text: string): boolean {
+  const parts = splitDateParts(text);
+  return isMonthName(text.toLowerCase()) || (parts.length < 3 && createPartialDate(parts) !== null);
+}
+
 /** Returns the order that a date in digits implies, or null when `text` does not depend on one. */
 export function detectDateOrder(text: string): DateOrder | 'ambiguous' | null {
   const parts = splitDateParts(text);
@@ -88,6 +96,10 @@ export function parseDate(text: string, defaultOrder: DateOrder | null): ParsedD
   const serial = SERIAL_PATTERN.exec(text)?.[1];
   if (serial !== undefined)
     return { date: addDays(SERIAL_EPOCH, Number(serial)), isPartial: false };
+
+  const [, month, shortYear] = MONTH_AND_SHORT_YEAR.exec(text.toLowerCase()) ?? [];
+  const firstDayOfMonth = month && shortYear ? createDate(shortYear, month, '1') : null;
+  if (firstDayOfMonth !== null) return { date: firstDayOfMonth, isPartial: true };
 
   const parts = splitDateParts(text);
   if (parts.length > 3) return null;

@@ -25,7 +25,8 @@ const TEMPLATE_SHORTHAND: Record<string, string> = {
   'wide-leg-pants': 'wide leg',
   'cocktail-dress': 'little black dress',
   raincoat: 'rain shell, shell',
-  sneakers: 'converse, vans',
+  sneakers: 'converse, vans, air force, air max, samba, stan smith, chucks',
+  'chelsea-boots': 'blundstones',
   sandals: 'birkenstocks',
   'combat-boots': 'doc martens, dr martens',
   'snow-boots': 'uggs',
@@ -41,7 +42,8 @@ const MODIFIER_KEYS = new Set(
   createPhraseKeys(`short, long sleeve, v-neck, crewneck, crew neck, halter, zip-up, button-down,
     button-up, knit, knitwear, cable knit, chunky knit, flannel, fleece, jersey, cord, corduroy, denim,
     khaki, thermal, shell, oxford, polo, flat, platform, flare, cargo, skinny, cap, tie, bow, pearl,
-    ring, stud, shade, sweat, swimming, one piece, levis, 501, converse, vans, uggs`),
+    ring, stud, shade, sweat, swimming, one piece, levis, 501, converse, vans, uggs,
+    air force, air max, samba, chucks`),
 );
 
 /** Words that name a garment only when the text has no more precise one: "polo top". */

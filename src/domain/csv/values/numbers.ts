@@ -29,8 +29,15 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
 /** Currencies whose users never write a decimal comma after the symbol. */
 const COMMA_GROUPED_PRICE = /^[$£¥₹₩]\s?\d+,\d{3}$/;
 
+const PRICE_REMARK = /^(?:~|≈|about|around|approx\.?|ca?\.)\s*|\s?(?:\([^()]*\)|\?)$/gi;
+
+/** Returns "$6" for "~$6", "$6?" and "$6 (thrifted)". */
+export function removePriceRemarks(text: string): string {
+  return text.replace(PRICE_REMARK, '');
+}
+
 function splitPrice(text: string): { digits: string; currency: string | null } | null {
-  const compactText = text
+  const compactText = removePriceRemarks(text)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s'’]/g, '');
@@ -48,7 +55,9 @@ export function findCurrency(text: string): string | null {
 /** Returns the decimal separator that `text` implies, or null when it has no separator. */
 export function detectDecimalSeparator(text: string): DecimalSeparator | 'ambiguous' | null {
   const digits = splitPrice(text)?.digits ?? '';
-  if (AMBIGUOUS_NUMBER.test(digits)) return COMMA_GROUPED_PRICE.test(text) ? '.' : 'ambiguous';
+  if (AMBIGUOUS_NUMBER.test(digits)) {
+    return COMMA_GROUPED_PRICE.test(removePriceRemarks(text)) ? '.' : 'ambiguous';
+  }
   const acceptsPoint = NUMBER_PATTERNS['.'].test(digits);
   if (acceptsPoint === NUMBER_PATTERNS[','].test(digits)) return null;
   return acceptsPoint ? '.' : ',';
@@ -59,7 +68,7 @@ export function detectDecimalSeparator(text: string): DecimalSeparator | 'ambigu
  * number groups thousands.
  */
 export function parsePrice(text: string, defaultSeparator: DecimalSeparator | null): number | null {
-  if (/^free$/i.test(text)) return 0;
+  if (/^free$/i.test(removePriceRemarks(text))) return 0;
   const digits = splitPrice(text)?.digits;
   // Without the second test, "20 30" would be read as 2030.
   if (digits === undefined || /\d\s+(?!\d{3}(?!\d))\d/.test(text)) return null;
@@ -84,4 +93,18 @@ export function parseCount(text: string): number | null {
   if (COUNT_WORDS.includes(normalizedText)) return COUNT_WORDS.indexOf(normalizedText);
   const count = Number(COUNT_PATTERN.exec(normalizedText)?.[1]?.replace(/\D/g, ''));
   return Number.isSafeInteger(count) ? count : null;
+}
+
+const TALLY_MARKS = /^[x|✓✔]+$/i;
+
+/** Reads a count, tally marks ("xxx"), or a sum of those ("4 + 3"). */
+export function parseWearCount(text: string): number | null {
+  let sum = 0;
+  for (const term of text.split('+')) {
+    const marks = term.replace(/[\s\ufe0f]/g, '');
+    const count = TALLY_MARKS.test(marks) ? marks.length : parseCount(term.trim());
+    if (count === null) return null;
+    sum += count;
+  }
+  return Number.isSafeInteger(sum) ? sum : null;
 }

@@ -18,7 +18,7 @@ const SEASONS_BY_TERM = {
 const SEASON_INDEX = createPhraseIndex<keyof typeof SEASONS_BY_TERM>({
   spring: 'spring, spr, sp',
   summer: 'summer, sum, su, hot, hot weather',
-  autumn: 'autumn, fall, aut, fa',
+  autumn: 'autumn, fall, aut, au, fa',
   winter: 'winter, win, wi',
   warm: 'ss, s/s, warm, warm weather',
   cold: 'aw, a/w, fw, f/w, cold, cold weather, cool, cool weather',
@@ -31,9 +31,18 @@ const SEASON_INDEX = createPhraseIndex<keyof typeof SEASONS_BY_TERM>({
     every season, four seasons, 4 seasons, seasonless, always`,
 });
 
+const RANGE_DASH = /\b(spring|autumn|fall)\s*[-–—]\s*(?=spring|autumn|fall)/gi;
+const NEGATION = /\b(?:no|not|never|except|but)\b/i;
+
 /** Returns an empty array for all year, and null when `text` names no season. */
 export const parseSeasons = memoizeByText((text): readonly Season[] | null => {
-  const terms = findPhrases(text, SEASON_INDEX).map(({ value }) => value);
+  const terms = findPhrases(text.replace(RANGE_DASH, '$1 to '), SEASON_INDEX).map(
+    ({ value }) => value,
+  );
+  if (NEGATION.test(text)) {
+    const term = terms.find((candidate) => candidate === 'notWinter' || candidate === 'notSummer');
+    return term ? SEASONS_BY_TERM[term] : null;
+  }
   if (terms.length === 0) return null;
   if (terms.includes('allYear')) return [];
   return [...new Set(terms.flatMap<Season>((term) => SEASONS_BY_TERM[term]))];
