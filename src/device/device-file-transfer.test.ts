@@ -92,6 +92,20 @@ describe('saveToDirectory', () => {
     expect(createFile).toHaveBeenCalledWith(expectedName, 'application/zip');
   });
 
+  it('reports the copied fraction after each chunk', async () => {
+    const onProgress = jest.fn();
+    await (await createExportFile(new Uint8Array(8 * 1024 * 1024))).saveToDirectory({ onProgress });
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
+
+  it('returns cancelled and leaves no partial file after an abort', async () => {
+    const controller = new AbortController();
+    const exportFile = await createExportFile(new Uint8Array(5_000_000));
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    expect(await exportFile.saveToDirectory(options)).toBe('cancelled');
+    expect(listFileNames(userDirectory)).toEqual([]);
+  });
+
   it('leaves no partial file when a write fails', async () => {
     const exportFile = await createExportFile(Uint8Array.of(1, 2));
     fillDiskDuringWrites();

@@ -2,7 +2,12 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import type { ExportFile, FilePickResult, FileTransfer } from '../services/file-transfer';
+import type {
+  ExportFile,
+  FilePickResult,
+  FileTransfer,
+  SaveOptions,
+} from '../services/file-transfer';
 import { createUniqueDirectory, deleteIfExists } from './directories';
 import { appendFileBytes, readFileBytes } from './file-bytes';
 
@@ -66,14 +71,20 @@ function findUnusedFileName(directory: Directory, fileName: string): string {
 }
 
 /** `File.copy` cannot write into an existing Android document, so this copies through handles. */
-async function copyFileContent(sourceFile: File, destinationFile: File): Promise<void> {
+async function copyFileContent(
+  sourceFile: File,
+  destinationFile: File,
+  { signal, onProgress }: SaveOptions,
+): Promise<void> {
   const handle = destinationFile.open(FileMode.WriteOnly);
   try {
     let offset = 0;
     let chunk = await readFileBytes(sourceFile, offset, COPY_CHUNK_BYTE_COUNT);
     while (chunk.length > 0) {
       await handle.writeBytes(chunk);
+      signal?.throwIfAborted();
       offset += chunk.length;
+      onProgress?.(offset / sourceFile.size);
       chunk = await readFileBytes(sourceFile, offset, COPY_CHUNK_BYTE_COUNT);
     }
   } finally {
@@ -88,14 +99,15 @@ async function createExportFile(fileName: string, mimeType: string): Promise<Exp
 
   return {
     appendBytes: (bytes) => appendFileBytes(file, bytes),
-    async saveToDirectory() {
+    async saveToDirectory(options = {}) {
       const directory = await pickDirectory();
       if (!directory) return 'cancelled';
       const savedFile = directory.createFile(findUnusedFileName(directory, fileName), mimeType);
       try {
-        await copyFileContent(file, savedFile);
+        await copyFileContent(file, savedFile, options);
       } catch (error) {
         deleteIfExists(savedFile);
+        if (options.signal?.aborted) return 'cancelled';
         throw error;
       }
       return 'saved';

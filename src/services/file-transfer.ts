@@ -12,11 +12,17 @@ export interface PickedFile extends ReadableFile {
 
 export type FilePickResult = { status: 'picked'; file: PickedFile } | { status: 'cancelled' };
 
+export interface SaveOptions {
+  /** An abort deletes the partial copy, and the result is `cancelled`. */
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
 /** A file in the cache directory that is written in chunks and then handed to the user. */
 export interface ExportFile {
   appendBytes: (bytes: Uint8Array) => Promise<void>;
   /** Copies the file to a directory that the user picks. */
-  saveToDirectory: () => Promise<'saved' | 'cancelled'>;
+  saveToDirectory: (options?: SaveOptions) => Promise<'saved' | 'cancelled'>;
   /** Opens the share sheet, which does not report whether the user saved the file. */
   shareFile: () => Promise<void>;
   deleteFile: () => Promise<void>;

@@ -58,6 +58,12 @@ describe('backup', () => {
     await expectHeading('Discard this backup?');
   });
 
+  it('offers a restore instead of a backup for an empty wardrobe', async () => {
+    await renderApp({ wardrobe: buildWardrobe(), initialUrl: '/backup' });
+    expect(await screen.findByRole('button', { name: 'Restore a backup' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Back up now' })).toBeNull();
+  });
+
   it('names the item whose photo is missing', async () => {
     await renderWithCoat('/backup');
     await pressButtons('Back up now');

@@ -2,9 +2,12 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
 import type { RefusalCause } from '../../domain/backup/refusal';
+import { hasRecords } from '../../domain/backup/wardrobe-summary';
+import { loadStateAtom } from '../../state/app-store';
 import type { BackupTaskResult } from '../../state/backup-task';
 import { createBackup, type CreatedBackup } from '../../state/create-backup';
 import { wardrobeAtom } from '../../state/wardrobe-atoms';
+import { EmptyStep } from './empty-step';
 import { ItemMosaic } from './item-mosaic';
 import { OverviewStep } from './overview-step';
 import { ProgressStep } from './progress-step';
@@ -24,6 +27,8 @@ function formatFailureMessage(refusalCause: RefusalCause | null): string {
 export function BackupScreen(): ReactNode {
   const store = useStore();
   const wardrobe = useAtomValue(wardrobeAtom);
+  const loadState = useAtomValue(loadStateAtom);
+  const hasInvalidRecords = loadState.status === 'loaded' && loadState.invalidRecordCount > 0;
   const { fraction, runTask, cancelTask } = useCancellableTask();
   const [result, setResult] = useState<BackupTaskResult<CreatedBackup> | null>(null);
 
@@ -42,6 +47,7 @@ export function BackupScreen(): ReactNode {
     );
   }
   if (result?.status === 'completed') return <SaveStep backup={result.value} />;
+  if (!hasRecords(wardrobe) && !hasInvalidRecords) return <EmptyStep />;
   return (
     <OverviewStep
       failureMessage={

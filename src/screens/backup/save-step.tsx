@@ -11,12 +11,15 @@ import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet'
 import { useGoBack } from '../../components/use-go-back';
 import { formatByteCount } from '../../domain/text/format-byte-count';
 import { recordSavedBackup } from '../../state/backup-status';
+import type { BackupTaskOptions } from '../../state/backup-task';
 import type { CreatedBackup } from '../../state/create-backup';
 import { useAppActions } from '../../state/use-app-actions';
 import { useUnsavedChangesGuard } from '../shared/use-unsaved-changes-guard';
 import { ItemMosaic } from './item-mosaic';
 import { MissingPhotosCard } from './missing-photos-card';
+import { ProgressStep } from './progress-step';
 import { StepScreen } from './step-screen';
+import { useCancellableTask } from './use-cancellable-task';
 import { WardrobeStatistics } from './wardrobe-statistics';
 
 const STATUS_TEXTS = {
@@ -24,11 +27,6 @@ const STATUS_TEXTS = {
     title: 'Now choose where to keep it',
     message: 'Pick a place that outlasts this phone: a cloud drive, a computer or a memory card.',
     caption: 'Not saved yet',
-  },
-  saving: {
-    title: 'Saving your backup',
-    message: 'Keep the app open while the file is copied to the folder you chose.',
-    caption: 'Saving',
   },
   saved: {
     title: 'Your wardrobe is backed up',
@@ -52,7 +50,11 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
   const [status, setStatus] = useState<keyof typeof STATUS_TEXTS>('unsaved');
   const [isQuestionOpen, setIsQuestionOpen] = useState(false);
   const wasShared = useRef(false);
-  const { discardSheet } = useUnsavedChangesGuard(status !== 'saved', DISCARD_TEXTS);
+  const { fraction, runTask, cancelTask } = useCancellableTask();
+  const { discardSheet } = useUnsavedChangesGuard(
+    status === 'unsaved' && fraction === null,
+    DISCARD_TEXTS,
+  );
   const { file, wardrobe } = backup;
 
   useEffect(
@@ -70,11 +72,9 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
     playHaptic('success');
   }
 
-  async function handleSavePress(): Promise<void> {
-    setStatus('saving');
-    const result = await file.saveToDirectory().catch(() => 'failed');
+  async function saveFile(options: BackupTaskOptions): Promise<void> {
+    const result = await file.saveToDirectory(options).catch(() => 'failed');
     if (result === 'saved') return confirmSave();
-    setStatus('unsaved');
     if (result === 'failed') {
       showToast({
         message: "Couldn't save there. Try another folder, or share it.",
@@ -91,10 +91,24 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
     );
   }
 
-  const isDisabled = status === 'saving';
+  if (fraction !== null) {
+    return (
+      <ProgressStep
+        headerTitle="Backup"
+        title="Saving your backup"
+        message="Keep the app open while the file is copied to the folder you chose."
+        artwork={<ItemMosaic items={wardrobe.items} checkedFraction={fraction} />}
+        fraction={fraction}
+        onCancel={cancelTask}
+      >
+        <WardrobeStatistics wardrobe={wardrobe} />
+      </ProgressStep>
+    );
+  }
+
   const destinationActions: ButtonProps[] = [
-    { icon: FolderDown, label: 'Save to a folder', isDisabled, onPress: handleSavePress },
-    { icon: Share, label: 'Share', variant: 'secondary', isDisabled, onPress: handleSharePress },
+    { icon: FolderDown, label: 'Save to a folder', onPress: () => runTask(saveFile) },
+    { icon: Share, label: 'Share', variant: 'secondary', onPress: handleSharePress },
   ];
   const { title, message, caption } = STATUS_TEXTS[status];
   return (

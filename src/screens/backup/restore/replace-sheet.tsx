@@ -16,7 +16,7 @@ import { ItemGroupCard } from '../item-group-card';
 
 const MESSAGES = {
   loaded:
-    "What's on this phone now is kept. You can bring it back from Backup until your next restore.",
+    'The wardrobe you have now is set aside, not deleted. You can bring it back until your next restore.',
   unreadable:
     "The wardrobe that won't open is set aside on this phone, but the app stops using it.",
   newerSchemaVersion:
