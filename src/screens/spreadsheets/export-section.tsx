@@ -6,6 +6,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { IconTile } from '../../components/icon-tile';
 import { ListCard } from '../../components/layout/card';
 import { SectionHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
@@ -30,7 +31,7 @@ export function ExportSection(): ReactNode {
       <SectionHeader title="Take it with you" />
       <ListCard>
         <ListRow
-          icon={Shirt}
+          leading={<IconTile icon={Shirt} />}
           label={EXPORT_TITLES.items}
           description={
             itemCount === 0 ? 'No items yet' : `${formatCount(itemCount, 'item')}, without photos`
@@ -39,7 +40,7 @@ export function ExportSection(): ReactNode {
           onPress={() => setOpenKind('items')}
         />
         <ListRow
-          icon={CalendarDays}
+          leading={<IconTile icon={CalendarDays} />}
           label={EXPORT_TITLES.wearLog}
           description={
             dayCount === 0

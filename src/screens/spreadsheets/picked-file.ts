@@ -32,9 +32,9 @@ async function readFileTable(file: PickedFile): Promise<TableResult> {
   return readTable(bytes);
 }
 
-/** Deletes the cached copy of a refused file, which can be of any size. */
+/** Also deletes the cached copy of `file`, which can be of any size. */
 export async function readPickedFile(file: PickedFile): Promise<TableResult> {
   const result = await readFileTable(file);
-  if (result.status === 'refused') await file.deleteCopy().catch(() => undefined);
+  await file.deleteCopy().catch(() => undefined);
   return result;
 }

@@ -43,6 +43,12 @@ describe('import', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it('keeps no copy of the picked file in the cache', async () => {
+    const app = await openPreview();
+    await screen.findByText('2 items found');
+    expect(app.services.fileTransfer.listCachedFileNames()).toEqual([]);
+  });
+
   it('applies a changed column mapping', async () => {
     const app = await openPreview();
     await pressControl('tab', 'Columns');

@@ -32,7 +32,7 @@ export function UndoImportSheet({ pastImport, onClose }: UndoImportSheetProps): 
   return (
     <ConfirmationSheet
       title="Undo this import?"
-      message={`This deletes ${itemCountText} from ${batch.fileName}, with any photos and changes you've added since. ${formatDeletionWarning(wardrobe, itemIds)}`}
+      message={`${itemCountText} came from ${batch.fileName}. ${formatDeletionWarning(wardrobe, itemIds)} Any photos and changes you've added since go too.`}
       actions={[
         { label: `Remove ${itemCountText}`, variant: 'destructive', onPress: handleRemovePress },
       ]}

@@ -11,6 +11,7 @@ import { RADII } from '../../../components/theme/tokens';
 import type { ImportPreview, PreviewItem } from '../../../domain/csv/conversion/convert-table';
 import { groupWarningsByRow } from '../../../domain/csv/conversion/group-warnings';
 import { CATEGORY_LABELS } from '../../../domain/items/category';
+import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import { formatCount } from '../../../domain/text/format-count';
 import { PreviewItemSheet } from './preview-item-sheet';
 import { SegmentHeader } from './segment-header';
@@ -37,12 +38,17 @@ export function ItemsSegment({
   const messagesByRow = groupWarningsByRow(warnings);
 
   function renderTile(item: PreviewItem, size: number): ReactNode {
+    const { availabilityStatus, category } = item.fields;
     const isExcluded = excludedItemIds.includes(item.id);
     return (
       <ItemTile
         item={item.fields}
         size={size}
-        caption={isExcluded ? 'Left out' : CATEGORY_LABELS[item.fields.category]}
+        caption={
+          isExcluded
+            ? 'Left out'
+            : (formatAvailabilityHint(availabilityStatus) ?? CATEGORY_LABELS[category])
+        }
         onPress={() => setOpenItem(item)}
       >
         {messagesByRow.has(item.rowNumber) && (
