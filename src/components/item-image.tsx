@@ -11,7 +11,12 @@ import type { Item } from '../domain/items/item';
 import { getItemTraits } from '../domain/templates/item-traits';
 import { useServices } from '../services/services';
 import { GarmentIllustration } from './garment-illustration';
+import { useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
+
+const OUTLINE_WIDTH = 0.8;
+/** A smaller cut-out is not worth the second image view of its outline. */
+const MIN_OUTLINED_SIZE = 32;
 
 export type ItemAppearance = ItemPhotoFields &
   Pick<Item, 'templateId' | 'category' | 'colors' | 'pattern' | 'warmthLevel' | 'formalityLevel'>;
@@ -75,21 +80,38 @@ interface PhotoProps {
 
 function Photo({ fileName, width, height, onError }: PhotoProps): ReactNode {
   const { photoStore } = useServices();
+  const { colors } = useTheme();
   const [aspectRatio, setAspectRatio] = useState(width / height);
   // The mask matches the contained image, so the rounded corners are the photo's own.
-  const maskStyle = {
+  const contentSize = {
     width: Math.min(width, height * aspectRatio),
     height: Math.min(height, width / aspectRatio),
-    borderRadius: isTransparentFile(fileName) ? 0 : Math.min(RADII.thumbnail, width / 10),
   };
+  const maskStyle = [styles.mask, { borderRadius: Math.min(RADII.thumbnail, width / 10) }];
+  const isCutout = isTransparentFile(fileName);
+  const imageProps = {
+    accessibilityLabel: '',
+    source: photoStore.getPhotoUri(fileName),
+    recyclingKey: fileName,
+    contentFit: 'contain',
+    cachePolicy: 'memory',
+  } as const;
+  // An enlarged silhouette outlines a garment that has the color of its background.
+  const outlineTransform = [
+    { scaleX: 1 + (2 * OUTLINE_WIDTH) / contentSize.width },
+    { scaleY: 1 + (2 * OUTLINE_WIDTH) / contentSize.height },
+  ];
   return (
-    <View style={[styles.centered, styles.mask, maskStyle]}>
+    <View style={[styles.centered, contentSize, !isCutout && maskStyle]}>
+      {isCutout && width >= MIN_OUTLINED_SIZE && (
+        <Image
+          {...imageProps}
+          tintColor={colors.textPrimary}
+          style={[styles.outline, { width, height, transform: outlineTransform }]}
+        />
+      )}
       <Image
-        accessibilityLabel=""
-        source={photoStore.getPhotoUri(fileName)}
-        recyclingKey={fileName}
-        contentFit="contain"
-        cachePolicy="memory"
+        {...imageProps}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         onError={onError}
         style={{ width, height }}
@@ -101,4 +123,5 @@ function Photo({ fileName, width, height, onError }: PhotoProps): ReactNode {
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   mask: { overflow: 'hidden' },
+  outline: { position: 'absolute', opacity: 0.2 },
 });

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isDisplayedAsCutout } from '../domain/items/displayed-photo';
 import { ItemImage, type ItemAppearance } from './item-image';
 import { useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
 
 const IMAGE_FRACTION = 0.86;
+const CUTOUT_FRACTION = 0.78;
 
 export function getThumbnailRadius(size: number): number {
   return size < 80 ? RADII.thumbnail : RADII.image;
@@ -14,6 +16,7 @@ export function getThumbnailRadius(size: number): number {
 /** An item on a rounded square of `imageBackground`. Decorative: the parent supplies the label. */
 export function ItemThumbnail({ item, size }: { item: ItemAppearance; size: number }): ReactNode {
   const { colors } = useTheme();
+  const imageFraction = isDisplayedAsCutout(item) ? CUTOUT_FRACTION : IMAGE_FRACTION;
   return (
     <View
       style={[
@@ -26,7 +29,7 @@ export function ItemThumbnail({ item, size }: { item: ItemAppearance; size: numb
         },
       ]}
     >
-      <ItemImage item={item} width={Math.round(size * IMAGE_FRACTION)} />
+      <ItemImage item={item} width={Math.round(size * imageFraction)} />
     </View>
   );
 }

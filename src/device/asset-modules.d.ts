@@ -6,9 +6,11 @@ declare module '*.html' {
 }
 
 declare module '*.onnx' {
-  export { default } from '*.html';
+  const assetId: number;
+  export default assetId;
 }
 
 declare module '*.wasm' {
-  export { default } from '*.html';
+  const assetId: number;
+  export default assetId;
 }

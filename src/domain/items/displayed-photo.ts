@@ -14,6 +14,12 @@ export function isTransparentFile(fileName: string): boolean {
   return fileName.endsWith('.png');
 }
 
+/** True when the item is displayed as a transparent image, which has no margin of its own. */
+export function isDisplayedAsCutout(item: ItemPhotoFields): boolean {
+  const fileName = getDisplayedFileName(item);
+  return fileName !== null && isTransparentFile(fileName);
+}
+
 /** True when the item is displayed as a photo with its background. */
 export function hasOpaquePhoto(item: ItemPhotoFields): boolean {
   const fileName = getDisplayedFileName(item);

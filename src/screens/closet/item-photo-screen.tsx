@@ -13,6 +13,7 @@ import { hasOriginalPhoto, needsCutoutReview } from '../../domain/cutouts/cutout
 import type { Item } from '../../domain/items/item';
 import { NotFoundScreen } from '../shared/not-found-screen';
 import { usePhotoPicker } from '../shared/photos/use-photo-picker';
+import { useToastClearance } from '../shared/use-toast-clearance';
 import { CutoutControls } from './cutouts/cutout-controls';
 import { CutoutReview } from './cutouts/cutout-review';
 import { ItemPreview } from './item-preview';
@@ -22,6 +23,7 @@ import { useRouteItem } from './use-route-item';
 
 /** The height of the header and the controls, which the preview leaves free. */
 const SURROUNDING_HEIGHTS = { illustration: 340, original: 246, cutoutOnly: 182 };
+const FOOTER_ROW_HEIGHT = 56;
 
 export function ItemPhotoScreen(): ReactNode {
   const item = useRouteItem();
@@ -39,6 +41,9 @@ function ItemPhoto({ item }: { item: Item }): ReactNode {
   const photoPicker = usePhotoPicker(() => ({ itemId: item.id, formValues: null }));
   const { changePhoto, rotatePhotos } = useItemPhotoActions(item, photoPicker);
   const { pickPhoto, pasteCutout, isWritingPhoto } = photoPicker;
+  const isEmpty = item.photoFileName === null && !isWritingPhoto;
+  // By default, a toast clears only the first row of a footer.
+  useToastClearance(FOOTER_ROW_HEIGHT * (isEmpty ? 2 : 1));
   if (needsCutoutReview(item)) return <CutoutReview item={item} />;
 
   async function addPhoto(pendingFileName: Promise<string | null>): Promise<void> {
@@ -53,7 +58,6 @@ function ItemPhoto({ item }: { item: Item }): ReactNode {
       onPress={() => addPhoto(pasteCutout())}
     />
   );
-  const isEmpty = item.photoFileName === null && !isWritingPhoto;
   const footer = isEmpty ? (
     <>
       <Button icon={Camera} label="Take photo" onPress={() => addPhoto(pickPhoto('camera'))} />

@@ -6,6 +6,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
+import { FactRow } from '../../components/layout/fact-row';
 import { ListRow, SwitchRow } from '../../components/layout/list-row';
 import { setAutomaticRemoval } from '../../domain/cutouts/cutout-transitions';
 import { HEMISPHERES } from '../../domain/dates/season';
@@ -26,6 +27,7 @@ export function WardrobeSection(): ReactNode {
   const router = useRouter();
   const settings = useAtomValue(settingsAtom);
   const season = useAtomValue(currentSeasonAtom);
+  const pairCount = useAtomValue(excludedItemPairsAtom).length;
   const commitSettings = useSettingsUpdate();
   return (
     <SettingsSection title="Wardrobe">
@@ -45,7 +47,7 @@ export function WardrobeSection(): ReactNode {
         value={settings.hemisphere}
         onChange={(hemisphere) => commitSettings({ hemisphere })}
       />
-      <ExcludedPairsRow />
+      {pairCount > 0 && <ExcludedPairsRow pairCount={pairCount} />}
     </SettingsSection>
   );
 }
@@ -53,18 +55,22 @@ export function WardrobeSection(): ReactNode {
 function BackgroundRemovalRow(): ReactNode {
   const { commitTransition } = useAppActions();
   const { removeBackgroundsAutomatically } = useAtomValue(settingsAtom);
-  const isSupported = useServices().imageSegmenter.isSupported();
+  const { imageSegmenter } = useServices();
+  if (!imageSegmenter.isSupported()) {
+    return (
+      <FactRow
+        icon={Scissors}
+        title="Remove backgrounds automatically"
+        description="Not available on this phone. You can still paste cut-outs."
+      />
+    );
+  }
   return (
     <SwitchRow
       icon={Scissors}
       label="Remove backgrounds automatically"
-      description={
-        isSupported
-          ? 'Done on your phone. Originals are always kept.'
-          : 'Not available on this phone. You can still paste cut-outs.'
-      }
-      value={isSupported && removeBackgroundsAutomatically}
-      isDisabled={!isSupported}
+      description="Done on your phone. Originals are always kept."
+      value={removeBackgroundsAutomatically}
       onChange={(isEnabled) =>
         commitTransition((wardrobe) => setAutomaticRemoval(wardrobe, isEnabled))
       }
@@ -72,17 +78,15 @@ function BackgroundRemovalRow(): ReactNode {
   );
 }
 
-function ExcludedPairsRow(): ReactNode {
+function ExcludedPairsRow({ pairCount }: { pairCount: number }): ReactNode {
   const { commitWithUndo } = useAppActions();
-  const pairCount = useAtomValue(excludedItemPairsAtom).length;
   const pairsText = formatCount(pairCount, 'pair');
   return (
     <ListRow
       icon={Unlink}
       label={'Clear "Not this pair"'}
-      description={pairCount > 0 ? `Ideas keep ${pairsText} apart` : 'No pairs to clear'}
+      description={`Ideas keep ${pairsText} apart`}
       hasChevron={false}
-      isDisabled={pairCount === 0}
       onPress={() =>
         commitWithUndo(clearExcludedPairs, {
           message: `Cleared ${pairsText}`,

@@ -88,5 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   label: { paddingHorizontal: 4 },
-  spinner: { width: ICON_SIZE, height: ICON_SIZE, transform: [{ scale: 0.7 }] },
+  // Scales the 20-point indicator to ICON_SIZE.
+  spinner: { margin: -3, transform: [{ scale: 0.7 }] },
 }));

@@ -50,11 +50,18 @@ export function CutoutControls({ item }: { item: Item }): ReactNode {
   return item.cutoutStatus === 'failed' ? (
     <Banner
       icon={TriangleAlert}
+      tone="error"
       message="Couldn't cut this one out"
       action={{ label: 'Try again', onPress: removeBackground }}
     />
   ) : (
-    <Button icon={Scissors} label="Remove background" isCompact onPress={removeBackground} />
+    <Button
+      icon={Scissors}
+      label="Remove background"
+      variant="secondary"
+      isCompact
+      onPress={removeBackground}
+    />
   );
 }
 

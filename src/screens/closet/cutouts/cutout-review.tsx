@@ -51,10 +51,10 @@ export function CutoutReview({ item, followingCount = 0 }: CutoutReviewProps): R
           <ItemThumbnail item={item} size={picturesHeight * (1 - CUTOUT_HEIGHT_FRACTION)} />
           <View style={styles.question}>
             <AppText role="heading" variant="heading">
-              Does this look right?
+              Check this one
             </AppText>
             <AppText variant="small" color="textSecondary">
-              This one was hard to cut out. Compare it with your photo.
+              It was hard to cut out. Is anything missing?
             </AppText>
             {followingCount > 0 && (
               <AppText
