@@ -1,0 +1,83 @@
+import { pickFiles, pressButtons } from '../../browser/page-actions';
+import { createCutoutBackup, type CutoutStatusesById } from '../cutout-backup';
+import type { Scenario } from '../scenario';
+
+const COAT_ID = 'item-trench-coat';
+const MIXED_STATUSES: CutoutStatusesById = {
+  [COAT_ID]: 'needsReview',
+  'item-breton-sweater': 'pending',
+  'item-straight-jeans': 'pending',
+  'item-midi-dress': 'applied',
+};
+const REVIEW_STATUSES: CutoutStatusesById = {
+  [COAT_ID]: 'needsReview',
+  'item-midi-dress': 'needsReview',
+  'item-wool-blazer': 'none',
+};
+
+/** Keeps the first job on screen. */
+const SUSPEND_MODEL_SCRIPT =
+  'void (previewServices.imageSegmenter.segmentImage = () => new Promise(() => {}))';
+const FAIL_MODEL_SCRIPT =
+  "void (previewServices.imageSegmenter.segmentImage = async () => ({ status: 'sessionFailed', cause: 'timeout' }))";
+
+/** Runs `steps` in a Closet whose items have `statuses`. */
+function createScenario(
+  name: string,
+  statuses: CutoutStatusesById,
+  steps?: Scenario['steps'],
+  modelScript = SUSPEND_MODEL_SCRIPT,
+): Scenario {
+  return {
+    name,
+    path: '/restore',
+    async steps(page) {
+      await page.evaluate(modelScript);
+      const buffer = await createCutoutBackup(statuses);
+      const file = { name: 'backup.zip', mimeType: 'application/zip', buffer };
+      await pickFiles(page.getByRole('button', { name: 'Choose a backup file' }), file);
+      await pressButtons(page, 'Restore this backup', 'Replace wardrobe', 'Open my closet');
+      await steps?.(page);
+    },
+  };
+}
+
+/** Opens the photo screen of an item with `cutoutStatus`, then presses `buttonNames`. */
+function createPhotoScenario(
+  stateName: string,
+  cutoutStatus: CutoutStatusesById[string],
+  ...buttonNames: string[]
+): Scenario {
+  return createScenario(`item-photo-${stateName}`, { [COAT_ID]: cutoutStatus }, async (page) => {
+    await page.getByRole('button', { name: /^Trench coat/ }).click();
+    await pressButtons(page, 'View photo', ...buttonNames);
+  });
+}
+
+export const scenarios: Scenario[] = [
+  createScenario('closet-cutout-progress', MIXED_STATUSES, (page) =>
+    page.getByRole('img', { name: /^Cutting out/ }).waitFor(),
+  ),
+  createScenario('closet-cutout-review', REVIEW_STATUSES),
+  createScenario(
+    'closet-cutout-halted',
+    { ...MIXED_STATUSES, [COAT_ID]: 'pending', 'item-midi-dress': 'pending' },
+    (page) => page.getByRole('button', { name: 'Try again' }).waitFor(),
+    FAIL_MODEL_SCRIPT,
+  ),
+  createScenario('cutout-review-full', REVIEW_STATUSES, (page) => pressButtons(page, 'Review')),
+  { name: 'cutout-review-empty', path: '/items/cutouts' },
+  createPhotoScenario('original', 'none'),
+  createPhotoScenario('pending', 'pending'),
+  createPhotoScenario('cutout', 'applied'),
+  createPhotoScenario('declined', 'declined'),
+  createPhotoScenario('cutout-error', 'failed'),
+  createPhotoScenario('paste-help', 'none', 'Paste cut-out'),
+  { ...createPhotoScenario('unsupported', 'pending'), fault: 'unsupported-device' },
+  {
+    name: 'settings-cutouts-unsupported',
+    path: '/settings',
+    fault: 'unsupported-device',
+    steps: (page) => page.getByText('Currency').scrollIntoViewIfNeeded(),
+  },
+];

@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createGarmentPixels } from '../../../../dev/fakes/fake-image';
+import { buildItem, buildWardrobe } from '../../../../tests/support/builders';
+import { renderApp } from '../../../../tests/support/render-app';
+import { pressButtons, pressControl } from '../../../../tests/support/user-actions';
+
+const PHOTO_URL = '/items/coat/photo';
+const PENDING = { cutoutStatus: 'pending' };
+const CUTOUT_PIXELS = createGarmentPixels('#222F4F', { isTransparent: true });
+
+function renderCoat(fields, options = {}) {
+  const item = buildItem({ id: 'coat', name: 'Coat', photoFileName: 'coat.jpg', ...fields });
+  return renderApp({ wardrobe: buildWardrobe({ items: [item] }), ...options });
+}
+
+async function readCoat(app) {
+  return (await app.readWardrobe()).items[0];
+}
+
+it('shows progress on the card until the cut-out is applied', async () => {
+  const app = await renderCoat(PENDING);
+  await screen.findByRole('img', { name: 'Cutting out Coat' });
+  app.services.imageSegmenter.finishRequest();
+  await app.advanceTime(100);
+  expect(screen.queryByRole('img', { name: 'Cutting out Coat' })).toBeNull();
+});
+
+it('holds a session only in the foreground', async () => {
+  const app = await renderCoat(PENDING);
+  await app.advanceTime(2000);
+  await app.setAppState('background');
+  expect(app.services.imageSegmenter.hasSession()).toBe(false);
+  await app.setAppState('active');
+  await app.advanceTime(2000);
+  expect(app.services.imageSegmenter.hasSession()).toBe(true);
+});
+
+it('applies an uncertain cut-out after a review from the Closet', async () => {
+  const app = await renderCoat({ cutoutFileName: 'coat.png', cutoutStatus: 'needsReview' });
+  await pressButtons('Review', 'Use cut-out');
+  expect(await screen.findByText('All cut-outs checked')).toBeOnTheScreen();
+  expect((await readCoat(app)).cutoutStatus).toBe('applied');
+});
+
+it('switches to the original in one tap', async () => {
+  const fields = { cutoutFileName: 'coat.png', cutoutStatus: 'applied' };
+  const app = await renderCoat(fields, { initialUrl: PHOTO_URL });
+  await pressControl('radio', 'Original');
+  expect((await readCoat(app)).cutoutStatus).toBe('declined');
+});
+
+it('rotates the original and the cut-out together', async () => {
+  const fields = { cutoutFileName: 'coat.png', cutoutStatus: 'declined' };
+  const app = await renderCoat(fields, { initialUrl: PHOTO_URL });
+  const { photoStore } = app.services;
+  for (const fileName of ['coat.jpg', 'coat.png']) photoStore.addPhoto(fileName);
+  await pressButtons('Rotate photo');
+  const { photoFileName, cutoutFileName } = await readCoat(app);
+  expect(await photoStore.readPixels(photoFileName, 64)).toMatchObject({ width: 64, height: 48 });
+  expect(await photoStore.readPixels(cutoutFileName, 64)).toMatchObject({ width: 64, height: 48 });
+});
+
+it.each([
+  [PHOTO_URL, ['Paste cut-out']],
+  ['/items/coat/edit', ['Replace photo', /^Paste cut-out/, 'Save']],
+])('pastes a cut-out beside the original at %s', async (initialUrl, buttonNames) => {
+  const app = await renderCoat({}, { initialUrl });
+  app.services.clipboard.setImage(CUTOUT_PIXELS);
+  await pressButtons(...buttonNames);
+  expect(await readCoat(app)).toMatchObject({ photoFileName: 'coat.jpg', cutoutStatus: 'applied' });
+});
+
+it('refuses to paste an opaque image', async () => {
+  const app = await renderCoat({}, { initialUrl: PHOTO_URL });
+  app.services.clipboard.setImage(createGarmentPixels());
+  await pressButtons('Paste cut-out');
+  expect(await screen.findByText(/still has its background/)).toBeOnTheScreen();
+  expect((await readCoat(app)).photoFileName).toBe('coat.jpg');
+});
+
+it('queues the selected items', async () => {
+  const app = await renderCoat({});
+  await fireEvent(await screen.findByRole('button', { name: /^Coat/ }), 'longPress');
+  await pressButtons('Edit', /^Remove backgrounds/);
+  expect((await readCoat(app)).cutoutStatus).toBe('pending');
+});
+
+it('turns automatic removal off in Settings', async () => {
+  const app = await renderCoat({}, { initialUrl: '/settings' });
+  await pressControl('switch', /^Remove backgrounds automatically/);
+  expect((await app.readWardrobe()).settings.removeBackgroundsAutomatically).toBe(false);
+});
+
+it('shows no progress on an unsupported device, and offers to paste', async () => {
+  const prepareServices = ({ imageSegmenter }) => imageSegmenter.setSupported(false);
+  const app = await renderCoat(PENDING, { prepareServices });
+  await screen.findByText('Coat');
+  expect(screen.queryByRole('img', { name: /out Coat$/ })).toBeNull();
+  await app.navigate(PHOTO_URL);
+  expect(await screen.findByText(/you can paste a cut-out/)).toBeOnTheScreen();
+});
