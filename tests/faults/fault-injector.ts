@@ -49,7 +49,13 @@ export async function installFaultInjector({ database, photoStore, fileTransfer 
     interceptMethods(await createExportFile(...parameters), ['appendBytes', 'deleteFile']);
   interceptMethods(connection, ['runStatement']);
   interceptMethods(fileTransfer, ['createExportFile', 'deleteCachedFiles']);
-  interceptMethods(photoStore, ['importPhoto', 'writeBytes', 'writeBase64', 'deletePhoto']);
+  interceptMethods(photoStore, [
+    'importPhoto',
+    'rotatePhoto',
+    'writeBytes',
+    'writeBase64',
+    'deletePhoto',
+  ]);
 
   return {
     /** Replaces the active fault; null removes it. */

@@ -10,7 +10,11 @@ import { applyBulkEdit, applyItemChanges } from '../../../src/domain/items/bulk-
 import { deleteItems } from '../../../src/domain/items/delete-items';
 import { AVAILABILITY_STATUSES } from '../../../src/domain/items/item-attributes';
 import { restoreItemPhoto, setItemPhoto } from '../../../src/domain/items/item-photo';
-import { addItems, toggleItemFavorite } from '../../../src/domain/items/item-transitions';
+import {
+  addItems,
+  toggleItemFavorite,
+  updateItems,
+} from '../../../src/domain/items/item-transitions';
 import { finishLaundry, revertFinishLaundry } from '../../../src/domain/items/laundry';
 import { restoreItems } from '../../../src/domain/items/restore-items';
 import { saveEditedItem, saveNewItem } from '../../../src/domain/items/save-item';
@@ -41,6 +45,10 @@ function commitWithPhoto(app, input, commit) {
 
 function commitBulkEdit(app, input, edit) {
   return app.commit(applyBulkEdit, [input.pickItemIds(), edit], applyItemChanges);
+}
+
+function createPhotoUndo(previousItem) {
+  return (wardrobe, _value, context) => restoreItemPhoto(wardrobe, previousItem, context);
 }
 
 function deleteAddedItems(wardrobe, items) {
@@ -87,8 +95,22 @@ export const ITEM_ACTIONS = {
     ),
   removePhoto(app, input) {
     const item = pickItem(app, input);
-    return app.commit(setItemPhoto, [item.id, null], (wardrobe, _value, context) =>
-      restoreItemPhoto(wardrobe, item, context),
+    return app.commit(setItemPhoto, [item.id, null], createPhotoUndo(item));
+  },
+  rotatePhoto(app, input) {
+    const item = pickItem(app, input);
+    if (item.photoFileName === null) return { status: 'unavailable' };
+    const rotations = [item.photoFileName, item.cutoutFileName].map(
+      (fileName) => fileName && app.services.photoStore.rotatePhoto(fileName),
+    );
+    return Promise.all(rotations).then(
+      ([photoFileName, cutoutFileName]) =>
+        app.commit(
+          updateItems,
+          [[item.id], () => ({ photoFileName, cutoutFileName })],
+          createPhotoUndo(item),
+        ),
+      (error) => ({ status: 'failed', error }),
     );
   },
   queueCutouts: (app, input) => app.commit(queueCutouts, [input.pickItemIds(20)]),
