@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useStore } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
@@ -30,6 +30,10 @@ export function useReminderSchedule(): void {
 export function useReminderTaps(): void {
   const { reminderScheduler } = useServices();
   const router = useRouter();
-  const handleTap = useEffectEvent(() => router.navigate('/wear/log'));
+  const navigation = useNavigation();
+  const handleTap = useEffectEvent(() => {
+    // The restore screen covers this stack, and must stay in front while it replaces the wardrobe.
+    if (navigation.isFocused()) router.navigate('/wear/log');
+  });
   useEffect(() => reminderScheduler.subscribeToTaps(() => handleTap()), [reminderScheduler]);
 }

@@ -49,7 +49,8 @@ it('clears the excluded pairs with undo', async () => {
     excludedItemPairs: [{ id: 'pair', itemIds: ['shirt', 'skirt'] }],
   });
   await pressButtons(/^Clear "Not this pair"/);
-  expect(await screen.findByText('No pairs to clear')).toBeOnTheScreen();
+  await screen.findByText('Cleared 1 pair');
+  expect(screen.queryByText('Ideas keep 1 pair apart')).toBeNull();
   await pressButtons('Undo');
   expect(await screen.findByText('Ideas keep 1 pair apart')).toBeOnTheScreen();
 });
@@ -58,6 +59,17 @@ it('returns to Settings after a replay of the tutorial', async () => {
   const app = await renderSettings();
   await pressButtons('Replay tutorial', 'Next', 'Next', 'Next', 'Next', 'Done');
   expect(app.getPathname()).toBe('/settings');
+});
+
+it('returns to the Closet from a screen that throws', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  const app = await renderSettings();
+  app.services.operatingSystem.getAppVersion = () => {
+    throw new Error('getAppVersion failed');
+  };
+  await app.navigate('/about');
+  await pressButtons('Back to my closet');
+  expect(await screen.findByText('Your closet is empty')).toBeOnTheScreen();
 });
 
 describe('daily reminder', () => {
@@ -92,6 +104,21 @@ describe('daily reminder', () => {
     const app = await renderApp();
     await act(() => app.services.reminderScheduler.tapReminder());
     expect(app.getPathname()).toBe('/wear/log');
+  });
+
+  it('returns an open wear log to today on a tap', async () => {
+    const app = await renderApp({ initialUrl: '/wear/log' });
+    await pressButtons('Previous day');
+    await screen.findByText('Yesterday');
+    await act(() => app.services.reminderScheduler.tapReminder());
+    expect(await screen.findByText('Today')).toBeOnTheScreen();
+  });
+
+  it('ignores a tap while the restore screen is open', async () => {
+    const app = await renderApp();
+    await app.navigate('/restore');
+    await act(() => app.services.reminderScheduler.tapReminder());
+    expect(app.getPathname()).toBe('/restore');
   });
 
   it('opens the wear log when a tap launches the app', async () => {

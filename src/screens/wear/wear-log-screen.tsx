@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +28,7 @@ const SOURCE_LABELS = { items: 'Items', outfits: 'Saved outfits' };
 /** Logs clothes for the route's `date`, which defaults to today, or plans them for a future day. */
 export function WearLogScreen(): ReactNode {
   const { date: routeDate = '' } = useLocalSearchParams<{ date?: string }>();
+  const router = useRouter();
   const today = useAtomValue(todayAtom);
   const plannedOutfits = useAtomValue(plannedOutfitsAtom);
   const { entriesByDate } = useAtomValue(wearStatisticsAtom);
@@ -35,9 +36,9 @@ export function WearLogScreen(): ReactNode {
   const { addToCalendar, confirmPlan } = useWearActions();
   const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft();
   const [source, setSource] = useState<(typeof SOURCES)[number]>('items');
-  const [selectedDate, setSelectedDate] = useState(isLocalDate(routeDate) ? routeDate : null);
 
-  const date = selectedDate ?? today;
+  // The route holds the selected day, so a reminder tap resets it while this screen is open.
+  const date = isLocalDate(routeDate) ? routeDate : today;
   const isFuture = date > today;
   const verb = isFuture ? 'Plan' : 'Log';
   const logCaption = entriesByDate.has(date) ? 'What else you wore' : 'What you wore';
@@ -64,7 +65,7 @@ export function WearLogScreen(): ReactNode {
       <DayHeader
         caption={isFuture ? "What you'll wear" : logCaption}
         date={date}
-        onDateChange={setSelectedDate}
+        onDateChange={(selectedDate) => router.setParams({ date: selectedDate })}
       />
       <View style={styles.segments}>
         <SegmentedControl
