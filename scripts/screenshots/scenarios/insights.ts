@@ -22,6 +22,7 @@ export const scenarios: Scenario[] = [
   { name: 'insights-categories', path, steps: (page) => scrollToSection(page, 'Category balance') },
   { name: 'insights-wear', path, steps: (page) => scrollToSection(page, 'Most worn') },
   { name: 'insights-growth', path, steps: (page) => scrollToSection(page, 'Closet growth') },
+  { name: 'insights-value', path, steps: (page) => scrollToSection(page, 'Closet value') },
   {
     name: 'insights-score-sheet',
     path,

@@ -36,7 +36,7 @@ it('gives each figure a text equivalent that excludes archived items', async () 
     '32 style score, Variety 12/40, In rotation 20/30, Outfits 0/30',
     'Worn in the last 30 days: 33%, 1 item',
     /^Items added per month.*July 2026: 1.*December 2026: 2, January 2027: 0$/,
-    /^Oxford shirt,.* \$20/,
+    /^Oxford shirt,.* \$20\.00/,
   ];
   for (const label of expectedLabels) expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   expect(screen.getByText('Leaves out 2 items without a price')).toBeOnTheScreen();

@@ -70,7 +70,7 @@ function CostRanking({ title, costs }: { title: string; costs: readonly ItemCost
           leading={<ItemThumbnail item={item} size={MIN_TOUCH_SIZE} />}
           label={item.name}
           description={formatWearCount(wearCount)}
-          value={formatAmount(costPerWear)}
+          value={formatAmount(costPerWear, { hasFixedDecimals: true })}
           hasChevron={false}
           onPress={() => router.navigate(`/items/${item.id}`)}
         />
