@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { useColumnWidth } from '../../components/layout/use-column-width';
-import { createThemedStyles } from '../../components/theme/theme';
+import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
 import { ScaledPicture } from './pictures/picture-parts';
 import type { TutorialCard } from './tutorial-cards';
@@ -21,13 +21,20 @@ interface TutorialPageProps {
 
 export function TutorialPage({ card, isCurrent, height }: TutorialPageProps): ReactNode {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const { width } = useWindowDimensions();
   const contentWidth = useColumnWidth(1);
   const { pictureHeight, titleVariant } = useTutorialLayout(RESERVED_HEIGHT);
   return (
     <View aria-hidden={!isCurrent} style={{ width, height }}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={[styles.pictureFrame, { height: pictureHeight }]}>
+        <View
+          style={[
+            styles.pictureFrame,
+            isDark && styles.darkPictureFrame,
+            { height: pictureHeight },
+          ]}
+        >
           <ScaledPicture maxSize={Math.min(contentWidth, pictureHeight)}>
             <card.Picture />
           </ScaledPicture>
@@ -56,4 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.sheet,
     backgroundColor: colors.accentBackground,
   },
+  // The dark `accentBackground` has almost the luminance of the cards in the picture.
+  darkPictureFrame: { backgroundColor: `${colors.accent}4D` },
 }));
