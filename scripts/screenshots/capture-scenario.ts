@@ -23,7 +23,7 @@ interface CaptureResult {
   failures: string[];
 }
 
-export async function openScenario(page: Page, scenario: Scenario): Promise<void> {
+async function openScenario(page: Page, scenario: Scenario): Promise<void> {
   await openPreview(page, scenario);
   await scenario.steps?.(page);
   await waitUntilIdle(page);

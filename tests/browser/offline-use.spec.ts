@@ -35,6 +35,9 @@ const test = baseTest.extend({
   },
 });
 
+// axe ignores text that a scroll view clips, so a tall viewport checks more of each screen.
+test.use({ viewport: { width: 390, height: 1600 } });
+
 async function checkScreen(page, { url, expectedText }) {
   await expect(page).toHaveURL(url);
   const text = page.getByText(expectedText, { exact: true }).filter({ visible: true });
