@@ -38,6 +38,14 @@ it('returns the item that the pending photo was taken for', async () => {
   expect(await recoverCameraDraft(store)).toEqual({ itemId: 'shirt' });
 });
 
+it('discards the cut-out of the photo that the pending photo replaces', async () => {
+  const cutoutFields = { cutoutFileName: 'unsaved.png', cutoutStatus: 'applied' };
+  await interruptPick({ itemId: null, formValues: { ...formValues, ...cutoutFields } });
+  services.photoPicker.setPendingPhotos([createGarmentPixels('#222F4F')]);
+  await recoverCameraDraft(store);
+  expect(store.get(recoveredFormValuesAtom).cutoutFileName).toBeNull();
+});
+
 it('keeps the photo of a draft through the cleanup at launch', async () => {
   services.photoStore.addPhoto('unsaved.jpg');
   await interruptPick({ itemId: null, formValues });

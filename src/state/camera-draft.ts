@@ -1,12 +1,15 @@
 import { atom } from 'jotai';
 import * as v from 'valibot';
 
+import { BLANK_ITEM_FIELDS } from '../domain/items/item';
 import { itemFormValuesSchema, type ItemFormValues } from '../domain/items/item-form';
+import { replacePhoto } from '../domain/items/item-photo';
 import { idSchema } from '../domain/wardrobe/field-schemas';
 import { getServices, type AppStore } from './app-store';
 import { pauseCutoutQueue } from './cutouts/cutout-atoms';
 import { readDeviceState, writeDeviceState } from './device-state';
 import { showToast, type ToastContent } from './toasts';
+import { itemsByIdAtom } from './wardrobe-atoms';
 
 const cameraDraftSchema = v.object({
   /** The item that receives the photo; null for a new item. */
@@ -71,9 +74,12 @@ export async function recoverCameraDraft(
   if (draft) await writeDeviceState(store, CAMERA_DRAFT_FIELD, null).catch(() => undefined);
   if (!draft?.formValues && photoFileName === null) return null;
 
+  const itemId = draft?.itemId ?? null;
+  const savedItem = itemId === null ? undefined : store.get(itemsByIdAtom).get(itemId);
+  const previousFields = draft?.formValues ?? savedItem ?? BLANK_ITEM_FIELDS;
   store.set(recoveredFormValuesAtom, {
     ...draft?.formValues,
-    ...(photoFileName === null ? {} : { photoFileName }),
+    ...(photoFileName === null ? {} : replacePhoto(previousFields, photoFileName)),
   });
-  return { itemId: draft?.itemId ?? null };
+  return { itemId };
 }

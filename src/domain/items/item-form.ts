@@ -12,6 +12,8 @@ const choiceFieldsSchema = v.pick(itemSchema, [
   'seasons',
   'favorite',
   'photoFileName',
+  'cutoutFileName',
+  'cutoutStatus',
   'pattern',
   'purchasedOn',
   'availabilityStatus',

@@ -6,24 +6,24 @@ import { isTransparentFile, type ItemPhotoFields } from './displayed-photo';
 import type { Item } from './item';
 import { updateItems } from './item-transitions';
 
-function getPhotoFields(item: Item, fileName: string | null, settings: Settings): ItemPhotoFields {
-  const isCutout = fileName !== null && isTransparentFile(fileName);
-  if (isCutout && hasOriginalPhoto(item)) {
-    return { photoFileName: item.photoFileName, cutoutFileName: fileName, cutoutStatus: 'applied' };
-  }
-  const isQueued = fileName !== null && !isCutout && settings.removeBackgroundsAutomatically;
-  return {
-    photoFileName: fileName,
-    cutoutFileName: null,
-    cutoutStatus: isQueued ? 'pending' : 'none',
-  };
+/**
+ * A photo with a background, or null, discards the previous photo and cut-out. A transparent image
+ * becomes the cut-out of an existing original, and else the only picture.
+ */
+export function replacePhoto(fields: ItemPhotoFields, fileName: string | null): ItemPhotoFields {
+  return fileName !== null && isTransparentFile(fileName) && hasOriginalPhoto(fields)
+    ? { photoFileName: fields.photoFileName, cutoutFileName: fileName, cutoutStatus: 'applied' }
+    : { photoFileName: fileName, cutoutFileName: null, cutoutStatus: 'none' };
 }
 
-/**
- * Every new or removed photo goes through here. A photo with a background discards the previous
- * cut-out and is queued for its own. A transparent image becomes the cut-out of an item that has
- * an original, and else the item's only picture.
- */
+/** Marks an original without a cut-out as pending, when `settings` enable automatic removal. */
+export function queueAutomaticCutout(fields: ItemPhotoFields, settings: Settings): ItemPhotoFields {
+  const { photoFileName, cutoutFileName, cutoutStatus } = fields;
+  const isQueued =
+    settings.removeBackgroundsAutomatically && hasOriginalPhoto(fields) && cutoutFileName === null;
+  return { photoFileName, cutoutFileName, cutoutStatus: isQueued ? 'pending' : cutoutStatus };
+}
+
 export function setItemPhoto(
   wardrobe: Wardrobe,
   itemId: string,
@@ -33,7 +33,7 @@ export function setItemPhoto(
   return updateItems(
     wardrobe,
     [itemId],
-    (item) => getPhotoFields(item, photoFileName, wardrobe.settings),
+    (item) => queueAutomaticCutout(replacePhoto(item, photoFileName), wardrobe.settings),
     context,
   );
 }

@@ -6,20 +6,23 @@ import {
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { BLANK_ITEM_FIELDS, type Item } from './item';
 import type { EditableItemFields } from './item-form';
-import { setItemPhoto } from './item-photo';
+import { queueAutomaticCutout } from './item-photo';
 import { addItems, ITEM_NOT_FOUND, updateItems } from './item-transitions';
 
 /** Adds one item, with its photo if it has one, and returns its id. */
 export function saveNewItem(
   wardrobe: Wardrobe,
-  { photoFileName, ...fields }: EditableItemFields,
+  fields: EditableItemFields,
   context: TransitionContext,
 ): TransitionResult<string> {
-  const addition = addItems(wardrobe, [{ ...BLANK_ITEM_FIELDS, ...fields }], context);
+  const photoFields = queueAutomaticCutout(fields, wardrobe.settings);
+  const addition = addItems(
+    wardrobe,
+    [{ ...BLANK_ITEM_FIELDS, ...fields, ...photoFields }],
+    context,
+  );
   const [item] = addition.value;
-  if (!item) return ITEM_NOT_FOUND;
-  const result = setItemPhoto(addition.wardrobe, item.id, photoFileName, context);
-  return result.status === 'accepted' ? acceptTransition(result.wardrobe, item.id) : result;
+  return item ? acceptTransition(addition.wardrobe, item.id) : ITEM_NOT_FOUND;
 }
 
 function selectChangedFields(
@@ -44,8 +47,9 @@ export function saveEditedItem(
   fields: EditableItemFields,
   context: TransitionContext,
 ): TransitionResult {
-  const { photoFileName, ...changes } = selectChangedFields(originalItem, fields);
-  const result = updateItems(wardrobe, [originalItem.id], () => changes, context);
-  if (result.status === 'rejected' || photoFileName === undefined) return result;
-  return setItemPhoto(result.wardrobe, originalItem.id, photoFileName, context);
+  const changes = selectChangedFields(originalItem, fields);
+  // The photo fields are saved together, so a cut-out never belongs to a different photo.
+  const hasPhotoChange = 'photoFileName' in changes || 'cutoutFileName' in changes;
+  const photoFields = hasPhotoChange ? queueAutomaticCutout(fields, wardrobe.settings) : {};
+  return updateItems(wardrobe, [originalItem.id], () => ({ ...changes, ...photoFields }), context);
 }

@@ -16,7 +16,7 @@ interface ItemPhotoActions {
 /** Each action is committed at once and can be undone. */
 export function useItemPhotoActions(
   item: Item,
-  { rotatePhoto }: PhotoPickerControls,
+  photoPicker: PhotoPickerControls,
 ): ItemPhotoActions {
   const { commitWithUndo } = useAppActions();
   const savePhoto = useSaveItemPhoto();
@@ -36,18 +36,10 @@ export function useItemPhotoActions(
   }
 
   async function rotatePhotos(): Promise<void> {
-    const photoFileName = item.photoFileName && (await rotatePhoto(item.photoFileName));
-    if (photoFileName === null) return;
-    if (item.cutoutFileName === null) {
-      await commitChange('Photo rotated', (wardrobe, context) =>
-        setItemPhoto(wardrobe, item.id, photoFileName, context),
-      );
-      return;
-    }
-    const cutoutFileName = await rotatePhoto(item.cutoutFileName);
-    if (cutoutFileName === null) return;
+    const rotatedFields = await photoPicker.rotatePhotos(item);
+    if (rotatedFields === null) return;
     await commitChange('Photo rotated', (wardrobe, context) =>
-      updateItems(wardrobe, [item.id], () => ({ photoFileName, cutoutFileName }), context),
+      updateItems(wardrobe, [item.id], () => rotatedFields, context),
     );
   }
 

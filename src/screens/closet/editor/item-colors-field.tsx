@@ -8,11 +8,13 @@ import { ColorChip } from '../../../components/controls/color-chip';
 import { ColorField } from '../../../components/forms/color-field';
 import { FormField } from '../../../components/forms/form-field';
 import type { ColorKey } from '../../../domain/colors/palette';
+import { getDisplayedFileName } from '../../../domain/items/displayed-photo';
 import { itemSchema, type Item } from '../../../domain/items/item';
 import { changeColors } from '../../../domain/items/item-form-changes';
 import { detectPhotoColors } from '../../../state/detect-photo-colors';
 import { useAppActions } from '../../../state/use-app-actions';
 import type { ItemEditor } from './use-item-editor';
+import { usePhotoFields } from './use-photo-fields';
 
 /** Detects the colors of `fileName`, and calls `onDetect` once with the best one. */
 function useDetectedColors(
@@ -47,13 +49,11 @@ interface ItemColorsFieldProps {
 
 export function ItemColorsField({ editor, savedItem }: ItemColorsFieldProps): ReactNode {
   const { showToast } = useAppActions();
-  const [colors, photoFileName] = useWatch({
-    control: editor.control,
-    name: ['colors', 'photoFileName'],
-  });
+  const colors = useWatch({ control: editor.control, name: 'colors' });
+  const fileName = getDisplayedFileName(usePhotoFields(editor.control));
   // True while `colors` holds a detected color that the user has not touched.
   const isPreselected = useRef(false);
-  const newFileName = photoFileName === savedItem?.photoFileName ? null : photoFileName;
+  const newFileName = savedItem && fileName === getDisplayedFileName(savedItem) ? null : fileName;
 
   const detectedColors = useDetectedColors(newFileName, (colorKey) => {
     if (colors.length > 0 && !isPreselected.current) return;

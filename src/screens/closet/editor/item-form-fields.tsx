@@ -33,7 +33,7 @@ export function ItemFormFields({ editor, savedItem }: ItemFormFieldsProps): Reac
   const { control } = editor;
   return (
     <>
-      <PhotoField editor={editor} savedItem={savedItem} />
+      <PhotoField editor={editor} />
       <ControlledTextField
         control={control}
         name="name"

@@ -2,44 +2,45 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getDisplayedFileName } from '../../../domain/items/displayed-photo';
-import { BLANK_ITEM_FIELDS, type ItemFields } from '../../../domain/items/item';
+import { BLANK_ITEM_FIELDS } from '../../../domain/items/item';
+import { replacePhoto } from '../../../domain/items/item-photo';
 import { ItemPreview } from '../item-preview';
 import { PhotoActions } from '../photo-actions';
 import type { ItemEditor } from './use-item-editor';
+import { usePhotoFields } from './use-photo-fields';
 
 const PREVIEW_HEIGHT = 200;
 
-interface PhotoFieldProps {
-  editor: ItemEditor;
-  /** Its cut-out is previewed for as long as its photo is kept. */
-  savedItem?: ItemFields;
-}
-
 /** The live preview of the item, with the photo buttons below it. */
-export function PhotoField({ editor, savedItem }: PhotoFieldProps): ReactNode {
-  const [photoFileName, templateId, category, colors, pattern] = useWatch({
+export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
+  const photoFields = usePhotoFields(editor.control);
+  const [templateId, category, colors, pattern] = useWatch({
     control: editor.control,
-    name: ['photoFileName', 'templateId', 'category', 'colors', 'pattern'],
+    name: ['templateId', 'category', 'colors', 'pattern'],
   });
-  const baseFields = savedItem?.photoFileName === photoFileName ? savedItem : BLANK_ITEM_FIELDS;
-  const previewItem = { ...baseFields, photoFileName, templateId, category, colors, pattern };
+  const previewItem = {
+    ...BLANK_ITEM_FIELDS,
+    ...photoFields,
+    templateId,
+    category,
+    colors,
+    pattern,
+  };
 
-  function handlePhotoChange(newFileName: string | null): void {
-    editor.updateValues((values) => ({ ...values, photoFileName: newFileName }));
+  function handlePhotoChange(fileName: string | null): void {
+    editor.updateValues((values) => ({ ...values, ...replacePhoto(values, fileName) }));
   }
 
   async function handleRotate(): Promise<void> {
-    const fileName = getDisplayedFileName(previewItem);
-    const rotatedFileName = fileName && (await editor.photoPicker.rotatePhoto(fileName));
-    if (rotatedFileName !== null) handlePhotoChange(rotatedFileName);
+    const rotatedFields = await editor.photoPicker.rotatePhotos(photoFields);
+    if (rotatedFields) editor.updateValues((values) => ({ ...values, ...rotatedFields }));
   }
 
   return (
     <View style={styles.field}>
       <ItemPreview item={previewItem} height={PREVIEW_HEIGHT} />
       <PhotoActions
-        photoFileName={photoFileName}
+        photoFileName={photoFields.photoFileName}
         photoPicker={editor.photoPicker}
         onChange={handlePhotoChange}
         onRotate={handleRotate}

@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
-import { isTransparentFile } from '../../../domain/items/displayed-photo';
+import { isTransparentFile, type ItemPhotoFields } from '../../../domain/items/displayed-photo';
 import { useServices } from '../../../services/services';
 import {
   PHOTO_FAILURE_TOAST,
@@ -31,8 +31,8 @@ export interface PhotoPickerControls {
   pickPhoto: (source: PhotoSource) => Promise<string | null>;
   /** Stores the clipboard's image if it is transparent, and returns its `fileName`. */
   pasteCutout: () => Promise<string | null>;
-  /** Returns the `fileName` of a copy rotated 90° clockwise. */
-  rotatePhoto: (fileName: string) => Promise<string | null>;
+  /** Stores copies of the photo and its cut-out, rotated 90° clockwise. */
+  rotatePhotos: (fields: ItemPhotoFields) => Promise<ItemPhotoFields | null>;
   isWritingPhoto: boolean;
   /** Render it anywhere in the screen. */
   permissionSheet: ReactNode;
@@ -57,15 +57,24 @@ export function usePhotoPicker(getDraft?: () => CameraDraft): PhotoPickerControl
     return result?.status === 'picked' ? result.sourceUris : [];
   }
 
-  async function trackWrite(
-    write: Promise<string>,
+  async function trackWrite<Result>(
+    write: Promise<Result>,
     failureToast: ToastContent,
-  ): Promise<string | null> {
+  ): Promise<Result | null> {
     setIsWritingPhoto(true);
-    const fileName = await write.catch(() => null);
+    const result = await write.catch(() => null);
     setIsWritingPhoto(false);
-    if (fileName === null) showToast(store, failureToast);
-    return fileName;
+    if (result === null) showToast(store, failureToast);
+    return result;
+  }
+
+  async function writeRotatedPhotos(fields: ItemPhotoFields): Promise<ItemPhotoFields> {
+    const { photoFileName, cutoutFileName, cutoutStatus } = fields;
+    return {
+      photoFileName: photoFileName && (await photoStore.rotatePhoto(photoFileName)),
+      cutoutFileName: cutoutFileName && (await photoStore.rotatePhoto(cutoutFileName)),
+      cutoutStatus,
+    };
   }
 
   async function pickPhoto(source: PhotoSource): Promise<string | null> {
@@ -90,7 +99,7 @@ export function usePhotoPicker(getDraft?: () => CameraDraft): PhotoPickerControl
     pickSourceUris,
     pickPhoto,
     pasteCutout,
-    rotatePhoto: (fileName) => trackWrite(photoStore.rotatePhoto(fileName), ROTATION_FAILURE_TOAST),
+    rotatePhotos: (fields) => trackWrite(writeRotatedPhotos(fields), ROTATION_FAILURE_TOAST),
     isWritingPhoto,
     permissionSheet: isDenied && <CameraDeniedSheet onClose={() => setIsDenied(false)} />,
     pasteHelpSheet: pasteFailure && (
