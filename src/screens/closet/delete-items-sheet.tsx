@@ -15,12 +15,17 @@ import { wardrobeAtom } from '../../state/wardrobe-atoms';
 import type { ItemsSheetProps } from './items-sheet-props';
 import { useBulkEdit } from './use-bulk-edit';
 
-/** Calls `onFinish` after the items are deleted or archived. */
+interface DeleteItemsSheetProps extends ItemsSheetProps {
+  /** Called after the items are archived instead. The default is `onFinish`. */
+  onArchive?: () => void;
+}
+
 export function DeleteItemsSheet({
   items: initialItems,
   onFinish,
+  onArchive = onFinish,
   onClose,
-}: ItemsSheetProps): ReactNode {
+}: DeleteItemsSheetProps): ReactNode {
   const store = useStore();
   const { commitWithUndo } = useAppActions();
   // Read once, so the content does not change between the deletion and the closing of the sheet.
@@ -44,7 +49,7 @@ export function DeleteItemsSheet({
   }
 
   async function handleArchivePress(): Promise<void> {
-    if (await commitEdit({ fieldName: 'availabilityStatus', value: 'archived' })) onFinish();
+    if (await commitEdit({ fieldName: 'availabilityStatus', value: 'archived' })) onArchive();
   }
 
   const canArchive = !items.every(isArchived);

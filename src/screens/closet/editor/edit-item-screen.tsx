@@ -39,8 +39,14 @@ function EditItemForm({ originalItem }: { originalItem: Item }): ReactNode {
     );
   }
 
-  function handleRemove(): void {
+  function handleDelete(): void {
     editor.disableGuard();
+    router.dismiss(ITEM_SCREEN_COUNT);
+  }
+
+  /** The item still exists, so the guard asks before unsaved changes are discarded. */
+  function handleArchive(): void {
+    setIsDeleteSheetOpen(false);
     router.dismiss(ITEM_SCREEN_COUNT);
   }
 
@@ -63,7 +69,8 @@ function EditItemForm({ originalItem }: { originalItem: Item }): ReactNode {
       {isDeleteSheetOpen && (
         <DeleteItemsSheet
           items={[originalItem]}
-          onFinish={handleRemove}
+          onFinish={handleDelete}
+          onArchive={handleArchive}
           onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}

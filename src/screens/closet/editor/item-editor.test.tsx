@@ -35,6 +35,13 @@ it('returns to the Closet after a deletion', async () => {
   expect(await screen.findByRole('heading', { name: 'Your closet is empty' })).toBeOnTheScreen();
 });
 
+it('asks before "Archive instead" discards typed text', async () => {
+  await openSavedItem();
+  await enterText('Notes', 'Gave it to a friend');
+  await pressButtons('Delete item', 'Archive instead');
+  expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+});
+
 it('opens the template picker after "Save and add another"', async () => {
   const app = await openNewItem();
   await pressControl('checkbox', 'Navy');
