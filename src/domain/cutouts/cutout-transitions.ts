@@ -57,6 +57,13 @@ export function queueCutouts(
   return acceptTransition(result.wardrobe, targetItems.size);
 }
 
+/** Returns every failed item to the queue, including those whose failures halted it. */
+export function retryFailedCutouts(wardrobe: Wardrobe): TransitionResult {
+  return mapItems(wardrobe, (item) =>
+    item.cutoutStatus === 'failed' ? { ...item, cutoutStatus: 'pending' } : item,
+  );
+}
+
 /** Removes `itemId` from the queue; without `itemId`, every item. */
 export function cancelCutouts(wardrobe: Wardrobe, itemId?: string): TransitionResult {
   return mapItems(wardrobe, (item) =>

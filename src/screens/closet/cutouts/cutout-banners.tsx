@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/layout/banner';
 import { GRID_GAP } from '../../../components/theme/tokens';
-import { cancelCutouts } from '../../../domain/cutouts/cutout-transitions';
+import { cancelCutouts, retryFailedCutouts } from '../../../domain/cutouts/cutout-transitions';
 import { formatCount } from '../../../domain/text/format-count';
 import { useServices } from '../../../services/services';
 import {
@@ -20,11 +20,19 @@ import { useAppActions } from '../../../state/use-app-actions';
 
 export function HaltedQueueBanner(): ReactNode {
   const setIsHalted = useSetAtom(isCutoutQueueHaltedAtom);
+  const { commitTransition } = useAppActions();
+
+  async function handleRetryPress(): Promise<void> {
+    await commitTransition(retryFailedCutouts);
+    setIsHalted(false);
+  }
+
   return (
     <Banner
       icon={TriangleAlert}
+      tone="error"
       message="Cut-outs are paused. Your phone may be low on space or memory."
-      action={{ label: 'Try again', onPress: () => setIsHalted(false) }}
+      action={{ label: 'Try again', onPress: handleRetryPress }}
     />
   );
 }
@@ -44,6 +52,7 @@ export function ClosetCutoutBanner(): ReactNode {
       return (
         <Banner
           icon={TriangleAlert}
+          tone="error"
           message="The app closed twice while removing a background, so automatic removal is off. You can turn it on again in Settings."
           onDismiss={() => setHasCrashNotice(false)}
         />

@@ -36,6 +36,19 @@ it('holds a session only in the foreground', async () => {
   expect(app.services.imageSegmenter.hasSession()).toBe(true);
 });
 
+it('repeats the failed jobs of a halted queue after "Try again"', async () => {
+  const items = ['a', 'b', 'c', 'd'].map((id) =>
+    buildItem({ id, photoFileName: `${id}.jpg`, ...PENDING }),
+  );
+  const app = await renderApp({ wardrobe: buildWardrobe({ items }) });
+  for (let failureCount = 0; failureCount < 3; failureCount += 1) {
+    await app.advanceTime(2000);
+    app.services.imageSegmenter.finishRequest({ status: 'sessionFailed', cause: 'timeout' });
+  }
+  await pressButtons('Try again');
+  expect(await screen.findByText('Removing 4 backgrounds')).toBeOnTheScreen();
+});
+
 it('applies an uncertain cut-out after a review from the Closet', async () => {
   const app = await renderCoat({ cutoutFileName: 'coat.png', cutoutStatus: 'needsReview' });
   await pressButtons('Review', 'Use cut-out');
@@ -50,15 +63,28 @@ it('switches to the original in one tap', async () => {
   expect((await readCoat(app)).cutoutStatus).toBe('declined');
 });
 
-it('rotates the original and the cut-out together', async () => {
+it.each([
+  [PHOTO_URL, ['Rotate photo']],
+  ['/items/coat/edit', ['Rotate photo', 'Save']],
+])('rotates the original and the cut-out together at %s', async (initialUrl, buttonNames) => {
   const fields = { cutoutFileName: 'coat.png', cutoutStatus: 'declined' };
-  const app = await renderCoat(fields, { initialUrl: PHOTO_URL });
+  const app = await renderCoat(fields, { initialUrl });
   const { photoStore } = app.services;
   for (const fileName of ['coat.jpg', 'coat.png']) photoStore.addPhoto(fileName);
-  await pressButtons('Rotate photo');
+  await pressButtons(...buttonNames);
   const { photoFileName, cutoutFileName } = await readCoat(app);
   expect(await photoStore.readPixels(photoFileName, 64)).toMatchObject({ width: 64, height: 48 });
   expect(await photoStore.readPixels(cutoutFileName, 64)).toMatchObject({ width: 64, height: 48 });
+});
+
+it('keeps the unsaved photo of a new item as the original of a pasted cut-out', async () => {
+  const app = await renderApp({ initialUrl: '/items/new?templateId=shirt' });
+  app.services.photoPicker.queuePhotos([createGarmentPixels()]);
+  app.services.clipboard.setImage(CUTOUT_PIXELS);
+  await pressButtons('Add photo', 'Choose from library', 'Replace photo', /^Paste cut-out/, 'Save');
+  expect((await app.readWardrobe()).items).toMatchObject([
+    { photoFileName: expect.stringMatching(/\.jpg$/), cutoutStatus: 'applied' },
+  ]);
 });
 
 it.each([
