@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { useRouter, type ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useServices } from '../../services/services';
 
-/** The error boundary's fallback. It uses no provider of the root layout, which may have failed. */
+/** The fallback of a layout. It uses no provider of the root layout, which may have failed. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { operatingSystem } = useServices();
   useEffect(() => operatingSystem.hideSplashScreen(), [operatingSystem]);
@@ -26,6 +26,20 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       </ScrollView>
     </Screen>
   );
+}
+
+/** The fallback of one screen. The navigators stay mounted, so the other tabs remain usable. */
+export function ScreenErrorFallback({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const router = useRouter();
+
+  function openCloset(): Promise<void> {
+    if (router.canDismiss()) router.dismissTo('/');
+    else router.navigate('/');
+    // A tab stays mounted, and would otherwise keep this fallback.
+    return retry();
+  }
+
+  return <ErrorScreen error={error} retry={openCloset} />;
 }
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SCREEN_MARGIN } });

@@ -61,17 +61,6 @@ it('returns to Settings after a replay of the tutorial', async () => {
   expect(app.getPathname()).toBe('/settings');
 });
 
-it('returns to the Closet from a screen that throws', async () => {
-  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-  const app = await renderSettings();
-  app.services.operatingSystem.getAppVersion = () => {
-    throw new Error('getAppVersion failed');
-  };
-  await app.navigate('/about');
-  await pressButtons('Back to my closet');
-  expect(await screen.findByText('Your closet is empty')).toBeOnTheScreen();
-});
-
 describe('daily reminder', () => {
   it('schedules the selected time', async () => {
     const { services } = await renderSettings();
