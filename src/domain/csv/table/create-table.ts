@@ -1,5 +1,5 @@
 import { hasItemExportHeaders } from '../export/item-export';
-import { cleanCellText, isPlaceholder } from './cell-text';
+import { cleanCellText, isPlaceholder, truncateText } from './cell-text';
 import { expandDittoMarks } from './ditto-marks';
 import { applyMergedCategories } from './merged-cells';
 import type { Delimiter } from './parse-rows';
@@ -10,6 +10,8 @@ import { splitHeader } from './split-header';
 import type { Column, SourceRow, Table } from './table';
 
 const MAX_SAMPLE_VALUE_COUNT = 60;
+/** A header can be copied into the notes of every row, so its length multiplies by the row count. */
+const MAX_HEADER_LENGTH = 200;
 
 function listColumns(
   headers: readonly string[],
@@ -26,7 +28,7 @@ function listColumns(
   return valuesByIndex.flatMap((values, index) => {
     const stride = Math.ceil(values.length / MAX_SAMPLE_VALUE_COUNT);
     const sampleValues = values.filter((_value, valueIndex) => valueIndex % stride === 0);
-    return { index, header: headers[index] ?? '', sampleValues };
+    return { index, header: truncateText(headers[index] ?? '', MAX_HEADER_LENGTH), sampleValues };
   });
 }
 

@@ -174,6 +174,11 @@ describe('refusals', () => {
     expect(importSheet(text).listValues('notes')).toEqual([`x${'\u0301'.repeat(30)}`]);
   });
 
+  it('cuts a long column name, so that the notes keep room for the value', () => {
+    const text = `Name,Color,${'X'.repeat(48_000)}\nShirt,Red,Gift`;
+    expect(importSheet(text).listValues('notes')).toEqual([`X${'x'.repeat(199)}: Gift`]);
+  });
+
   it('accepts exactly 10,000 rows', () => {
     expect(
       readTable(Buffer.from(`Name,Size\n${'Shirt,M\n'.repeat(10_000)}`)).table.rows,
