@@ -179,6 +179,11 @@ describe('refusals', () => {
     expect(importSheet(text).listValues('notes')).toEqual([`X${'x'.repeat(199)}: Gift`]);
   });
 
+  it('copies at most 1,000 characters for a ditto mark', () => {
+    const { table } = importSheet(`Name,Brand\nShirt,${'x'.repeat(48_000)}\nJeans,ditto`);
+    expect(table.rows.map(({ cells }) => cells[1].length)).toEqual([48_000, 1000]);
+  });
+
   it('accepts exactly 10,000 rows', () => {
     expect(
       readTable(Buffer.from(`Name,Size\n${'Shirt,M\n'.repeat(10_000)}`)).table.rows,
