@@ -59,12 +59,12 @@ export function getBackupPromptMessage(
 
   const newItemCount = countItemsCreatedAfter(items, lastBackupAt);
   if (newItemCount >= PROMPT_ITEM_COUNT) {
-    return `${formatCount(newItemCount, 'item')} are only on this phone`;
+    return `${formatCount(newItemCount, 'item')} need a backup to reach a new phone`;
   }
   const oldestChangeAt = findOldestChangeAt(items, status);
   const dayCount = oldestChangeAt === null ? 0 : countDaysSince(oldestChangeAt);
   if (dayCount < PROMPT_DAY_COUNT) return null;
-  return `${formatDuration(dayCount)} of changes are only on this phone`;
+  return `${formatDuration(dayCount)} of changes need a backup to reach a new phone`;
 }
 
 export function formatLastBackup({ lastBackupAt }: BackupStatus): string {

@@ -82,10 +82,12 @@ describe('backup', () => {
   it("keeps the Closet's prompt dismissed after a restart", async () => {
     const items = Array.from({ length: 25 }, () => buildItem());
     const app = await renderApp({ wardrobe: buildWardrobe({ items }) });
-    expect(await screen.findByText('25 items are only on this phone')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('25 items need a backup to reach a new phone'),
+    ).toBeOnTheScreen();
     await pressButtons('Dismiss');
     await app.restart();
-    expect(screen.queryByText('25 items are only on this phone')).toBeNull();
+    expect(screen.queryByText('25 items need a backup to reach a new phone')).toBeNull();
   });
 });
 
