@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
