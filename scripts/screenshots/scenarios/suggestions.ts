@@ -32,7 +32,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'ideas-worn',
     path: '/outfits',
-    async steps(page) {
+    steps: async (page: Page): Promise<void> => {
       await openSuggestions(page);
       await pressButtons(page, 'Shuffle', 'Save outfit', 'Wear today');
     },
@@ -43,7 +43,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'ideas-exclude-pair',
     path: PINNED_PATH,
-    async steps(page) {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Trench coat, pinned');
       await page.getByRole('button', { name: 'Not this pair' }).click();
     },
@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'mixer-full',
     path: '/outfits/mixer',
-    async steps(page) {
+    steps: async (page: Page): Promise<void> => {
       await page.getByRole('checkbox', { name: 'Pin shoes' }).click();
       await pressButtons(page, 'Shuffle');
     },

@@ -32,6 +32,7 @@ export function suitsClimate(profile: ItemProfile, climate: Climate): boolean {
       return warmthLevel <= (slot === 'bottom' || slot === 'shoes' ? 3 : 2);
     case 'mild':
       if (slot === 'accessory') return warmthLevel === 2 || warmthLevel === 3;
+      if (profile.item.templateId === 'sports-bra') return false;
       if (tags.shorts) return tags.athletic === true;
       return warmthLevel <= 4 && (slot !== 'shoes' || warmthLevel >= 2);
     case 'cold':
@@ -44,7 +45,7 @@ export function scoreForClimate(
   climate: Climate,
 ): number {
   const { level, weight } = WARMTH_TARGETS[climate];
-  // In the cold, a light one-piece cannot be offset by a warm bottom.
-  const coverage = slot === 'onePiece' && climate === 'cold' ? 1.6 : 1;
+  // In the cold, the garment on the torso matters most.
+  const coverage = climate === 'cold' && (slot === 'top' || slot === 'onePiece') ? 1.6 : 1;
   return -weight * coverage * Math.abs(warmthLevel + (tags.longSleeves ? 1 : 0) - level);
 }

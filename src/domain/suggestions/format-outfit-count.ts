@@ -2,7 +2,7 @@ import { formatCount, formatNumber } from '../text/format-count';
 import { MAX_COMBINATION_COUNT } from './outfit-combinations';
 import { countRequiredOutfits, countTripDays, type TripFields } from './packing-outfits';
 
-export function formatOutfitCount(outfitCount: number): string {
+function formatOutfitCount(outfitCount: number): string {
   return outfitCount < MAX_COMBINATION_COUNT
     ? formatCount(outfitCount, 'outfit')
     : `${formatNumber(MAX_COMBINATION_COUNT)}+ outfits`;

@@ -37,7 +37,7 @@ function getSlot(item: Item): BodySlot {
   return getItemProfile(item).slot;
 }
 
-export function getMixerSlot(item: Item): MixerSlot {
+function getMixerSlot(item: Item): MixerSlot {
   const slot = getSlot(item);
   return slot === 'onePiece' ? 'top' : slot;
 }

@@ -1,7 +1,13 @@
 import type { Climate } from '../packing/packing-list';
 import { coversTorso, isLayer, type ItemProfile } from './item-profile';
 import type { PairRule } from './pair-rules';
-import { rankForOutfit, scoreWithOutfit, type Pools, type RankedItem } from './rank-items';
+import {
+  MISMATCH_WEIGHTS,
+  rankForOutfit,
+  scoreWithOutfit,
+  type Pools,
+  type RankedItem,
+} from './rank-items';
 import { canJoinOutfit } from './search-outfits';
 
 const MAX_CANDIDATE_COUNT = 30;
@@ -39,12 +45,17 @@ export function addOptionalItems(
   const needsWarmth = climate === 'cold' || torsoWarmthLevel === 1;
   const isEssential = (profile: ItemProfile): boolean =>
     profile.tags.headCovering === true || (needsWarmth && isLayer(profile));
+  // In the cold, a warm layer matters more than the occasion.
+  const isSuitable = (profile: ItemProfile, mismatch: number): boolean =>
+    mismatch === 0 ||
+    (climate === 'cold' && isLayer(profile) && mismatch === MISMATCH_WEIGHTS.occasion);
 
   function addBestItem(...candidatePools: RankedItem[][]): void {
     const candidates = candidatePools
       .flatMap((pool) => pool.slice(0, MAX_CANDIDATE_COUNT))
       .filter(
-        ({ profile, mismatch }) => mismatch === 0 && canJoinOutfit(profile, outfit, isMatchingPair),
+        ({ profile, mismatch }) =>
+          isSuitable(profile, mismatch) && canJoinOutfit(profile, outfit, isMatchingPair),
       );
     const bestItem = rankForOutfit(candidates, outfit).find(
       ({ profile }) => isEssential(profile) || scoreWithOutfit(profile, outfit) >= MIN_OUTFIT_SCORE,

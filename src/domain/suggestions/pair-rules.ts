@@ -21,13 +21,8 @@ export interface PairRules {
 }
 
 const MAX_FORMALITY_GAP = 2;
-/** The few colors that can be worn from head to toe. */
-const TONAL_SCORES: Partial<Record<ColorKey, number>> = {
-  black: -0.3,
-  navy: -2,
-  white: -2,
-  cream: -2,
-};
+/** The only colors that can be worn from head to toe. */
+const TONAL_COLORS: readonly ColorKey[] = ['black', 'charcoal', 'navy', 'white', 'cream'];
 
 export function getOnlySeason({ item }: ItemProfile): Season | undefined {
   return item.seasons.length === 1 ? item.seasons[0] : undefined;
@@ -70,8 +65,10 @@ function isTooFormal(formal: ItemProfile, other: ItemProfile): boolean {
 
 function isTooWarm(warm: ItemProfile, other: ItemProfile): boolean {
   if (other.warmthLevel > 1) return false;
-  const isWinterJacket = warm.slot === 'outerwear' && warm.item.seasons.includes('winter');
-  if (isWinterJacket && other.slot === 'bottom' && !other.tags.skirt) return true;
+  const isWinterGarment =
+    isClothing(warm) && warm.warmthLevel >= 3 && warm.item.seasons.includes('winter');
+  if (isWinterGarment && other.slot === 'bottom' && !other.tags.skirt && !other.tags.athletic)
+    return true;
   if (warm.warmthLevel < 4) return false;
   if (warm.slot === 'shoes' && warm.tags.weatherproof) return false;
   // A short skirt goes with a sweater or boots, and a light top goes under a jacket with boots.
@@ -97,14 +94,17 @@ function hasShapeConflict({ tags }: ItemProfile, other: ItemProfile): boolean {
   return Boolean(tags.tallBoots && other.tags.looseLegs);
 }
 
-/** True for two garments in one accent color, or in one shade of denim. */
+/** True for two plain garments in one color outside `TONAL_COLORS`, or in one shade of denim. */
 function isColorRepeated(first: ItemProfile, second: ItemProfile): boolean {
-  if (first.mainColor !== second.mainColor || !isClothing(first) || !isClothing(second)) {
+  const color = first.mainColor;
+  if (!color || color !== second.mainColor || !isClothing(first) || !isClothing(second))
     return false;
-  }
   if (first.tags.denim && second.tags.denim) return true;
   const isSportsSet = first.tags.athletic && second.tags.athletic;
-  return !isSportsSet && first.accentColor !== undefined && first.accentColor === first.mainColor;
+  const isNeutralCoat =
+    !first.accentColor && (first.slot === 'outerwear' || second.slot === 'outerwear');
+  const isExempt = isSportsSet || isNeutralCoat || first.hasPattern || second.hasPattern;
+  return !isExempt && !TONAL_COLORS.includes(color);
 }
 
 function hasDirectedConflict(first: ItemProfile, second: ItemProfile): boolean {
@@ -144,17 +144,19 @@ export function createPairRules(excludedPairs: PairIndex): PairRules {
 function scoreColors(first: ItemProfile, second: ItemProfile): number {
   if (first.mainColor === undefined || second.mainColor === undefined) return 0;
   if (first.mainColor === second.mainColor) {
-    if (isClothing(first) && isClothing(second)) return TONAL_SCORES[first.mainColor] ?? -4.5;
+    if (isClothing(first) && isClothing(second)) return first.mainColor === 'black' ? -0.3 : -2.5;
     // Shoes and a bag in one color tie an outfit together.
     return isClothing(first) || isClothing(second) ? 0.2 : 0.8;
   }
-  if (isColorNearMiss(first.mainColor, second.mainColor)) return -1;
+  if (isColorNearMiss(first.mainColor, second.mainColor))
+    return isBaseItem(first) && isBaseItem(second) ? -2.5 : -1;
   return first.accentColor && second.accentColor ? -0.7 : 0;
 }
 
 function scoreSharedStyle({ slot, tags }: ItemProfile, other: ItemProfile): number {
   if (tags.partywear && other.tags.heeled) return 1;
   if (tags.partywear && other.tags.preppy) return -2;
+  if (slot === 'bottom' && tags.rugged && other.tags.preppy && !other.tags.boots) return -1.5;
   return slot === 'bottom' && tags.athletic && !other.tags.sporty ? -1 : 0;
 }
 

@@ -34,7 +34,7 @@ export const TEMPLATE_IDS_BY_STYLE_TAG = {
   headCovering: ['hijab'],
 } satisfies Record<string, string[]>;
 
-export type StyleTag = keyof typeof TEMPLATE_IDS_BY_STYLE_TAG;
+type StyleTag = keyof typeof TEMPLATE_IDS_BY_STYLE_TAG;
 export type StyleTags = Partial<Record<StyleTag, boolean>>;
 
 const STYLE_TAGS_BY_TEMPLATE_ID = new Map<string | undefined, StyleTags>();

@@ -6,7 +6,6 @@ import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { ListRow } from '../../../components/layout/list-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import type { Item } from '../../../domain/items/item';
-import type { Settings } from '../../../domain/settings/settings';
 import { allowItemPair, excludeItemPair } from '../../../domain/suggestions/exclude-pair';
 import { useAppActions } from '../../../state/use-app-actions';
 

@@ -9,8 +9,7 @@ import { FlatLay } from '../../../components/flat-lay';
 import { Icon } from '../../../components/icon';
 import { createThemedStyles, useTheme } from '../../../components/theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
-import { selectMainItems } from '../../../domain/flat-lay/body-slot';
-import { calculateFlatLayLayout } from '../../../domain/flat-lay/flat-lay-layout';
+import type { FlatLayPlacement } from '../../../domain/flat-lay/flat-lay-layout';
 import type { BoundingBox } from '../../../domain/illustrations/illustration';
 import type { Item } from '../../../domain/items/item';
 
@@ -38,20 +37,38 @@ function createTouchTargetStyle({ x, y, width, height }: BoundingBox): ViewStyle
 }
 
 /** A flat lay in which each garment is a button, and a pinned one has a lock. */
-export function SuggestionFlatLay({
-  items,
+export function SuggestionFlatLay({ items, ...overlayProps }: SuggestionFlatLayProps): ReactNode {
+  const { animationDuration } = useTheme();
+  return (
+    <Animated.View
+      key={items.map((item) => item.id).join()}
+      entering={animationDuration > 0 ? FadeIn.duration(animationDuration) : undefined}
+      style={StyleSheet.absoluteFill}
+    >
+      <FlatLay
+        items={items}
+        width={overlayProps.width}
+        height={overlayProps.height}
+        background={null}
+        renderOverlay={(placements) => <ItemControls {...overlayProps} placements={placements} />}
+      />
+    </Animated.View>
+  );
+}
+
+interface ItemControlsProps extends Omit<SuggestionFlatLayProps, 'items'> {
+  placements: readonly FlatLayPlacement<Item>[];
+}
+
+function ItemControls({
+  placements,
   pinnedItemIds,
   width,
   height,
   onItemPress,
-}: SuggestionFlatLayProps): ReactNode {
+}: ItemControlsProps): ReactNode {
   const styles = useStyles();
-  const { animationDuration } = useTheme();
   const [pressedItem, setPressedItem] = useState<Item | null>(null);
-  const placements = calculateFlatLayLayout(selectMainItems(items, items.length), {
-    width,
-    height,
-  });
   const pinnedPlacements = placements.filter(({ item }) => pinnedItemIds.includes(item.id));
 
   function createPinStyle(frame: BoundingBox): ViewStyle {
@@ -66,46 +83,40 @@ export function SuggestionFlatLay({
   }
 
   return (
-    <Animated.View
-      key={items.map((item) => item.id).join()}
-      entering={animationDuration > 0 ? FadeIn.duration(animationDuration) : undefined}
-      style={StyleSheet.absoluteFill}
-    >
-      <FlatLay items={items} width={width} height={height} background={null}>
-        {placements.map(({ item, frame }) => (
-          <Touchable
-            key={item.id}
-            aria-label={pinnedItemIds.includes(item.id) ? `${item.name}, pinned` : item.name}
-            accessibilityHint="Pin or swap this piece"
-            onPress={() => onItemPress(item)}
-            onPressIn={() => setPressedItem(item)}
-            onPressOut={() => setPressedItem(null)}
-            style={[
-              styles.touchTarget,
-              createTouchTargetStyle(frame),
-              item === pressedItem && styles.pressedTarget,
-            ]}
-          />
-        ))}
-        {pinnedPlacements.map(({ item, frame }) => (
-          <View key={item.id} aria-hidden style={[styles.pinAnchor, createPinStyle(frame)]}>
-            <View style={styles.pin}>
-              <Icon icon={Lock} size={13} />
-              {pinnedPlacements.length === 1 && (
-                <AppText
-                  variant="captionMedium"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
-                  style={styles.pinName}
-                >
-                  {item.name}
-                </AppText>
-              )}
-            </View>
+    <>
+      {placements.map(({ item, frame }) => (
+        <Touchable
+          key={item.id}
+          aria-label={pinnedItemIds.includes(item.id) ? `${item.name}, pinned` : item.name}
+          accessibilityHint="Pin or swap this piece"
+          onPress={() => onItemPress(item)}
+          onPressIn={() => setPressedItem(item)}
+          onPressOut={() => setPressedItem(null)}
+          style={[
+            styles.touchTarget,
+            createTouchTargetStyle(frame),
+            item === pressedItem && styles.pressedTarget,
+          ]}
+        />
+      ))}
+      {pinnedPlacements.map(({ item, frame }) => (
+        <View key={item.id} aria-hidden style={[styles.pinAnchor, createPinStyle(frame)]}>
+          <View style={styles.pin}>
+            <Icon icon={Lock} size={13} />
+            {pinnedPlacements.length === 1 && (
+              <AppText
+                variant="captionMedium"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.pinName}
+              >
+                {item.name}
+              </AppText>
+            )}
           </View>
-        ))}
-      </FlatLay>
-    </Animated.View>
+        </View>
+      ))}
+    </>
   );
 }
 

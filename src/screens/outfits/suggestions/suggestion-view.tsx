@@ -33,7 +33,7 @@ import { useSuggestionSession } from './use-suggestion-session';
 
 /** The height of the button row, which toasts must clear in a tab. */
 export const SUGGESTION_ACTIONS_HEIGHT = 60;
-const MIN_FLAT_LAY_HEIGHT = 180;
+const MIN_FLAT_LAY_HEIGHT = 152;
 
 /** One suggestion with its conditions and actions. It fills a parent that has no side padding. */
 export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode {
@@ -148,7 +148,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { flexGrow: 1, borderRadius: RADII.card, backgroundColor: colors.imageBackground },
   cardControls: { zIndex: 1, flexDirection: 'row', paddingTop: 2, paddingLeft: 8, paddingRight: 2 },
   // The flat lay's own padding may overlap the controls.
-  flatLay: { flexGrow: 1, minHeight: MIN_FLAT_LAY_HEIGHT, marginTop: -12, marginBottom: 12 },
+  flatLay: { flexGrow: 1, minHeight: MIN_FLAT_LAY_HEIGHT, marginTop: -12, marginBottom: 16 },
   hint: { position: 'absolute', left: 0, right: 0, bottom: 8, pointerEvents: 'none' },
   description: { gap: 2, paddingTop: 14 },
   actions: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },

@@ -9,7 +9,7 @@ import {
   TEST_NOW,
 } from '../../../../tests/support/builders';
 import { renderApp } from '../../../../tests/support/render-app';
-import { pressButtons, pressControl } from '../../../../tests/support/user-actions';
+import { pressButtons, pressControl, pressDays } from '../../../../tests/support/user-actions';
 
 const ONE_OUTFIT = 'white t-shirt, blue jeans, white sneakers';
 
@@ -41,7 +41,8 @@ describe('Ideas', () => {
 
   it('plans the suggestion with a swapped item', async () => {
     const app = await renderCloset(`${ONE_OUTFIT}, beige chinos`, '/items/jeans/suggestions');
-    await pressButtons('Blue jeans, pinned', /^Beige chinos/, 'Plan it', '20');
+    await pressButtons('Blue jeans, pinned', /^Beige chinos/, 'Plan it');
+    await pressDays('April 20');
     await screen.findByText('Planned for Apr 20');
     expect((await app.readWardrobe()).plannedOutfits[0].itemIds).toEqual([
       'chinos',
