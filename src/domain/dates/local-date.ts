@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
@@ -13,15 +13,15 @@ function formatUtcDate(epochMilliseconds: number): LocalDate {
 }
 
 export function isLocalDate(text: string): boolean {
-  const epochMilliseconds = Date.parse(text);
-  return !Number.isNaN(epochMilliseconds) && formatUtcDate(epochMilliseconds) === text;
+  // A day that its month lacks is either invalid or rolls over to another day of the month.
+  return v.ISO_DATE_REGEX.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate, 'Enter a real date'));
 
 /** Returns the day on which `instant` (a Date or an ISO timestamp) falls in the device time zone. */
 export function toLocalDate(instant: Date | string): LocalDate {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 /** Returns the start of `date` in the device time zone. */
@@ -36,4 +36,15 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 /** Returns `endDate − startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}
+
+/** Returns the day count between each two neighbors in `dates`. Each date is parsed once. */
+export function calculateDayGaps(dates: readonly LocalDate[]): number[] {
+  const dayGaps: number[] = [];
+  let previousTime: number | undefined;
+  for (const time of dates.map(Date.parse)) {
+    if (previousTime !== undefined) dayGaps.push((time - previousTime) / MILLISECONDS_PER_DAY);
+    previousTime = time;
+  }
+  return dayGaps;
 }

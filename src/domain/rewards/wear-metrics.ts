@@ -1,19 +1,8 @@
-import { countDaysBetween, type LocalDate } from '../dates/local-date';
+import { calculateDayGaps, type LocalDate } from '../dates/local-date';
 import { getSeason } from '../dates/season';
 import type { WearStatistics } from '../wear/wear-statistics';
 
 const LONG_WEAR_GAP_DAYS = 90;
-
-/** Returns the day count between each two neighbors in the ascending `dates`. */
-function calculateDayGaps(dates: readonly LocalDate[]): number[] {
-  const dayGaps: number[] = [];
-  let previousDate: LocalDate | undefined;
-  for (const date of dates) {
-    if (previousDate !== undefined) dayGaps.push(countDaysBetween(previousDate, date));
-    previousDate = date;
-  }
-  return dayGaps;
-}
 
 export function calculateLongestStreak({ loggedDates }: WearStatistics): number {
   if (loggedDates.length === 0) return 0;
