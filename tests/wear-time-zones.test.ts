@@ -1,7 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
 import { formatElapsedTime } from '../src/domain/dates/format-date';
-import { listMonthWeeks } from '../src/domain/wear/calendar-month';
+import { listMonthWeeks } from '../src/domain/dates/calendar-month';
 import { formatDayTitle } from '../src/domain/wear/format-day';
 import { logWear } from '../src/domain/wear/wear-transitions';
 import { commitTransition } from '../src/state/commit-transition';

@@ -27,6 +27,11 @@ export async function pressButtons(page: Page, ...names: string[]): Promise<void
   for (const name of names) await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Clicks each day of the open date picker. `days` have the form "June 1". */
+export async function pressDays(page: Page, ...days: string[]): Promise<void> {
+  for (const day of days) await page.getByRole('checkbox', { name: `, ${day},` }).click();
+}
+
 /** Waits until the DOM has not changed for IDLE_MILLISECONDS, or for the timeout. */
 export async function waitUntilIdle(page: Page): Promise<void> {
   await page.evaluate(

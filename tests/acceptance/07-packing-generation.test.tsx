@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/render-app';
-import { enterText, pressButtons, pressControl } from '../support/user-actions';
+import { enterText, pressButtons, pressControl, pressDays } from '../support/user-actions';
 
 async function generateBeachList() {
   const app = await renderApp({ initialUrl: '/packing/new' });
   await enterText('Name', 'Algarve');
   await pressControl('radio', 'Beach');
   await pressControl('radio', 'Hot');
-  await pressButtons('Month, January', 'June', '1', '5', 'Generate list');
+  await pressButtons('January 2027, choose a month');
+  await pressControl('checkbox', 'June 2027');
+  await pressDays('June 1', 'June 5');
+  await pressButtons('Generate list');
   await screen.findByText('Beach · June 1–5 · 4 nights · Hot');
   return app;
 }

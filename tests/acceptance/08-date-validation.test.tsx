@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/render-app';
-import { enterText, pressButtons } from '../support/user-actions';
+import { enterText, pressDays } from '../support/user-actions';
 
 describe('acceptance check 8: date validation', () => {
   beforeEach(async () => {
     await renderApp({ initialUrl: '/packing/new' });
     await enterText('Name', 'Algarve');
-    await pressButtons('27', '25');
+    await pressDays('January 27', 'January 25');
   });
 
   it('disables Generate when the end date is before the start date', () => {
@@ -18,7 +18,7 @@ describe('acceptance check 8: date validation', () => {
   });
 
   it('enables Generate when the end date is corrected to the start date', async () => {
-    await pressButtons('27');
+    await pressDays('January 27');
 
     expect(screen.getByRole('button', { name: 'Generate list' })).toBeEnabled();
   });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { openPreview } from '../../scripts/browser/open-preview';
-import { pressButtons } from '../../scripts/browser/page-actions';
+import { pressButtons, pressDays } from '../../scripts/browser/page-actions';
 import { test } from './support/fixtures';
 
 // Both zones change their UTC offset between day 3 and day 5. Santiago skips midnight on September 5.
@@ -14,7 +14,9 @@ for (const [timezoneId, month] of Object.entries(DAYLIGHT_SAVING_MONTHS)) {
     test('selects the pressed days across a daylight saving change', async ({ page }) => {
       await openPreview(page, { path: '/packing/new', fixture: 'empty' });
 
-      await pressButtons(page, 'Month, January', month, '3', '5');
+      await pressButtons(page, 'January 2027, choose a month');
+      await page.getByRole('checkbox', { name: month }).click();
+      await pressDays(page, `${month} 3`, `${month} 5`);
 
       await expect(page.getByText(`${month} 3–5 · 2 nights`)).toBeVisible();
     });

@@ -9,6 +9,11 @@ export async function pressButtons(...names) {
   for (const name of names) await pressControl('button', name);
 }
 
+/** Presses each day of the open date picker. `days` have the form "June 1". */
+export async function pressDays(...days) {
+  for (const day of days) await pressControl('checkbox', new RegExp(`, ${day},`));
+}
+
 /** Replaces the text of the input with the accessible `label`. */
 export async function enterText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

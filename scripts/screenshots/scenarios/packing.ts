@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, scrollDown } from '../../browser/page-actions';
+import { pressButtons, pressDays, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const CHECKLIST_PATH = '/packing/packing-list-lisbon';
@@ -15,7 +15,7 @@ async function openPackingSegment(page: Page): Promise<void> {
 export async function fillBeachForm(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Name' }).fill('Algarve');
   for (const name of ['Beach', 'Hot']) await page.getByRole('radio', { name }).click();
-  await pressButtons(page, '23', '27');
+  await pressDays(page, 'January 23', 'January 27');
 }
 
 function createChecklistScenario(state: string, ...buttonNames: string[]): Scenario {
@@ -36,7 +36,8 @@ export const scenarios: Scenario[] = [
       await openPackingSegment(page);
       await pressButtons(page, 'New trip');
       await fillBeachForm(page);
-      await pressButtons(page, '21', 'Generate list', 'Back');
+      await pressDays(page, 'January 21');
+      await pressButtons(page, 'Generate list', 'Back');
     },
   },
   { name: 'packing-long-text', path: '/plan', fixture: 'long-text', steps: openPackingSegment },
@@ -45,12 +46,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'packing-form-date-error',
     path: NEW_PATH,
-    steps: (page) => pressButtons(page, '27', '25'),
+    steps: (page) => pressDays(page, 'January 27', 'January 25'),
   },
   {
     name: 'packing-form-years',
     path: `${CHECKLIST_PATH}/duplicate`,
-    steps: (page) => pressButtons(page, 'Year, 2027'),
+    steps: (page) => pressButtons(page, 'January 2027, choose a month', '2027, choose a year'),
   },
   { name: 'packing-form-duplicate', path: `${CHECKLIST_PATH}/duplicate` },
   {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons } from '../../browser/page-actions';
+import { pressButtons, pressDays } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 /** Opens the calendar, then presses the buttons whose names contain `names`. */
@@ -20,7 +20,9 @@ async function selectFirstItem(page: Page): Promise<void> {
 }
 
 async function planOutfitForToday(page: Page): Promise<void> {
-  await pressButtons(page, 'Plan', '22', 'Back');
+  await pressButtons(page, 'Plan');
+  await pressDays(page, 'January 22');
+  await pressButtons(page, 'Back');
   await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
 }
 
@@ -45,6 +47,7 @@ export const scenarios: Scenario[] = [
   { name: 'calendar-full', path: '/outfits', steps: openCalendar() },
   { name: 'calendar-empty', path: '/outfits', fixture: 'empty', steps: openCalendar() },
   { name: 'calendar-past-month', path: '/outfits', steps: openCalendar('Previous month') },
+  { name: 'calendar-month-picker', path: '/outfits', steps: openCalendar('choose a month') },
   {
     name: 'calendar-logged-today',
     path: '/outfits',

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import type { LocalDate } from '../../domain/dates/local-date';
 import { Button } from '../controls/button';
 import { Sheet } from '../overlays/sheet';
-import { DatePicker, type DatePickerProps } from './date-picker';
+import { DatePicker } from './date-picker';
+import type { DateLimitProps } from './month-picker';
 
-export interface SingleDateProps extends Pick<DatePickerProps, 'today' | 'minDate' | 'maxDate'> {
+export interface SingleDateProps extends DateLimitProps {
   value: LocalDate | null;
 }
 

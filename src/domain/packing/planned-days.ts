@@ -1,9 +1,9 @@
+import { DAYS_PER_WEEK } from '../dates/calendar-month';
 import { formatDate } from '../dates/format-date';
 import { countDaysBetween, type LocalDate } from '../dates/local-date';
 import type { PlannedOutfit } from '../wear/planned-outfit';
 import type { PackingList } from './packing-list';
 
-const DAYS_PER_WEEK = 7;
 const MAX_FULL_WEEKDAY_COUNT = 2;
 
 /**

@@ -1,20 +1,22 @@
 import { useAtomValue } from 'jotai';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
+import { CELL_PADDING } from '../../../components/calendar/month-grid';
 import { Touchable } from '../../../components/controls/touchable';
 import { FlatLay } from '../../../components/flat-lay';
+import { Icon } from '../../../components/icon';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
+import { getDayOfMonth } from '../../../domain/dates/calendar-month';
 import { formatDate } from '../../../domain/dates/format-date';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { selectRecords } from '../../../domain/wardrobe/records';
-import { getDayOfMonth } from '../../../domain/wear/calendar-month';
 import type { WearEntry } from '../../../domain/wear/wear-entry';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
 
-export const CELL_PADDING = 2;
 /** The height of a week without flat lays. */
 const MIN_CELL_HEIGHT = 48;
 const FLAT_LAY_HEIGHT_RATIO = 1.1;
@@ -54,7 +56,7 @@ export function DayCell({
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(date, coverRecord !== undefined)}
-      style={[styles.touchTarget, { width }]}
+      style={styles.touchTarget}
     >
       <View style={[styles.cell, wearEntryCount > 0 && styles.loggedCell]}>
         <AppText
@@ -75,6 +77,11 @@ export function DayCell({
             isSummary
           />
         )}
+        {isToday && !coverRecord && (
+          <View style={styles.addIcon}>
+            <Icon icon={Plus} size={16} color="accent" />
+          </View>
+        )}
         {wearEntryCount + planCount > 1 && <View style={styles.multipleRecordsDot} />}
         {(isToday || planCount > 0) && (
           <View
@@ -92,10 +99,11 @@ export function DayCell({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { minHeight: MIN_CELL_HEIGHT, padding: CELL_PADDING },
+  touchTarget: { flexGrow: 1, minHeight: MIN_CELL_HEIGHT, padding: CELL_PADDING },
   cell: { flexGrow: 1, borderRadius: RADII.thumbnail },
   loggedCell: { backgroundColor: colors.imageBackground },
-  number: { paddingTop: 2 },
+  number: { paddingTop: 3 },
+  addIcon: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 5 },
   plannedOutline: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
   todayOutline: { borderWidth: 2, borderColor: colors.accent },
   multipleRecordsDot: {

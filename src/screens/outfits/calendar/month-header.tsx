@@ -1,19 +1,12 @@
 import { useAtomValue } from 'jotai';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
-import { DatePickerSheet } from '../../../components/calendar/date-picker-sheet';
-import { IconButton } from '../../../components/controls/icon-button';
+import { MonthPicker } from '../../../components/calendar/month-picker';
+import { PeriodHeader } from '../../../components/calendar/period-header';
 import { TextButton } from '../../../components/controls/text-button';
-import { Touchable } from '../../../components/controls/touchable';
-import { Icon } from '../../../components/icon';
-import { MIN_TOUCH_SIZE } from '../../../components/theme/tokens';
+import { Sheet } from '../../../components/overlays/sheet';
+import { getMonthStart, shiftMonth } from '../../../domain/dates/calendar-month';
 import type { LocalDate } from '../../../domain/dates/local-date';
-import { getMonthStart, shiftMonth } from '../../../domain/wear/calendar-month';
 import { formatMonthTitle } from '../../../domain/wear/format-day';
 import { todayAtom } from '../../../state/app-store';
 
@@ -24,63 +17,31 @@ export interface MonthSelectionProps {
 
 export function MonthHeader({ monthStart, onMonthChange }: MonthSelectionProps): ReactNode {
   const today = useAtomValue(todayAtom);
-  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+  const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
   const currentMonthStart = getMonthStart(today);
-  const title = formatMonthTitle(monthStart, today);
+
+  function handleMonthSelect(selectedMonthStart: LocalDate): void {
+    setIsMonthPickerOpen(false);
+    onMonthChange(selectedMonthStart);
+  }
 
   return (
-    <View style={styles.header}>
-      <Touchable
-        aria-label={`${title}, go to a date`}
-        onPress={() => setIsDatePickerOpen(true)}
-        style={styles.titleButton}
+    <>
+      <PeriodHeader
+        title={formatMonthTitle(monthStart, today)}
+        titleAction={{ label: 'choose a month', onPress: () => setIsMonthPickerOpen(true) }}
+        periodName="month"
+        onShift={(offset) => onMonthChange(shiftMonth(monthStart, offset))}
       >
-        <AppText
-          variant="heading"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <Icon icon={ChevronDown} size={16} color="textSecondary" />
-      </Touchable>
-      {monthStart !== currentMonthStart && (
-        <TextButton label="Today" onPress={() => onMonthChange(currentMonthStart)} />
+        {monthStart !== currentMonthStart && (
+          <TextButton label="Today" onPress={() => onMonthChange(currentMonthStart)} />
+        )}
+      </PeriodHeader>
+      {isMonthPickerOpen && (
+        <Sheet title="Go to a month" onClose={() => setIsMonthPickerOpen(false)}>
+          <MonthPicker today={today} selectedMonthStart={monthStart} onSelect={handleMonthSelect} />
+        </Sheet>
       )}
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous month"
-        variant="plain"
-        onPress={() => onMonthChange(shiftMonth(monthStart, -1))}
-      />
-      <IconButton
-        icon={ChevronRight}
-        label="Next month"
-        variant="plain"
-        onPress={() => onMonthChange(shiftMonth(monthStart, 1))}
-      />
-      {isDatePickerOpen && (
-        <DatePickerSheet
-          title="Go to a date"
-          today={today}
-          value={monthStart === currentMonthStart ? today : monthStart}
-          onSelect={(date) => onMonthChange(getMonthStart(date))}
-          onClose={() => setIsDatePickerOpen(false)}
-        />
-      )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { marginRight: -12, flexDirection: 'row', alignItems: 'center' },
-  titleButton: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-  },
-  title: { flexShrink: 1 },
-});

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
+import { countDatesInMonth, getMonthStart } from '../../../domain/dates/calendar-month';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { formatCount } from '../../../domain/text/format-count';
-import { countDatesInMonth, getMonthStart } from '../../../domain/wear/calendar-month';
 import { formatMonthTitle } from '../../../domain/wear/format-day';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '../../../components/layout/screen';
@@ -8,14 +8,16 @@ import type { LocalDate } from '../../../domain/dates/local-date';
 import { todayAtom } from '../../../state/app-store';
 import { TodayPlans } from '../today-plans';
 import { DaySheet } from './day-sheet';
-import { MonthGrid } from './month-grid';
 import { MonthHeader, type MonthSelectionProps } from './month-header';
 import { TodaySummary } from './today-summary';
+import { WearMonthGrid } from './wear-month-grid';
 
 export function WearCalendar({ monthStart, onMonthChange }: MonthSelectionProps): ReactNode {
   const router = useRouter();
   const today = useAtomValue(todayAtom);
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
+  // The header responds to each press at once, and a further press interrupts the grid's render.
+  const deferredMonthStart = useDeferredValue(monthStart);
 
   function openWearLog(date: LocalDate): void {
     router.navigate({ pathname: '/wear/log', params: { date } });
@@ -31,7 +33,7 @@ export function WearCalendar({ monthStart, onMonthChange }: MonthSelectionProps)
       <TodayPlans />
       <View>
         <MonthHeader monthStart={monthStart} onMonthChange={onMonthChange} />
-        <MonthGrid monthStart={monthStart} onDayPress={handleDayPress} />
+        <WearMonthGrid monthStart={deferredMonthStart} onDayPress={handleDayPress} />
       </View>
       <TodaySummary onOpen={() => setOpenDate(today)} onLog={() => openWearLog(today)} />
       {openDate !== null && (

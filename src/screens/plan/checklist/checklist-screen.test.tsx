@@ -9,7 +9,12 @@ import {
   buildWardrobe,
 } from '../../../../tests/support/builders';
 import { renderApp } from '../../../../tests/support/render-app';
-import { enterText, pressButtons, pressControl } from '../../../../tests/support/user-actions';
+import {
+  enterText,
+  pressButtons,
+  pressControl,
+  pressDays,
+} from '../../../../tests/support/user-actions';
 
 const ROWS = [
   buildPackingRow({ label: 'Tops', order: 0, qty: 5, origin: 'generated', category: 'tops' }),
@@ -147,7 +152,9 @@ describe('packing list menu', () => {
   it('opens a duplicate with the new dates', async () => {
     await renderChecklist();
 
-    await pressButtons('Trip options', 'Duplicate with new dates', '23', '25', 'Create list');
+    await pressButtons('Trip options', 'Duplicate with new dates');
+    await pressDays('January 23', 'January 25');
+    await pressButtons('Create list');
 
     expect(await screen.findByText('City · January 23–25 · 2 nights · Hot')).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { addDays, parseLocalDate, toLocalDate, type LocalDate } from '../dates/local-date';
+import { addDays, parseLocalDate, toLocalDate, type LocalDate } from './local-date';
 
 export const DAYS_PER_WEEK = 7;
+const MONTHS_PER_YEAR = 12;
 
 const WEEKDAY_NAMES = [
   'Sunday',
@@ -17,6 +18,10 @@ const WEEKDAY_NAMES = [
 
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;
+}
+
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
 }
 
 export function getDayOfMonth(date: LocalDate): number {
@@ -71,4 +76,11 @@ export function groupDatesByMonth(dates: readonly LocalDate[]): MonthDates[] {
 export function countDatesInMonth(dates: readonly LocalDate[], monthStart: LocalDate): number {
   const nextMonthStart = shiftMonth(monthStart, 1);
   return new Set(dates.filter((date) => date >= monthStart && date < nextMonthStart)).size;
+}
+
+/** Returns the first day of each month of `year`. */
+export function listMonthStarts(year: number): LocalDate[] {
+  return Array.from({ length: MONTHS_PER_YEAR }, (_month, monthIndex) =>
+    toLocalDate(new Date(year, monthIndex)),
+  );
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatDate } from '../dates/format-date';
+import { formatDate } from './format-date';
 import {
   countDatesInMonth,
   groupDatesByMonth,

@@ -1,0 +1,38 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+
+import { MonthGrid } from '../../../components/calendar/month-grid';
+import type { LocalDate } from '../../../domain/dates/local-date';
+import { findLargestRecord } from '../../../domain/wear/wear-entry';
+import { todayAtom } from '../../../state/app-store';
+import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
+import { DayCell } from './day-cell';
+
+interface WearMonthGridProps {
+  monthStart: LocalDate;
+  onDayPress: (date: LocalDate, hasRecords: boolean) => void;
+}
+
+export function WearMonthGrid({ monthStart, onDayPress }: WearMonthGridProps): ReactNode {
+  const today = useAtomValue(todayAtom);
+  const { entriesByDate } = useAtomValue(wearStatisticsAtom);
+  const plannedOutfits = useAtomValue(plannedOutfitsAtom);
+
+  function renderDay(date: LocalDate, cellWidth: number): ReactNode {
+    const wearEntries = entriesByDate.get(date) ?? [];
+    const plans = plannedOutfits.filter((plan) => plan.date === date);
+    return (
+      <DayCell
+        date={date}
+        width={cellWidth}
+        isToday={date === today}
+        wearEntryCount={wearEntries.length}
+        planCount={plans.length}
+        coverRecord={findLargestRecord(wearEntries) ?? findLargestRecord(plans)}
+        onPress={onDayPress}
+      />
+    );
+  }
+
+  return <MonthGrid monthStart={monthStart} renderDay={renderDay} />;
+}
