@@ -1,5 +1,6 @@
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
 import { ACTION_POINTS, awardPoints } from '../rewards/points';
+import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
 import { indexRecords, removeRecord, replaceRecord } from '../wardrobe/records';
 import {
   acceptTransition,
@@ -13,11 +14,6 @@ import { isCapsuleFull } from './capsule-balance';
 import type { CapsuleFields } from './capsule-fields';
 
 const CAPSULE_NOT_FOUND = rejectTransition('capsuleNotFound', 'That capsule no longer exists');
-
-function filterExistingItemIds(wardrobe: Wardrobe, itemIds: readonly string[]): string[] {
-  const itemsById = indexRecords(wardrobe.items);
-  return [...new Set(itemIds)].filter((itemId) => itemsById.has(itemId));
-}
 
 function replaceCapsule(wardrobe: Wardrobe, capsule: Capsule): Wardrobe {
   return { ...wardrobe, capsules: replaceRecord(wardrobe.capsules, capsule) };

@@ -1,7 +1,7 @@
+import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
 import { indexRecords, removeRecord } from '../wardrobe/records';
 import { acceptTransition, type TransitionResult } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import { filterExistingItemIds } from '../wear/calendar-change';
 import type { Outfit } from './outfit';
 import { setOutfitLinks } from './outfit-links';
 import { OUTFIT_NOT_FOUND } from './outfit-transitions';

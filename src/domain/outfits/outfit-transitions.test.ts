@@ -10,6 +10,7 @@ import { deleteOutfit, restoreOutfit } from './delete-outfit';
 import {
   addItemsToOutfit,
   createOutfit,
+  createOutfitFromRecord,
   duplicateOutfit,
   updateOutfit,
 } from './outfit-transitions';
@@ -48,6 +49,24 @@ describe('createOutfit', () => {
     );
 
     expect(result.status).toBe(expectedStatus);
+  });
+});
+
+describe('createOutfitFromRecord', () => {
+  const wearEntries = [buildWearEntry({ id: 'entry', itemIds: ['shirt', 'jeans'] })];
+
+  function saveEntryAsOutfit(itemIds) {
+    return createOutfitFromRecord({ ...original, wearEntries }, 'entry', { itemIds }, context);
+  }
+
+  it('links an entry that shares an item with the outfit', () => {
+    const { wardrobe, value } = saveEntryAsOutfit(['shirt', 'boots']);
+
+    expect(wardrobe.wearEntries[0].outfitId).toBe(value.id);
+  });
+
+  it('does not link an entry when every item was replaced', () => {
+    expect(saveEntryAsOutfit(['dress']).wardrobe.wearEntries[0].outfitId).toBeNull();
   });
 });
 

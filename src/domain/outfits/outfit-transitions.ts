@@ -1,4 +1,5 @@
 import { ACTION_POINTS, awardPoints } from '../rewards/points';
+import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
 import { indexRecords, mapRecords, replaceRecord, selectRecords } from '../wardrobe/records';
 import {
   acceptTransition,
@@ -8,7 +9,6 @@ import {
   type TransitionResult,
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import { filterExistingItemIds } from '../wear/calendar-change';
 import { MAX_OUTFIT_ITEM_COUNT, type Outfit, type OutfitFields } from './outfit';
 import { BLANK_OUTFIT_FIELDS, NO_ITEMS_MESSAGE } from './outfit-form';
 import { setOutfitLinks } from './outfit-links';
@@ -54,7 +54,7 @@ export function createOutfit(
   );
 }
 
-/** Creates an outfit and links the wear entry or planned outfit `recordId` to it. */
+/** Creates an outfit, and links the wear entry or plan `recordId` to it if they share an item. */
 export function createOutfitFromRecord(
   wardrobe: Wardrobe,
   recordId: string,
@@ -64,6 +64,10 @@ export function createOutfitFromRecord(
   const result = createOutfit(wardrobe, fields, context);
   if (result.status === 'rejected') return result;
   const outfit = result.value;
+  const record = [...wardrobe.wearEntries, ...wardrobe.plannedOutfits].find(
+    ({ id }) => id === recordId,
+  );
+  if (!record?.itemIds.some((itemId) => outfit.itemIds.includes(itemId))) return result;
   return acceptTransition(setOutfitLinks(result.wardrobe, new Set([recordId]), outfit.id), outfit);
 }
 

@@ -1,3 +1,4 @@
+import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
 import { indexRecords, removeRecord, replaceRecord } from '../wardrobe/records';
 import { acceptTransition, type AcceptedTransition } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
@@ -15,14 +16,8 @@ export interface CalendarChange {
   after: CalendarRecords;
 }
 
-/** Returns `itemIds` without duplicates and without the ids of deleted items. */
-export function filterExistingItemIds(wardrobe: Wardrobe, itemIds: readonly string[]): string[] {
-  const itemsById = indexRecords(wardrobe.items);
-  return [...new Set(itemIds)].filter((itemId) => itemsById.has(itemId));
-}
-
 /** Drops references to deleted records. Returns undefined when no item of `record` is left. */
-function removeDanglingIds<Entry extends WearEntry>(
+export function removeDanglingIds<Entry extends WearEntry>(
   wardrobe: Wardrobe,
   record: Entry,
 ): Entry | undefined {

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../dates/local-date';
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
+import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
 import { indexRecords } from '../wardrobe/records';
 import {
   rejectTransition,
@@ -8,7 +9,7 @@ import {
   type TransitionResult,
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import { applyCalendarChange, filterExistingItemIds, type CalendarChange } from './calendar-change';
+import { applyCalendarChange, type CalendarChange } from './calendar-change';
 import { formatDayInline } from './format-day';
 import { isPlannedOutfit, type PlannedOutfit } from './planned-outfit';
 import type { WearEntry } from './wear-entry';

@@ -2,6 +2,7 @@ import type { LocalDate } from '../dates/local-date';
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
 import { isIncomplete } from '../outfits/outfit';
 import { OUTFIT_NOT_FOUND } from '../outfits/outfit-transitions';
+import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
 import { indexRecords } from '../wardrobe/records';
 import {
   rejectTransition,
@@ -9,7 +10,6 @@ import {
   type TransitionContext,
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import { filterExistingItemIds } from './calendar-change';
 import type { WearEntry } from './wear-entry';
 
 /** What the user logs or plans: a saved outfit, or loose items. */
