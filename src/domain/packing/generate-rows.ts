@@ -2,7 +2,6 @@ import { countDaysBetween } from '../dates/local-date';
 import type { TransitionContext } from '../wardrobe/transition';
 import { GARMENT_ROWS } from './garment-rows';
 import {
-  MAX_PACKING_ROW_QUANTITY,
   PACKING_SECTIONS,
   type DefaultPackingRow,
   type PackingList,
@@ -12,9 +11,9 @@ import { getLabelKey, renumberRows } from './packing-rows';
 import {
   CLIMATE_TEMPLATES,
   DAILY_ROW_LABELS,
-  TRIP_TEMPLATES,
+  TRIP_TYPE_TEMPLATES,
   type PackingTemplate,
-} from './trip-templates';
+} from './packing-templates';
 
 const MIN_NIGHT_COUNT = 1;
 const MAX_NIGHT_COUNT = 30;
@@ -78,7 +77,7 @@ export function generatePackingRows(
 ): PackingRow[] {
   const dailyQuantity = calculateDailyQuantity(input);
   const definitions = [
-    ...expandTemplate(TRIP_TEMPLATES[input.tripType], dailyQuantity),
+    ...expandTemplate(TRIP_TYPE_TEMPLATES[input.tripType], dailyQuantity),
     ...expandTemplate(CLIMATE_TEMPLATES[input.climate], dailyQuantity),
     ...defaultRows,
   ];
@@ -89,18 +88,4 @@ export function generatePackingRows(
     rowsByLabelKey.set(labelKey, { ...row, qty: Math.max(row.qty, definition.qty) });
   }
   return renumberRows([...rowsByLabelKey.values()]);
-}
-
-/** Adds `quantityChange` to each generated daily row, and removes those that fall below 1. */
-export function rescaleDailyRows(
-  rows: readonly PackingRow[],
-  quantityChange: number,
-): PackingRow[] {
-  return rows
-    .map((row) =>
-      row.origin === 'generated' && DAILY_ROW_LABELS.includes(row.label)
-        ? { ...row, qty: Math.min(row.qty + quantityChange, MAX_PACKING_ROW_QUANTITY) }
-        : row,
-    )
-    .filter((row) => row.qty > 0);
 }

@@ -90,6 +90,18 @@ describe('duplicatePackingList', () => {
     expect(duplicateList({ endDate: '2027-06-02' }).rows).toMatchObject([{ label: 'Linen shirt' }]);
   });
 
+  it.each([
+    ['2027-06-05', []],
+    ['2027-06-08', [{ label: 'Tops', qty: 3 }]],
+  ])('with endDate %s adds %j to a list whose tops are all linked', (endDate, expectedRows) => {
+    const [source] = initialWardrobe.packingLists;
+    const packingLists = [{ ...source, rows: source.rows.slice(0, 1) }];
+
+    const { rows } = duplicateList({ endDate }, { ...initialWardrobe, packingLists });
+
+    expect(rows.slice(1)).toMatchObject(expectedRows);
+  });
+
   it('adds the default rows that the source lacks', () => {
     const defaultPackingRows = ['tops', 'Kite'].map((label) => ({
       id: label,

@@ -1,21 +1,18 @@
 import { addDays, countDaysBetween } from '../dates/local-date';
-import { filterRecords, indexRecords, mapRecords, removeRecord } from '../wardrobe/records';
+import { filterRecords, mapRecords, removeRecord } from '../wardrobe/records';
 import {
   acceptTransition,
   type TransitionContext,
   type TransitionResult,
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
+import { removeDanglingIds } from '../wear/calendar-change';
 import type { PlannedOutfit } from '../wear/planned-outfit';
-import {
-  calculateDailyQuantity,
-  createGeneratedRow,
-  generatePackingRows,
-  rescaleDailyRows,
-} from './generate-rows';
+import { createGeneratedRow, generatePackingRows } from './generate-rows';
 import type { PackingListFields } from './packing-fields';
 import type { PackingList, PackingRow } from './packing-list';
-import { getLabelKey, renumberRows, sortRows } from './packing-rows';
+import { getLabelKey, renumberRows } from './packing-rows';
+import { rescaleDailyRows } from './rescale-daily-rows';
 import {
   findPackingList,
   PACKING_LIST_NOT_FOUND,
@@ -66,8 +63,7 @@ export function duplicatePackingList(
 ): TransitionResult<PackingList> {
   const source = findPackingList(wardrobe, sourceId);
   if (!source) return PACKING_LIST_NOT_FOUND;
-  const quantityChange = calculateDailyQuantity(fields) - calculateDailyQuantity(source);
-  const copiedRows = rescaleDailyRows(sortRows(source.rows), quantityChange).map((row) => ({
+  const copiedRows = rescaleDailyRows(source, fields, wardrobe.items, context).map((row) => ({
     ...row,
     id: context.generateId(),
     checked: false,
@@ -134,15 +130,9 @@ export function restorePackingList(
   { packingList, plannedOutfits }: PackingListDeletion,
 ): TransitionResult {
   if (findPackingList(wardrobe, packingList.id)) return acceptTransition(wardrobe);
-  const itemsById = indexRecords(wardrobe.items);
-  const outfitsById = indexRecords(wardrobe.outfits);
-  const restoredPlannedOutfits = plannedOutfits
-    .map(({ itemIds, outfitId, ...plannedOutfit }) => ({
-      ...plannedOutfit,
-      itemIds: itemIds.filter((itemId) => itemsById.has(itemId)),
-      outfitId: outfitId !== null && outfitsById.has(outfitId) ? outfitId : null,
-    }))
-    .filter(({ itemIds }) => itemIds.length > 0);
+  const restoredPlannedOutfits = plannedOutfits.flatMap(
+    (plannedOutfit) => removeDanglingIds(wardrobe, plannedOutfit) ?? [],
+  );
   const rows = packingList.rows.map((row) => unlinkMissingItem(wardrobe, row));
   return acceptTransition({
     ...wardrobe,

@@ -5,7 +5,8 @@ import {
   buildPackingRow,
   buildWardrobe,
 } from '../../../tests/support/builders';
-import { regeneratePackingList } from './regenerate-packing-list';
+import { addItemsToPackingList } from './add-items';
+import { regeneratePackingList, restorePreviousRows } from './regenerate-packing-list';
 
 /** Regenerates a four-night list that holds `row`, and returns the rows with `label`. */
 function regenerateRows(row, mode, label = row.label) {
@@ -61,5 +62,30 @@ describe('mode replaceAllRows', () => {
     expect(regenerateRows(row, 'replaceAllRows')).toMatchObject([
       { origin: 'generated', checked: false },
     ]);
+  });
+});
+
+describe('restorePreviousRows', () => {
+  const context = buildContext();
+  const initialWardrobe = buildWardrobe({
+    items: [buildItem({ id: 'shirt', name: 'Linen shirt' })],
+    packingLists: [
+      buildPackingList({ id: 'list', rows: [buildPackingRow({ label: 'Kite', checked: true })] }),
+    ],
+  });
+  const regeneration = regeneratePackingList(initialWardrobe, 'list', 'replaceAllRows', context);
+
+  it('reverts replaceAllRows', () => {
+    const { wardrobe } = restorePreviousRows(regeneration.wardrobe, 'list', regeneration.value);
+
+    expect(wardrobe).toEqual(initialWardrobe);
+  });
+
+  it('keeps a row that was added after the regeneration', () => {
+    const addition = addItemsToPackingList(regeneration.wardrobe, 'list', ['shirt'], context);
+
+    const { wardrobe } = restorePreviousRows(addition.wardrobe, 'list', regeneration.value);
+
+    expect(wardrobe.packingLists[0].rows.map((row) => row.label)).toEqual(['Kite', 'Linen shirt']);
   });
 });

@@ -10,7 +10,13 @@ import { reduceGenericRows } from './add-items';
 import { generatePackingRows } from './generate-rows';
 import type { PackingRow } from './packing-list';
 import { getLabelKey, getLinkedItemIds, renumberRows, sortRows } from './packing-rows';
-import { findPackingList, PACKING_LIST_NOT_FOUND, savePackingList } from './save-packing-list';
+import {
+  findPackingList,
+  PACKING_LIST_NOT_FOUND,
+  replacePackingList,
+  savePackingList,
+  unlinkMissingItem,
+} from './save-packing-list';
 
 export type RegenerationMode = 'keepCustomRows' | 'replaceAllRows';
 
@@ -42,12 +48,13 @@ function mergeRows(
   return renumberRows([...customRows, ...newRows]);
 }
 
+/** Returns the previous rows. */
 export function regeneratePackingList(
   wardrobe: Wardrobe,
   packingListId: string,
   mode: RegenerationMode,
   context: TransitionContext,
-): TransitionResult {
+): TransitionResult<PackingRow[]> {
   const packingList = findPackingList(wardrobe, packingListId);
   if (!packingList) return PACKING_LIST_NOT_FOUND;
   const generatedRows = generatePackingRows(packingList, wardrobe.defaultPackingRows, context);
@@ -55,5 +62,26 @@ export function regeneratePackingList(
     mode === 'keepCustomRows'
       ? mergeRows(packingList.rows, generatedRows, wardrobe.items)
       : generatedRows;
-  return acceptTransition(savePackingList(wardrobe, { ...packingList, rows }, context));
+  return acceptTransition(
+    savePackingList(wardrobe, { ...packingList, rows }, context),
+    packingList.rows,
+  );
+}
+
+/** The inverse of `regeneratePackingList`. Custom rows that were added in between are kept. */
+export function restorePreviousRows(
+  wardrobe: Wardrobe,
+  packingListId: string,
+  previousRows: readonly PackingRow[],
+): TransitionResult {
+  const packingList = findPackingList(wardrobe, packingListId);
+  if (!packingList) return PACKING_LIST_NOT_FOUND;
+  const previousRowIds = new Set(previousRows.map((row) => row.id));
+  const addedRows = packingList.rows.filter(
+    (row) => isCustomRow(row) && !previousRowIds.has(row.id),
+  );
+  const rows = renumberRows([...sortRows(previousRows), ...addedRows]).map((row) =>
+    unlinkMissingItem(wardrobe, row),
+  );
+  return acceptTransition(replacePackingList(wardrobe, { ...packingList, rows }));
 }

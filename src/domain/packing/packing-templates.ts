@@ -15,7 +15,7 @@ const BOOKINGS = ['Tickets and bookings', 'Insurance details'];
 const ELECTRONICS = ['Phone and charger', 'Power bank'];
 
 // prettier-ignore
-export const TRIP_TEMPLATES: Record<TripType, Required<PackingTemplate>> = {
+export const TRIP_TYPE_TEMPLATES: Record<TripType, Required<PackingTemplate>> = {
   business: {
     clothes: [...DAILY_ROW_LABELS, ['Bottoms', 2], 'Blazer or suit', 'Dinner outfit', 'Belt', 'Workout clothes', 'Pajamas'],
     shoes: ['Dress shoes', 'Walking shoes'],
