@@ -20,11 +20,16 @@ import { useRecordSummary } from '../../shared/wear/use-record-summary';
 
 const FLAT_LAY_WIDTH_FRACTION = 0.38;
 
+interface DayRecordCardProps {
+  record: CalendarRecord;
+  onRemove: () => unknown;
+}
+
 /** One wear entry or plan in the day sheet, with its actions. */
-export function DayRecordCard({ record }: { record: CalendarRecord }): ReactNode {
+export function DayRecordCard({ record, onRemove }: DayRecordCardProps): ReactNode {
   const router = useRouter();
   const today = useAtomValue(todayAtom);
-  const { confirmPlan, removeRecord } = useWearActions();
+  const { confirmPlan } = useWearActions();
   const { items, outfit, title } = useRecordSummary(record);
   const flatLayWidth = Math.round(useColumnWidth(1) * FLAT_LAY_WIDTH_FRACTION);
 
@@ -68,7 +73,7 @@ export function DayRecordCard({ record }: { record: CalendarRecord }): ReactNode
           label={`Edit ${title}`}
           onPress={() => router.navigate(`/wear/${record.id}/edit`)}
         />
-        <IconButton icon={Trash} label={`Remove ${title}`} onPress={() => removeRecord(record)} />
+        <IconButton icon={Trash} label={`Remove ${title}`} onPress={onRemove} />
       </View>
     </Card>
   );

@@ -7,10 +7,12 @@ import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
 import { Sheet } from '../../../components/overlays/sheet';
+import { useDoubleTapGuard } from '../../../components/use-double-tap-guard';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { formatDayTitle } from '../../../domain/wear/format-day';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
+import { useWearActions } from '../../shared/use-wear-actions';
 import { DayRecordCard } from './day-record-card';
 
 interface DaySheetProps {
@@ -23,6 +25,8 @@ export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
   const today = useAtomValue(todayAtom);
   const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(date) ?? [];
   const plans = useAtomValue(plannedOutfitsAtom).filter((plan) => plan.date === date);
+  const { removeRecord } = useWearActions();
+  const runGuarded = useDoubleTapGuard();
   const records = [...plans, ...wearEntries];
   const hasDuePlan = plans.length > 0 && date <= today;
 
@@ -40,18 +44,24 @@ export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
       }
     >
       {records.map((record) => (
-        <DayRecordCard key={record.id} record={record} />
+        <DayRecordCard
+          key={record.id}
+          record={record}
+          onRemove={() => runGuarded(() => removeRecord(record))}
+        />
       ))}
       {records.length === 0 && (
         <View style={styles.emptyState}>
+          <EmptyClosetArtwork size={140} />
           <AppText color="textSecondary" align="center">
             {date > today ? 'Nothing planned for this day.' : 'Nothing logged for this day.'}
           </AppText>
-          <EmptyClosetArtwork size={140} />
         </View>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ emptyState: { minHeight: 220, alignItems: 'center', gap: 12 } });
+const styles = StyleSheet.create({
+  emptyState: { minHeight: 220, alignItems: 'center', justifyContent: 'center', gap: 12 },
+});

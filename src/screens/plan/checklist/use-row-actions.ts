@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
-import { useRef } from 'react';
 
+import { useDoubleTapGuard } from '../../../components/use-double-tap-guard';
 import type { PackingRow } from '../../../domain/packing/packing-list';
 import { moveRow, setRowChecked, type RowPosition } from '../../../domain/packing/packing-rows';
 import {
@@ -9,8 +9,6 @@ import {
   type RowsUpdate,
 } from '../../../domain/packing/row-transitions';
 import { useAppActions } from '../../../state/use-app-actions';
-
-const DOUBLE_TAP_MILLISECONDS = 300;
 
 export interface RowActions {
   toggleRow: (row: PackingRow) => void;
@@ -25,16 +23,9 @@ export function useRowActions(
 ): RowActions {
   const router = useRouter();
   const { commitWithUndo, playHaptic } = useAppActions();
-  const isDeletionBlocked = useRef(false);
+  const runGuarded = useDoubleTapGuard();
 
   async function deleteRow({ id, label }: PackingRow): Promise<void> {
-    // The next row moves under the finger, so the second tap of a double tap would delete it too.
-    if (isDeletionBlocked.current) return;
-    isDeletionBlocked.current = true;
-    setTimeout(() => {
-      isDeletionBlocked.current = false;
-    }, DOUBLE_TAP_MILLISECONDS);
-
     await commitWithUndo(
       (wardrobe, context) => deletePackingRow(wardrobe, packingListId, id, context),
       {
@@ -51,6 +42,6 @@ export function useRowActions(
     },
     moveRow: ({ id }, position) => updateRows((rows) => moveRow(rows, id, position)),
     editRow: ({ id }) => router.navigate(`/packing/${packingListId}/row?rowId=${id}`),
-    deleteRow,
+    deleteRow: (row) => runGuarded(() => deleteRow(row)),
   };
 }

@@ -14,6 +14,7 @@ import { ListRow } from '../../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { ScreenList } from '../../../components/layout/screen-list';
 import { createThemedStyles } from '../../../components/theme/theme';
+import { useDoubleTapGuard } from '../../../components/use-double-tap-guard';
 import {
   deleteDefaultRow,
   insertDefaultRow,
@@ -31,6 +32,15 @@ export function DefaultRowsScreen(): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const rows = useAtomValue(defaultPackingRowsAtom);
+  const { commitWithUndo } = useAppActions();
+  const runGuarded = useDoubleTapGuard();
+
+  function deleteRow({ id, label }: DefaultPackingRow): Promise<unknown> {
+    return commitWithUndo((wardrobe) => deleteDefaultRow(wardrobe, id), {
+      message: `Deleted ${label}`,
+      undo: insertDefaultRow,
+    });
+  }
 
   const header = (
     <View style={styles.header}>
@@ -68,25 +78,24 @@ export function DefaultRowsScreen(): ReactNode {
           ListHeaderComponent={header}
           keyExtractor={({ id }) => id}
           estimatedItemSize={64}
-          renderItem={({ item: row }) => <DefaultRow row={row} />}
+          renderItem={({ item: row }) => (
+            <DefaultRow row={row} onDelete={() => runGuarded(() => deleteRow(row))} />
+          )}
         />
       )}
     </Screen>
   );
 }
 
-function DefaultRow({ row }: { row: DefaultPackingRow }): ReactNode {
+function DefaultRow({
+  row,
+  onDelete,
+}: {
+  row: DefaultPackingRow;
+  onDelete: () => unknown;
+}): ReactNode {
   const styles = useStyles();
   const router = useRouter();
-  const { commitWithUndo } = useAppActions();
-
-  function handleDeletePress(): Promise<unknown> {
-    return commitWithUndo((wardrobe) => deleteDefaultRow(wardrobe, row.id), {
-      message: `Deleted ${row.label}`,
-      undo: insertDefaultRow,
-    });
-  }
-
   return (
     <View style={styles.row}>
       <View style={styles.rowContent}>
@@ -97,12 +106,7 @@ function DefaultRow({ row }: { row: DefaultPackingRow }): ReactNode {
           onPress={() => router.navigate(`/packing/defaults/row?rowId=${row.id}`)}
         />
       </View>
-      <IconButton
-        icon={Trash}
-        label={`Delete ${row.label}`}
-        variant="plain"
-        onPress={handleDeletePress}
-      />
+      <IconButton icon={Trash} label={`Delete ${row.label}`} variant="plain" onPress={onDelete} />
     </View>
   );
 }
