@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { DatePickerSheet } from '../../components/calendar/date-picker-sheet';
@@ -13,11 +13,10 @@ import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useGoBack } from '../../components/use-go-back';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { addDays, type LocalDate } from '../../domain/dates/local-date';
 import { formatDayTitle } from '../../domain/wear/format-day';
 import { todayAtom } from '../../state/app-store';
-
-const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
 
 interface DayHeaderProps {
   caption: string;
@@ -38,8 +37,10 @@ export function DayHeader({
   const goBack = useGoBack();
   const today = useAtomValue(todayAtom);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
-  const hasChevron = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_CHEVRON;
+  const hasChevron = !useIsNarrowWindow();
   const dayTitle = formatDayTitle(date, today);
+  // The date of an overdue plan is before `minDate`.
+  const nextDate = minDate !== undefined && date < minDate ? minDate : addDays(date, 1);
 
   return (
     <View style={styles.header}>
@@ -80,7 +81,7 @@ export function DayHeader({
         icon={ChevronRight}
         label="Next day"
         isDisabled={maxDate !== undefined && date >= maxDate}
-        onPress={() => onDateChange(addDays(date, 1))}
+        onPress={() => onDateChange(nextDate)}
       />
       {isDatePickerOpen && (
         <DatePickerSheet

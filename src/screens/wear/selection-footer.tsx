@@ -41,6 +41,7 @@ export function SelectionFooter({
 
   return (
     <>
+      <View style={styles.divider} />
       {relatedItems.length > 0 && !isKeyboardVisible && (
         <View style={[styles.row, styles.relatedRow]}>
           <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.2}>
@@ -84,12 +85,15 @@ export function SelectionFooter({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  relatedRow: {
-    marginRight: -SCREEN_MARGIN,
-    paddingBottom: 6,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
+  divider: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.border,
   },
+  relatedRow: { marginRight: -SCREEN_MARGIN },
   items: { flex: 1 },
   saveButton: { minWidth: 128, maxWidth: '60%' },
 }));

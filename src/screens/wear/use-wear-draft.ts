@@ -14,13 +14,16 @@ interface WearDraft {
   discardSheet: ReactNode;
 }
 
-/** The unsaved item selection of a wear screen. */
-export function useWearDraft(initialItemIds: readonly string[] = []): WearDraft {
+/** The unsaved item selection of a wear screen. `hasChangedDate` is an unsaved change too. */
+export function useWearDraft(
+  initialItemIds: readonly string[] = [],
+  hasChangedDate = false,
+): WearDraft {
   const goBack = useGoBack();
   const { playHaptic } = useAppActions();
   const [itemIds, setItemIds] = useState(initialItemIds);
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(
-    itemIds.join() !== initialItemIds.join(),
+    hasChangedDate || itemIds.join() !== initialItemIds.join(),
   );
 
   function toggleItem(item: Item): void {

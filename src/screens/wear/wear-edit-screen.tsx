@@ -24,8 +24,11 @@ export function WearEditScreen(): ReactNode {
 function WearEditor({ record }: { record: CalendarRecord }): ReactNode {
   const today = useAtomValue(todayAtom);
   const { updateRecord } = useWearActions();
-  const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft(record.itemIds);
   const [date, setDate] = useState(record.date);
+  const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft(
+    record.itemIds,
+    date !== record.date,
+  );
 
   const footer = (
     <SelectionFooter

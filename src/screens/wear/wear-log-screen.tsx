@@ -7,6 +7,8 @@ import { SegmentedControl } from '../../components/controls/segmented-control';
 import { Screen } from '../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { isLocalDate } from '../../domain/dates/local-date';
+import type { Item } from '../../domain/items/item';
+import type { Outfit } from '../../domain/outfits/outfit';
 import { formatCount } from '../../domain/text/format-count';
 import { todayAtom } from '../../state/app-store';
 import {
@@ -44,6 +46,19 @@ export function WearLogScreen(): ReactNode {
   const logCaption = entriesByDate.has(date) ? 'What else you wore' : 'What you wore';
   const duePlan = isFuture ? undefined : plannedOutfits.find((plan) => plan.date === date);
 
+  function handleItemToggle(item: Item): void {
+    // Without a `date` in the route, the selection would move to the next day at midnight.
+    if (routeDate !== date) router.setParams({ date });
+    toggleItem(item);
+  }
+
+  async function handleOutfitSelect(outfit: Outfit): Promise<void> {
+    const commit = addToCalendar({ outfitId: outfit.id }, date);
+    const hasUnsavedItems = itemIds.some((itemId) => !outfit.itemIds.includes(itemId));
+    if (!hasUnsavedItems) await closeAfterCommit(commit);
+    else if (await commit) setSource('items');
+  }
+
   function renderFooter(): ReactNode {
     if (duePlan && itemIds.length === 0) {
       const handleConfirm = (): Promise<void> => closeAfterCommit(confirmPlan(duePlan));
@@ -53,7 +68,7 @@ export function WearLogScreen(): ReactNode {
     return (
       <SelectionFooter
         selectedItemIds={itemIds}
-        onItemToggle={toggleItem}
+        onItemToggle={handleItemToggle}
         saveLabel={itemIds.length === 0 ? verb : `${verb} ${formatCount(itemIds.length, 'item')}`}
         onSave={() => closeAfterCommit(addToCalendar({ itemIds }, date))}
       />
@@ -77,11 +92,9 @@ export function WearLogScreen(): ReactNode {
         />
       </View>
       {source === 'items' ? (
-        <RecentItemPicker selectedItemIds={itemIds} onItemToggle={toggleItem} />
+        <RecentItemPicker selectedItemIds={itemIds} onItemToggle={handleItemToggle} />
       ) : (
-        <OutfitPicker
-          onSelect={(outfit) => closeAfterCommit(addToCalendar({ outfitId: outfit.id }, date))}
-        />
+        <OutfitPicker onSelect={handleOutfitSelect} />
       )}
       {discardSheet}
     </Screen>

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlannedOutfit, buildWearEntry } from '../../../tests/support/builders';
 import { buildOutfitWardrobe, OFFICE_RECORD } from '../../../tests/support/outfit-wardrobe';
 import { renderApp } from '../../../tests/support/render-app';
-import { pressButtons, pressControl } from '../../../tests/support/user-actions';
+import { pressButtons, pressControl, pressDays } from '../../../tests/support/user-actions';
 
 const LOGGED_DAY_LABEL = 'Monday, January 4, 1 logged';
 const wearEntries = [buildWearEntry({ date: '2027-01-04', itemIds: ['shirt', 'jeans'] })];
@@ -56,15 +56,43 @@ describe('wear calendar', () => {
     expect(await findDay('Monday, February 1, today, 1 logged')).toBeOnTheScreen();
   });
 
-  it('edits the items and the date of an entry', async () => {
+  it.each([
+    [['Remove Blue jeans', 'Add Chelsea boots'], { itemIds: ['shirt', 'boots'] }],
+    [['Next day'], { date: '2027-01-05' }],
+  ])('stores the edit %j of an entry', async (buttonNames, expectedFields) => {
     const app = await renderCalendar({ wearEntries });
 
-    await pressButtons(LOGGED_DAY_LABEL, 'Edit Oxford shirt and jeans');
-    await pressButtons('Remove Blue jeans', 'Add Chelsea boots', 'Next day', 'Save');
+    await pressButtons(LOGGED_DAY_LABEL, 'Edit Oxford shirt and jeans', ...buttonNames, 'Save');
 
-    expect((await app.readWardrobe()).wearEntries).toMatchObject([
-      { date: '2027-01-05', itemIds: ['shirt', 'boots'] },
-    ]);
+    expect((await app.readWardrobe()).wearEntries).toMatchObject([expectedFields]);
+  });
+
+  it('asks before discarding a changed date', async () => {
+    await renderCalendar({ wearEntries });
+
+    await pressButtons(LOGGED_DAY_LABEL, 'Edit Oxford shirt and jeans', 'Next day', 'Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('moves an overdue plan to today with "Next day"', async () => {
+    const plannedOutfits = [buildPlannedOutfit({ ...OFFICE_RECORD, date: '2027-01-04' })];
+    const app = await renderCalendar({ plannedOutfits }, { now: '2027-01-09T12:00:00' });
+
+    await pressButtons('Monday, January 4, 1 planned', 'Edit Office', 'Next day', 'Save');
+
+    expect((await app.readWardrobe()).plannedOutfits).toMatchObject([{ date: '2027-01-09' }]);
+  });
+
+  it('removes one entry on a double tap', async () => {
+    const dressEntry = buildWearEntry({ date: '2027-01-04', itemIds: ['dress'] });
+    const app = await renderCalendar({ wearEntries: [...wearEntries, dressEntry] });
+    await pressButtons('Monday, January 4, 2 logged');
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Remove Midi dress' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Remove Oxford shirt and jeans' }));
+
+    expect((await app.readWardrobe()).wearEntries).toEqual(wearEntries);
   });
 
   it('removes an entry and restores it with Undo', async () => {
@@ -83,5 +111,72 @@ describe('wear calendar', () => {
     await pressButtons(LOGGED_DAY_LABEL, 'Save as outfit', 'Save outfit');
 
     expect(await screen.findByLabelText('January 2027: 4')).toBeOnTheScreen();
+  });
+});
+
+describe('wear log', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderApp({
+      wardrobe: buildOutfitWardrobe(),
+      initialUrl: '/wear/log',
+      now: '2027-01-31T23:59:30',
+    });
+  });
+
+  it('keeps the day of a selection when midnight passes', async () => {
+    await pressControl('checkbox', /^Midi dress/);
+
+    app.services.clock.setCurrentTime('2027-02-01T00:00:00');
+    await app.advanceTime(30_000);
+    await pressButtons('Log 1 item');
+
+    expect((await app.readWardrobe()).wearEntries).toMatchObject([{ date: '2027-01-31' }]);
+  });
+
+  it('keeps selected items after an outfit without them is logged', async () => {
+    await pressControl('checkbox', /^Midi dress/);
+
+    await pressControl('tab', 'Saved outfits');
+    await pressButtons(/^Office/, 'Log 1 item');
+
+    const { wearEntries: entries } = await app.readWardrobe();
+    expect(entries.flatMap((entry) => entry.itemIds).sort()).toEqual([
+      'boots',
+      'dress',
+      'jeans',
+      'shirt',
+    ]);
+  });
+});
+
+describe('date picker', () => {
+  beforeEach(async () => {
+    await renderApp({
+      wardrobe: buildOutfitWardrobe({ wearEntries }),
+      initialUrl: `/wear/${wearEntries[0].id}/edit`,
+      now: '2027-01-09T12:00:00',
+    });
+    await pressButtons('Edit entry, Mon, Jan 4');
+  });
+
+  it('labels the selected day with its full date and state', async () => {
+    expect(await screen.findByRole('checkbox', { name: 'Monday, January 4, 2027' })).toBeChecked();
+  });
+
+  it.each([
+    ['checkbox', 'Sunday, January 10, 2027'],
+    ['button', 'Next month'],
+  ])('disables the %s "%s" after maxDate', async (role, name) => {
+    expect(await screen.findByRole(role, { name })).toBeDisabled();
+  });
+
+  it('selects a day of an earlier year', async () => {
+    await pressButtons('January 2027, choose a month', '2027, choose a year', 'Previous years');
+    await pressControl('checkbox', '2012');
+    await pressControl('checkbox', 'February 2012');
+    await pressDays('February 29');
+
+    expect(await screen.findByText('Feb 29, 2012')).toBeOnTheScreen();
   });
 });
