@@ -1,9 +1,11 @@
 import Shirt from 'lucide-react-native/icons/shirt';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { selectMainItems, type BodySlot } from '../domain/flat-lay/body-slot';
-import { calculateFlatLayLayout } from '../domain/flat-lay/flat-lay-layout';
+import { calculateFlatLayLayout, type FlatLayPlacement } from '../domain/flat-lay/flat-lay-layout';
+import { DEFAULT_TILE_ASPECT_RATIO, type PhotoAspectRatios } from '../domain/flat-lay/item-box';
+import { isTransparentFile } from '../domain/items/displayed-photo';
 import { MAX_OUTFIT_ITEM_COUNT } from '../domain/outfits/outfit';
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -23,27 +25,27 @@ const IMAGE_ALIGNMENTS: Partial<Record<BodySlot, 'flex-start' | 'flex-end'>> = {
   shoes: 'flex-end',
 };
 
-interface FlatLayProps {
-  items: readonly ItemAppearance[];
+interface FlatLayProps<Entry> {
+  items: readonly Entry[];
   width: number;
   height?: number;
   /** Draws only the four main garments, and "+N" for the others. */
   isSummary?: boolean;
   /** Null draws no background. */
   background?: ThemeColorName | null;
-  /** Absolutely positioned overlays. */
-  children?: ReactNode;
+  /** Returns absolutely positioned views that cover the garments. */
+  renderOverlay?: (placements: FlatLayPlacement<Entry>[]) => ReactNode;
 }
 
 /** Draws items in body order. Decorative: the parent supplies the label. */
-export function FlatLay({
+export function FlatLay<Entry extends ItemAppearance>({
   items,
   width,
   height = width,
   isSummary = false,
   background = 'imageBackground',
-  children,
-}: FlatLayProps): ReactNode {
+  renderOverlay,
+}: FlatLayProps<Entry>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const visibleItems = selectMainItems(
@@ -51,7 +53,16 @@ export function FlatLay({
     isSummary ? SUMMARY_ITEM_COUNT : MAX_OUTFIT_ITEM_COUNT,
   );
   const hiddenItemCount = items.length - visibleItems.length;
-  const placements = calculateFlatLayLayout(visibleItems, { width, height });
+  // Records do not store a photo's dimensions, so a wide photo gets its tile after it loads.
+  const [aspectRatios, setAspectRatios] = useState<PhotoAspectRatios>({});
+  const placements = calculateFlatLayLayout(visibleItems, { width, height }, aspectRatios);
+
+  function handleImageLoad(fileName: string, aspectRatio: number): void {
+    if (isTransparentFile(fileName) || aspectRatio <= DEFAULT_TILE_ASPECT_RATIO) return;
+    setAspectRatios((ratios) =>
+      fileName in ratios ? ratios : { ...ratios, [fileName]: aspectRatio },
+    );
+  }
 
   return (
     <View
@@ -70,6 +81,7 @@ export function FlatLay({
             width={imageFrame.width}
             height={imageFrame.height}
             verticalAlignment={items.length > 1 ? IMAGE_ALIGNMENTS[slot] : undefined}
+            onLoad={handleImageLoad}
           />
         </View>
       ))}
@@ -85,7 +97,7 @@ export function FlatLay({
           </AppText>
         </View>
       )}
-      {children}
+      {renderOverlay?.(placements)}
     </View>
   );
 }

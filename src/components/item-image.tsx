@@ -25,6 +25,7 @@ interface ItemImageProps {
   item: ItemAppearance;
   width: number;
   height?: number;
+  onLoad?: (fileName: string, aspectRatio: number) => void;
   onLoadError?: (fileName: string) => void;
   /** The position of an image that is shorter than `height`. */
   verticalAlignment?: 'flex-start' | 'center' | 'flex-end';
@@ -39,6 +40,7 @@ export function ItemImage({
   width,
   height = width,
   verticalAlignment = 'center',
+  onLoad,
   onLoadError,
 }: ItemImageProps): ReactNode {
   const [failedFileNames, setFailedFileNames] = useState<readonly string[]>([]);
@@ -54,6 +56,7 @@ export function ItemImage({
           fileName={fileName}
           width={width}
           height={height}
+          onLoad={onLoad}
           onError={() => {
             setFailedFileNames([...failedFileNames, fileName]);
             onLoadError?.(fileName);
@@ -75,10 +78,11 @@ interface PhotoProps {
   fileName: string;
   width: number;
   height: number;
+  onLoad: ItemImageProps['onLoad'];
   onError: () => void;
 }
 
-function Photo({ fileName, width, height, onError }: PhotoProps): ReactNode {
+function Photo({ fileName, width, height, onLoad, onError }: PhotoProps): ReactNode {
   const { photoStore } = useServices();
   const { colors } = useTheme();
   const [aspectRatio, setAspectRatio] = useState(width / height);
@@ -112,7 +116,10 @@ function Photo({ fileName, width, height, onError }: PhotoProps): ReactNode {
       )}
       <Image
         {...imageProps}
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        onLoad={({ source }) => {
+          setAspectRatio(source.width / source.height);
+          onLoad?.(fileName, source.width / source.height);
+        }}
         onError={onError}
         style={{ width, height }}
       />

@@ -6,6 +6,7 @@ import { selectMainItems } from './body-slot';
 import { calculateFlatLayLayout } from './flat-lay-layout';
 
 const SIZE = { width: 300, height: 324 };
+const ASPECT_RATIOS = { 'landscape.jpg': 4 / 3 };
 
 function buildGarment(templateId, photoFileName = null) {
   return buildItem({ templateId, category: findTemplate(templateId).category, photoFileName });
@@ -29,10 +30,13 @@ function isOverlapping(first, second) {
 
 function assertForAllOutfits(assertLayout) {
   const garment = fc
-    .tuple(fc.constantFrom(...TEMPLATES), fc.constantFrom(null, 'photo.jpg', 'cutout.png'))
+    .tuple(
+      fc.constantFrom(...TEMPLATES),
+      fc.constantFrom(null, 'photo.jpg', 'landscape.jpg', 'cutout.png'),
+    )
     .map(([template, photoFileName]) => buildGarment(template.id, photoFileName));
   const property = fc.property(fc.array(garment, { minLength: 1, maxLength: 12 }), (items) => {
-    assertLayout(calculateFlatLayLayout(items, SIZE), items);
+    assertLayout(calculateFlatLayLayout(items, SIZE, ASPECT_RATIOS), items);
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 }
@@ -74,6 +78,15 @@ describe('calculateFlatLayLayout', () => {
     expect(shoes.y + shoes.height).toBeCloseTo(bottom.y + bottom.height);
   });
 
+  it('gives a landscape photo the transposed size of a portrait photo', () => {
+    const items = [buildGarment('sweater', 'landscape.jpg'), buildGarment('jeans', 'photo.jpg')];
+
+    const [landscape, portrait] = calculateFlatLayLayout(items, SIZE, ASPECT_RATIOS);
+
+    expect(landscape.frame.width).toBeCloseTo(portrait.frame.height);
+    expect(landscape.frame.height).toBeCloseTo(portrait.frame.width);
+  });
+
   it('places every item once', () => {
     assertForAllOutfits((placements, items) => {
       expect(placements.map(({ item }) => item.id).sort()).toEqual(
@@ -94,7 +107,7 @@ describe('calculateFlatLayLayout', () => {
 
   it('lets a photo with a background overlap nothing', () => {
     assertForAllOutfits((placements) => {
-      for (const photo of placements.filter(({ item }) => item.photoFileName === 'photo.jpg')) {
+      for (const photo of placements.filter(({ item }) => item.photoFileName?.endsWith('.jpg'))) {
         expect(placements.filter(({ frame }) => isOverlapping(frame, photo.frame))).toEqual([
           photo,
         ]);

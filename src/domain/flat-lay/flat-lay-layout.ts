@@ -2,7 +2,13 @@ import type { BoundingBox } from '../illustrations/illustration';
 import { arrangeInBodyOrder } from './body-arrangement';
 import type { BodySlot } from './body-slot';
 import { fitGroup, type BoxGroup } from './box-groups';
-import { createItemBox, getImageFrame, type FlatLayItem, type Size } from './item-box';
+import {
+  createItemBox,
+  getImageFrame,
+  type FlatLayItem,
+  type PhotoAspectRatios,
+  type Size,
+} from './item-box';
 
 export interface FlatLayPlacement<Entry> {
   item: Entry;
@@ -49,9 +55,10 @@ function arrangeInGrid(boxes: BoxGroup, frame: BoundingBox): BoxGroup {
 export function calculateFlatLayLayout<Entry extends FlatLayItem>(
   items: readonly Entry[],
   size: Size,
+  aspectRatios: PhotoAspectRatios = {},
 ): FlatLayPlacement<Entry>[] {
   const contentFrame = insetFrame({ x: 0, y: 0, ...size });
-  const boxes = items.map(createItemBox);
+  const boxes = items.map((item, index) => createItemBox(item, index, aspectRatios));
   const body = boxes.length > 1 ? arrangeInBodyOrder(boxes) : null;
   const positionedBoxes = body ? fitGroup(body, contentFrame) : arrangeInGrid(boxes, contentFrame);
 

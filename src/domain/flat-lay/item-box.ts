@@ -13,6 +13,9 @@ import { getBodySlot, type BodySlot } from './body-slot';
 export type FlatLayItem = ItemPhotoFields &
   Pick<Item, 'templateId' | 'category' | 'warmthLevel' | 'formalityLevel'>;
 
+/** Width divided by height, by file name. */
+export type PhotoAspectRatios = Readonly<Record<string, number>>;
+
 export interface Size {
   width: number;
   height: number;
@@ -58,8 +61,9 @@ const SLOT_SIZES: Record<BodySlot, Size> = {
   accessory: { width: 58, height: 58 },
 };
 
-/** Records do not store a photo's dimensions, so tiles have the 3:4 ratio of a phone camera. */
-const TILE_ASPECT_RATIO = 3 / 4;
+/** A tile has the 3:4 ratio of a phone camera, unless its photo is known to be wider. */
+export const DEFAULT_TILE_ASPECT_RATIO = 3 / 4;
+const MAX_TILE_ASPECT_RATIO = 3 / 2;
 const DEFAULT_TILE_HEIGHT = 152;
 const TILE_HEIGHTS: Partial<Record<BodySlot, number>> = { onePiece: 256, bag: 96, accessory: 64 };
 
@@ -77,11 +81,18 @@ function getIllustrationSize(item: FlatLayItem, slot: BodySlot): Size {
   return { width: width * scale, height: height * scale };
 }
 
-function getItemSize(item: FlatLayItem, slot: BodySlot): Size {
-  if (getDisplayedFileName(item) === null) return getIllustrationSize(item, slot);
+/** Every `aspectRatio` gives a tile of the same area. */
+function getTileSize(slot: BodySlot, aspectRatio: number): Size {
+  const area = (TILE_HEIGHTS[slot] ?? DEFAULT_TILE_HEIGHT) ** 2 * DEFAULT_TILE_ASPECT_RATIO;
+  const width = Math.sqrt(area * Math.min(aspectRatio, MAX_TILE_ASPECT_RATIO));
+  return { width, height: area / width };
+}
+
+function getItemSize(item: FlatLayItem, slot: BodySlot, aspectRatios: PhotoAspectRatios): Size {
+  const fileName = getDisplayedFileName(item);
+  if (fileName === null) return getIllustrationSize(item, slot);
   if (hasOpaquePhoto(item)) {
-    const tileHeight = TILE_HEIGHTS[slot] ?? DEFAULT_TILE_HEIGHT;
-    return { width: tileHeight * TILE_ASPECT_RATIO, height: tileHeight };
+    return getTileSize(slot, aspectRatios[fileName] ?? DEFAULT_TILE_ASPECT_RATIO);
   }
   if (slot !== 'bottom') return SLOT_SIZES[slot];
 
@@ -90,13 +101,17 @@ function getItemSize(item: FlatLayItem, slot: BodySlot): Size {
   return { width: Math.max(width, SLOT_SIZES.bottom.width), height };
 }
 
-export function createItemBox(item: FlatLayItem, itemIndex: number): ItemBox {
+export function createItemBox(
+  item: FlatLayItem,
+  itemIndex: number,
+  aspectRatios: PhotoAspectRatios,
+): ItemBox {
   const slot = getBodySlot(item);
   const tuckedHeight = item.templateId === 'bodysuit' ? BODYSUIT_TUCKED_HEIGHT : TUCKED_HEIGHT;
   return {
     x: 0,
     y: 0,
-    ...getItemSize(item, slot),
+    ...getItemSize(item, slot, aspectRatios),
     itemIndex,
     slot,
     isOpaque: hasOpaquePhoto(item),
