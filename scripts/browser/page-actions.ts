@@ -1,5 +1,7 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
+import { createLabelPattern } from './label-pattern';
+
 const IDLE_MILLISECONDS = 300;
 const IDLE_TIMEOUT_MILLISECONDS = 2_000;
 
@@ -22,9 +24,11 @@ export async function scrollDown(page: Page, distancePixels: number): Promise<vo
   await page.mouse.wheel(0, distancePixels);
 }
 
-/** Clicks the button with each exact accessible name, in order. */
+/** Clicks the button whose label starts with each part in `names`, in order. */
 export async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
+  for (const name of names) {
+    await page.getByRole('button', { name: createLabelPattern(name) }).click();
+  }
 }
 
 /** Clicks each day of the open date picker. `days` have the form "June 1". */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinLabelParts } from './accessibility-label';
 import { AppText } from './app-text';
 import { Touchable } from './controls/touchable';
 import { CountBadge } from './count-badge';
@@ -39,14 +40,13 @@ export function IllustrationTile({
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} added` : label}
+      aria-label={joinLabelParts(label, badgeCount > 0 && `${badgeCount} added`)}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.tile, { width: size }]}
     >
       <View style={[styles.frame, { height: size }, isSelected && styles.selectedFrame]}>
         <GarmentIllustration {...garment} size={size * ILLUSTRATION_FRACTION} />
-        {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
       </View>
       <AppText
         variant={size < MIN_FULL_LABEL_SIZE ? 'captionMedium' : 'smallMedium'}
@@ -56,6 +56,7 @@ export function IllustrationTile({
       >
         {label.replace('T-', `T${NON_BREAKING_HYPHEN}`)}
       </AppText>
+      {badgeCount > 0 && <CountBadge count={badgeCount} style={styles.badge} />}
     </Touchable>
   );
 }
@@ -70,6 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.imageBackground,
     backgroundColor: colors.imageBackground,
   },
-  badge: { position: 'absolute', top: 4, right: 4 },
+  badge: { position: 'absolute', top: 6, right: 6 },
   selectedFrame: { borderColor: colors.textPrimary },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabelParts } from './accessibility-label';
 import { AppText } from './app-text';
 import { CheckMark } from './check-mark';
 import { Touchable } from './controls/touchable';
@@ -12,8 +13,8 @@ interface ItemTileProps {
   item: ItemAppearance & { name: string };
   size: number;
   caption?: string;
-  /** Describes a badge to screen readers. The default is `caption`. */
-  accessibilityHint?: string;
+  /** Describes the badges in `children` to screen readers. */
+  badgeLabel?: string;
   onPress: () => unknown;
   onLongPress?: () => void;
   /** When defined, the tile is a checkbox. */
@@ -27,7 +28,7 @@ export function ItemTile({
   item,
   size,
   caption,
-  accessibilityHint,
+  badgeLabel,
   onPress,
   onLongPress,
   isChecked,
@@ -37,13 +38,20 @@ export function ItemTile({
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={item.name}
+      aria-label={joinLabelParts(item.name, caption, badgeLabel)}
       aria-checked={isChecked}
-      accessibilityHint={accessibilityHint ?? caption}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={{ width: size }}
+      style={[styles.tile, { width: size }]}
     >
+      <AppText variant="smallMedium" numberOfLines={1}>
+        {item.name}
+      </AppText>
+      {caption !== undefined && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {caption}
+        </AppText>
+      )}
       <View style={styles.thumbnail}>
         <ItemThumbnail item={item} size={size} />
         {isChecked && (
@@ -59,19 +67,13 @@ export function ItemTile({
         )}
         {children}
       </View>
-      <AppText variant="smallMedium" numberOfLines={1}>
-        {item.name}
-      </AppText>
-      {caption !== undefined && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {caption}
-        </AppText>
-      )}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // The text precedes the badges in reading order, as it does in the accessibility label.
+  tile: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   thumbnail: { marginBottom: 8 },
   selection: {
     alignItems: 'flex-end',

@@ -15,7 +15,7 @@ async function addRenamedItem() {
 it('shows an item added from a template in the grid, under its new name', async () => {
   await addRenamedItem();
   await pressButtons('Back');
-  expect(await screen.findByRole('button', { name: 'Band tee' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Band tee, Never worn' })).toBeOnTheScreen();
 });
 
 it('unlocks "First item" and shows 5 points', async () => {

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { createGarmentPhoto } from '../../browser/garment-photo';
+import { createLabelPattern } from '../../browser/label-pattern';
 import { pickFiles, pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
@@ -11,7 +12,7 @@ const TEMPLATES_PATH = '/items/templates';
 const NEW_ITEM = { path: '/items/new?templateId=shirt', fixture: 'empty' } as const;
 
 function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
+  return page.getByRole('button', { name: createLabelPattern(name) });
 }
 
 async function selectFilters(page: Page): Promise<void> {

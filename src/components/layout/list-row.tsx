@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabelParts } from '../accessibility-label';
 import { AppText } from '../app-text';
 import { CheckMark } from '../check-mark';
 import { Touchable } from '../controls/touchable';
@@ -15,7 +16,13 @@ interface RowContentProps {
   icon?: LucideIcon;
   /** A thumbnail or other element before the label. */
   leading?: ReactNode;
+  /** The text that `leading` shows. */
+  leadingText?: string;
   isDestructive?: boolean;
+}
+
+function formatRowLabel({ leadingText, label, description }: RowContentProps): string {
+  return joinLabelParts(leadingText, label, description);
 }
 
 function RowContent({
@@ -61,8 +68,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   return (
     <Touchable
-      aria-label={value === undefined ? content.label : `${content.label}, ${value}`}
-      accessibilityHint={content.description}
+      aria-label={joinLabelParts(formatRowLabel(content), value)}
       onPress={onPress}
       disabled={isDisabled}
       style={styles.row}
@@ -87,9 +93,8 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
   return (
     <Touchable
       role="radio"
-      aria-label={content.label}
+      aria-label={formatRowLabel(content)}
       aria-checked={isSelected}
-      accessibilityHint={content.description}
       onPress={onPress}
       style={styles.row}
     >
@@ -114,9 +119,8 @@ export function SwitchRow({
   return (
     <Touchable
       role="switch"
-      aria-label={content.label}
+      aria-label={formatRowLabel(content)}
       aria-checked={value}
-      accessibilityHint={content.description}
       onPress={() => onChange(!value)}
       disabled={isDisabled}
       style={styles.row}

@@ -6,6 +6,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinLabelParts } from '../../components/accessibility-label';
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/controls/touchable';
 import { GarmentArtwork } from '../../components/garment-artwork';
@@ -99,8 +100,7 @@ function MethodCard({ label, description, onPress, children }: MethodCardProps):
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={description}
+      aria-label={joinLabelParts(label, description)}
       onPress={onPress}
       style={styles.card}
     >

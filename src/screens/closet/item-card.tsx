@@ -49,7 +49,7 @@ export function ItemCard({
         item={item}
         size={size}
         caption={formatWearCount(wearCount)}
-        accessibilityHint={formatAvailabilityHint(item.availabilityStatus)}
+        badgeLabel={formatAvailabilityHint(item.availabilityStatus)}
         isChecked={isSelected}
         onPress={isSelecting ? toggleSelection : () => router.navigate(`/items/${item.id}`)}
         onLongPress={toggleSelection}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinLabelParts } from '../../components/accessibility-label';
 import { AppText } from '../../components/app-text';
 import { CheckMark } from '../../components/check-mark';
 import { Touchable } from '../../components/controls/touchable';
@@ -33,7 +34,7 @@ export function ProgressCard({
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={[title, subtitle, progressText, badgeText].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(title, subtitle, progressText, badgeText)}
       onPress={onPress}
       style={styles.card}
     >

@@ -81,6 +81,7 @@ function CurrencyRow({ currency: { code, name, description } }: { currency: Curr
     <View style={styles.row}>
       <RadioRow
         leading={codeBadge}
+        leadingText={code}
         label={name}
         description={description}
         isSelected={isSelected}

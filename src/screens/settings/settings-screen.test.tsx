@@ -39,7 +39,7 @@ it('selects a currency found by its country', async () => {
   await renderSettings();
   await pressButtons(/^Currency/);
   await enterText('Search currency or country', 'sweden');
-  await pressControl('radio', /^Swedish Krona/);
+  await pressControl('radio', 'SEK, Swedish Krona');
   expect(await screen.findByRole('button', { name: 'Currency, SEK' })).toBeOnTheScreen();
 });
 

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { Icon } from '../../../components/icon';
@@ -23,9 +24,8 @@ export function MoreDetailsSection({ control }: { control: ItemFormControl }): R
   return (
     <>
       <Touchable
-        aria-label="More details"
+        aria-label={joinLabelParts('More details', SUMMARY)}
         aria-expanded={isExpanded}
-        accessibilityHint={SUMMARY}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}
       >

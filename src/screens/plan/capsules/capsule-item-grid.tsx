@@ -3,6 +3,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { joinLabelParts } from '../../../components/accessibility-label';
 import { AvailabilityBadge } from '../../../components/availability-badge';
 import { Touchable } from '../../../components/controls/touchable';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
@@ -13,6 +14,7 @@ import {
   removeCapsuleItem,
   restoreCapsuleItem,
 } from '../../../domain/capsules/capsule-transitions';
+import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
 import { useAppActions } from '../../../state/use-app-actions';
 
@@ -52,7 +54,10 @@ export function CapsuleItemGrid({
         header={header}
         footer={footer}
         renderTile={(item, size) => (
-          <Touchable aria-label={item.name} onPress={() => setMenuItem(item)}>
+          <Touchable
+            aria-label={joinLabelParts(item.name, formatAvailabilityHint(item.availabilityStatus))}
+            onPress={() => setMenuItem(item)}
+          >
             <ItemThumbnail item={item} size={size} />
             <AvailabilityBadge status={item.availabilityStatus} />
           </Touchable>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsActive } from 'react-native-reorderable-list';
 
+import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
 import { CheckMark } from '../../../components/check-mark';
 import { Touchable } from '../../../components/controls/touchable';
@@ -51,7 +52,7 @@ export function ChecklistRow({
   const isDragged = useIsActive();
   const quantityText = row.qty > 1 ? `×${row.qty}` : '';
   const caption = item ? formatItemCaption(row, item, plannedDays) : '';
-  const label = [row.label, caption, quantityText].filter(Boolean).join(', ');
+  const label = joinLabelParts(row.label, caption, quantityText);
   return (
     <View style={[styles.row, isDragged && styles.draggedRow]}>
       {!isDragged && <View style={styles.divider} />}

@@ -61,7 +61,7 @@ export function ItemPicker({
               item={item}
               size={size}
               caption={getCaption?.(item)}
-              accessibilityHint={formatAvailabilityHint(item.availabilityStatus)}
+              badgeLabel={formatAvailabilityHint(item.availabilityStatus)}
               isChecked={selectedItemIds?.includes(item.id)}
               onPress={() => onItemPress(item)}
             >

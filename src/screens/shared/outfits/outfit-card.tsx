@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { FlatLay, SUMMARY_ITEM_COUNT } from '../../../components/flat-lay';
@@ -26,12 +27,11 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
   const wearCount = useAtomValue(wearStatisticsAtom).datesByOutfitId.get(outfit.id)?.length ?? 0;
   const caption = isIncomplete(outfit) ? 'Incomplete' : formatWearCount(wearCount);
   const hiddenItemCount = items.length - SUMMARY_ITEM_COUNT;
-  const badgeLabel = hiddenItemCount > 0 ? `, +${formatCount(hiddenItemCount, 'item')}` : '';
+  const badgeLabel = hiddenItemCount > 0 && `+${formatCount(hiddenItemCount, 'item')}`;
 
   return (
     <Touchable
-      aria-label={`${outfit.name}, ${caption}${badgeLabel}`}
-      accessibilityHint={outfit.favorite ? 'Favorite' : undefined}
+      aria-label={joinLabelParts(outfit.name, caption, badgeLabel, outfit.favorite && 'favorite')}
       onPress={onPress}
       style={[styles.card, { width }]}
     >

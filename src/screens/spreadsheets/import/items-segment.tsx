@@ -40,6 +40,7 @@ export function ItemsSegment({
   function renderTile(item: PreviewItem, size: number): ReactNode {
     const { availabilityStatus, category } = item.fields;
     const isExcluded = excludedItemIds.includes(item.id);
+    const hasWarning = messagesByRow.has(item.rowNumber);
     return (
       <ItemTile
         item={item.fields}
@@ -49,9 +50,10 @@ export function ItemsSegment({
             ? 'Left out'
             : (formatAvailabilityHint(availabilityStatus) ?? CATEGORY_LABELS[category])
         }
+        badgeLabel={hasWarning ? 'has a warning' : undefined}
         onPress={() => setOpenItem(item)}
       >
-        {messagesByRow.has(item.rowNumber) && (
+        {hasWarning && (
           <View style={styles.warningBadge}>
             <Icon icon={CircleAlert} size={16} color="error" />
           </View>
