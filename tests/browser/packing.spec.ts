@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { openPreview, reloadPreview } from '../../scripts/browser/open-preview';
 import { pressButtons } from '../../scripts/browser/page-actions';
 import { test } from './support/fixtures';
+import { getCenter } from './support/hit-testing';
 
 // Tall enough to show all 20 rows of the sample list without scrolling.
 test.use({ viewport: { width: 390, height: 2000 } });
@@ -10,11 +11,6 @@ test.use({ viewport: { width: 390, height: 2000 } });
 test.beforeEach(({ page }) =>
   openPreview(page, { path: '/packing/packing-list-lisbon', persist: true }),
 );
-
-async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 async function dragRow(page, label, targetLabel) {
   const start = await getCenter(page.getByRole('button', { name: `Options for ${label}` }));

@@ -3,11 +3,12 @@ import { expect } from '@playwright/test';
 import { createMediumWardrobe } from '../../dev/fixtures/large-wardrobe';
 import { createLabelPattern } from '../../scripts/browser/label-pattern';
 import { openPreview } from '../../scripts/browser/open-preview';
-import { pressButtons } from '../../scripts/browser/page-actions';
+import { pressButtons, waitUntilIdle } from '../../scripts/browser/page-actions';
 import { CATEGORY_LABELS } from '../../src/domain/items/category';
 import { isArchived } from '../../src/domain/items/item';
 import { selectRecords } from '../../src/domain/wardrobe/records';
 import { test } from './support/fixtures';
+import { isUnobscured } from './support/hit-testing';
 
 /** Returns the items of the medium fixture's most worn four-item outfit. */
 function getUsualItems() {
@@ -17,11 +18,6 @@ function getUsualItems() {
     .sort((first, second) => countWears(second) - countWears(first))
     .map((outfit) => selectRecords(items, outfit.itemIds))
     .find((outfitItems) => outfitItems.length === 4 && !outfitItems.some(isArchived));
-}
-
-function isUnobscured(element) {
-  const { x, y, width, height } = element.getBoundingClientRect();
-  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
 }
 
 /** Returns one of `items` that can be tapped without scrolling, with its control. */
@@ -38,6 +34,7 @@ async function findVisibleItem(page, items) {
 
 /** Taps one of `items`, after a category chip if none is visible, and returns the others. */
 async function selectOneItem(page, items) {
+  await waitUntilIdle(page);
   if (!(await findVisibleItem(page, items))) {
     await page.getByRole('radio', { name: CATEGORY_LABELS[items[0].category] }).click();
     await expect.poll(() => findVisibleItem(page, items)).not.toBeNull();

@@ -1,10 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createLabelPattern } from '../../scripts/browser/label-pattern';
+import { DOUBLE_TAP_TIMEOUT_MILLISECONDS } from '../../src/components/controls/double-tap-guard';
+
+const pressedControls = new WeakSet();
 
 /** Waits for the control with `role` whose label starts with the part `name`, then presses it. */
 export async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name: createLabelPattern(name) }));
+  const control = await screen.findByRole(role, { name: createLabelPattern(name) });
+  // Timers are fake, so a second press would otherwise be part of a double tap.
+  if (pressedControls.has(control)) {
+    await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MILLISECONDS));
+  }
+  pressedControls.add(control);
+  await fireEvent.press(control);
 }
 
 export async function pressButtons(...names) {

@@ -56,6 +56,7 @@ export function PeriodHeader({
         label={`Previous ${periodName}`}
         variant="plain"
         isDisabled={!hasPrevious}
+        isRepeatable
         onPress={() => onShift(-1)}
       />
       <IconButton
@@ -63,6 +64,7 @@ export function PeriodHeader({
         label={`Next ${periodName}`}
         variant="plain"
         isDisabled={!hasNext}
+        isRepeatable
         onPress={() => onShift(1)}
       />
     </View>

@@ -6,7 +6,7 @@ import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANT_COLORS = {
   primary: { background: 'textPrimary', content: 'textInverse' },
@@ -14,9 +14,8 @@ const VARIANT_COLORS = {
   destructive: { background: 'error', content: 'textInverse' },
 } as const;
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'onPress' | 'isRepeatable'> {
   label: string;
-  onPress: () => unknown;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: LucideIcon;
   isCompact?: boolean;
@@ -31,6 +30,7 @@ export function Button({
   icon,
   isCompact = false,
   isDisabled = false,
+  isRepeatable,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -39,6 +39,7 @@ export function Button({
     <Touchable
       aria-label={label}
       onPress={onPress}
+      isRepeatable={isRepeatable}
       disabled={isDisabled}
       style={[
         styles.button,

@@ -36,6 +36,7 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
+      isRepeatable={role === 'checkbox'}
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>

@@ -36,6 +36,7 @@ export function ColorSwatch({
       aria-label={PALETTE[colorKey].label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
+      isRepeatable
       style={[styles.ring, isSelected && styles.selectedRing]}
     >
       <ColorDot colorKey={colorKey} size={34} />

@@ -6,7 +6,7 @@ import { CountBadge } from '../count-badge';
 import { Icon } from '../icon';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANT_COLORS = {
   primary: { background: 'textPrimary', content: 'textInverse' },
@@ -16,10 +16,9 @@ const VARIANT_COLORS = {
   plain: { background: null, content: 'textSecondary' },
 } as const;
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'isRepeatable'> {
   icon: LucideIcon;
   label: string;
-  onPress: () => unknown;
   variant?: keyof typeof VARIANT_COLORS;
   /** When defined, the button is a checkbox whose icon is filled while checked. */
   isChecked?: boolean;
@@ -36,6 +35,7 @@ export function IconButton({
   variant = 'secondary',
   isChecked,
   isDisabled = false,
+  isRepeatable,
   isLarge = false,
   badgeCount = 0,
 }: IconButtonProps): ReactNode {
@@ -47,6 +47,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
+      isRepeatable={isRepeatable}
       disabled={isDisabled}
       style={[
         styles.button,

@@ -32,6 +32,7 @@ export function Stepper({
         icon={Minus}
         label={`Decrease ${label}`}
         isDisabled={value <= minValue}
+        isRepeatable
         onPress={() => onChange(Math.max(minValue, value - step))}
       />
       <AppText
@@ -44,6 +45,7 @@ export function Stepper({
         icon={Plus}
         label={`Increase ${label}`}
         isDisabled={value >= maxValue}
+        isRepeatable
         onPress={() => onChange(Math.min(maxValue, value + step))}
       />
     </View>

@@ -2,15 +2,20 @@ import { useRef, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
+import { DOUBLE_TAP_TIMEOUT_MILLISECONDS, useDoubleTapGuard } from './double-tap-guard';
+
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   'aria-label': string;
-  /** While a promise that it returned is pending, further presses are ignored. */
+  /** Further presses are ignored for the double-tap timeout, and while its promise is pending. */
   onPress: () => unknown;
+  /** Ignores no press: for a control that stays in position and is tapped in quick succession. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -18,20 +23,25 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 /** The base of every control: a role, a label, a pressed state and a double-tap guard. */
 export function Touchable({
   onPress,
+  isRepeatable = false,
   style,
   disabled,
   role = 'button',
   ...pressableProps
 }: TouchableProps): ReactNode {
-  const isPending = useRef(false);
+  const blockTouches = useDoubleTapGuard();
+  // A touch can reach this control before the overlay of DoubleTapGuard has rendered.
+  const isLocked = useRef(false);
 
-  function handlePress(): void {
-    if (isPending.current) return;
+  function handleGuardedPress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    if (isLocked.current) return;
+    // A press by a screen reader or a keyboard has no position.
+    if (Number.isFinite(pageX)) blockTouches({ left: pageX, top: pageY });
+    const timeout = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_TIMEOUT_MILLISECONDS));
     const result = onPress();
-    if (!(result instanceof Promise)) return;
-    isPending.current = true;
-    void result.finally(() => {
-      isPending.current = false;
+    isLocked.current = true;
+    void Promise.all([result, timeout]).finally(() => {
+      isLocked.current = false;
     });
   }
 
@@ -40,7 +50,7 @@ export function Touchable({
       {...pressableProps}
       role={role}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={isRepeatable ? () => onPress() : handleGuardedPress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

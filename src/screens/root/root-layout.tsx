@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '../../components/controls/double-tap-guard';
 import { SheetHost } from '../../components/overlays/sheet-host';
 import { useServices } from '../../services/services';
 import { createAppStore } from '../../state/app-store';
@@ -30,10 +31,12 @@ export function RootLayout(): ReactNode {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <AppThemeProvider>
-              <SheetHost overlay={<ToastHost />}>
-                <RootNavigator />
-              </SheetHost>
-              <UnlockToast />
+              <DoubleTapGuard>
+                <SheetHost overlay={<ToastHost />}>
+                  <RootNavigator />
+                </SheetHost>
+                <UnlockToast />
+              </DoubleTapGuard>
             </AppThemeProvider>
           </KeyboardProvider>
         </GestureHandlerRootView>

@@ -58,6 +58,7 @@ export function TutorialPager({ finishLabel, onFinish, onExit }: TutorialPagerPr
       <PageIndicator pageIndex={pageIndex} />
       <Button
         label={isLastPage ? finishLabel : 'Next'}
+        isRepeatable={pageIndex + 1 < LAST_PAGE_INDEX}
         onPress={isLastPage ? onFinish : () => showPage(pageIndex + 1)}
       />
     </>

@@ -74,12 +74,14 @@ export function DayHeader({
       <IconButton
         icon={ChevronLeft}
         label="Previous day"
+        isRepeatable
         isDisabled={minDate !== undefined && date <= minDate}
         onPress={() => onDateChange(addDays(date, -1))}
       />
       <IconButton
         icon={ChevronRight}
         label="Next day"
+        isRepeatable
         isDisabled={maxDate !== undefined && date >= maxDate}
         onPress={() => onDateChange(nextDate)}
       />

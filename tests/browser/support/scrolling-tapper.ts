@@ -1,4 +1,7 @@
+import { expect } from '@playwright/test';
+
 import { scrollDown } from '../../../scripts/browser/page-actions';
+import { getCenter, isUnobscured } from './hit-testing';
 
 /** One scroll gesture without momentum. */
 const SCROLL_DISTANCE_PIXELS = 280;
@@ -47,8 +50,9 @@ export function createScrollingTapper(page) {
         );
       }
     }
-    const { x, y, width, height } = await control.boundingBox();
-    await page.mouse.click(x + width / 2, y + height / 2);
+    await expect.poll(() => control.evaluate(isUnobscured)).toBe(true);
+    const { x, y } = await getCenter(control);
+    await page.mouse.click(x, y);
   }
 
   return { tapControl, getScrollCount: () => scrollCount };

@@ -31,6 +31,8 @@ export function ItemPrimaryButton({ item }: { item: Item }): ReactNode {
     <Button
       icon={Check}
       label="Mark worn today"
+      // The transition rejects a second wear with its own toast.
+      isRepeatable
       variant={isWornToday ? 'secondary' : 'primary'}
       onPress={() => logWear({ itemIds: [item.id] })}
     />

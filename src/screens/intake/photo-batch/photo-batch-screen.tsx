@@ -68,7 +68,7 @@ export function PhotoBatchScreen(): ReactNode {
   }
 
   return (
-    <View pointerEvents={batchReview.isInputLocked ? 'none' : 'auto'} style={styles.screen}>
+    <>
       {renderStep()}
       {isMenuOpen && (
         <BatchMenu
@@ -78,7 +78,7 @@ export function PhotoBatchScreen(): ReactNode {
         />
       )}
       {permissionSheet}
-    </View>
+    </>
   );
 }
 
@@ -121,6 +121,5 @@ function Spinner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   loading: { flex: 1, justifyContent: 'center', gap: 16 },
 });

@@ -11,8 +11,6 @@ import {
 import { prependBatchPhoto, removeBatchPhoto, type BatchPhoto } from '../../../state/photo-batch';
 import { useAppActions } from '../../../state/use-app-actions';
 
-const DOUBLE_TAP_MILLISECONDS = 300;
-
 interface PhotoReview {
   photo: BatchPhoto;
   /** Null when the photo was skipped. */
@@ -22,8 +20,6 @@ interface PhotoReview {
 export interface BatchReview {
   /** The photos reviewed since the screen opened, in order. */
   reviews: readonly PhotoReview[];
-  /** Briefly true after each review, so that a double tap does not also review the next photo. */
-  isInputLocked: boolean;
   savePhoto: (photo: BatchPhoto, colorKey: ColorKey | null, target: PhotoTarget) => Promise<void>;
   skipPhoto: (photo: BatchPhoto) => Promise<void>;
   undoLastReview: () => Promise<void>;
@@ -34,11 +30,8 @@ export function useBatchReview(): BatchReview {
   const store = useStore();
   const { commitTransition, playHaptic } = useAppActions();
   const [reviews, setReviews] = useState<readonly PhotoReview[]>([]);
-  const [isInputLocked, setIsInputLocked] = useState(false);
 
   function completeReview(review: PhotoReview): Promise<void> {
-    setIsInputLocked(true);
-    setTimeout(() => setIsInputLocked(false), DOUBLE_TAP_MILLISECONDS);
     playHaptic('selection');
     setReviews((previousReviews) => [...previousReviews, review]);
     return removeBatchPhoto(store, review.photo);
@@ -68,7 +61,6 @@ export function useBatchReview(): BatchReview {
 
   return {
     reviews,
-    isInputLocked,
     savePhoto,
     skipPhoto: (photo) => completeReview({ photo, assignment: null }),
     undoLastReview,

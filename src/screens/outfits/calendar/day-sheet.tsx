@@ -7,7 +7,6 @@ import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
 import { Sheet } from '../../../components/overlays/sheet';
-import { useDoubleTapGuard } from '../../../components/use-double-tap-guard';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { formatDayTitle } from '../../../domain/wear/format-day';
 import { todayAtom } from '../../../state/app-store';
@@ -26,7 +25,6 @@ export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
   const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(date) ?? [];
   const plans = useAtomValue(plannedOutfitsAtom).filter((plan) => plan.date === date);
   const { removeRecord } = useWearActions();
-  const runGuarded = useDoubleTapGuard();
   const records = [...plans, ...wearEntries];
   const hasDuePlan = plans.length > 0 && date <= today;
 
@@ -44,11 +42,7 @@ export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
       }
     >
       {records.map((record) => (
-        <DayRecordCard
-          key={record.id}
-          record={record}
-          onRemove={() => runGuarded(() => removeRecord(record))}
-        />
+        <DayRecordCard key={record.id} record={record} onRemove={() => removeRecord(record)} />
       ))}
       {records.length === 0 && (
         <View style={styles.emptyState}>

@@ -62,6 +62,7 @@ export function MixerCarousel({
         aria-label={item?.name ?? `No ${label.toLowerCase()}`}
         aria-checked={item === selectedItem}
         onPress={() => mixer.selectItem(slot, item)}
+        isRepeatable
         style={[styles.cell, { width: cellWidth, height: imageSize }]}
       >
         {item ? (

@@ -43,6 +43,7 @@ export function Mixer({ items, onChange, header, nextAction }: MixerProps): Reac
       <Button
         icon={Shuffle}
         label="Shuffle"
+        isRepeatable
         variant="secondary"
         onPress={mixer.shuffleItems}
         style={styles.button}

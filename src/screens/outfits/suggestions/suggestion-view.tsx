@@ -126,7 +126,13 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
       </ScrollView>
       <View style={styles.actions}>
         <ButtonRow>
-          <IconButton icon={RefreshCw} label="Shuffle" isLarge onPress={handleShufflePress} />
+          <IconButton
+            icon={RefreshCw}
+            label="Shuffle"
+            isLarge
+            isRepeatable
+            onPress={handleShufflePress}
+          />
           <SaveAndWearButtons outfit={outfit} occasion={session.occasion} />
         </ButtonRow>
       </View>

@@ -71,6 +71,7 @@ export function ChecklistRow({
         aria-checked={isEditing ? undefined : row.checked}
         onPress={() => (isEditing ? actions.editRow(row) : actions.toggleRow(row))}
         onLongPress={() => onMenuPress(row)}
+        isRepeatable={!isEditing}
         style={[styles.content, !isEditing && styles.checkboxContent]}
       >
         {!isEditing && <CheckMark isChecked={row.checked} />}

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 
-import { useDoubleTapGuard } from '../../../components/use-double-tap-guard';
 import type { PackingRow } from '../../../domain/packing/packing-list';
 import { moveRow, setRowChecked, type RowPosition } from '../../../domain/packing/packing-rows';
 import {
@@ -23,7 +22,6 @@ export function useRowActions(
 ): RowActions {
   const router = useRouter();
   const { commitWithUndo, playHaptic } = useAppActions();
-  const runGuarded = useDoubleTapGuard();
 
   async function deleteRow({ id, label }: PackingRow): Promise<void> {
     await commitWithUndo(
@@ -42,6 +40,6 @@ export function useRowActions(
     },
     moveRow: ({ id }, position) => updateRows((rows) => moveRow(rows, id, position)),
     editRow: ({ id }) => router.navigate(`/packing/${packingListId}/row?rowId=${id}`),
-    deleteRow: (row) => runGuarded(() => deleteRow(row)),
+    deleteRow,
   };
 }

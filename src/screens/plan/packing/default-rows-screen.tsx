@@ -14,7 +14,6 @@ import { ListRow } from '../../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { ScreenList } from '../../../components/layout/screen-list';
 import { createThemedStyles } from '../../../components/theme/theme';
-import { useDoubleTapGuard } from '../../../components/use-double-tap-guard';
 import {
   deleteDefaultRow,
   insertDefaultRow,
@@ -33,7 +32,6 @@ export function DefaultRowsScreen(): ReactNode {
   const router = useRouter();
   const rows = useAtomValue(defaultPackingRowsAtom);
   const { commitWithUndo } = useAppActions();
-  const runGuarded = useDoubleTapGuard();
 
   function deleteRow({ id, label }: DefaultPackingRow): Promise<unknown> {
     return commitWithUndo((wardrobe) => deleteDefaultRow(wardrobe, id), {
@@ -78,9 +76,7 @@ export function DefaultRowsScreen(): ReactNode {
           ListHeaderComponent={header}
           keyExtractor={({ id }) => id}
           estimatedItemSize={64}
-          renderItem={({ item: row }) => (
-            <DefaultRow row={row} onDelete={() => runGuarded(() => deleteRow(row))} />
-          )}
+          renderItem={({ item: row }) => <DefaultRow row={row} onDelete={() => deleteRow(row)} />}
         />
       )}
     </Screen>

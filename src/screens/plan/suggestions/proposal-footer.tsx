@@ -12,7 +12,13 @@ export function ProposalFooter({
 }: ButtonProps & { onShuffle: () => void }): ReactNode {
   return (
     <ButtonRow>
-      <IconButton icon={RefreshCw} label="Try other pieces" isLarge onPress={onShuffle} />
+      <IconButton
+        icon={RefreshCw}
+        label="Try other pieces"
+        isLarge
+        isRepeatable
+        onPress={onShuffle}
+      />
       <Button {...acceptAction} style={styles.acceptButton} />
     </ButtonRow>
   );
