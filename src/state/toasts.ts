@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 
 import type { Achievement } from '../domain/rewards/achievements';
 import type { AppStore } from './app-store';
+import { playHaptic } from './play-haptic';
 
 export interface ToastContent {
   message: string;
@@ -29,6 +30,7 @@ export function showToast(store: AppStore, content: ToastContent): void {
   const keptToasts = content.action ? [] : store.get(toastsAtom).filter((toast) => toast.action);
   store.set(lastToastIdAtom, id);
   store.set(toastsAtom, [{ ...content, id }, ...keptToasts]);
+  if (content.tone === 'error') playHaptic(store, 'warning');
 }
 
 export function dismissToast(store: AppStore, toastId: number): void {

@@ -9,6 +9,7 @@ import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { useChangeAnnouncement } from '../use-announcement';
 
 interface PeriodHeaderProps {
   title: string;
@@ -33,6 +34,7 @@ export function PeriodHeader({
   onShift,
   children,
 }: PeriodHeaderProps): ReactNode {
+  useChangeAnnouncement(title);
   return (
     <View style={styles.header}>
       <Touchable
@@ -42,7 +44,7 @@ export function PeriodHeader({
       >
         <AppText
           variant="heading"
-          aria-live="polite"
+
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../app-text';
+import { useChangeAnnouncement } from '../use-announcement';
 import { IconButton } from './icon-button';
 
 interface StepperProps {
@@ -26,6 +27,8 @@ export function Stepper({
   unit = '',
   onChange,
 }: StepperProps): ReactNode {
+  const valueText = `${value}${unit}`;
+  useChangeAnnouncement(valueText);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -38,9 +41,11 @@ export function Stepper({
       <AppText
         variant="bodyStrong"
         align="center"
-        aria-live="polite"
+
         style={styles.value}
-      >{`${value}${unit}`}</AppText>
+      >
+        {valueText}
+      </AppText>
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}

@@ -9,6 +9,7 @@ import { TextButton, type TextButtonProps } from '../controls/text-button';
 import { Icon } from '../icon';
 import { createThemedStyles } from '../theme/theme';
 import { RADII } from '../theme/tokens';
+import { useAnnouncement } from '../use-announcement';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -26,6 +27,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       style={[

@@ -93,7 +93,16 @@ function SheetOverlay({ title, onClose, children, footer }: SheetProps): ReactNo
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.5} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.5}
+      accessibilityLabel="Dismiss sheet"
+      accessibilityHint=""
+    />
+  );
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {

@@ -12,6 +12,7 @@ import { IconButton } from '../../components/controls/icon-button';
 import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { useChangeAnnouncement } from '../../components/use-announcement';
 import { useGoBack } from '../../components/use-go-back';
 import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { addDays, type LocalDate } from '../../domain/dates/local-date';
@@ -39,6 +40,7 @@ export function DayHeader({
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const hasChevron = !useIsNarrowWindow();
   const dayTitle = formatDayTitle(date, today);
+  useChangeAnnouncement(dayTitle);
   // The date of an overdue plan is before `minDate`.
   const nextDate = minDate !== undefined && date < minDate ? minDate : addDays(date, 1);
 
@@ -62,7 +64,7 @@ export function DayHeader({
         <View style={styles.titleRow}>
           <AppText
             variant="heading"
-            aria-live="polite"
+
             maxFontSizeMultiplier={1.2}
             style={styles.title}
           >

@@ -31,7 +31,7 @@ export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps)
         <AppText
           variant="small"
           color="textSecondary"
-          aria-live="polite"
+
           maxFontSizeMultiplier={1.4}
         >
           {isEmpty

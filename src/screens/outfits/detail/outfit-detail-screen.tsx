@@ -27,13 +27,14 @@ export function OutfitDetailScreen(): ReactNode {
 function OutfitDetail({ outfit }: { outfit: Outfit }): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
-  const { commitTransition, commitWithUndo } = useAppActions();
+  const { commitTransition, commitWithUndo, playHaptic } = useAppActions();
 
   function handleEditPress(): void {
     router.navigate(`/outfits/${outfit.id}/edit`);
   }
 
   async function handleFavoritePress(): Promise<void> {
+    playHaptic('selection');
     const changes = { favorite: !outfit.favorite };
     await commitTransition((wardrobe, context) =>
       updateOutfit(wardrobe, outfit.id, changes, context),

@@ -36,6 +36,7 @@ export function useMixer(
   const pinnedItems = outfitItems.filter((item) => pinnedItemIds.includes(item.id));
 
   function shuffleItems(): void {
+    playHaptic('selection');
     const itemIds = outfitItems.map((item) => item.id);
     const nextSession = shuffleMixer(context, { ...session, itemIds }, pinnedItems);
     setSession(nextSession);
@@ -53,6 +54,7 @@ export function useMixer(
   }
 
   function selectItem(slot: MixerSlot, item: Item | null): void {
+    playHaptic('selection');
     const itemIds = setRowItem(outfitItems, slot, item).map(({ id }) => id);
     setPinnedItemIds(pinnedItemIds.filter((id) => itemIds.includes(id)));
     onChange(itemIds);

@@ -8,6 +8,7 @@ import { ButtonRow } from '../../../components/layout/button-row';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII, SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { useChangeAnnouncement } from '../../../components/use-announcement';
 import type { Item } from '../../../domain/items/item';
 import { formatReason } from '../../../domain/suggestions/format-reason';
 import { describeMissingItems } from '../../../domain/suggestions/missing-items';
@@ -42,6 +43,7 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
   const { context, session, setSession } = useSuggestionSession(pinnedItem ? [pinnedItem] : []);
   const items = selectRecords(context.items, session.itemIds);
   const outfit = useSuggestedOutfit(items);
+  useChangeAnnouncement(outfit.name);
   const width = useColumnWidth(1);
   const [flatLayHeight, setFlatLayHeight] = useState(MIN_FLAT_LAY_HEIGHT);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
@@ -115,7 +117,7 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
             </AppText>
           )}
         </View>
-        <View aria-live="polite" style={styles.description}>
+        <View style={styles.description}>
           <AppText role="heading" variant="heading" numberOfLines={2}>
             {outfit.name}
           </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Stepper } from '../../../components/controls/stepper';
 import { FieldError, FormField } from '../../../components/forms/form-field';
+import { useAnnouncement } from '../../../components/use-announcement';
 import { calculateTargetItemCounts } from '../../../domain/capsules/capsule-balance';
 import {
   calculateRemainingPercent,
@@ -74,11 +75,11 @@ export function TargetRemainder({
 }: TargetRemainderProps): ReactNode {
   const remainingPercent = calculateRemainingPercent(categoryTargets);
   const remainderText = formatRemainingPercent(remainingPercent);
+  useAnnouncement(remainingPercent !== 0 && errorMessage === undefined ? remainderText : null);
   if (errorMessage !== undefined)
     return <FieldError message={`${errorMessage}: ${remainderText}`} />;
   return (
     <AppText
-      aria-live="polite"
       variant={remainingPercent === 0 ? 'small' : 'smallStrong'}
       color={remainingPercent === 0 ? 'textSecondary' : 'error'}
       align="center"

@@ -41,7 +41,7 @@ export function CombinationsCard({
   const card = (
     <Card tone="accent" style={styles.card}>
       <View style={styles.titleRow}>
-        <AppText variant="heading" aria-live="polite" style={styles.title}>
+        <AppText variant="heading" style={styles.title}>
           {title}
         </AppText>
         {onPress && <Icon icon={ChevronRight} />}

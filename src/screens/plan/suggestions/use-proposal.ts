@@ -17,7 +17,7 @@ interface ProposalState {
 
 /** Holds the result of `proposeItems`, which is called again when the number of candidates changes. */
 export function useProposal(proposeItems: (seed: number) => Item[]): ProposalState {
-  const { showToast } = useAppActions();
+  const { playHaptic, showToast } = useAppActions();
   const context = useAtomValue(suggestionContextAtom);
   const candidateCount = context.candidates.length;
   const createState = (seed: number) => ({
@@ -29,6 +29,7 @@ export function useProposal(proposeItems: (seed: number) => Item[]): ProposalSta
   if (state.candidateCount !== candidateCount) setState(createState(state.seed));
 
   function shuffleProposal(): void {
+    playHaptic('selection');
     for (let attempt = 1; attempt <= MAX_SHUFFLE_ATTEMPT_COUNT; attempt += 1) {
       const nextState = createState(state.seed + attempt);
       setState(nextState);

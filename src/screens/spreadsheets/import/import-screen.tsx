@@ -6,6 +6,7 @@ import { IconArtwork } from '../../../components/icon-artwork';
 import { EmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { useAnnouncement } from '../../../components/use-announcement';
 import type { TableResult } from '../../../domain/csv/table/read-table';
 import { REFUSALS } from '../../../domain/csv/table/refusals';
 import type { PickedFile } from '../../../services/file-transfer';
@@ -56,6 +57,7 @@ interface FilePromptProps {
 
 function FilePrompt({ screenTitle, actionLabel, ...content }: FilePromptProps): ReactNode {
   const store = useStore();
+  useAnnouncement(content.title);
   return (
     <Screen>
       <NavigationHeader title={screenTitle} backButton="close" />
