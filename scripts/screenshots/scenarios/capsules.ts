@@ -40,6 +40,15 @@ export const scenarios: Scenario[] = [
         .click(),
   },
   {
+    name: 'capsule-picker-discard',
+    path: DETAIL_PATH,
+    steps: async (page: Page): Promise<void> => {
+      await pressButtons(page, 'Add pieces');
+      await page.getByRole('checkbox').first().click();
+      await pressButtons(page, 'Close');
+    },
+  },
+  {
     name: 'capsule-item-menu',
     path: DETAIL_PATH,
     steps: (page) => pressButtons(page, 'Breton sweater'),

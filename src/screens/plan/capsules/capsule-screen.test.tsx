@@ -27,6 +27,16 @@ describe('CapsuleScreen', () => {
     expect(screen.queryByRole('checkbox', { name: 'Linen shirt' })).not.toBeOnTheScreen();
   });
 
+  it('asks before discarding a changed selection in the item picker', async () => {
+    await openCapsule();
+
+    await pressButtons('Add pieces');
+    await pressControl('checkbox', /^Loafers/);
+    await pressButtons('Close');
+
+    expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  });
+
   it('updates the progress after an item is removed', async () => {
     await openCapsule();
 

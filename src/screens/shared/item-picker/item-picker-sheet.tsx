@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/controls/button';
+import { ConfirmationSheet } from '../../../components/overlays/confirmation-sheet';
 import { FullScreenSheet } from '../../../components/overlays/full-screen-sheet';
 import type { Item } from '../../../domain/items/item';
 import { formatCount } from '../../../domain/text/format-count';
@@ -26,7 +27,14 @@ export function ItemPickerSheet({
   ...pickerOptions
 }: ItemPickerSheetProps): ReactNode {
   const [selectedItemIds, setSelectedItemIds] = useState([...initialItemIds]);
+  const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
   const selectedCount = selectedItemIds.length;
+
+  function handleClose(): void {
+    if (selectedItemIds.join() === initialItemIds.join()) onClose();
+    else setIsDiscardSheetOpen(true);
+  }
+
   const footer = (
     <Button
       label={selectedCount === 0 ? 'Done' : `Done · ${formatCount(selectedCount, 'item')}`}
@@ -34,13 +42,24 @@ export function ItemPickerSheet({
     />
   );
   return (
-    <FullScreenSheet title={title} onClose={onClose} footer={footer}>
-      <ItemPicker
-        {...pickerOptions}
-        selectedItemIds={selectedItemIds}
-        onItemPress={(item) => setSelectedItemIds((itemIds) => toggleValue(itemIds, item.id))}
-      />
-    </FullScreenSheet>
+    <>
+      <FullScreenSheet title={title} onClose={handleClose} footer={footer}>
+        <ItemPicker
+          {...pickerOptions}
+          selectedItemIds={selectedItemIds}
+          onItemPress={(item) => setSelectedItemIds((itemIds) => toggleValue(itemIds, item.id))}
+        />
+      </FullScreenSheet>
+      {isDiscardSheetOpen && (
+        <ConfirmationSheet
+          title="Discard changes?"
+          message="Your selection hasn't been saved."
+          actions={[{ label: 'Discard', variant: 'destructive', onPress: onClose }]}
+          cancelLabel="Keep choosing"
+          onClose={() => setIsDiscardSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
