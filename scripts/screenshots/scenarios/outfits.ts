@@ -26,6 +26,7 @@ async function createIncompleteOutfit(page: Page): Promise<void> {
   await pressButtons(page, 'Delete item', 'Delete');
   await page.getByRole('button', { name: 'Add items' }).waitFor();
   await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+  await scrollDown(page, -900);
 }
 
 async function saveAfterScrolling(page: Page): Promise<void> {

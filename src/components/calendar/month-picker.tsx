@@ -130,6 +130,6 @@ function CellGrid({ cells }: { cells: readonly PickerCellProps[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -8, flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '33.3%', paddingVertical: 12 },
 });

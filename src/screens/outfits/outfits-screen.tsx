@@ -30,7 +30,7 @@ export function OutfitsScreen(): ReactNode {
   const outfitCount = useAtomValue(outfitsAtom).length;
   const { monthStart, selectMonth, summary } = useCalendarMonth();
   const today = useAtomValue(todayAtom);
-  // Once opened, Ideas stays mounted, so a look at the calendar loses neither the idea nor its pins.
+  // SuggestionView stays mounted, so a segment change keeps its suggestion and pinned items.
   const [hasOpenedSuggestions, setHasOpenedSuggestions] = useState(false);
   if (segment === 'suggestions' && !hasOpenedSuggestions) setHasOpenedSuggestions(true);
   useToastClearance(segment === 'suggestions' ? SUGGESTION_ACTIONS_HEIGHT : 0);

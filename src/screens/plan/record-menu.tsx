@@ -7,7 +7,6 @@ import type { ListRowProps } from '../../components/layout/list-row';
 import { ActionSheet } from '../../components/overlays/action-sheet';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
 import { useGoBack } from '../../components/use-go-back';
-import type { CommitResult } from '../../state/commit-transition';
 
 interface RecordMenuProps {
   subject: 'Capsule' | 'Trip';
@@ -15,7 +14,7 @@ interface RecordMenuProps {
   /** Shown above the delete action. */
   actions: readonly ListRowProps[];
   deletionMessage: string;
-  onDelete: () => Promise<CommitResult<unknown>>;
+  onDelete: () => Promise<unknown>;
 }
 
 /** The header menu of a capsule or a packing list. A confirmed deletion leaves the screen. */
@@ -32,8 +31,9 @@ export function RecordMenu({
   const noun = subject.toLowerCase();
 
   async function handleDeletePress(): Promise<void> {
-    const result = await onDelete();
-    if (result.status === 'committed') goBack();
+    // Leaving first keeps the not-found state from appearing during the transition.
+    goBack();
+    await onDelete();
   }
 
   return (

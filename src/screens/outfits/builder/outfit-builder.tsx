@@ -80,7 +80,9 @@ export function OutfitBuilder({
       backButton={canStepBack ? 'back' : 'close'}
       onBack={canStepBack ? showInitialStep : undefined}
     >
-      {step === 'items' && <IconButton {...viewAction} onPress={() => setIsMixing(!isMixing)} />}
+      {step === 'items' && hasCandidates && (
+        <IconButton {...viewAction} onPress={() => setIsMixing(!isMixing)} />
+      )}
     </NavigationHeader>
   );
   const primaryAction =
@@ -98,7 +100,7 @@ export function OutfitBuilder({
   }
 
   return (
-    <Screen footer={<Button {...primaryAction} />}>
+    <Screen footer={(hasCandidates || items.length > 0) && <Button {...primaryAction} />}>
       {header}
       {step === 'items' ? (
         <>

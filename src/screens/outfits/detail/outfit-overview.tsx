@@ -27,6 +27,7 @@ import { itemsAtom, plannedOutfitsAtom, wearStatisticsAtom } from '../../../stat
 import { WearHistorySection } from '../../shared/wear/wear-history-section';
 
 const MAX_FLAT_LAY_HEIGHT_FRACTION = 0.42;
+const EMPTY_FLAT_LAY_HEIGHT = 120;
 
 export function OutfitOverview({ outfit }: { outfit: Outfit }): ReactNode {
   const items = selectRecords(useAtomValue(itemsAtom), outfit.itemIds);
@@ -39,12 +40,18 @@ export function OutfitOverview({ outfit }: { outfit: Outfit }): ReactNode {
   const statistics = [
     { value: String(wearDates.length), label: wearDates.length === 1 ? 'time worn' : 'times worn' },
     { value: formatLastWornOn(wearDates.at(-1) ?? null, today), label: 'last worn' },
-    { value: nextPlannedOn ? formatDate(nextPlannedOn, 'MMM d') : '—', label: 'planned for' },
+    nextPlannedOn
+      ? { value: formatDate(nextPlannedOn, 'MMM d'), label: 'next planned' }
+      : { value: '—', label: 'not planned' },
   ];
 
   return (
     <ScreenScrollView>
-      <FlatLay items={items} width={width} height={Math.min(width, maxHeight)} />
+      <FlatLay
+        items={items}
+        width={width}
+        height={isIncomplete(outfit) ? EMPTY_FLAT_LAY_HEIGHT : Math.min(width, maxHeight)}
+      />
       <View style={styles.heading}>
         <AppText role="heading" variant="title">
           {outfit.name}

@@ -31,7 +31,7 @@ export function OutfitWearButtons({ outfitId }: { outfitId: string }): ReactNode
       />
       {isDatePickerOpen && (
         <DatePickerSheet
-          title="When will you wear it?"
+          title="Plan this outfit"
           today={today}
           value={null}
           minDate={today}

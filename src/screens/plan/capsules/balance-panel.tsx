@@ -82,7 +82,7 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
               {shareText}
             </AppText>
           </View>
-          {status !== 'balanced' && <StatusFlag status={status} />}
+          {status !== 'balanced' && <StatusFlag balance={balance} />}
         </View>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${actualPercent * barScale}%` }]} />
@@ -94,12 +94,15 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
   );
 }
 
-function StatusFlag({ status }: { status: 'over' | 'under' }): ReactNode {
+function StatusFlag({ balance }: { balance: CategoryBalance }): ReactNode {
   const styles = useStyles();
+  const { status, itemCount, targetItemCount } = balance;
   const isOver = status === 'over';
-  const color = isOver ? 'error' : 'textPrimary';
+  // A high share within `targetItemCount` needs no action: it falls as the capsule fills.
+  const hasExcessItems = isOver && itemCount > targetItemCount;
+  const color = hasExcessItems ? 'error' : 'textPrimary';
   return (
-    <View style={[styles.flag, isOver && styles.overFlag]}>
+    <View style={[styles.flag, hasExcessItems && styles.excessFlag]}>
       <Icon icon={isOver ? ArrowUp : ArrowDown} size={13} color={color} />
       <AppText variant="captionMedium" color={color}>
         {STATUS_LABELS[status]}
@@ -130,7 +133,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.imageBackground,
   },
-  overFlag: { backgroundColor: colors.errorBackground },
+  excessFlag: { backgroundColor: colors.errorBackground },
   track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
   bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.accent },
   targetMark: {

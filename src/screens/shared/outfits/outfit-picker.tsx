@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
 import { FullScreenSheet } from '../../../components/overlays/full-screen-sheet';
+import { useIsNarrowWindow } from '../../../components/use-is-narrow-window';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { sortOutfitsByNewest } from '../../../domain/outfits/outfit-filter';
 import { rankOutfitsByRecentWear } from '../../../domain/wear/wear-ranking';
@@ -17,6 +18,7 @@ interface OutfitPickerProps {
 export function OutfitPicker({ onSelect }: OutfitPickerProps): ReactNode {
   const outfits = sortOutfitsByNewest(useAtomValue(outfitsAtom));
   const statistics = useAtomValue(wearStatisticsAtom);
+  const columnCount = useIsNarrowWindow() ? 2 : 3;
   const completeOutfits = outfits.filter((outfit) => !isIncomplete(outfit));
 
   return (
@@ -25,7 +27,7 @@ export function OutfitPicker({ onSelect }: OutfitPickerProps): ReactNode {
       renderResults={(matchingOutfits, filter) => (
         <OutfitGrid
           outfits={matchingOutfits}
-          columnCount={3}
+          columnCount={columnCount}
           filter={filter}
           onOutfitPress={onSelect}
         />
