@@ -20,7 +20,8 @@ function formatElements(tagName: string, attributeSets: readonly object[]): stri
   return elements.join('');
 }
 
-function formatFabricPaint(paint: FabricPaint, paintId: string): string {
+function formatFabricPaint(paint: FabricPaint | null, paintId: string): string {
+  if (paint === null) return '';
   return paint.type === 'pattern'
     ? `<pattern id="${paintId}" width="${paint.size}" height="${paint.size}"
         patternUnits="userSpaceOnUse">${formatElements('path', paint.shapes)}</pattern>`

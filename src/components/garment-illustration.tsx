@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, G, LinearGradient, Path, Pattern as SvgPattern, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Pattern as SvgPattern, Stop } from 'react-native-svg';
 
 import type { ColorKey } from '../domain/colors/palette';
 import { VIEW_BOX_SIZE } from '../domain/illustrations/illustration';
@@ -61,12 +61,12 @@ export function GarmentIllustration({
       width={size ?? '100%'}
       height={size ?? '100%'}
       viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
       style={styles.illustration}
     >
-      <Defs>{renderFabricPaint(fabricPaint, paintId)}</Defs>
-      <G strokeLinecap="round" strokeLinejoin="round">
-        {renderShapes(shapes)}
-      </G>
+      {fabricPaint && <Defs>{renderFabricPaint(fabricPaint, paintId)}</Defs>}
+      {renderShapes(shapes)}
     </Svg>
   );
 }

@@ -85,6 +85,15 @@ describe('buildScene level of detail', () => {
     expect(shapes.map((shape) => shape.d)).toEqual([BODY_PATH, COLLAR_PATH]);
   });
 
+  it('fills solid fabric with its plain color below 40 points', () => {
+    expect(findShape(buildTestScene({ size: 39 }), BODY_PATH).fill).toBe('#222F4F');
+  });
+
+  it('keeps the pattern below 40 points', () => {
+    const scene = buildTestScene({ size: 39, pattern: 'striped' });
+    expect(findShape(scene, BODY_PATH).fill).toBe('url(#paint)');
+  });
+
   it('draws seams from 40 points', () => {
     expect(findShape(buildTestScene({ size: 40 }), SEAM_PATH)).toBeDefined();
   });

@@ -25,7 +25,8 @@ export type FabricPaint =
 
 /** Paths to draw with round caps and joins, and the paint that they reference as `paintId`. */
 export interface Scene {
-  fabricPaint: FabricPaint;
+  /** Null for a solid fabric below MEDIUM_DETAIL_SIZE, where a gradient is not visible. */
+  fabricPaint: FabricPaint | null;
   shapes: Shape[];
 }
 
@@ -40,7 +41,8 @@ export interface SceneOptions {
 
 interface PaintContext {
   materials: ColorScheme['materials'];
-  paintId: string;
+  /** Null when the scene has no `fabricPaint`. */
+  paintId: string | null;
   outlineWidth: number;
 }
 
@@ -80,7 +82,7 @@ function createLayerShapes({ role, path, width }: CompiledLayer, context: PaintC
   };
   switch (kind) {
     case 'piece': {
-      const fill = usesFabricPaint ? `url(#${paintId})` : color;
+      const fill = usesFabricPaint && paintId !== null ? `url(#${paintId})` : color;
       return [{ d: path, fill, stroke: outlineColor, strokeWidth: outlineWidth }];
     }
     case 'circles':
@@ -122,7 +124,13 @@ export function buildScene(illustration: Illustration, options: SceneOptions): S
   const { colors, pattern, paintId, size = VIEW_BOX_SIZE } = options;
   const tile = getPatternTile(pattern, illustration.hasVerticalStripes);
   const { materials, fabricGradient, patternColors } = getColorScheme(colors, tile === null);
-  const context = { materials, paintId, outlineWidth: getOutlineWidth(size) };
+  const solidPaint = size >= MEDIUM_DETAIL_SIZE ? createGradientPaint(fabricGradient) : null;
+  const fabricPaint = tile ? createPatternPaint(tile, patternColors) : solidPaint;
+  const context = {
+    materials,
+    paintId: fabricPaint ? paintId : null,
+    outlineWidth: getOutlineWidth(size),
+  };
   const layers = compileLayers(illustration).filter(
     (layer) => size >= (LAYER_STYLES[layer.role].minSize ?? 0),
   );
@@ -141,9 +149,5 @@ export function buildScene(illustration: Illustration, options: SceneOptions): S
     }
     shapes.push(...createLayerShapes(layer, context));
   }
-
-  const fabricPaint = tile
-    ? createPatternPaint(tile, patternColors)
-    : createGradientPaint(fabricGradient);
   return { fabricPaint, shapes };
 }
