@@ -41,18 +41,19 @@ function applyGain(channelValue: number, gain: number): number {
 
 async function readPerturbedPixels(
   filePath: string,
-  { gains = [], crop = { offset: 0, size: 1 } }: Perturbation,
+  { gains = [], crop }: Perturbation,
 ): Promise<RgbaImage> {
   const image = sharp(filePath).autoOrient();
-  const { width, height } = (await image.metadata()).autoOrient;
-  const pixels = await readDetectionPixels(
+  if (crop) {
+    const { width, height } = (await image.metadata()).autoOrient;
     image.extract({
       left: Math.floor(width * crop.offset),
       top: Math.floor(height * crop.offset),
       width: Math.floor(width * crop.size),
       height: Math.floor(height * crop.size),
-    }),
-  );
+    });
+  }
+  const pixels = await readDetectionPixels(image);
   const data = Uint8ClampedArray.from(pixels.data, (value, index) =>
     applyGain(value, gains[index % 4] ?? 1),
   );
