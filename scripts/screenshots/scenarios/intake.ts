@@ -89,7 +89,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'photo-batch-unreadable',
     ...BATCH,
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pickFiles(getLibraryButton(page), [
         UNREADABLE_PHOTO,
         await createGarmentPhoto('lightBlue'),
@@ -120,7 +120,7 @@ export const scenarios: Scenario[] = [
     name: 'item-editor-detected-colors',
     path: '/items/new?templateId=t-shirt',
     fixture: 'empty',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Add photo');
       await pickFiles(getLibraryButton(page), await createGarmentPhoto('navy'));
       await page.getByRole('radio', { name: 'Navy' }).waitFor();

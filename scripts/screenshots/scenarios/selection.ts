@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { pressButtons } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
@@ -31,7 +33,7 @@ export const scenarios: Scenario[] = [
     name: 'selection-no-capsules',
     path: '/items/quick-add',
     fixture: 'empty',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Navy', 'Add 1 item');
       await page.getByRole('button', { name: /^Navy T-shirt/ }).click({ delay: 800 });
       await pressButtons(page, 'Add to', 'A capsule');

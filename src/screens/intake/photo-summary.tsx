@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/app-text';
 import { Button, type ButtonProps } from '../../components/controls/button';
 import { ItemTile } from '../../components/item-tile';
 import { NavigationHeader } from '../../components/layout/headers';
+import { HeadingGroup } from '../../components/layout/heading-group';
 import { Screen } from '../../components/layout/screen';
 import { TileGrid } from '../../components/layout/tile-grid';
 import { useAnnouncement } from '../../components/use-announcement';
@@ -45,10 +45,11 @@ export function PhotoSummary({
   const header = (
     <>
       <View style={styles.heading}>
-        <AppText role="heading" variant="display">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">All saved. Tap an item to add its details.</AppText>
+        <HeadingGroup
+          title={title}
+          titleVariant="display"
+          subtitle="All saved. Tap an item to add its details."
+        />
       </View>
       {banner}
     </>
@@ -69,7 +70,7 @@ export function PhotoSummary({
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 2, paddingTop: 4, paddingBottom: 20 },
+  heading: { paddingTop: 4, paddingBottom: 20 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1, minWidth: 120 },
 });

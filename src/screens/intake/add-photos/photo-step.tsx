@@ -8,14 +8,17 @@ import { Button } from '../../../components/controls/button';
 import { Chip } from '../../../components/controls/chip';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { ItemThumbnailRow } from '../../../components/item-thumbnail-row';
+import { ButtonRow } from '../../../components/layout/button-row';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
+import { useHasLargeText } from '../../../components/use-has-large-text';
 import { formatColors } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
 import { usePhotoPicker, type PhotoSource } from '../../shared/photos/use-photo-picker';
 import { useSaveItemPhoto } from '../../shared/photos/use-save-item-photo';
 
-const IMAGE_HEIGHT_FRACTION = 0.42;
+const IMAGE_HEIGHT_FRACTIONS = { regularText: 0.42, largeText: 0.26 };
 
 interface PhotoStepProps {
   header: ReactNode;
@@ -26,10 +29,9 @@ interface PhotoStepProps {
 }
 
 export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStepProps): ReactNode {
-  const imageSize = Math.min(
-    useColumnWidth(1),
-    useWindowDimensions().height * IMAGE_HEIGHT_FRACTION,
-  );
+  const hasCompactHeight = useHasCompactHeight();
+  const heightFraction = IMAGE_HEIGHT_FRACTIONS[useHasLargeText() ? 'largeText' : 'regularText'];
+  const imageSize = Math.min(useColumnWidth(1), useWindowDimensions().height * heightFraction);
   const saveItemPhoto = useSaveItemPhoto();
   const { pickPhoto, isWritingPhoto, permissionSheet } = usePhotoPicker(() => ({
     itemId: item.id,
@@ -49,7 +51,7 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
   }
 
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         label="Skip"
         variant="secondary"
@@ -64,7 +66,7 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
         onPress={() => addPhoto('camera')}
         style={styles.cameraButton}
       />
-    </View>
+    </ButtonRow>
   );
   return (
     <Screen footer={footer}>
@@ -84,7 +86,7 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
           </View>
           <Chip icon={Images} label="Choose from library" onPress={() => addPhoto('library')} />
         </View>
-        {nextItems.length > 0 && (
+        {nextItems.length > 0 && !hasCompactHeight && (
           <View aria-hidden style={styles.nextItems}>
             <AppText variant="smallStrong">Up next</AppText>
             <ItemThumbnailRow items={nextItems} />
@@ -100,7 +102,6 @@ const styles = StyleSheet.create({
   content: { gap: 12, paddingBottom: 8 },
   item: { flexGrow: 1, alignItems: 'center', gap: 12 },
   nextItems: { gap: 8 },
-  buttons: { flexDirection: 'row', gap: 8 },
   skipButton: { minWidth: 96 },
   cameraButton: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import Minus from 'lucide-react-native/icons/minus';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
@@ -11,6 +11,7 @@ import { useHasCompactHeight } from '../../../components/use-has-compact-height'
 import { PALETTE, type ColorKey } from '../../../domain/colors/palette';
 import { formatItemName } from '../../../domain/templates/item-fields';
 import type { Template } from '../../../domain/templates/template';
+import { useToastClearance } from '../../shared/use-toast-clearance';
 
 /** Each column has a cool and a warm color. The rarest colors need scrolling. */
 const SWATCH_COLUMNS: readonly (readonly ColorKey[])[] = [
@@ -27,6 +28,8 @@ const SWATCH_COLUMNS: readonly (readonly ColorKey[])[] = [
   ['silver', 'gold'],
 ];
 
+const SWATCH_GAP = 1;
+
 interface ColorCounterProps {
   template: Template;
   /** The number of unsaved items of `template` in each color. */
@@ -39,8 +42,10 @@ interface ColorCounterProps {
 export function ColorCounter({ template, counts, onAdd, onRemove }: ColorCounterProps): ReactNode {
   const hasCompactHeight = useHasCompactHeight();
   const chipRowRef = useRef<ScrollViewInstance>(null);
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View style={styles.header}>
         <AppText
           variant="bodyStrong"
@@ -111,8 +116,6 @@ export function ColorCounter({ template, counts, onAdd, onRemove }: ColorCounter
     </View>
   );
 }
-
-const SWATCH_GAP = 1;
 
 const styles = StyleSheet.create({
   header: {

@@ -2,13 +2,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
 import { SearchField } from '../../../components/controls/search-field';
 import { TextButton } from '../../../components/controls/text-button';
 import { BottomPanel } from '../../../components/layout/bottom-panel';
 import { NavigationHeader } from '../../../components/layout/headers';
+import { HeadingGroup } from '../../../components/layout/heading-group';
 import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
@@ -71,7 +71,15 @@ export function QuickAddScreen(): ReactNode {
       </NavigationHeader>
       {query === null ? (
         <View style={styles.controls}>
-          {!hasCompactHeight && <Introduction />}
+          {!hasCompactHeight && (
+            <View style={styles.introduction}>
+              <HeadingGroup
+                title="Tap what you own"
+                titleVariant="title"
+                subtitle="Pick the colors. Add photos whenever you like."
+              />
+            </View>
+          )}
           <CategoryChips
             defaultLabel="Basics"
             options={CATEGORIES}
@@ -123,22 +131,9 @@ export function QuickAddScreen(): ReactNode {
   );
 }
 
-function Introduction(): ReactNode {
-  return (
-    <View style={styles.introduction}>
-      <AppText role="heading" variant="title">
-        Tap what you own
-      </AppText>
-      <AppText variant="small" color="textSecondary">
-        Pick the colors. Add photos whenever you like.
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   controls: { gap: 10, paddingTop: 4, paddingBottom: 10 },
-  introduction: { gap: 2, paddingHorizontal: SCREEN_MARGIN },
+  introduction: { paddingHorizontal: SCREEN_MARGIN },
   searchRow: { flexDirection: 'row', paddingHorizontal: SCREEN_MARGIN },
   searchField: { flex: 1 },
   saveButton: { marginTop: 10, marginHorizontal: SCREEN_MARGIN },
