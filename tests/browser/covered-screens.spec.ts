@@ -46,3 +46,15 @@ test('keeps the scroll offset of the Closet across a tab switch', async ({ page 
 
   expect(await favoriteButton.boundingBox()).toEqual(expectedBox);
 });
+
+test('keeps the charts when Insights is opened a second time', async ({ page }) => {
+  await openPreview(page, { path: '/insights' });
+
+  for (const name of ['More', 'Insights']) {
+    await waitUntilSettled(page);
+    await page.getByRole('tab', { name }).click();
+  }
+  await waitUntilSettled(page);
+
+  await expect(page.locator('canvas')).toHaveCount(3);
+});

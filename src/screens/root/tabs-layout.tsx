@@ -37,7 +37,7 @@ export function TabsLayout(): ReactNode {
           name={name}
           options={{ title: label }}
           // React Activity cleans up the effects of an unfocused tab, which ends its atom
-          // subscriptions. It would also rebuild every Skia canvas, so `useInsights` ends its own.
+          // subscriptions. A Skia canvas throws after that cleanup, so `useInsights` ends its own.
           activityEnabled={name !== 'insights'}
         />
       ))}
