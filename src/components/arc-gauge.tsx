@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from './app-text';
@@ -10,6 +11,8 @@ const START_DEGREES = 135;
 const SWEEP_DEGREES = 270;
 const STROKE_FRACTION = 0.085;
 
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
 interface ArcGaugeProps {
   /** From 0 to 1. */
   fraction: number;
@@ -18,40 +21,50 @@ interface ArcGaugeProps {
   fontSize: number;
 }
 
-function createArcPath(center: number, radius: number, sweepDegrees: number): string {
+function createArcPath(center: number, radius: number): string {
   function formatPoint(degrees: number): string {
     const radians = (degrees * Math.PI) / 180;
     return `${center + radius * Math.cos(radians)} ${center + radius * Math.sin(radians)}`;
   }
-  const largeArcFlag = sweepDegrees > 180 ? 1 : 0;
-  const endPoint = formatPoint(START_DEGREES + sweepDegrees);
-  return `M${formatPoint(START_DEGREES)} A${radius} ${radius} 0 ${largeArcFlag} 1 ${endPoint}`;
+  const endPoint = formatPoint(START_DEGREES + SWEEP_DEGREES);
+  return `M${formatPoint(START_DEGREES)} A${radius} ${radius} 0 1 1 ${endPoint}`;
 }
 
 /** An open ring around `text`. The parent supplies the accessibility label. */
 export function ArcGauge({ fraction, text, size, fontSize }: ArcGaugeProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, animationDuration } = useTheme();
   const strokeWidth = size * STROKE_FRACTION;
   const radius = (size - strokeWidth) / 2;
 
-  function renderArc(arcFraction: number, color: string): ReactNode {
-    return (
-      <Path
-        d={createArcPath(size / 2, radius, SWEEP_DEGREES * arcFraction)}
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-      />
-    );
-  }
+  const arcLength = (radius * SWEEP_DEGREES * Math.PI) / 180;
+  const arcProps = {
+    d: createArcPath(size / 2, radius),
+    fill: 'none',
+    strokeWidth,
+    strokeLinecap: 'round',
+  } as const;
+
+  const drawnFraction = useSharedValue(animationDuration === 0 ? fraction : 0);
+  useEffect(() => {
+    drawnFraction.set(withTiming(fraction, { duration: animationDuration }));
+  }, [drawnFraction, fraction, animationDuration]);
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: arcLength * (1 - drawnFraction.get()),
+  }));
 
   return (
     <View style={[styles.gauge, { width: size, height: size, marginBottom: -strokeWidth }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size}>
-          {renderArc(1, colors.border)}
-          {fraction > 0 && renderArc(fraction, colors.accent)}
+          <Path {...arcProps} stroke={colors.border} />
+          {fraction > 0 && (
+            <AnimatedPath
+              {...arcProps}
+              stroke={colors.accent}
+              strokeDasharray={[arcLength, 2 * arcLength]}
+              animatedProps={animatedProps}
+            />
+          )}
         </Svg>
       </View>
       <AppText

@@ -1,7 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import type { Item } from '../domain/items/item';
 import { Touchable } from './controls/touchable';
@@ -9,6 +10,7 @@ import { Icon } from './icon';
 import { ItemThumbnail } from './item-thumbnail';
 import { createThemedStyles, useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
+import { useListAnimations } from './use-list-animations';
 
 const ACTIONS = {
   add: { verb: 'Add', icon: Plus, badgeColor: 'accent' },
@@ -31,22 +33,26 @@ export function ItemButtonRow({
 }: ItemButtonRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { entering, layout } = useListAnimations();
   const { verb, icon, badgeColor } = ACTIONS[action];
   return (
-    <FlatList
+    <Animated.FlatList
+      itemLayoutAnimation={layout}
       horizontal
       data={items}
       renderItem={({ item }) => (
-        <Touchable
-          aria-label={`${verb} ${item.name}`}
-          onPress={() => onItemPress(item)}
-          style={styles.button}
-        >
-          <ItemThumbnail item={item} size={thumbnailSize} />
-          <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
-            <Icon icon={icon} size={12} color="textInverse" />
-          </View>
-        </Touchable>
+        <Animated.View entering={entering}>
+          <Touchable
+            aria-label={`${verb} ${item.name}`}
+            onPress={() => onItemPress(item)}
+            style={styles.button}
+          >
+            <ItemThumbnail item={item} size={thumbnailSize} />
+            <View style={[styles.badge, { backgroundColor: colors[badgeColor] }]}>
+              <Icon icon={icon} size={12} color="textInverse" />
+            </View>
+          </Touchable>
+        </Animated.View>
       )}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 
 import { createThemedStyles, useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
+
+const ENTRANCE_KEYFRAMES: CSSAnimationKeyframes = { from: { width: '0%' } };
 
 interface ProgressBarProps {
   label: string;
@@ -30,6 +32,8 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
           styles.fill,
           {
             width: `${percent}%`,
+            animationName: ENTRANCE_KEYFRAMES,
+            animationDuration,
             transitionProperty: 'width',
             transitionDuration: animationDuration,
           },

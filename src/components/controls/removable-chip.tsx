@@ -2,11 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
+import { useListAnimations } from '../use-list-animations';
 import { Touchable } from './touchable';
 
 interface RemovableChipProps {
@@ -24,20 +26,24 @@ export function RemovableChip({
   icon = X,
 }: RemovableChipProps): ReactNode {
   const styles = useStyles();
+  const animations = useListAnimations();
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onRemove} style={styles.touchTarget}>
-      <View style={styles.chip}>
-        <AppText variant="smallMedium" color="accent" numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
-        <Icon icon={icon} size={14} color="accent" />
-      </View>
-    </Touchable>
+    <Animated.View {...animations} style={styles.container}>
+      <Touchable aria-label={accessibilityLabel} onPress={onRemove} style={styles.touchTarget}>
+        <View style={styles.chip}>
+          <AppText variant="smallMedium" color="accent" numberOfLines={1} style={styles.label}>
+            {label}
+          </AppText>
+          <Icon icon={icon} size={14} color="accent" />
+        </View>
+      </Touchable>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  container: { maxWidth: '100%' },
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     minHeight: 34,
     paddingLeft: 14,

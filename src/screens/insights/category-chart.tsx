@@ -13,6 +13,7 @@ import { CATEGORY_LABELS } from '../../domain/items/category';
 import { formatCount, formatNumber } from '../../domain/text/format-count';
 import { formatPercent } from '../../domain/text/format-percent';
 import { useFilteredClosetLink } from '../shared/use-filtered-closet-link';
+import { ChartEntrance } from './chart-entrance';
 import {
   createRoundedCorners,
   HIDDEN_Y_AXIS,
@@ -66,6 +67,7 @@ export function CategoryChart({ categoryCounts, totalItemCount }: CategoryChartP
               />
             )}
           </CartesianChart>
+          <ChartEntrance startEdge="left" />
         </View>
         {categoryCounts.map((categoryCount) => (
           <CategoryRow

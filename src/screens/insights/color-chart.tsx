@@ -10,6 +10,7 @@ import { PALETTE } from '../../domain/colors/palette';
 import type { ColorCount } from '../../domain/insights/distributions';
 import { formatCount } from '../../domain/text/format-count';
 import { useFilteredClosetLink } from '../shared/use-filtered-closet-link';
+import { ChartEntrance } from './chart-entrance';
 import {
   createRoundedCorners,
   HIDDEN_Y_AXIS,
@@ -111,6 +112,7 @@ function ColorBars({
       >
         {() => null}
       </CartesianChart>
+      <ChartEntrance startEdge="bottom" />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useTheme } from '../../components/theme/theme';
 import { formatDate } from '../../domain/dates/format-date';
 import type { MonthCount } from '../../domain/insights/distributions';
 import { formatCount } from '../../domain/text/format-count';
+import { ChartEntrance } from './chart-entrance';
 import { useChartFont } from './chart-options';
 import { InsightCard, useCardContentWidth } from './insight-card';
 
@@ -91,6 +92,7 @@ function GrowthLine({ monthCounts }: { monthCounts: readonly MonthCount[] }): Re
           </Area>
         )}
       </CartesianChart>
+      <ChartEntrance startEdge="left" />
     </View>
   );
 }

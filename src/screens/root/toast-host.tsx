@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/app-text';
@@ -67,6 +67,7 @@ function ToastCard({ toast: { id, message, tone, action } }: { toast: Toast }): 
     <Animated.View
       pointerEvents={action ? 'auto' : 'none'}
       entering={animationDuration > 0 ? FadeInDown.duration(animationDuration) : undefined}
+      exiting={animationDuration > 0 ? FadeOut.duration(animationDuration) : undefined}
       style={[styles.toast, tone === 'error' && styles.errorToast]}
     >
       {tone === 'error' && <Icon icon={CircleAlert} color="textInverse" />}

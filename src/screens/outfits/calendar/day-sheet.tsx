@@ -2,11 +2,13 @@ import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
 import { Sheet } from '../../../components/overlays/sheet';
+import { useListAnimations } from '../../../components/use-list-animations';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { formatDayTitle } from '../../../domain/wear/format-day';
 import { todayAtom } from '../../../state/app-store';
@@ -25,6 +27,7 @@ export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
   const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(date) ?? [];
   const plans = useAtomValue(plannedOutfitsAtom).filter((plan) => plan.date === date);
   const { removeRecord } = useWearActions();
+  const animations = useListAnimations();
   const records = [...plans, ...wearEntries];
   const hasDuePlan = plans.length > 0 && date <= today;
 
@@ -42,7 +45,9 @@ export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
       }
     >
       {records.map((record) => (
-        <DayRecordCard key={record.id} record={record} onRemove={() => removeRecord(record)} />
+        <Animated.View key={record.id} {...animations}>
+          <DayRecordCard record={record} onRemove={() => removeRecord(record)} />
+        </Animated.View>
       ))}
       {records.length === 0 && (
         <View style={styles.emptyState}>

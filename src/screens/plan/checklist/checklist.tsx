@@ -11,6 +11,7 @@ import { EmptyState } from '../../../components/layout/empty-state';
 import { SectionHeader } from '../../../components/layout/headers';
 import { useTheme } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { useListAnimations } from '../../../components/use-list-animations';
 import {
   createChecklistEntries,
   getDropPosition,
@@ -65,6 +66,7 @@ export function Checklist({
   onHeaderVisibilityChange,
 }: ChecklistProps): ReactNode {
   const { animationDuration } = useTheme();
+  const { layout } = useListAnimations();
   const itemsById = useAtomValue(itemsByIdAtom);
   const entries = createChecklistEntries(rows);
   // A drop re-renders every cell, which resets the translation of a heading that kept its index.
@@ -119,6 +121,7 @@ export function Checklist({
       panGesture={panGesture}
       animationDuration={animationDuration}
       cellAnimations={DRAGGED_CELL_STYLE}
+      itemLayoutAnimation={layout}
       onViewableItemsChanged={({ viewableItems }) =>
         onHeaderVisibilityChange((viewableItems[0]?.index ?? 0) === 0)
       }
