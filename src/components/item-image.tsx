@@ -99,6 +99,8 @@ function Photo({ fileName, width, height, onLoad, onError }: PhotoProps): ReactN
     recyclingKey: fileName,
     contentFit: 'contain',
     cachePolicy: 'memory',
+    // Without it, iOS decodes and caches the whole photo, and downscales it on the main thread.
+    enforceEarlyResizing: true,
   } as const;
   // An enlarged silhouette outlines a garment that has the color of its background.
   const outlineTransform = [
