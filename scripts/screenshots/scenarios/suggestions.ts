@@ -11,13 +11,13 @@ async function openSuggestions(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Ideas' }).click();
 }
 
-async function createBeachTrip(page: Page): Promise<void> {
+async function createBeachPackingList(page: Page): Promise<void> {
   await fillBeachForm(page);
   await pressButtons(page, 'Generate list');
 }
 
 async function openBeachProposal(page: Page): Promise<void> {
-  await createBeachTrip(page);
+  await createBeachPackingList(page);
   await page.getByRole('button', { name: 'Pack from my closet' }).click();
 }
 
@@ -26,29 +26,29 @@ function createScenario(name: string, path: string, ...buttonNames: string[]): S
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'ideas-full', path: '/outfits', steps: openSuggestions },
-  { name: 'ideas-empty', path: '/outfits', fixture: 'empty', steps: openSuggestions },
-  { name: 'ideas-long-text', path: '/outfits', fixture: 'long-text', steps: openSuggestions },
+  { name: 'suggestion-full', path: '/outfits', steps: openSuggestions },
+  { name: 'suggestion-empty', path: '/outfits', fixture: 'empty', steps: openSuggestions },
+  { name: 'suggestion-long-text', path: '/outfits', fixture: 'long-text', steps: openSuggestions },
   {
-    name: 'ideas-worn',
+    name: 'suggestion-worn',
     path: '/outfits',
     steps: async (page: Page): Promise<void> => {
       await openSuggestions(page);
       await pressButtons(page, 'Shuffle', 'Save outfit', 'Wear today');
     },
   },
-  { name: 'ideas-pinned', path: PINNED_PATH },
-  { name: 'ideas-not-found', path: '/items/deleted/suggestions' },
-  createScenario('ideas-swap', PINNED_PATH, 'Trench coat, pinned'),
+  { name: 'suggestion-pinned', path: PINNED_PATH },
+  { name: 'suggestion-not-found', path: '/items/deleted/suggestions' },
+  createScenario('suggestion-swap', PINNED_PATH, 'Trench coat, pinned'),
   {
-    name: 'ideas-exclude-pair',
+    name: 'suggestion-exclude-pair',
     path: PINNED_PATH,
     steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Trench coat, pinned');
       await page.getByRole('button', { name: 'Not this pair' }).click();
     },
   },
-  createScenario('ideas-plan', PINNED_PATH, 'Plan it'),
+  createScenario('suggestion-plan', PINNED_PATH, 'Plan it'),
   createScenario(
     'share-outfit-full',
     '/outfits/outfit-rainy-saturday',
@@ -75,7 +75,7 @@ export const scenarios: Scenario[] = [
   { name: 'capsule-fill-full', path: '/capsules/capsule-spring/fill' },
   { name: 'capsule-fill-empty', path: '/capsules/capsule-workweek/fill' },
   { name: 'packing-outfits-full', path: '/packing/packing-list-lisbon/outfits' },
-  { name: 'packing-proposal-link', path: '/packing/new', steps: createBeachTrip },
+  { name: 'packing-proposal-link', path: '/packing/new', steps: createBeachPackingList },
   { name: 'packing-proposal-full', path: '/packing/new', steps: openBeachProposal },
   {
     name: 'packing-proposal-empty',

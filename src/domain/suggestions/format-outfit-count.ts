@@ -1,6 +1,6 @@
 import { formatCount, formatNumber } from '../text/format-count';
 import { MAX_COMBINATION_COUNT } from './outfit-combinations';
-import { countRequiredOutfits, countTripDays, type TripFields } from './packing-outfits';
+import { countRequiredOutfits, countPackingDays, type PackingParameters } from './packing-outfits';
 
 function formatOutfitCount(outfitCount: number): string {
   return outfitCount < MAX_COMBINATION_COUNT
@@ -13,10 +13,13 @@ export function formatCombinationSummary(itemCount: number, outfitCount: number)
   return `${formatCount(itemCount, 'piece')}, ${formatOutfitCount(outfitCount)}`;
 }
 
-/** Says how many days of `trip` get an outfit from `dailyOutfitCount` different ones. */
-export function formatDayCoverage(dailyOutfitCount: number, trip: TripFields): string {
-  const dayCount = countTripDays(trip);
-  const requiredCount = countRequiredOutfits(trip);
+/** Says how many days of `packingList` get an outfit from `dailyOutfitCount` different ones. */
+export function formatDayCoverage(
+  dailyOutfitCount: number,
+  packingList: PackingParameters,
+): string {
+  const dayCount = countPackingDays(packingList);
+  const requiredCount = countRequiredOutfits(packingList);
   if (dailyOutfitCount < requiredCount) {
     const period =
       dayCount > requiredCount ? 'every 7 days' : `your ${formatCount(dayCount, 'day')}`;

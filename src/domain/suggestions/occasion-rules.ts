@@ -1,7 +1,7 @@
 import type { Occasion } from '../outfits/outfit';
 import { isBaseItem, type ItemProfile } from './item-profile';
 
-/** `outdoor` is the dress code of mountain and camping trips. */
+/** `outdoor` is the dress code for a `tripType` of mountains or camping. */
 export type DressCode = Occasion | 'outdoor';
 
 type LevelRange = readonly [min: number, max: number];

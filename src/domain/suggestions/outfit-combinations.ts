@@ -19,7 +19,7 @@ export interface OutfitCombinations {
   completeBase: (base: OutfitBase, getScore: (profile: ItemProfile) => number) => Item[];
 }
 
-/** A capsule or a trip is a plan, so its items count while in the laundry or in storage. */
+/** A capsule or a packing list is a plan, so its items count while in the laundry or in storage. */
 export function isCombinable(item: Item): boolean {
   return getItemProfile(item).isDaywear && !isArchived(item);
 }

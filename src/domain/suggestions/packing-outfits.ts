@@ -16,12 +16,12 @@ import {
 import { scorePair, type PairRules } from './pair-rules';
 import { sortByScore, type Conditions } from './rank-items';
 
-/** Longer trips repeat their outfits after laundry. */
+/** A packing list with more days repeats its outfits. */
 const LAUNDRY_CYCLE_DAY_COUNT = 7;
 const MAX_TOP_WEAR_COUNT = 2;
 const MAX_SCHEDULED_DAY_COUNT = 90;
 
-const TRIP_DRESS_CODES: Record<TripType, DressCode> = {
+const DRESS_CODES_BY_TRIP_TYPE: Record<TripType, DressCode> = {
   business: 'work',
   weekend: 'travel',
   beach: 'travel',
@@ -32,7 +32,7 @@ const TRIP_DRESS_CODES: Record<TripType, DressCode> = {
   other: 'travel',
 };
 
-export type TripFields = Pick<PackingList, 'tripType' | 'climate' | 'startDate' | 'endDate'>;
+export type PackingParameters = Pick<PackingList, 'tripType' | 'climate' | 'startDate' | 'endDate'>;
 
 export interface PackingOutfits {
   combinations: OutfitCombinations;
@@ -45,16 +45,16 @@ export interface ScheduledOutfit {
   itemIds: string[];
 }
 
-export function getTripConditions({ tripType, climate }: TripFields): Conditions {
-  return { occasion: TRIP_DRESS_CODES[tripType], climate };
+export function getPackingConditions({ tripType, climate }: PackingParameters): Conditions {
+  return { occasion: DRESS_CODES_BY_TRIP_TYPE[tripType], climate };
 }
 
-export function countTripDays({ startDate, endDate }: TripFields): number {
+export function countPackingDays({ startDate, endDate }: PackingParameters): number {
   return countDaysBetween(startDate, endDate) + 1;
 }
 
-export function countRequiredOutfits(trip: TripFields): number {
-  return Math.min(countTripDays(trip), LAUNDRY_CYCLE_DAY_COUNT);
+export function countRequiredOutfits(packingList: PackingParameters): number {
+  return Math.min(countPackingDays(packingList), LAUNDRY_CYCLE_DAY_COUNT);
 }
 
 /** Returns those of `itemIds` that can be part of an outfit. */
@@ -65,12 +65,12 @@ export function selectDaywear(items: readonly Item[], itemIds: readonly string[]
 /** The result does not depend on the order of `items`, so reordering rows changes no day. */
 export function createPackingOutfits(
   items: readonly Item[],
-  trip: TripFields,
+  packingList: PackingParameters,
   rules: PairRules,
 ): PackingOutfits {
   const sortedItems = [...items].sort((first, second) => compareCodeUnits(first.id, second.id));
-  const combinations = combineItems(sortedItems, trip.climate, rules);
-  const { occasion } = getTripConditions(trip);
+  const combinations = combineItems(sortedItems, packingList.climate, rules);
+  const { occasion } = getPackingConditions(packingList);
   const dailyOutfits: Item[][] = [];
   const countWears = ({ item }: ItemProfile): number =>
     dailyOutfits.filter((outfit) => outfit.includes(item)).length;
@@ -86,7 +86,7 @@ export function createPackingOutfits(
   }
 
   let remainingBases = combinations.bases;
-  while (dailyOutfits.length < countRequiredOutfits(trip)) {
+  while (dailyOutfits.length < countRequiredOutfits(packingList)) {
     const [best] = sortByScore(remainingBases.map((base) => ({ base, score: scoreBase(base) })));
     if (!best) break;
     dailyOutfits.push(combinations.completeBase(best.base, scoreRotation));
@@ -100,21 +100,21 @@ export function createPackingOutfits(
 /** Assigns `dailyOutfits` to the dates of each laundry cycle. A day without an outfit is absent. */
 export function scheduleOutfits(
   dailyOutfits: readonly Item[][],
-  trip: TripFields,
+  packingList: PackingParameters,
 ): ScheduledOutfit[] {
-  const dayCount = Math.min(countTripDays(trip), MAX_SCHEDULED_DAY_COUNT);
+  const dayCount = Math.min(countPackingDays(packingList), MAX_SCHEDULED_DAY_COUNT);
   return Array.from({ length: dayCount }, (_value, dayIndex) => ({
-    date: addDays(trip.startDate, dayIndex),
+    date: addDays(packingList.startDate, dayIndex),
     itemIds: dailyOutfits[dayIndex % LAUNDRY_CYCLE_DAY_COUNT]?.map((item) => item.id) ?? [],
   })).filter(({ itemIds }) => itemIds.length > 0);
 }
 
 /**
- * Returns the checklist's day captions: those of the list's planned outfits or, before a trip
- * without any, those of `dailyOutfits` once they cover every day.
+ * Returns the checklist's day captions: those of the list's planned outfits or, before `startDate`
+ * and without any, those of `dailyOutfits` once they cover every day.
  */
 export function formatDayCaptions(
-  packingList: TripFields & Pick<PackingList, 'id'>,
+  packingList: PackingParameters & Pick<PackingList, 'id'>,
   plannedOutfits: readonly PlannedOutfit[],
   dailyOutfits: readonly Item[][],
   today: LocalDate,

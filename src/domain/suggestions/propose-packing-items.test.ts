@@ -13,11 +13,11 @@ import {
 import { addDays } from '../dates/local-date';
 import { CLIMATES, TRIP_TYPES } from '../packing/packing-list';
 import { getItemTraits } from '../templates/item-traits';
-import { countTripDays, createPackingOutfits, scheduleOutfits } from './packing-outfits';
+import { countPackingDays, createPackingOutfits, scheduleOutfits } from './packing-outfits';
 import { proposePackingItems } from './propose-packing-items';
 import { suggestOutfit } from './suggest-outfit';
 
-const tripArbitrary = fc
+const packingListArbitrary = fc
   .record({
     tripType: fc.constantFrom(...TRIP_TYPES),
     climate: fc.constantFrom(...CLIMATES),
@@ -27,19 +27,19 @@ const tripArbitrary = fc
     buildPackingList({ ...fields, endDate: addDays('2027-06-01', nightCount) }),
   );
 
-function packTrip(closet, trip, packedItems = []) {
+function createProposal(closet, packingList, packedItems = []) {
   const context = buildSuggestionContext(closet);
-  const items = proposePackingItems(context, trip, packedItems, 0);
-  return { items, ...createPackingOutfits(items, trip, context) };
+  const items = proposePackingItems(context, packingList, packedItems, 0);
+  return { items, ...createPackingOutfits(items, packingList, context) };
 }
 
 it.each([
   ['menswear', MENSWEAR_ITEMS],
   ['womenswear', createSampleItems(TEST_TODAY)],
 ])('covers each day before laundry with at most 12 items of a %s closet', (_name, closet) => {
-  const property = fc.property(tripArbitrary, (trip) => {
-    const { items, dailyOutfits } = packTrip(closet, trip);
-    expect(dailyOutfits).toHaveLength(Math.min(countTripDays(trip), 7));
+  const property = fc.property(packingListArbitrary, (packingList) => {
+    const { items, dailyOutfits } = createProposal(closet, packingList);
+    expect(dailyOutfits).toHaveLength(Math.min(countPackingDays(packingList), 7));
     expect(items.length).toBeLessThanOrEqual(12);
   });
   fc.assert(property, { seed: 8, numRuns: 80 });
@@ -47,8 +47,15 @@ it.each([
 
 describe.each(['tiny', 'mixed', 'dresses only', 'blank items'])('in a closet: %s', (closetName) => {
   const results = fc
-    .sample(fc.tuple(CLOSET_ARBITRARIES[closetName], tripArbitrary), { seed: 8, numRuns: 50 })
-    .map(([closet, trip]) => ({ closet, trip, ...packTrip(closet, trip) }));
+    .sample(fc.tuple(CLOSET_ARBITRARIES[closetName], packingListArbitrary), {
+      seed: 8,
+      numRuns: 50,
+    })
+    .map(([closet, packingList]) => ({
+      closet,
+      packingList,
+      ...createProposal(closet, packingList),
+    }));
 
   it('repeats no outfit', () => {
     for (const { dailyOutfits } of results) {
@@ -71,13 +78,13 @@ describe.each(['tiny', 'mixed', 'dresses only', 'blank items'])('in a closet: %s
   });
 
   it('finds an outfit whenever a suggestion exists', () => {
-    for (const { closet, trip } of results.filter(
+    for (const { closet, packingList } of results.filter(
       ({ dailyOutfits }) => dailyOutfits.length === 0,
     )) {
       expect(
         suggestOutfit(
           buildSuggestionContext(closet),
-          buildSuggestionRequest({ climate: trip.climate }),
+          buildSuggestionRequest({ climate: packingList.climate }),
         ),
       ).toBeNull();
     }
@@ -88,11 +95,11 @@ it('packs one dress a day from a closet of dresses', () => {
   const closet = createDescribedItems(
     'red sundress, navy sundress, midi-dress, maxi-dress, wrap-dress, shirt-dress',
   );
-  expect(packTrip(closet, buildPackingList()).items).toHaveLength(5);
+  expect(createProposal(closet, buildPackingList()).items).toHaveLength(5);
 });
 
 it('packs hiking boots for the mountains', () => {
-  const { items } = packTrip(
+  const { items } = createProposal(
     MENSWEAR_ITEMS,
     buildPackingList({ tripType: 'mountains', climate: 'mild' }),
   );
@@ -100,12 +107,15 @@ it('packs hiking boots for the mountains', () => {
 });
 
 it('adds nothing to an accepted proposal', () => {
-  const { items } = packTrip(MENSWEAR_ITEMS, buildPackingList());
-  expect(packTrip(MENSWEAR_ITEMS, buildPackingList(), items).items).toEqual(items);
+  const { items } = createProposal(MENSWEAR_ITEMS, buildPackingList());
+  expect(createProposal(MENSWEAR_ITEMS, buildPackingList(), items).items).toEqual(items);
 });
 
 it('repeats the first outfit on day 8', () => {
-  const trip = buildPackingList({ endDate: '2027-06-10' });
-  const schedule = scheduleOutfits(packTrip(MENSWEAR_ITEMS, trip).dailyOutfits, trip);
+  const packingList = buildPackingList({ endDate: '2027-06-10' });
+  const schedule = scheduleOutfits(
+    createProposal(MENSWEAR_ITEMS, packingList).dailyOutfits,
+    packingList,
+  );
   expect(schedule[7]).toEqual({ date: '2027-06-08', itemIds: schedule[0].itemIds });
 });

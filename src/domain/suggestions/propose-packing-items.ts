@@ -4,8 +4,8 @@ import { getItemProfile, getProfileItems, isBaseItem } from './item-profile';
 import {
   countRequiredOutfits,
   createPackingOutfits,
-  getTripConditions,
-  type TripFields,
+  getPackingConditions,
+  type PackingParameters,
 } from './packing-outfits';
 import {
   createRandomScorer,
@@ -28,29 +28,32 @@ import type { SuggestionContext } from './suggestion-context';
 const MAX_EXTRA_CANDIDATES_PER_SLOT = 15;
 
 /** Returns the number of items to pack for each slot, in the order in which they are chosen. */
-function calculateSlotCounts(trip: TripFields, packedOutfitCount: number): [BodySlot, number][] {
-  const outfitCount = countRequiredOutfits(trip);
-  const outerwearCount = trip.climate === 'hot' ? 0 : 1;
+function calculateSlotCounts(
+  packingList: PackingParameters,
+  packedOutfitCount: number,
+): [BodySlot, number][] {
+  const outfitCount = countRequiredOutfits(packingList);
+  const outerwearCount = packingList.climate === 'hot' ? 0 : 1;
   if (packedOutfitCount === outfitCount)
     return [
       ['shoes', 1],
       ['outerwear', outerwearCount],
     ];
 
-  const isLongTrip = outfitCount >= 4;
+  const needsVariety = outfitCount >= 4;
   return [
-    ['shoes', isLongTrip ? 2 : 1],
+    ['shoes', needsVariety ? 2 : 1],
     ['bottom', Math.floor(outfitCount / 3) + 1],
     ['top', Math.floor(outfitCount / 2) + 1],
-    ['onePiece', isLongTrip ? 1 : 0],
+    ['onePiece', needsVariety ? 1 : 0],
     ['outerwear', outerwearCount],
-    ['midLayer', trip.climate === 'cold' ? 1 : 0],
+    ['midLayer', packingList.climate === 'cold' ? 1 : 0],
   ];
 }
 
 function rankUnpackedItems(
   context: SuggestionContext,
-  trip: TripFields,
+  packingList: PackingParameters,
   packedItems: readonly Item[],
   seed: number,
 ): Pools {
@@ -59,31 +62,31 @@ function rankUnpackedItems(
   const getRandomScore = createRandomScorer(seed);
   return rankItems(
     { ...context, candidates },
-    getTripConditions(trip),
+    getPackingConditions(packingList),
     (profile) => scoreVersatility(profile) + getRandomScore(),
   );
 }
 
 function selectCoreItems(
   context: SuggestionContext,
-  trip: TripFields,
+  packingList: PackingParameters,
   packedItems: readonly Item[],
   pools: Pools,
 ): Item[] {
-  const pairRule = createDressCodeRule(context, getTripConditions(trip));
+  const pairRule = createDressCodeRule(context, getPackingConditions(packingList));
   const profiles = packedItems.map(getItemProfile);
 
   function createGroup([slot, count]: [BodySlot, number]): SelectionGroup {
     const packedCount = profiles.filter((profile) => profile.slot === slot).length;
     const suitableItems = pools[slot].filter(({ mismatch }) => mismatch === 0);
-    const isRequired = slot === 'shoes' || (slot === 'outerwear' && trip.climate === 'cold');
+    const isRequired = slot === 'shoes' || (slot === 'outerwear' && packingList.climate === 'cold');
     return isRequired && suitableItems.length === 0
       ? { candidates: filterClosestItems(pools[slot]), count: 1 - packedCount }
       : { candidates: suitableItems, count: count - packedCount };
   }
 
-  const { dailyOutfits } = createPackingOutfits(packedItems, trip, context);
-  const slotCounts = calculateSlotCounts(trip, dailyOutfits.length);
+  const { dailyOutfits } = createPackingOutfits(packedItems, packingList, context);
+  const slotCounts = calculateSlotCounts(packingList, dailyOutfits.length);
   // Layers are chosen last, to go with the clothes under them.
   const isLayerSlot = ([slot]: [BodySlot, number]): boolean =>
     slot === 'outerwear' || slot === 'midLayer';
@@ -99,12 +102,12 @@ function selectCoreItems(
 /** Adds tops, bottoms and one-pieces that suit the climate until each day has an outfit. */
 function addItemsForOpenDays(
   context: SuggestionContext,
-  trip: TripFields,
+  packingList: PackingParameters,
   initialItems: readonly Item[],
   pools: Pools,
 ): Item[] {
   const countOutfits = (items: readonly Item[]): number =>
-    createPackingOutfits(items, trip, context).dailyOutfits.length;
+    createPackingOutfits(items, packingList, context).dailyOutfits.length;
   const isCandidate = ({ profile, mismatch }: RankedItem): boolean =>
     mismatch < MISMATCH_WEIGHTS.climate && !initialItems.includes(profile.item);
   const candidates = [pools.top, pools.bottom, pools.onePiece].flatMap((pool) =>
@@ -114,7 +117,7 @@ function addItemsForOpenDays(
   const items = [...initialItems];
   let outfitCount = countOutfits(items);
   for (const { profile } of sortByScore(candidates)) {
-    if (outfitCount === countRequiredOutfits(trip)) break;
+    if (outfitCount === countRequiredOutfits(packingList)) break;
     const newOutfitCount = countOutfits([...items, profile.item]);
     if (newOutfitCount > outfitCount) {
       items.push(profile.item);
@@ -125,32 +128,37 @@ function addItemsForOpenDays(
 }
 
 /**
- * Returns `packedItems` and the few available items that give each day of `trip` an outfit. It adds
+ * Returns `packedItems` and the few available items that give each day of `packingList` an outfit. It adds
  * nothing when the closet cannot make an outfit.
  */
 export function proposePackingItems(
   context: SuggestionContext,
-  trip: TripFields,
+  packingList: PackingParameters,
   packedItems: readonly Item[],
   seed: number,
 ): Item[] {
-  const pools = rankUnpackedItems(context, trip, packedItems, seed);
-  let items = selectCoreItems(context, trip, packedItems, pools);
-  if (createPackingOutfits(items, trip, context).dailyOutfits.length === 0) {
-    // Too little suits the trip, so the closest outfit is the starting point.
-    const request = { ...getTripConditions(trip), seed, pinnedItemIds: [], shownOutfits: [] };
+  const pools = rankUnpackedItems(context, packingList, packedItems, seed);
+  let items = selectCoreItems(context, packingList, packedItems, pools);
+  if (createPackingOutfits(items, packingList, context).dailyOutfits.length === 0) {
+    // Too little suits the packingList, so the closest outfit is the starting point.
+    const request = {
+      ...getPackingConditions(packingList),
+      seed,
+      pinnedItemIds: [],
+      shownOutfits: [],
+    };
     items = [...new Set([...packedItems, ...(suggestOutfit(context, request)?.items ?? [])])];
   }
-  items = addItemsForOpenDays(context, trip, items, pools);
+  items = addItemsForOpenDays(context, packingList, items, pools);
 
-  const wornItems = createPackingOutfits(items, trip, context).dailyOutfits.flat();
+  const wornItems = createPackingOutfits(items, packingList, context).dailyOutfits.flat();
   return [...new Set([...packedItems, ...wornItems])];
 }
 
 /** Returns the available items of the same slot as `replacedItem`, the most useful first. */
 export function listPackingAlternatives(
   context: SuggestionContext,
-  trip: TripFields,
+  packingList: PackingParameters,
   items: readonly Item[],
   replacedItem: Item,
 ): Item[] {
@@ -159,7 +167,7 @@ export function listPackingAlternatives(
   const countGain = isBaseItem(replacedProfile)
     ? createGainCounter(keptProfiles, context.isMatchingPair)
     : () => 0;
-  const pool = rankUnpackedItems(context, trip, items, 0)[replacedProfile.slot];
+  const pool = rankUnpackedItems(context, packingList, items, 0)[replacedProfile.slot];
   return sortByScore(
     pool.map(({ profile, mismatch, score }) => ({
       profile,

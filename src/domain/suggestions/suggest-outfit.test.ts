@@ -103,7 +103,7 @@ describe('describeMissingItems', () => {
     ['shirt, pajama-pants', 'mild', 'bottom'],
     ['midi-dress', 'cold', 'layer'],
     ['sundress, snow-boots', 'mild', 'combination'],
-  ])('blames, for %s in %s weather, the %s', (descriptions, climate, expectedCause) => {
+  ])('for %s in a %s climate, returns the cause %s', (descriptions, climate, expectedCause) => {
     const context = buildSuggestionContext(createDescribedItems(descriptions));
     expect(describeMissingItems(context, climate).cause).toBe(expectedCause);
   });

@@ -13,7 +13,7 @@ const MAX_SHOWN_OUTFIT_COUNT = 60;
 /** Keeps the seeds of one day's shuffles apart from those of the next day. */
 const SEEDS_PER_DAY = 1000;
 
-/** The state of one Ideas view or mixer: a request and its current suggestion. */
+/** The state of one SuggestionView or mixer: a request and its current suggestion. */
 export interface SuggestionSession extends SuggestionRequest {
   occasion: Occasion;
   /** Empty when the closet has no outfit for the request. */

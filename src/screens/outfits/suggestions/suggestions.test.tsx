@@ -25,7 +25,7 @@ function renderCloset(
   return renderApp({ wardrobe: buildWardrobe({ items, ...collections }), initialUrl, now });
 }
 
-describe('Ideas', () => {
+describe('SuggestionView', () => {
   it('saves the suggestion and logs it as that outfit', async () => {
     const app = await renderCloset(ONE_OUTFIT, '/outfits');
     await pressControl('tab', 'Ideas');

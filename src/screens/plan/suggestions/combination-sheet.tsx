@@ -15,7 +15,7 @@ import { useSuggestedOutfit } from '../../shared/suggestions/use-suggested-outfi
 
 const MAX_FLAT_LAY_HEIGHT = 300;
 
-/** One outfit of a capsule or a trip, with the actions of a suggestion. */
+/** One outfit of a capsule or a packing list, with the actions of a suggestion. */
 export function CombinationSheet({
   items,
   onClose,

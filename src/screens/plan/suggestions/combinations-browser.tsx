@@ -25,7 +25,7 @@ interface CombinationsBrowserProps {
   footer?: ReactNode;
 }
 
-/** A screen with every outfit of a capsule or a trip. */
+/** A screen with every outfit of a capsule or a packing list. */
 export function CombinationsBrowser({
   title,
   itemCount,

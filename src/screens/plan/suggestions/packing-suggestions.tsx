@@ -14,7 +14,7 @@ interface PackingSuggestionsProps {
   packedOutfits: ReturnType<typeof usePackedOutfits>;
 }
 
-/** The outfit count of a trip and, until each day has an outfit, the link that proposes clothes. */
+/** The outfit count of a packing list and, until each day has an outfit, the link that proposes clothes. */
 export function PackingSuggestions({
   packingList,
   packedOutfits,
