@@ -44,14 +44,16 @@ export function ItemTile({
       onLongPress={onLongPress}
       style={[styles.tile, { width: size }]}
     >
-      <AppText variant="smallMedium" numberOfLines={1}>
-        {item.name}
-      </AppText>
-      {caption !== undefined && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {caption}
+      <View>
+        <AppText variant="smallMedium" numberOfLines={1}>
+          {item.name}
         </AppText>
-      )}
+        {caption !== undefined && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {caption}
+          </AppText>
+        )}
+      </View>
       <View style={styles.thumbnail}>
         <ItemThumbnail item={item} size={size} />
         {isChecked && (
