@@ -27,6 +27,7 @@ type LineRole =
   | 'fold' // Faint hairline.
   | 'drape' // Soft shadow that tapers at both ends. Each subpath is one curve.
   | 'sheen' // Like `drape`, in white.
+  | 'glint' // A bright `sheen` on polished metal. It keeps thin black shapes visible.
   | 'rib' // Hatching across the line.
   | 'zipper'
   | 'piping' // Plain line in the `contrast` color.

@@ -46,6 +46,7 @@ export const LAYER_STYLES: Record<LayerRole, LayerStyle> = {
   highlight: { kind: 'tint', material: 'light', opacity: 0.16, ...MEDIUM },
   drape: { kind: 'taper', material: 'shadow', defaultWidth: 2.6, opacity: 0.16, ...MEDIUM },
   sheen: { kind: 'taper', material: 'light', defaultWidth: 5, opacity: 0.065, ...FINE },
+  glint: { kind: 'taper', material: 'light', defaultWidth: 3.4, opacity: 0.62 },
   seam: { kind: 'hairline', material: 'fabric', ...MEDIUM },
   fold: { kind: 'hairline', material: 'fabric', defaultWidth: 0.85, opacity: 0.55, ...MEDIUM },
   stitch: { ...STITCH, material: 'fabric' },

@@ -82,7 +82,7 @@ function isDark(color: string): boolean {
 }
 
 function createMaterial(color: string): Material {
-  const outlineColor = isDark(color) ? mixColors(color, WHITE, 0.32) : mixColors(color, INK, 0.33);
+  const outlineColor = isDark(color) ? mixColors(color, WHITE, 0.42) : mixColors(color, INK, 0.33);
   return { color, outlineColor };
 }
 

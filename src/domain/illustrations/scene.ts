@@ -96,7 +96,7 @@ function createLayerShapes({ role, path, width }: CompiledLayer, context: PaintC
       return [line];
     case 'band':
       return [
-        { d: path, fill: 'none', stroke: outlineColor, strokeWidth: width + 1.5 * outlineWidth },
+        { d: path, fill: 'none', stroke: outlineColor, strokeWidth: width + 2 * outlineWidth },
         line,
       ];
   }
