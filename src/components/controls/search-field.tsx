@@ -1,13 +1,16 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppTextInput } from '../forms/app-text-input';
 import { Icon } from '../icon';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
 import { IconButton } from './icon-button';
+
+/** The window width, divided by `fontScale`, below which `label` does not fit as the placeholder. */
+const MIN_WIDTH_FOR_LABEL = 300;
 
 interface SearchFieldProps {
   /** The placeholder and the accessibility label. */
@@ -26,13 +29,14 @@ export function SearchField({
   style,
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={[styles.field, style]}>
       <Icon icon={Search} size={18} color="textSecondary" />
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={width / fontScale < MIN_WIDTH_FOR_LABEL ? 'Search' : label}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

@@ -21,7 +21,13 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactN
   return (
     <View style={styles.tabHeader}>
       <View style={styles.title}>
-        <AppText role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
