@@ -1,8 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/controls/button';
@@ -21,8 +20,6 @@ import { PhotoActions } from './photo-actions';
 import { useItemPhotoActions } from './use-item-photo-actions';
 import { useRouteItem } from './use-route-item';
 
-/** The height of the header and the controls, which the preview leaves free. */
-const SURROUNDING_HEIGHTS = { illustration: 340, original: 246, cutoutOnly: 182 };
 const FOOTER_ROW_HEIGHT = 56;
 
 export function ItemPhotoScreen(): ReactNode {
@@ -30,14 +27,7 @@ export function ItemPhotoScreen(): ReactNode {
   return item ? <ItemPhoto item={item} /> : <NotFoundScreen subject="Item" />;
 }
 
-function getSurroundingHeight(item: Item): number {
-  if (item.photoFileName === null) return SURROUNDING_HEIGHTS.illustration;
-  return hasOriginalPhoto(item) ? SURROUNDING_HEIGHTS.original : SURROUNDING_HEIGHTS.cutoutOnly;
-}
-
 function ItemPhoto({ item }: { item: Item }): ReactNode {
-  const insets = useSafeAreaInsets();
-  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const photoPicker = usePhotoPicker(() => ({ itemId: item.id, formValues: null }));
   const { changePhoto, rotatePhotos } = useItemPhotoActions(item, photoPicker);
   const { pickPhoto, pasteCutout, isWritingPhoto } = photoPicker;
@@ -85,9 +75,9 @@ function ItemPhoto({ item }: { item: Item }): ReactNode {
   return (
     <Screen footer={footer}>
       <NavigationHeader title={item.name} />
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         {hasOriginalPhoto(item) && <CutoutControls item={item} />}
-        <ItemPreview item={item} height={safeHeight - getSurroundingHeight(item)} />
+        <ItemPreview item={item} />
         {isEmpty && (
           <AppText color="textSecondary" align="center">
             Lay it flat on a plain background, in daylight if you can.
@@ -97,3 +87,5 @@ function ItemPhoto({ item }: { item: Item }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: 4, gap: 16 } });

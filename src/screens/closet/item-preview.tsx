@@ -11,36 +11,52 @@ import { isDisplayedAsCutout } from '../../domain/items/displayed-photo';
 
 const FRAME_PADDING = 12;
 const CUTOUT_PADDING = 24;
+const MIN_HEIGHT = 160;
+
+interface ItemPreviewProps {
+  item: ItemAppearance;
+  /** By default, the picture fills the free height of its parent. */
+  height?: number;
+}
 
 /** A full-width picture of the item, with a notice when its photo file is missing. */
-export function ItemPreview({ item, height }: { item: ItemAppearance; height: number }): ReactNode {
+export function ItemPreview({ item, height }: ItemPreviewProps): ReactNode {
   const styles = useStyles();
   const width = useColumnWidth(1);
+  const [frameHeight, setFrameHeight] = useState(height ?? MIN_HEIGHT);
   const [failedFileName, setFailedFileName] = useState<string>();
   const padding = isDisplayedAsCutout(item) ? CUTOUT_PADDING : FRAME_PADDING;
   return (
     <>
-      <View style={[styles.frame, { padding }]}>
-        <ItemImage
-          item={item}
-          width={width - 2 * padding}
-          height={height - 2 * padding}
-          onLoadError={setFailedFileName}
-        />
-      </View>
       {failedFileName === item.photoFileName && (
         <Banner
           icon={ImageOff}
+          tone="error"
           message="This photo is no longer on your phone. Replace it or remove it."
         />
       )}
+      <View
+        onLayout={({ nativeEvent }) =>
+          setFrameHeight(Math.max(nativeEvent.layout.height, MIN_HEIGHT))
+        }
+        style={[styles.frame, height === undefined ? styles.flexibleFrame : { height }]}
+      >
+        <View style={[styles.image, { padding }]}>
+          <ItemImage
+            item={item}
+            width={width - 2 * padding}
+            height={frameHeight - 2 * padding}
+            onLoadError={setFailedFileName}
+          />
+        </View>
+      </View>
     </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    borderRadius: RADII.card,
-    backgroundColor: colors.imageBackground,
-  },
+  frame: { borderRadius: RADII.card, backgroundColor: colors.imageBackground },
+  flexibleFrame: { flexGrow: 1, minHeight: MIN_HEIGHT },
+  // Outside the layout flow, so that the image does not stop its frame from shrinking.
+  image: { position: 'absolute' },
 }));

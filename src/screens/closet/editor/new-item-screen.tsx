@@ -81,6 +81,6 @@ export function NewItemScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 8 },
-  secondaryButton: { flexShrink: 1 },
-  primaryButton: { flexGrow: 1, minWidth: 100 },
+  secondaryButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14 },
+  primaryButton: { flexGrow: 4, paddingHorizontal: 14 },
 });

@@ -11,7 +11,7 @@ export function NoMatchingTemplates({ onClearSearch }: { onClearSearch: () => vo
       <EmptyState
         artwork={<IconArtwork icon={SearchX} />}
         title="No garments match"
-        message="Try another word, or pick the closest shape and give it your own name."
+        message="Try another word, or pick the closest shape and rename it."
         action={{ label: 'Show all garments', onPress: onClearSearch }}
       />
     </ScreenScrollView>
