@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { pickFiles, pressButtons } from '../../browser/page-actions';
 import { createCutoutBackup, type CutoutStatusesById } from '../cutout-backup';
 import type { Scenario } from '../scenario';
@@ -20,19 +22,22 @@ const SUSPEND_MODEL_SCRIPT =
   'void (previewServices.imageSegmenter.segmentImage = () => new Promise(() => {}))';
 const FAIL_MODEL_SCRIPT =
   "void (previewServices.imageSegmenter.segmentImage = async () => ({ status: 'sessionFailed', cause: 'timeout' }))";
+const BREAK_PHOTOS_SCRIPT = "void (previewServices.photoStore.getPhotoUri = () => 'data:,')";
+const RECORD_CRASHES_SCRIPT = `previewServices.database.getConnection().then((connection) =>
+  connection.executeScript("INSERT INTO device_state (key, json) VALUES ('segmentationCrashMarker', '2')"))`;
 
 /** Runs `steps` in a Closet whose items have `statuses`. */
 function createScenario(
   name: string,
   statuses: CutoutStatusesById,
   steps?: Scenario['steps'],
-  modelScript = SUSPEND_MODEL_SCRIPT,
+  setupScript = SUSPEND_MODEL_SCRIPT,
 ): Scenario {
   return {
     name,
     path: '/restore',
     async steps(page) {
-      await page.evaluate(modelScript);
+      await page.evaluate(setupScript);
       const buffer = await createCutoutBackup(statuses);
       const file = { name: 'backup.zip', mimeType: 'application/zip', buffer };
       await pickFiles(page.getByRole('button', { name: 'Choose a backup file' }), file);
@@ -42,6 +47,11 @@ function createScenario(
   };
 }
 
+async function openCoatPhoto(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Trench coat/ }).click();
+  await pressButtons(page, 'View photo');
+}
+
 /** Opens the photo screen of an item with `cutoutStatus`, then presses `buttonNames`. */
 function createPhotoScenario(
   stateName: string,
@@ -49,8 +59,8 @@ function createPhotoScenario(
   ...buttonNames: string[]
 ): Scenario {
   return createScenario(`item-photo-${stateName}`, { [COAT_ID]: cutoutStatus }, async (page) => {
-    await page.getByRole('button', { name: /^Trench coat/ }).click();
-    await pressButtons(page, 'View photo', ...buttonNames);
+    await openCoatPhoto(page);
+    await pressButtons(page, ...buttonNames);
   });
 }
 
@@ -65,6 +75,12 @@ export const scenarios: Scenario[] = [
     (page) => page.getByRole('button', { name: 'Try again' }).waitFor(),
     FAIL_MODEL_SCRIPT,
   ),
+  createScenario(
+    'closet-cutout-crash',
+    MIXED_STATUSES,
+    (page) => page.getByText(/^The app closed twice/).waitFor(),
+    RECORD_CRASHES_SCRIPT,
+  ),
   createScenario('cutout-review-full', REVIEW_STATUSES, (page) => pressButtons(page, 'Review')),
   { name: 'cutout-review-empty', path: '/items/cutouts' },
   createPhotoScenario('original', 'none'),
@@ -72,6 +88,7 @@ export const scenarios: Scenario[] = [
   createPhotoScenario('cutout', 'applied'),
   createPhotoScenario('declined', 'declined'),
   createPhotoScenario('cutout-error', 'failed'),
+  createScenario('item-photo-missing', { [COAT_ID]: 'none' }, openCoatPhoto, BREAK_PHOTOS_SCRIPT),
   createPhotoScenario('paste-help', 'none', 'Paste cut-out'),
   { ...createPhotoScenario('unsupported', 'pending'), fault: 'unsupported-device' },
   {

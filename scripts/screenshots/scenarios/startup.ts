@@ -1,8 +1,23 @@
+import { pressButtons } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
+
+/** The item editor calls `getRegion` while it renders. */
+const FAIL_REGION_SCRIPT =
+  "void (previewServices.operatingSystem.getRegion = () => { throw new Error('getRegion failed'); })";
 
 export const scenarios: Scenario[] = [
   { name: 'startup-load-failure', fixture: 'empty', fault: 'load-failure' },
   { name: 'startup-newer-schema', fixture: 'empty', fault: 'newer-schema' },
   { name: 'startup-invalid-record', fault: 'invalid-record' },
   { name: 'startup-unknown-route', path: '/no-such-screen', fixture: 'empty' },
+  {
+    name: 'error-boundary',
+    path: '/items/templates',
+    fixture: 'empty',
+    async steps(page) {
+      await page.evaluate(FAIL_REGION_SCRIPT);
+      await pressButtons(page, 'Blank item');
+      await page.getByText('Something went wrong').waitFor();
+    },
+  },
 ];
