@@ -9,9 +9,9 @@ import { Icon } from '../icon';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
 import { useListAnimations } from '../use-list-animations';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface RemovableChipProps {
+interface RemovableChipProps extends Pick<TouchableProps, 'isRepeatable'> {
   label: string;
   accessibilityLabel: string;
   onRemove: () => void;
@@ -24,12 +24,18 @@ export function RemovableChip({
   accessibilityLabel,
   onRemove,
   icon = X,
+  isRepeatable,
 }: RemovableChipProps): ReactNode {
   const styles = useStyles();
   const animations = useListAnimations();
   return (
     <Animated.View {...animations} style={styles.container}>
-      <Touchable aria-label={accessibilityLabel} onPress={onRemove} style={styles.touchTarget}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        onPress={onRemove}
+        isRepeatable={isRepeatable}
+        style={styles.touchTarget}
+      >
         <View style={styles.chip}>
           <AppText variant="smallMedium" color="accent" numberOfLines={1} style={styles.label}>
             {label}

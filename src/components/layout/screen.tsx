@@ -53,6 +53,8 @@ export function ScreenScrollView({
   const paddingBottom = useScrollEndPadding();
   return (
     <KeyboardAwareScrollView
+      // A hardware keyboard can then scroll content that has no controls.
+      tabIndex={0}
       bottomOffset={FOCUSED_INPUT_OFFSET}
       keyboardShouldPersistTaps="handled"
       {...scrollProps}

@@ -80,6 +80,7 @@ export function ColorCounter({ template, counts, onAdd, onRemove }: ColorCounter
                 icon={Minus}
                 label={PALETTE[colorKey].label}
                 accessibilityLabel={`Remove one ${formatItemName(template, colorKey)}, ${count} added`}
+                isRepeatable={count > 1}
                 onRemove={() => onRemove(colorKey)}
               />
             ))}

@@ -26,6 +26,8 @@ export function OutfitWearButtons({ outfitId }: { outfitId: string }): ReactNode
       <Button
         icon={Check}
         label="Wore this today"
+        // The transition rejects a second wear with its own toast.
+        isRepeatable
         onPress={() => logWear({ outfitId })}
         style={styles.wearButton}
       />
