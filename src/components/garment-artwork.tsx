@@ -18,8 +18,8 @@ interface GarmentArtworkProps {
 /** Three overlapping garments on a circle: the artwork of empty states. */
 export function GarmentArtwork({ left, center, right, size }: GarmentArtworkProps): ReactNode {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const diameter = size ?? Math.min(250, Math.max(120, (height - 300) * 0.45));
+  const { height, fontScale } = useWindowDimensions();
+  const diameter = size ?? Math.min(250, Math.max(120, (height - 300 * fontScale) * 0.45));
   const sideOffset = -diameter * 0.22;
   return (
     <View aria-hidden style={[styles.circle, { width: diameter, height: diameter }]}>

@@ -51,7 +51,7 @@ export function IllustrationTile({
       <AppText
         variant={size < MIN_FULL_LABEL_SIZE ? 'captionMedium' : 'smallMedium'}
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.3}
       >
         {label.replace('T-', `T${NON_BREAKING_HYPHEN}`)}

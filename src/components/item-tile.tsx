@@ -8,6 +8,7 @@ import { Touchable } from './controls/touchable';
 import type { ItemAppearance } from './item-image';
 import { getThumbnailRadius, ItemThumbnail } from './item-thumbnail';
 import { createThemedStyles } from './theme/theme';
+import { useTileTextProps } from './use-tile-text-props';
 
 interface ItemTileProps {
   item: ItemAppearance & { name: string };
@@ -35,6 +36,7 @@ export function ItemTile({
   children,
 }: ItemTileProps): ReactNode {
   const styles = useStyles();
+  const textProps = useTileTextProps(size);
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -45,11 +47,11 @@ export function ItemTile({
       style={[styles.tile, { width: size }]}
     >
       <View>
-        <AppText variant="smallMedium" numberOfLines={1}>
+        <AppText variant="smallMedium" {...textProps}>
           {item.name}
         </AppText>
         {caption !== undefined && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" {...textProps}>
             {caption}
           </AppText>
         )}

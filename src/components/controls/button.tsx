@@ -6,6 +6,7 @@ import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { useTheme } from '../theme/theme';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { useHasLargeText } from '../use-has-large-text';
 import { Touchable, type TouchableProps } from './touchable';
 
 const VARIANT_COLORS = {
@@ -34,6 +35,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { background, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -48,7 +50,7 @@ export function Button({
         style,
       ]}
     >
-      {icon && <Icon icon={icon} size={isCompact ? 18 : 20} color={content} />}
+      {icon && !hasLargeText && <Icon icon={icon} size={isCompact ? 18 : 20} color={content} />}
       <AppText
         variant={isCompact ? 'smallStrong' : 'bodyStrong'}
         color={content}

@@ -41,6 +41,7 @@ export function Stepper({
       <AppText
         variant="bodyStrong"
         align="center"
+        maxFontSizeMultiplier={1.5}
 
         style={styles.value}
       >
@@ -59,5 +60,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 52 },
+  value: { minWidth: 52, paddingHorizontal: 4 },
 });

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: 6,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -9,6 +9,7 @@ import { CheckMark } from '../check-mark';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon';
 import { SwitchIndicator } from '../switch-indicator';
+import { useHasLargeText } from '../use-has-large-text';
 
 interface RowContentProps {
   label: string;
@@ -31,7 +32,8 @@ function RowContent({
   icon,
   leading,
   isDestructive = false,
-}: RowContentProps): ReactNode {
+  children,
+}: RowContentProps & { children?: ReactNode }): ReactNode {
   const color = isDestructive ? 'error' : 'textPrimary';
   return (
     <>
@@ -46,6 +48,7 @@ function RowContent({
             {description}
           </AppText>
         )}
+        {children}
       </View>
     </>
   );
@@ -53,7 +56,7 @@ function RowContent({
 
 export interface ListRowProps extends RowContentProps {
   onPress: () => unknown;
-  /** The current value, shown at the end of the row. */
+  /** The current value, shown at the end of the row, or with large text below the label. */
   value?: string;
   hasChevron?: boolean;
   isDisabled?: boolean;
@@ -66,6 +69,12 @@ export function ListRow({
   isDisabled = false,
   ...content
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <AppText variant="small" color="textSecondary" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  );
   return (
     <Touchable
       aria-label={joinLabelParts(formatRowLabel(content), value)}
@@ -73,12 +82,8 @@ export function ListRow({
       disabled={isDisabled}
       style={styles.row}
     >
-      <RowContent {...content} />
-      {value !== undefined && (
-        <AppText variant="small" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      <RowContent {...content}>{hasLargeText && valueText}</RowContent>
+      {!hasLargeText && valueText}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </Touchable>
   );
@@ -134,5 +139,5 @@ export function SwitchRow({
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -25,7 +25,12 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
           <AppText variant="title" align="center" maxFontSizeMultiplier={1.3}>
             {value}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="center">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+          >
             {label}
           </AppText>
         </View>

@@ -6,6 +6,7 @@ import { ArcGauge } from '../../components/arc-gauge';
 import type { WearPeriod } from '../../domain/insights/insights';
 import { formatCount } from '../../domain/text/format-count';
 import { formatPercent } from '../../domain/text/format-percent';
+import { MAX_CHART_FONT_SCALE } from './chart-options';
 import { InsightCard, useCardContentWidth } from './insight-card';
 
 const MAX_GAUGE_SIZE = 88;
@@ -40,10 +41,20 @@ export function WearPeriodsCard({ periods, totalItemCount }: WearPeriodsCardProp
                 size={size}
                 fontSize={size * FONT_SIZE_FRACTION}
               />
-              <AppText variant="smallMedium" align="center" style={styles.periodLabel}>
+              <AppText
+                variant="smallMedium"
+                align="center"
+                maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+                style={styles.periodLabel}
+              >
                 {periodText}
               </AppText>
-              <AppText variant="caption" color="textSecondary" align="center">
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+              >
                 {countText}
               </AppText>
             </View>

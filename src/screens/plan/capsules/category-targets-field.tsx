@@ -36,8 +36,10 @@ export function CategoryTargetsField({
           <View key={category} style={styles.row}>
             <CategoryIllustration category={category} />
             <View style={styles.text}>
-              <AppText variant="smallMedium">{CATEGORY_LABELS[category]}</AppText>
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant="smallMedium" maxFontSizeMultiplier={1.6}>
+                {CATEGORY_LABELS[category]}
+              </AppText>
+              <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.6}>
                 {itemCount === 0 ? 'None' : formatCount(itemCount, 'piece')}
               </AppText>
             </View>

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { FlatLay, SUMMARY_ITEM_COUNT } from '../../../components/flat-lay';
 import { Icon } from '../../../components/icon';
+import { useTileTextProps } from '../../../components/use-tile-text-props';
 import { formatWearCount } from '../../../domain/items/format-item';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { formatCount } from '../../../domain/text/format-count';
@@ -26,6 +27,7 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
   const items = selectRecords(useAtomValue(itemsAtom), outfit.itemIds);
   const wearCount = useAtomValue(wearStatisticsAtom).datesByOutfitId.get(outfit.id)?.length ?? 0;
   const caption = isIncomplete(outfit) ? 'Incomplete' : formatWearCount(wearCount);
+  const textProps = useTileTextProps(width);
   const hiddenItemCount = items.length - SUMMARY_ITEM_COUNT;
   const badgeLabel = hiddenItemCount > 0 && `+${formatCount(hiddenItemCount, 'item')}`;
 
@@ -37,7 +39,7 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
     >
       <View>
         <View style={styles.nameRow}>
-          <AppText variant="smallMedium" numberOfLines={1} style={styles.name}>
+          <AppText variant="smallMedium" {...textProps} style={styles.name}>
             {outfit.name}
           </AppText>
           {outfit.favorite && <Icon icon={Heart} size={13} color="accent" isFilled />}
@@ -45,7 +47,7 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
         <AppText
           variant="caption"
           color={isIncomplete(outfit) ? 'error' : 'textSecondary'}
-          numberOfLines={1}
+          {...textProps}
         >
           {caption}
         </AppText>
