@@ -29,6 +29,11 @@ export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);
 }
 
+/** Returns 1 for January. */
+export function getMonth(date: LocalDate): number {
+  return Number(date.slice(5, 7));
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return formatUtcDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
 }

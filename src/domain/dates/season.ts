@@ -1,4 +1,4 @@
-import type { LocalDate } from './local-date';
+import { getMonth, type LocalDate } from './local-date';
 
 export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
 export type Season = (typeof SEASONS)[number];
@@ -15,7 +15,7 @@ export type Hemisphere = (typeof HEMISPHERES)[number];
 
 /** Returns the meteorological season: northern spring is March to May. */
 export function getSeason(date: LocalDate, hemisphere: Hemisphere): Season {
-  const month = Number(date.slice(5, 7));
+  const month = getMonth(date);
   const northernMonth = hemisphere === 'northern' ? month : (month + 6) % 12;
   if (northernMonth >= 3 && northernMonth <= 5) return 'spring';
   if (northernMonth >= 6 && northernMonth <= 8) return 'summer';

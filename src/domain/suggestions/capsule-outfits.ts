@@ -57,6 +57,7 @@ export function proposeCapsuleItems(
     (item) =>
       isAvailable(item) &&
       !capsuleItemIds.has(item.id) &&
+      getItemProfile(item).holidayMonth === undefined &&
       (capsule.season === null || isInSeason(item, capsule.season)),
   );
   const getRandomScore = createRandomScorer(seed);

@@ -40,6 +40,17 @@ export function suitsClimate(profile: ItemProfile, climate: Climate): boolean {
   }
 }
 
+/** Stricter than `suitsClimate`: false for jeans in the heat, and a T-shirt or a fleece in the cold. */
+export function isOptimalForClimate(
+  { slot, tags, warmthLevel }: ItemProfile,
+  climate: Climate,
+): boolean {
+  if (climate === 'mild') return true;
+  if (climate === 'hot') return slot === 'shoes' || (warmthLevel <= 2 && !tags.longSleeves);
+  if (slot === 'outerwear') return warmthLevel === 5;
+  return slot !== 'top' || warmthLevel >= 3 || Boolean(tags.longSleeves || tags.collared);
+}
+
 export function scoreForClimate(
   { slot, warmthLevel, tags }: ItemProfile,
   climate: Climate,

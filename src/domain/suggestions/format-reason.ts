@@ -4,6 +4,7 @@ import type { BodySlot } from '../flat-lay/body-slot';
 import type { Pattern } from '../items/item-attributes';
 import { findItemTemplate } from '../templates/item-traits';
 import { suitsClimate } from './climate-rules';
+import { isColorNearMiss } from './color-rules';
 import {
   getItemProfile,
   isBagOrAccessory,
@@ -98,7 +99,9 @@ function describeUnloggedItem(
   garments: Outfit,
   { idleDayCounts }: SuggestionContext,
 ): string | undefined {
-  const [unloggedItem, ...otherItems] = garments.filter(({ item }) => !idleDayCounts.has(item.id));
+  const [unloggedItem, ...otherItems] = garments.filter(
+    ({ item }) => !idleDayCounts.has(item.id) && item.importedWearCount === 0,
+  );
   return unloggedItem && otherItems.length === 0 && garments.length > 1
     ? `You haven't logged a day in ${formatReference(unloggedItem)} yet.`
     : undefined;
@@ -137,11 +140,18 @@ function describeColors(outfit: Outfit): string | undefined {
       ? `Neutrals let the ${formatColor(accentColor)} stand out.`
       : undefined;
   }
-  const [firstColor, secondColor] = new Set(outfit.flatMap((profile) => profile.mainColor ?? []));
+  const [firstColor, ...otherColors] = new Set(
+    outfit.flatMap((profile) => profile.mainColor ?? []),
+  );
   if (!firstColor) return undefined;
-  return secondColor
-    ? `${PALETTE[firstColor].label} and ${formatColor(secondColor)} are easy to wear together.`
-    : `All ${formatColor(firstColor)} keeps it simple.`;
+  if (otherColors.length === 0 && outfit.every(({ item }) => item.colors.length === 1)) {
+    return `All ${formatColor(firstColor)} keeps it simple.`;
+  }
+  const secondColor = otherColors.find((color) => !isColorNearMiss(firstColor, color));
+  return (
+    secondColor &&
+    `${PALETTE[firstColor].label} and ${formatColor(secondColor)} are easy to wear together.`
+  );
 }
 
 function describeSingleItem(outfit: Outfit, { climate }: Conditions): string | undefined {

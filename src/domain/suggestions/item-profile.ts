@@ -4,6 +4,7 @@ import type { Item } from '../items/item';
 import { findItemTemplate, getItemTraits } from '../templates/item-traits';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
 import { findAccentColor } from './color-rules';
+import { findHolidayMonth } from './holiday-rules';
 import { getStyleTags, type StyleTags } from './style-tags';
 
 /** The properties of an item that the rules read, resolved once. */
@@ -19,6 +20,7 @@ export interface ItemProfile {
   hasPattern: boolean;
   mainColor: ColorKey | undefined;
   accentColor: ColorKey | undefined;
+  holidayMonth: number | undefined;
 }
 
 /** A suit, overalls and a pinafore need a top under them, so the rules treat them as bottoms. */
@@ -31,14 +33,22 @@ const SLOT_OVERRIDES: Record<string, BodySlot> = {
   pajamas: 'onePiece',
 };
 
+/** Adds the tags that follow from the category or the color of `item` to those of its template. */
+function getItemTags(item: Item, templateId: string | undefined): StyleTags {
+  const tags = getStyleTags(templateId);
+  if (item.category === 'activewear') return { ...tags, athletic: true, sporty: true };
+  const isMetallic = item.colors[0] === 'gold' || item.colors[0] === 'silver';
+  return item.category === 'bags' && isMetallic ? { ...tags, partywear: true } : tags;
+}
+
 export const getItemProfile = memoizeByReference((item: Item): ItemProfile => {
   const templateId = findItemTemplate(item)?.id;
   const { outfitSlot, warmthLevel, formalityLevel } = getItemTraits(item);
-  const tags = getStyleTags(templateId);
+  const tags = getItemTags(item, templateId);
   return {
     item,
     slot: SLOT_OVERRIDES[templateId ?? ''] ?? getBodySlot(item),
-    tags: item.category === 'activewear' ? { ...tags, athletic: true, sporty: true } : tags,
+    tags,
     warmthLevel,
     formalityLevel,
     isFormalityKnown: templateId !== undefined || item.formalityLevel !== null,
@@ -46,6 +56,7 @@ export const getItemProfile = memoizeByReference((item: Item): ItemProfile => {
     hasPattern: item.pattern !== 'solid',
     mainColor: item.colors[0],
     accentColor: findAccentColor(item.colors, tags.denim === true),
+    holidayMonth: findHolidayMonth(item.name),
   };
 });
 

@@ -26,7 +26,7 @@ const SHORTAGES: Record<Exclude<MissingItems['cause'], 'combination'>, Shortage>
     slots: ['top', 'bottom', 'onePiece'],
     pluralNoun: 'main pieces',
     title: 'A few pieces are missing',
-    message: 'Add a top and a bottom, or a dress, and they come together here.',
+    message: 'Add a top and a bottom, or a dress, to make an outfit.',
   },
   top: {
     slots: ['top'],

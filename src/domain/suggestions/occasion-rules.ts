@@ -23,7 +23,7 @@ const CASUAL_RULE: DressCodeRule = {
   isExcluded: ({ item, slot, tags }) =>
     item.category === 'activewear' ||
     tags.suit ||
-    (slot === 'bag' && (tags.athletic || tags.business)) ||
+    (slot === 'bag' && (tags.athletic || tags.business || tags.partywear)) ||
     (slot === 'shoes' && tags.partywear),
 };
 
@@ -47,15 +47,22 @@ const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
     targetFormality: 3.7,
     baseFormality: [3, 5],
     otherFormality: [3, 5],
-    isExcluded: ({ tags }) =>
-      tags.revealing || tags.shorts || tags.partywear || tags.blackTie || tags.rugged,
+    isExcluded: ({ tags, holidayMonth }) =>
+      tags.revealing ||
+      tags.shorts ||
+      tags.sporty ||
+      tags.partywear ||
+      tags.blackTie ||
+      tags.rugged ||
+      holidayMonth !== undefined,
     isPreferred: ({ slot, tags }) => slot === 'outerwear' && tags.tailored,
   },
   evening: {
     targetFormality: 3.7,
     baseFormality: [2.5, 5],
     otherFormality: [3, 5],
-    isExcluded: ({ tags }) => tags.shorts || tags.blackTie || tags.rugged || tags.daytime,
+    isExcluded: ({ tags }) =>
+      tags.shorts || tags.sporty || tags.blackTie || tags.rugged || tags.daytime,
   },
   party: {
     targetFormality: 3.5,
@@ -67,8 +74,9 @@ const DRESS_CODE_RULES: Record<DressCode, DressCodeRule> = {
       tags.daytime ||
       tags.weatherproof ||
       tags.longSleeves ||
+      tags.sporty ||
       (slot === 'midLayer' && tags.bulky),
-    isPreferred: ({ tags }) => tags.partywear || tags.heeled,
+    isPreferred: ({ slot, tags }) => tags.partywear || tags.heeled || slot === 'onePiece',
   },
   sport: {
     targetFormality: 1,

@@ -21,10 +21,14 @@ it.each([
   ['a winter coat with linen', 'wool-coat, linen-pants'],
   ['a blazer over a bulky knit', 'blazer, cable-knit-sweater'],
   ['a tie without a collar', 'tie, turtleneck'],
+  ['a black shirt under a navy suit', 'navy suit, black shirt'],
   ['a second jacket over a suit', 'suit, leather-jacket'],
   ['shorts with a briefcase', 'shorts, briefcase'],
   ['a sports bra with everyday shorts', 'sports-bra, shorts'],
   ['a leather jacket with linen pants', 'leather-jacket, linen-pants'],
+  ['sweatpants with a woven shirt', 'sweatpants, flannel-shirt'],
+  ['heels with a puffer jacket', 'block-heels, puffer-jacket'],
+  ['a graphic with three colors', 'graphic-t-shirt, red white navy shorts'],
   ['tall boots with wide legs', 'knee-high-boots, wide-leg-jeans'],
 ])('allows, but does not match, %s', (_rule, descriptions) => {
   const [first, second] = createProfiles(descriptions);
@@ -37,6 +41,7 @@ it.each([
   'black heels, blue jeans',
   'navy suit, tan overcoat',
   'pink shirt, olive chinos',
+  'flannel-shirt, hiking-pants',
 ])('matches %s', (descriptions) => {
   expect(isMatchingPair(...createProfiles(descriptions))).toBe(true);
 });

@@ -38,7 +38,7 @@ function haveCommonSeason({ item: first }: ItemProfile, { item: second }: ItemPr
 }
 
 function isMulticolored({ item, hasPattern }: ItemProfile): boolean {
-  return hasPattern || item.colors.length > 2;
+  return hasPattern || item.colors.length > 2 || item.templateId === 'graphic-t-shirt';
 }
 
 function isClothing(profile: ItemProfile): boolean {
@@ -49,6 +49,8 @@ function isTooFormal(formal: ItemProfile, other: ItemProfile): boolean {
   if (!formal.isFormalityKnown || !other.isFormalityKnown) return false;
   const isSportsBra = other.tags.athletic && other.tags.revealing;
   if (isSportsBra && formal.slot === 'bottom') return formal.formalityLevel > 1;
+  const isGymBottom = other.slot === 'bottom' && other.tags.athletic && !other.tags.weatherproof;
+  if (isGymBottom && formal.slot === 'top') return !formal.tags.sporty && !formal.tags.revealing;
   const isGear = other.tags.athletic || (other.tags.weatherproof && other.slot === 'shoes');
   if (isGear) return formal.formalityLevel >= 3;
   if (formal.tags.partywear && (other.tags.rugged || other.formalityLevel === 1)) return true;
@@ -58,6 +60,7 @@ function isTooFormal(formal: ItemProfile, other: ItemProfile): boolean {
   const isEverydayItem = other.tags.bulky || (other.tags.boots && !other.tags.heeled);
   if (formal.formalityLevel === 5 && isEverydayItem) return true;
   if (isDressy && formal.tags.partywear && other.tags.preppy) return true;
+  if (formal.tags.heeled && !formal.tags.boots && isLayer(other) && other.tags.sporty) return true;
   // Heels are also worn with jeans and a T-shirt.
   if (formal.tags.heeled) return other.formalityLevel === 1 || other.tags.rugged === true;
   return formal.formalityLevel - other.formalityLevel > MAX_FORMALITY_GAP;
@@ -76,10 +79,19 @@ function isTooWarm(warm: ItemProfile, other: ItemProfile): boolean {
   return warm.warmthLevel === 5 || !isAcceptedContrast;
 }
 
+function haveColorNearMiss(
+  { mainColor: first }: ItemProfile,
+  { mainColor: second }: ItemProfile,
+): boolean {
+  return first !== undefined && second !== undefined && isColorNearMiss(first, second);
+}
+
 function hasLayeringConflict(outer: ItemProfile, inner: ItemProfile): boolean {
   if (outer.tags.tailored && inner.tags.bulky) return true;
   if (outer.tags.longCoat && inner.slot === 'midLayer' && inner.tags.rugged) return true;
-  if (outer.tags.needsCollar && coversTorso(inner)) return !inner.tags.collared;
+  if (outer.tags.needsCollar && coversTorso(inner)) {
+    return !inner.tags.collared || haveColorNearMiss(outer, inner);
+  }
   if (inner.tags.suit && isLayer(outer)) return !outer.tags.longCoat;
   return outer.slot === 'midLayer' && coversTorso(inner) && inner.warmthLevel >= 3;
 }
@@ -148,8 +160,7 @@ function scoreColors(first: ItemProfile, second: ItemProfile): number {
     // Shoes and a bag in one color tie an outfit together.
     return isClothing(first) || isClothing(second) ? 0.2 : 0.8;
   }
-  if (isColorNearMiss(first.mainColor, second.mainColor))
-    return isBaseItem(first) && isBaseItem(second) ? -2.5 : -1;
+  if (haveColorNearMiss(first, second)) return isBaseItem(first) && isBaseItem(second) ? -2.5 : -1;
   return first.accentColor && second.accentColor ? -0.7 : 0;
 }
 
@@ -162,6 +173,7 @@ function scoreSharedStyle({ slot, tags }: ItemProfile, other: ItemProfile): numb
 
 /** Returns how well two items go together: 0 is neutral, and a negative score is worse. */
 export function scorePair(first: ItemProfile, second: ItemProfile): number {
+  if (haveColorClash(first.accentColor, second.accentColor)) return -10;
   if (hasStyleConflict(first, second)) return -5;
   const formalityGap = Math.abs(first.formalityLevel - second.formalityLevel);
   const formalityScore = formalityGap >= MAX_FORMALITY_GAP ? -0.7 : 0;

@@ -16,6 +16,7 @@ import { getItemTraits } from '../templates/item-traits';
 import { countPackingDays, createPackingOutfits, scheduleOutfits } from './packing-outfits';
 import { proposePackingItems } from './propose-packing-items';
 import { suggestOutfit } from './suggest-outfit';
+import { createContextForDate } from './suggestion-context';
 
 const packingListArbitrary = fc
   .record({
@@ -104,6 +105,37 @@ it('packs hiking boots for the mountains', () => {
     buildPackingList({ tripType: 'mountains', climate: 'mild' }),
   );
   expect(getSortedIds(items)).toContain('brown hiking-boots');
+});
+
+it.each([
+  [
+    'mountains',
+    'cold',
+    't-shirt, hoodie, jeans, fleece-jacket, puffer-jacket',
+    ['hoodie', 'jeans', 'puffer-jacket'],
+  ],
+  ['beach', 'hot', 'henley, t-shirt, jeans, shorts', ['shorts', 't-shirt']],
+])(
+  'selects the optimal warmth for %s in a %s climate',
+  (tripType, climate, descriptions, expectedIds) => {
+    const packingList = buildPackingList({ tripType, climate, endDate: '2027-06-01' });
+    expect(
+      getSortedIds(createProposal(createDescribedItems(descriptions), packingList).items),
+    ).toEqual(expectedIds);
+  },
+);
+
+it('selects mild clothes for the season of startDate', () => {
+  const winterContext = buildSuggestionContext(
+    createDescribedItems('turtleneck, linen-shirt, chinos'),
+    { season: 'winter' },
+  );
+  const packingList = buildPackingList({ climate: 'mild', endDate: '2027-06-01' });
+  const context = createContextForDate(winterContext, packingList.startDate, 'northern');
+  expect(getSortedIds(proposePackingItems(context, packingList, [], 0))).toEqual([
+    'chinos',
+    'linen-shirt',
+  ]);
 });
 
 it('adds nothing to an accepted proposal', () => {

@@ -1,5 +1,6 @@
 import type { BodySlot } from '../flat-lay/body-slot';
 import type { Item } from '../items/item';
+import { isOptimalForClimate } from './climate-rules';
 import { getItemProfile, getProfileItems, isBaseItem } from './item-profile';
 import {
   countRequiredOutfits,
@@ -79,10 +80,18 @@ function selectCoreItems(
   function createGroup([slot, count]: [BodySlot, number]): SelectionGroup {
     const packedCount = profiles.filter((profile) => profile.slot === slot).length;
     const suitableItems = pools[slot].filter(({ mismatch }) => mismatch === 0);
+    const optimalItems = suitableItems.filter(({ profile }) =>
+      isOptimalForClimate(profile, packingList.climate),
+    );
     const isRequired = slot === 'shoes' || (slot === 'outerwear' && packingList.climate === 'cold');
-    return isRequired && suitableItems.length === 0
-      ? { candidates: filterClosestItems(pools[slot]), count: 1 - packedCount }
-      : { candidates: suitableItems, count: count - packedCount };
+    if (isRequired && suitableItems.length === 0) {
+      return { candidates: filterClosestItems(pools[slot]), count: 1 - packedCount };
+    }
+    const missingCount = count - packedCount;
+    return {
+      candidates: optimalItems.length >= missingCount ? optimalItems : suitableItems,
+      count: missingCount,
+    };
   }
 
   const { dailyOutfits } = createPackingOutfits(packedItems, packingList, context);

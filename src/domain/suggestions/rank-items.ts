@@ -5,6 +5,7 @@ import type { BodySlot } from '../flat-lay/body-slot';
 import { isInSeason } from '../items/item';
 import type { Climate } from '../packing/packing-list';
 import { getClothingSeason, scoreForClimate, suitsClimate } from './climate-rules';
+import { suitsDate } from './holiday-rules';
 import type { ItemProfile } from './item-profile';
 import { scoreForDressCode, suitsDressCode, type DressCode } from './occasion-rules';
 import { scorePair } from './pair-rules';
@@ -58,15 +59,16 @@ export function groupIntoPools(rankedItems: readonly RankedItem[]): Pools {
 
 /** Scores each candidate by how well it suits `conditions`, plus the caller's `getBonus`. */
 export function rankItems(
-  { candidates, season }: Pick<SuggestionContext, 'candidates' | 'season'>,
+  { candidates, date, season }: SuggestionContext,
   { occasion, climate }: Conditions,
   getBonus: (profile: ItemProfile) => number,
 ): Pools {
   const clothingSeason = getClothingSeason(climate, season);
   return groupIntoPools(
     candidates.map((profile) => {
+      const suitsSeason = isInSeason(profile.item, clothingSeason) && suitsDate(profile, date);
       const mismatch =
-        (isInSeason(profile.item, clothingSeason) ? 0 : MISMATCH_WEIGHTS.season) +
+        (suitsSeason ? 0 : MISMATCH_WEIGHTS.season) +
         (suitsDressCode(profile, occasion) ? 0 : MISMATCH_WEIGHTS.occasion) +
         (suitsClimate(profile, climate) ? 0 : MISMATCH_WEIGHTS.climate);
       const fitScore = scoreForDressCode(profile, occasion) + scoreForClimate(profile, climate);

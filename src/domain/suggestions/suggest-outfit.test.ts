@@ -53,6 +53,42 @@ describe('suggestOutfit', () => {
     ]);
   });
 
+  it.each([
+    ['evening', 't-shirt, shirt, chinos', ['chinos', 'shirt']],
+    ['work', 't-shirt, shirt, trousers', ['shirt', 'trousers']],
+  ])('prefers a recently worn shirt to a T-shirt for %s', (occasion, closet, expectedIds) => {
+    const wearEntries = [buildWearEntry({ date: '2027-01-21', itemIds: ['shirt'] })];
+    expect(suggestIds(closet, { occasion }, { wearEntries })).toEqual(expectedIds);
+  });
+
+  it('prefers an inexact top to an inexact one-piece', () => {
+    expect(
+      suggestIds('flannel-shirt, workout-leggings, midi-dress', { occasion: 'sport' }),
+    ).toEqual(['flannel-shirt', 'workout-leggings']);
+  });
+
+  it('omits a metallic bag for work', () => {
+    expect(suggestIds('shirt, trousers, gold handbag', { occasion: 'work' })).toEqual([
+      'shirt',
+      'trousers',
+    ]);
+  });
+
+  it.each([
+    ['2027-12-10', 'casual', 'red sweater'],
+    ['2027-12-10', 'work', 'navy sweater'],
+    ['2027-04-10', 'casual', 'navy sweater'],
+  ])('on %s for %s, with a red Christmas sweater, selects the %s', (date, occasion, expectedId) => {
+    const items = [
+      createDescribedItem('red sweater', { name: 'Christmas Sweater' }),
+      ...createDescribedItems('navy sweater, chinos'),
+    ];
+    const wearEntries = [buildWearEntry({ date: '2027-01-21', itemIds: ['navy sweater'] })];
+    const context = { ...buildSuggestionContext(items, { wearEntries }), date };
+    const suggestion = suggestOutfit(context, buildSuggestionRequest({ occasion }));
+    expect(getSortedIds(suggestion.items)).toEqual(['chinos', expectedId]);
+  });
+
   it('includes a hijab when the closet has one', () => {
     expect(suggestIds('abaya, hijab')).toEqual(['abaya', 'hijab']);
   });
@@ -84,9 +120,21 @@ describe('formatReason', () => {
     ['breton-top, jeans, sneakers', 'Plain pieces let the stripes stand out.'],
     ['green sweater, blue jeans', 'Neutrals let the green stand out.'],
     ['navy sweater, beige chinos', 'Navy and beige are easy to wear together.'],
+    ['black sweater, black chinos', 'All black keeps it simple.'],
+    ['black white sweater, black chinos', 'Everything here is ready to wear.'],
+    ['navy sweater, black chinos, white sneakers', 'Navy and white are easy to wear together.'],
     ['sweater, chinos', 'Everything here is ready to wear.'],
   ])('describes %s', (descriptions, expectedReason) => {
     expect(getReason(createDescribedItems(descriptions))).toBe(expectedReason);
+  });
+
+  it('does not call an item with an imported wear count unlogged', () => {
+    const items = [
+      createDescribedItem('shirt', { importedWearCount: 12 }),
+      createDescribedItem('jeans'),
+    ];
+    const wearEntries = [buildWearEntry({ date: '2027-01-20', itemIds: ['jeans'] })];
+    expect(getReason(items, {}, { wearEntries })).toBe('Everything here is ready to wear.');
   });
 
   it('names the slot for which nothing suits the weather', () => {

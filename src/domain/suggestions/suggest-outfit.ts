@@ -75,8 +75,11 @@ function listSlotPlans(
   const needsLayer = climate === 'cold' && !pinnedItems.some(isLayer);
   // A cardigan stands in for a coat only in the last pass, or in a closet without outerwear.
   const layerOptions: BodySlot[][] = needsLayer ? [['outerwear'], ['midLayer']] : [[]];
-  const getMismatch = (slot: BodySlot): number =>
-    slot === 'midLayer' && pools.outerwear.length > 0 ? Infinity : getMinMismatch(pools[slot]);
+  const getMismatch = (slot: BodySlot): number => {
+    if (slot === 'midLayer' && pools.outerwear.length > 0) return Infinity;
+    // A one-piece replaces a top and a bottom, so its mismatch counts for both.
+    return getMinMismatch(pools[slot]) * (slot === 'onePiece' ? 2 : 1);
+  };
   const pinnedSlots = pinnedItems.map((profile) => profile.slot);
 
   return layerOptions.flatMap((layerSlots) =>

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '../dates/local-date';
-import type { Season } from '../dates/season';
+import { getSeason, type Hemisphere, type Season } from '../dates/season';
 import type { Item } from '../items/item';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { getItemLastWornOn, getWearStatistics } from '../wear/wear-statistics';
@@ -19,6 +19,8 @@ export interface SuggestionContext extends PairRules {
   idleDayCounts: ReadonlyMap<string, number>;
   /** The `itemIds` of recent wear entries, oldest first. */
   wornOutfits: readonly (readonly string[])[];
+  /** The day on which the suggestions are worn. */
+  date: LocalDate;
   season: Season;
 }
 
@@ -61,6 +63,16 @@ export function createSuggestionContext(
     excludedPairs,
     idleDayCounts,
     wornOutfits,
+    date: today,
     season,
   };
+}
+
+/** Returns `context` for clothes that are worn on `date` instead of today. */
+export function createContextForDate(
+  context: SuggestionContext,
+  date: LocalDate,
+  hemisphere: Hemisphere,
+): SuggestionContext {
+  return { ...context, date, season: getSeason(date, hemisphere) };
 }

@@ -79,6 +79,22 @@ describe('refreshSession', () => {
     expect(refreshSession(buildSuggestionContext(items, { wearEntries }), session)).toBe(session);
   });
 
+  it('replaces an inexact match once the wardrobe has an exact one', () => {
+    const lightItems = createDescribedItems('sweater, jeans, denim-jacket');
+    const inexactSession = startSession(
+      buildSuggestionContext(lightItems, { season: 'winter' }),
+      TEST_TODAY,
+    );
+    const newContext = buildSuggestionContext([...lightItems, createDescribedItem('parka')], {
+      season: 'winter',
+    });
+    expect(refreshSession(newContext, inexactSession).itemIds).toEqual([
+      'sweater',
+      'jeans',
+      'parka',
+    ]);
+  });
+
   it('replaces only a deleted item', () => {
     const { itemIds } = refreshSession(buildSuggestionContext(items.slice(1)), session);
     expect(itemIds).toEqual(['blue jeans', 'sneakers', 'gray sweater']);

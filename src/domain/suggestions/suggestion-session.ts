@@ -87,7 +87,8 @@ export function replaceSessionItem(
 
 /**
  * Brings `session` in line with a changed wardrobe. The suggestion stays, except for items that are
- * now deleted, unavailable or in an excluded pair. Of such a pair, a pinned item is the one kept.
+ * now deleted, unavailable or in an excluded pair. Of such a pair, a pinned item is the one kept. An inexact
+ * match is replaced once an exact one exists.
  */
 export function refreshSession(
   context: SuggestionContext,
@@ -103,7 +104,11 @@ export function refreshSession(
   }
   const keptItemIds = getItemIds(keptItems);
   const isIntact = keptItemIds.length === session.itemIds.length;
-  if (isIntact && isCompleteOutfit(keptItems, context, session.climate)) return session;
+  if (isIntact && isCompleteOutfit(keptItems, context, session.climate)) {
+    if (session.isExactMatch) return session;
+    const newSession = runRequest(context, session);
+    return newSession.isExactMatch ? newSession : session;
+  }
 
   const request = {
     ...session,

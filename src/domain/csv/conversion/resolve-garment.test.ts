@@ -20,6 +20,7 @@ describe('resolveGarment', () => {
     ['Jeans (skinny)', 'skinny-jeans'],
     ['Coat, short', 'wool-coat'],
     ['Polo top', 'polo-shirt'],
+    ['Sleeveless turtleneck', 'tank-top'],
   ])('resolves the name %j to template %s', (name, expectedTemplateId) => {
     expect(resolveName(name).template.id).toBe(expectedTemplateId);
   });

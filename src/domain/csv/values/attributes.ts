@@ -18,7 +18,7 @@ const PATTERN_INDEX = createPhraseIndex<Pattern>({
   dotted: 'dotted, dot, polka, polkadot, spotted, spot, spotty',
   floral: 'floral, flower, flowered, flowery, ditsy, botanical',
   print: `print, printed, patterned, leopard, cheetah, zebra, snake, snakeskin, animal, camo,
-    camouflage, paisley, geometric, abstract, tie dye, fair isle`,
+    camouflage, paisley, geometric, abstract, tie dye, fair isle, novelty, christmas, halloween`,
 });
 
 const AVAILABILITY_INDEX = createPhraseIndex<AvailabilityStatus>({

@@ -15,6 +15,7 @@ import {
 const TEMPLATE_SHORTHAND: Record<string, string> = {
   shirt: 'popover',
   'oxford-shirt': 'oxford',
+  'tank-top': 'sleeveless turtleneck, sleeveless mockneck, sleeveless mock neck',
   sweater: 'jersey, crew neck',
   'cable-knit-sweater': 'fisherman jumper, cable knit jumper, aran',
   turtleneck: 'roll neck jumper, polo neck jumper, turtleneck jumper, mock neck sweater',

@@ -39,10 +39,12 @@ import {
   listPackingAlternatives,
   proposePackingItems,
 } from '../../../domain/suggestions/propose-packing-items';
+import { createContextForDate } from '../../../domain/suggestions/suggestion-context';
 import { formatCount } from '../../../domain/text/format-count';
 import { todayAtom } from '../../../state/app-store';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 import { useAppActions } from '../../../state/use-app-actions';
+import { settingsAtom } from '../../../state/wardrobe-atoms';
 import { SingleItemPickerSheet } from '../../shared/item-picker/item-picker-sheet';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { MissingItemsState } from '../../shared/suggestions/missing-items-state';
@@ -63,7 +65,11 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
   const styles = useStyles();
   const router = useRouter();
   const { commitWithUndo } = useAppActions();
-  const context = useAtomValue(suggestionContextAtom);
+  const context = createContextForDate(
+    useAtomValue(suggestionContextAtom),
+    packingList.startDate,
+    useAtomValue(settingsAtom).hemisphere,
+  );
   const canPlanDays = useAtomValue(todayAtom) <= packingList.endDate;
   const tileSize = useColumnWidth(3);
   const packedItems = selectDaywear(context.items, getLinkedItemIds(packingList.rows));
