@@ -35,7 +35,7 @@ export async function reloadWardrobe(store: AppStore): Promise<ParsedWardrobe | 
     );
     const parsed = parseRecordRows(await readRecordRows(connection), defaultSettings);
     await reloadBackupStatus(store);
-    await reloadPhotoBatch(store, connection);
+    await reloadPhotoBatch(store, connection, parsed.wardrobe.items);
     store.set(committedWardrobeAtom, parsed.wardrobe);
     store.set(loadCountAtom, (loadCount) => loadCount + 1);
     store.set(loadStateAtom, { status: 'loaded', invalidRecordCount: parsed.invalidRecordCount });

@@ -1,5 +1,8 @@
 import { createFakeImageUri, createGarmentPixels } from '../../dev/fakes/fake-image';
 import { createSeededServices, loadStore } from '../../tests/support/load-store';
+import { assignPhoto } from '../domain/intake/photo-review';
+import { findTemplate } from '../domain/templates/templates';
+import { commitTransition } from './commit-transition';
 import { eraseAllData } from './erase-all-data';
 import {
   batchPhotosAtom,
@@ -33,6 +36,10 @@ function waitForImports() {
 it('imports the photos around an unreadable one', async () => {
   await importBatchPhotos(store, [navyUri, 'file:///unreadable.jpg', redUri]);
   expect(getBestColors()).toEqual(['navy', 'red']);
+});
+
+it('counts an unreadable photo', async () => {
+  await importBatchPhotos(store, ['file:///unreadable.jpg', redUri]);
   expect(store.get(failedPhotoCountAtom)).toBe(1);
 });
 
@@ -49,6 +56,21 @@ it('keeps an unreviewed photo and its file through a restart', async () => {
   store = await loadStore(services);
   expect(getBestColors()).toEqual(['navy']);
   expect(await services.photoStore.listFileNames()).toHaveLength(1);
+});
+
+it('omits an assigned photo after a restart that preceded its removal', async () => {
+  await importBatchPhotos(store, [navyUri, redUri]);
+  const [{ fileName }] = store.get(batchPhotosAtom);
+  await commitTransition(store, (wardrobe, context) =>
+    assignPhoto(
+      wardrobe,
+      { fileName, colorKey: 'navy' },
+      { template: findTemplate('shirt') },
+      context,
+    ),
+  );
+  store = await loadStore(services);
+  expect(getBestColors()).toEqual(['red']);
 });
 
 it('appends the pending photo of an interrupted pick', async () => {

@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import * as v from 'valibot';
 
 import { COLOR_KEYS } from '../domain/colors/palette';
-import { photoFileNameSchema } from '../domain/items/item';
+import { photoFileNameSchema, type Item } from '../domain/items/item';
 import type { DatabaseConnection } from '../services/database';
 import { readDeviceStateRow } from '../storage/device-state';
 import { getServices, type AppStore } from './app-store';
@@ -33,10 +33,17 @@ const importQueueAtom = atom({ lastImport: Promise.resolve() });
 export async function reloadPhotoBatch(
   store: AppStore,
   connection: DatabaseConnection,
+  items: readonly Item[],
 ): Promise<void> {
   store.set(queuedSourceUrisAtom, []);
   store.set(failedPhotoCountAtom, 0);
-  store.set(batchPhotosAtom, (await readDeviceStateRow(connection, PHOTOS_FIELD)) ?? []);
+  const photos = (await readDeviceStateRow(connection, PHOTOS_FIELD)) ?? [];
+  // The app can exit between the commit that assigns a photo and the write that removes it here.
+  const assignedFileNames = new Set(items.map((item) => item.photoFileName));
+  store.set(
+    batchPhotosAtom,
+    photos.filter(({ fileName }) => !assignedFileNames.has(fileName)),
+  );
 }
 
 /** After a failed write the photos remain reviewable until the app exits. */

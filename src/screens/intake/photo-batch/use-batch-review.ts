@@ -33,7 +33,11 @@ export function useBatchReview(): BatchReview {
 
   function completeReview(review: PhotoReview): Promise<void> {
     playHaptic('selection');
-    setReviews((previousReviews) => [...previousReviews, review]);
+    // A skip during a pending save is replaced by that save.
+    setReviews((previousReviews) => [
+      ...previousReviews.filter(({ photo }) => photo !== review.photo),
+      review,
+    ]);
     return removeBatchPhoto(store, review.photo);
   }
 
