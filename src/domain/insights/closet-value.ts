@@ -2,6 +2,7 @@ import { calculateCostPerWear } from '../items/cost-per-wear';
 import type { Item } from '../items/item';
 import { compareByNewest } from '../items/sort-items';
 import { getItemWearCount, type WearStatistics } from '../wear/wear-statistics';
+import { selectFirstValues } from './select-first-values';
 
 const MAX_RANKED_ITEM_COUNT = 3;
 
@@ -23,17 +24,16 @@ export interface ClosetValue {
   highestCosts: ItemCost[];
 }
 
-function rankByCostPerWear(items: readonly Item[], statistics: WearStatistics): ItemCost[] {
-  return items
-    .flatMap((item) => {
-      const costPerWear = calculateCostPerWear(item, statistics);
-      if (costPerWear === null) return [];
-      return { item, costPerWear, wearCount: getItemWearCount(item, statistics) };
-    })
-    .sort(
-      (first, second) =>
-        first.costPerWear - second.costPerWear || compareByNewest(first.item, second.item),
-    );
+function listItemCosts(items: readonly Item[], statistics: WearStatistics): ItemCost[] {
+  return items.flatMap((item) => {
+    const costPerWear = calculateCostPerWear(item, statistics);
+    if (costPerWear === null) return [];
+    return { item, costPerWear, wearCount: getItemWearCount(item, statistics) };
+  });
+}
+
+function compareByCostPerWear(first: ItemCost, second: ItemCost): number {
+  return first.costPerWear - second.costPerWear || compareByNewest(first.item, second.item);
 }
 
 export function calculateClosetValue(
@@ -41,14 +41,17 @@ export function calculateClosetValue(
   statistics: WearStatistics,
 ): ClosetValue {
   const prices = items.map((item) => item.price).filter((price) => price !== null);
-  const costs = rankByCostPerWear(items, statistics);
-  const middleIndex = Math.ceil(costs.length / 2);
+  const costs = listItemCosts(items, statistics);
+  const lowestCount = Math.min(Math.ceil(costs.length / 2), MAX_RANKED_ITEM_COUNT);
+  const highestCount = Math.min(Math.floor(costs.length / 2), MAX_RANKED_ITEM_COUNT);
   return {
     totalPrice: prices.reduce((sum, price) => sum + price, 0),
     pricedItemCount: prices.length,
     unpricedItemCount: items.length - prices.length,
     unwornPricedItemCount: prices.length - costs.length,
-    lowestCosts: costs.slice(0, Math.min(middleIndex, MAX_RANKED_ITEM_COUNT)),
-    highestCosts: costs.slice(middleIndex).slice(-MAX_RANKED_ITEM_COUNT).reverse(),
+    lowestCosts: selectFirstValues(costs, lowestCount, compareByCostPerWear),
+    highestCosts: selectFirstValues(costs, highestCount, (first, second) =>
+      compareByCostPerWear(second, first),
+    ),
   };
 }

@@ -4,6 +4,7 @@ import type { Category } from '../items/category';
 import type { Item } from '../items/item';
 import { compareByNewest } from '../items/sort-items';
 import { getItemLastWornOn, getItemWearCount, type WearStatistics } from '../wear/wear-statistics';
+import { selectFirstValues } from './select-first-values';
 
 /** Main garments come first. The last categories are rarely logged, so they often only look unworn. */
 const CATEGORY_RANKS: Record<Category, number> = {
@@ -66,13 +67,12 @@ export function formatLastWear(usage: ItemUsage): string {
 
 /** Returns up to `maxCount` worn items, by descending `wearCount`. */
 export function selectMostWorn(usages: readonly ItemUsage[], maxCount: number): ItemUsage[] {
-  return usages
-    .filter(({ wearCount }) => wearCount > 0)
-    .sort(
-      (first, second) =>
-        second.wearCount - first.wearCount || compareByNewest(first.item, second.item),
-    )
-    .slice(0, maxCount);
+  return selectFirstValues(
+    usages.filter(({ wearCount }) => wearCount > 0),
+    maxCount,
+    (first, second) =>
+      second.wearCount - first.wearCount || compareByNewest(first.item, second.item),
+  );
 }
 
 /** Counts the items worn in the `dayCount` days that end today. */

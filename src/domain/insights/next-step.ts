@@ -2,6 +2,7 @@ import type { Season } from '../dates/season';
 import { isInSeason } from '../items/item';
 import { getItemTraits } from '../templates/item-traits';
 import { compareByWearPriority, type ItemUsage } from './item-usage';
+import { selectFirstValues } from './select-first-values';
 import { calculateStyleScore, isInRotation, type ScoreCounts } from './style-score';
 
 /** No step concerns variety, because raising it would mean buying clothes. */
@@ -11,15 +12,14 @@ export type NextStep =
   | { type: 'logWear' };
 
 function findWearItemStep(usages: readonly ItemUsage[], season: Season): NextStep | null {
-  const [usage] = usages
-    .filter(
-      (candidate) =>
-        !isInRotation(candidate) &&
-        candidate.item.availabilityStatus === 'available' &&
-        isInSeason(candidate.item, season) &&
-        getItemTraits(candidate.item).outfitSlot !== 'none',
-    )
-    .sort(compareByWearPriority);
+  const candidates = usages.filter(
+    (candidate) =>
+      !isInRotation(candidate) &&
+      candidate.item.availabilityStatus === 'available' &&
+      isInSeason(candidate.item, season) &&
+      getItemTraits(candidate.item).outfitSlot !== 'none',
+  );
+  const [usage] = selectFirstValues(candidates, 1, compareByWearPriority);
   return usage ? { type: 'wearItem', usage } : null;
 }
 

@@ -4,6 +4,7 @@ import {
   buildPastWearEntries,
 } from '../../../tests/support/build-insights';
 import { formatLastWear } from './item-usage';
+import { selectFirstUnderused, sortUnderusedGroups } from './underused-items';
 
 function listCaptions(items, wearEntries = []) {
   return buildInsights({ items, wearEntries }).underusedGroups.inSeason.map(formatLastWear);
@@ -61,6 +62,17 @@ it('orders by category rank, then by the longest time unworn', () => {
     buildAgedItem(20, { id: 'shirt', category: 'tops' }),
     buildAgedItem(200, { id: 'skirt', category: 'bottoms' }),
   ];
-  const { inSeason } = buildInsights({ items }).underusedGroups;
+  const { inSeason } = sortUnderusedGroups(buildInsights({ items }).underusedGroups);
   expect(listIds(inSeason)).toEqual(['skirt', 'shirt', 'boots', 'pajamas']);
+});
+
+it('selects the first items in season before those out of season', () => {
+  const items = [
+    buildAgedItem(400, { id: 'tank', seasons: ['summer'] }),
+    buildAgedItem(500, { id: 'camisole', seasons: ['summer'] }),
+    buildAgedItem(20, { id: 'shirt' }),
+    buildAgedItem(200, { id: 'sweater' }),
+  ];
+  const usages = selectFirstUnderused(buildInsights({ items }).underusedGroups, 3);
+  expect(listIds(usages)).toEqual(['sweater', 'shirt', 'camisole']);
 });

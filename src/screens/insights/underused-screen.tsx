@@ -14,6 +14,7 @@ import { useGoBack } from '../../components/use-go-back';
 import type { ItemUsage } from '../../domain/insights/item-usage';
 import {
   NEVER_WORN_THRESHOLD_DAYS,
+  sortUnderusedGroups,
   UNDERUSED_THRESHOLD_DAYS,
   type UnderusedGroups,
 } from '../../domain/insights/underused-items';
@@ -51,7 +52,7 @@ export function UnderusedScreen(): ReactNode {
   return (
     <Screen>
       <NavigationHeader title="Waiting to be worn" />
-      {insights && <UnderusedList {...insights.underusedGroups} />}
+      {insights && <UnderusedList {...sortUnderusedGroups(insights.underusedGroups)} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/layout/banner';
 import { SectionHeader } from '../../components/layout/headers';
 import { formatLastWear, type ItemUsage } from '../../domain/insights/item-usage';
-import type { UnderusedGroups } from '../../domain/insights/underused-items';
+import { selectFirstUnderused, type UnderusedGroups } from '../../domain/insights/underused-items';
 import { formatWearCount } from '../../domain/items/format-item';
 import { formatNumber } from '../../domain/text/format-count';
 import { ItemCarousel } from './item-carousel';
@@ -16,8 +16,8 @@ const MAX_PREVIEW_ITEM_COUNT = 10;
 
 export function UnderusedSection({ groups }: { groups: UnderusedGroups }): ReactNode {
   const router = useRouter();
-  const usages = [...groups.inSeason, ...groups.outOfSeason];
-  const listLabel = `All ${formatNumber(usages.length)}`;
+  const usages = selectFirstUnderused(groups, MAX_PREVIEW_ITEM_COUNT);
+  const listLabel = `All ${formatNumber(groups.inSeason.length + groups.outOfSeason.length)}`;
   const listAction = {
     label: listLabel,
     accessibilityLabel: `${listLabel} underused`,
@@ -30,10 +30,7 @@ export function UnderusedSection({ groups }: { groups: UnderusedGroups }): React
         action={usages.length > 0 ? listAction : undefined}
       />
       {usages.length > 0 ? (
-        <ItemCarousel
-          usages={usages.slice(0, MAX_PREVIEW_ITEM_COUNT)}
-          formatCaption={formatLastWear}
-        />
+        <ItemCarousel usages={usages} formatCaption={formatLastWear} />
       ) : (
         <Banner
           icon={CircleCheck}
