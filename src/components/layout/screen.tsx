@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/theme';
 import { SCREEN_MARGIN } from '../theme/tokens';
+import { MeasuredFooter } from './footer-height';
 
 const FOOTER_PADDING = 12;
 /** Room for a one-row footer and a field's error between the focused input and the keyboard. */
@@ -16,7 +17,7 @@ const FOCUSED_INPUT_OFFSET = 132;
 
 interface ScreenProps {
   children: ReactNode;
-  /** The primary action. It stays above the home bar and the keyboard. */
+  /** The primary action. It stays above the home bar and the keyboard, and below the toasts. */
   footer?: ReactNode;
   /** Lets the content start behind the status bar; the content then applies the inset itself. */
   isEdgeToEdge?: boolean;
@@ -32,7 +33,9 @@ export function Screen({ children, footer, isEdgeToEdge = false }: ScreenProps):
       <View style={styles.body}>{children}</View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: footerInset - FOOTER_PADDING }}>
-          <View style={[styles.footer, { paddingBottom: footerInset }]}>{footer}</View>
+          <MeasuredFooter style={[styles.footer, { paddingBottom: footerInset }]}>
+            {footer}
+          </MeasuredFooter>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -12,15 +12,12 @@ import { hasOriginalPhoto, needsCutoutReview } from '../../domain/cutouts/cutout
 import type { Item } from '../../domain/items/item';
 import { NotFoundScreen } from '../shared/not-found-screen';
 import { usePhotoPicker } from '../shared/photos/use-photo-picker';
-import { useToastClearance } from '../shared/use-toast-clearance';
 import { CutoutControls } from './cutouts/cutout-controls';
 import { CutoutReview } from './cutouts/cutout-review';
 import { ItemPreview } from './item-preview';
 import { PhotoActions } from './photo-actions';
 import { useItemPhotoActions } from './use-item-photo-actions';
 import { useRouteItem } from './use-route-item';
-
-const FOOTER_ROW_HEIGHT = 56;
 
 export function ItemPhotoScreen(): ReactNode {
   const item = useRouteItem();
@@ -32,8 +29,6 @@ function ItemPhoto({ item }: { item: Item }): ReactNode {
   const { changePhoto, rotatePhotos } = useItemPhotoActions(item, photoPicker);
   const { pickPhoto, pasteCutout, isWritingPhoto } = photoPicker;
   const isEmpty = item.photoFileName === null && !isWritingPhoto;
-  // By default, a toast clears only the first row of a footer.
-  useToastClearance(FOOTER_ROW_HEIGHT * (isEmpty ? 2 : 1));
   if (needsCutoutReview(item)) return <CutoutReview item={item} />;
 
   async function addPhoto(pendingFileName: Promise<string | null>): Promise<void> {

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DoubleTapGuard } from '../../components/controls/double-tap-guard';
+import { FooterHeightProvider } from '../../components/layout/footer-height';
 import { SheetHost } from '../../components/overlays/sheet-host';
 import { useServices } from '../../services/services';
 import { createAppStore } from '../../state/app-store';
@@ -13,7 +14,6 @@ import { preloadViewPreferences } from '../../state/view-preferences';
 import { AppThemeProvider } from './app-theme-provider';
 import { RootNavigator } from './root-navigator';
 import { ToastHost } from './toast-host';
-import { UnlockToast } from './unlock-toast';
 import { useTodayRefresh } from './use-today-refresh';
 
 export function RootLayout(): ReactNode {
@@ -32,10 +32,11 @@ export function RootLayout(): ReactNode {
           <KeyboardProvider>
             <AppThemeProvider>
               <DoubleTapGuard>
-                <SheetHost overlay={<ToastHost />}>
-                  <RootNavigator />
-                </SheetHost>
-                <UnlockToast />
+                <FooterHeightProvider>
+                  <SheetHost overlay={<ToastHost />}>
+                    <RootNavigator />
+                  </SheetHost>
+                </FooterHeightProvider>
               </DoubleTapGuard>
             </AppThemeProvider>
           </KeyboardProvider>

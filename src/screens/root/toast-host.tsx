@@ -1,5 +1,6 @@
 import { useAtomValue, useStore } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -8,37 +9,42 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/app-text';
 import { TextButton } from '../../components/controls/text-button';
+import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
+import { useFooterHeight } from '../../components/layout/footer-height';
 import { useHasOpenSheet } from '../../components/overlays/sheet-host';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
-import { RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
 import { dismissToast, toastClearanceAtom, toastsAtom, type Toast } from '../../state/toasts';
+import { UnlockToast } from './unlock-toast';
 
 const MESSAGE_TIMEOUT_MILLISECONDS = 4000;
 const ACTION_TIMEOUT_MILLISECONDS = 8000;
-/** Keeps toasts above the tab bar and a screen's primary button. */
+/** Keeps toasts above the tab bar. */
 const BOTTOM_OFFSET = 76;
 /** Keeps toasts below the header of a full-screen sheet. */
 const TOP_OFFSET = 60;
+const TOAST_GAP = 8;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useAtomValue(toastsAtom);
   const clearance = useAtomValue(toastClearanceAtom);
+  const footerHeight = useFooterHeight();
+  const bottom = Math.max(insets.bottom + BOTTOM_OFFSET + clearance, footerHeight + TOAST_GAP);
   // A sheet's buttons occupy the bottom of the screen, so toasts move to the top.
   const hasOpenSheet = useHasOpenSheet();
-  const position = hasOpenSheet
-    ? { top: insets.top + TOP_OFFSET }
-    : { bottom: insets.bottom + BOTTOM_OFFSET + clearance };
+  const justifyContent = hasOpenSheet ? 'flex-start' : 'flex-end';
   return (
     <KeyboardStickyView
       enabled={!hasOpenSheet}
       pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
-      style={[styles.host, position]}
+      style={[styles.host, { top: insets.top + TOP_OFFSET, bottom, justifyContent }]}
     >
+      <UnlockToast />
       {toasts.map((toast) => (
         <ToastCard key={toast.id} toast={toast} />
       ))}
@@ -76,8 +82,15 @@ function ToastCard({ toast: { id, message, tone, action } }: { toast: Toast }): 
       </AppText>
       {action && (
         <>
-          <View style={styles.divider} />
           <TextButton label={action.label} color="textInverse" onPress={handleActionPress} />
+          <View style={styles.divider} />
+          <Touchable
+            aria-label="Dismiss message"
+            onPress={() => dismissToast(store, id)}
+            style={styles.dismissButton}
+          >
+            <Icon icon={X} size={18} color="textInverse" />
+          </Touchable>
         </>
       )}
     </Animated.View>
@@ -85,7 +98,7 @@ function ToastCard({ toast: { id, message, tone, action } }: { toast: Toast }): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  host: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, gap: 8 },
+  host: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, gap: TOAST_GAP },
   toast: {
     minHeight: 48,
     paddingHorizontal: 16,
@@ -98,5 +111,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   errorToast: { backgroundColor: colors.error },
   message: { flex: 1, paddingVertical: 12 },
+  dismissButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    marginLeft: -12,
+    marginRight: -16,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   divider: { width: 1, height: 20, opacity: 0.35, backgroundColor: colors.textInverse },
 }));

@@ -1,10 +1,10 @@
 import { useAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { FadeInUp, FadeOutUp, type CSSAnimationKeyframes } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown, FadeOut, type CSSAnimationKeyframes } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
+import { Touchable } from '../../components/controls/touchable';
 import { AchievementEmblem } from '../../components/rewards/achievement-emblem';
 import { ConfettiBurst } from '../../components/rewards/confetti-burst';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
@@ -33,12 +33,20 @@ export function UnlockToast(): ReactNode {
     return () => clearTimeout(timer);
   }, [achievements, setAchievements]);
 
-  return achievements.length > 0 && <UnlockCard achievements={achievements} />;
+  return (
+    achievements.length > 0 && (
+      <UnlockCard achievements={achievements} onDismiss={() => setAchievements([])} />
+    )
+  );
 }
 
-function UnlockCard({ achievements }: { achievements: readonly Achievement[] }): ReactNode {
+interface UnlockCardProps {
+  achievements: readonly Achievement[];
+  onDismiss: () => void;
+}
+
+function UnlockCard({ achievements, onDismiss }: UnlockCardProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { animationDuration } = useTheme();
   const isAnimated = animationDuration > 0;
 
@@ -52,10 +60,9 @@ function UnlockCard({ achievements }: { achievements: readonly Achievement[] }):
 
   return (
     <Animated.View
-      pointerEvents="none"
-      entering={isAnimated ? FadeInUp.duration(animationDuration) : undefined}
-      exiting={isAnimated ? FadeOutUp.duration(animationDuration) : undefined}
-      style={[styles.card, { top: insets.top + 4 }]}
+      entering={isAnimated ? FadeInDown.duration(animationDuration) : undefined}
+      exiting={isAnimated ? FadeOut.duration(animationDuration) : undefined}
+      style={styles.card}
     >
       <View style={styles.emblems}>
         <ConfettiBurst key={achievements.length} />
@@ -70,7 +77,7 @@ function UnlockCard({ achievements }: { achievements: readonly Achievement[] }):
               },
             ]}
           >
-            <AchievementEmblem achievement={achievement} size={52} />
+            <AchievementEmblem achievement={achievement} size={44} />
           </Animated.View>
         ))}
       </View>
@@ -93,27 +100,30 @@ function UnlockCard({ achievements }: { achievements: readonly Achievement[] }):
           </AppText>
         </View>
       )}
+      <Touchable
+        aria-label="Dismiss achievement"
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    position: 'absolute',
-    left: 12,
-    right: 12,
-    padding: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    borderRadius: RADII.card,
+    borderRadius: RADII.field,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.raisedSurface,
     boxShadow: '0 8px 28px rgba(0, 0, 0, 0.18)',
   },
   emblems: { flexDirection: 'row' },
-  overlappingEmblem: { marginLeft: -36 },
+  overlappingEmblem: { marginLeft: -30 },
   text: { flex: 1 },
   points: {
     paddingHorizontal: 10,

@@ -27,7 +27,6 @@ import { MAX_NAME_LENGTH } from '../../../domain/wardrobe/field-schemas';
 import { useAppActions } from '../../../state/use-app-actions';
 import { activeItemsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
-import { useToastClearance } from '../../shared/use-toast-clearance';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { CategoryTargetsField, TargetRemainder } from './category-targets-field';
 import { PresetField } from './preset-field';
@@ -35,7 +34,6 @@ import { useRouteCapsule } from './use-route-capsule';
 
 const DEFAULT_TARGET_COUNT = 20;
 const COMMON_TARGET_COUNTS = [10, 20, 30];
-const TARGET_REMAINDER_HEIGHT = 28;
 
 export function NewCapsuleScreen(): ReactNode {
   const hasDresses = useAtomValue(activeItemsAtom).some((item) => item.category === 'dresses');
@@ -73,7 +71,6 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
     control,
     name: 'categoryTargets',
   });
-  useToastClearance(TARGET_REMAINDER_HEIGHT);
 
   async function saveCapsule(fields: CapsuleFields): Promise<void> {
     const result = await commitTransition<Capsule | undefined>((wardrobe, context) =>
