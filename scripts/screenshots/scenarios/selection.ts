@@ -8,7 +8,7 @@ const SELECTED_ITEM_COUNT = 3;
 /** Returns steps that select the first items of the Closet, then press `buttonNames`. */
 function createSelectionSteps(...buttonNames: string[]): Scenario['steps'] {
   return async (page) => {
-    await pressButtons(page, 'Sort and view', 'Select items');
+    await pressButtons(page, 'Select items');
     for (let index = 0; index < SELECTED_ITEM_COUNT; index += 1) {
       await page.getByRole('checkbox').nth(index).click();
     }
@@ -17,7 +17,7 @@ function createSelectionSteps(...buttonNames: string[]): Scenario['steps'] {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'selection-empty', steps: (page) => pressButtons(page, 'Sort and view', 'Select items') },
+  { name: 'selection-empty', steps: (page) => pressButtons(page, 'Select items') },
   { name: 'selection-three-items', steps: createSelectionSteps() },
   { name: 'selection-favorite', steps: createSelectionSteps('Favorite') },
   { name: 'selection-edit-menu', steps: createSelectionSteps('Edit') },

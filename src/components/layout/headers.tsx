@@ -12,12 +12,19 @@ import { useGoBack } from '../use-go-back';
 interface TabHeaderProps {
   title: string;
   subtitle?: string;
+  /** A text button after `subtitle`. */
+  subtitleAction?: TextButtonProps;
   /** Icon buttons. */
   children?: ReactNode;
 }
 
 /** The large heading of a tab. */
-export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactNode {
+export function TabHeader({
+  title,
+  subtitle,
+  subtitleAction,
+  children,
+}: TabHeaderProps): ReactNode {
   return (
     <View style={styles.tabHeader}>
       <View style={styles.title}>
@@ -31,9 +38,16 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactN
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </AppText>
+          <View style={styles.subtitle}>
+            <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </AppText>
+            {subtitleAction && (
+              <View style={styles.subtitleAction}>
+                <TextButton {...subtitleAction} />
+              </View>
+            )}
+          </View>
         )}
       </View>
       <View style={[styles.actions, styles.tabActions]}>{children}</View>
@@ -110,6 +124,9 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 12,
   },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  // The touch target is taller than the text line, and must not add to the header's height.
+  subtitleAction: { marginVertical: -12 },
   tabActions: { paddingTop: 8 },
   navigationHeader: {
     flexDirection: 'row',

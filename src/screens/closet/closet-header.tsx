@@ -18,9 +18,14 @@ interface ClosetHeaderProps {
 export function ClosetHeader({ subtitle, onStartSelection }: ClosetHeaderProps): ReactNode {
   const router = useRouter();
   const [openSheet, setOpenSheet] = useState<'add' | 'view' | null>(null);
+  const selectAction = onStartSelection && {
+    label: 'Select',
+    accessibilityLabel: 'Select items',
+    onPress: onStartSelection,
+  };
   return (
     <>
-      <TabHeader title="Closet" subtitle={subtitle}>
+      <TabHeader title="Closet" subtitle={subtitle} subtitleAction={selectAction}>
         {onStartSelection && (
           <>
             <IconButton
@@ -43,9 +48,7 @@ export function ClosetHeader({ subtitle, onStartSelection }: ClosetHeaderProps):
         />
       </TabHeader>
       {openSheet === 'add' && <AddItemsSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'view' && onStartSelection && (
-        <ClosetViewSheet onStartSelection={onStartSelection} onClose={() => setOpenSheet(null)} />
-      )}
+      {openSheet === 'view' && <ClosetViewSheet onClose={() => setOpenSheet(null)} />}
     </>
   );
 }

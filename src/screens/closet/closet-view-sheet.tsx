@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactNode } from 'react';
@@ -6,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Chip, ChipGroup } from '../../components/controls/chip';
 import { FormField } from '../../components/forms/form-field';
 import { ListCard } from '../../components/layout/card';
-import { ListRow, RadioRow } from '../../components/layout/list-row';
+import { RadioRow } from '../../components/layout/list-row';
 import { Sheet } from '../../components/overlays/sheet';
 import { ITEM_SORT_LABELS, ITEM_SORT_ORDERS } from '../../domain/items/sort-items';
 import { useViewPreference } from '../../state/view-preferences';
@@ -16,12 +15,7 @@ const COLUMN_OPTIONS = [
   { count: 3, icon: Grid3x3 },
 ] as const;
 
-interface ClosetViewSheetProps {
-  onStartSelection: () => void;
-  onClose: () => void;
-}
-
-export function ClosetViewSheet({ onStartSelection, onClose }: ClosetViewSheetProps): ReactNode {
+export function ClosetViewSheet({ onClose }: { onClose: () => void }): ReactNode {
   const [sortOrder, setSortOrder] = useViewPreference('closetSortOrder');
   const [columnCount, setColumnCount] = useViewPreference('closetColumnCount');
   return (
@@ -56,17 +50,6 @@ export function ClosetViewSheet({ onStartSelection, onClose }: ClosetViewSheetPr
           ))}
         </ChipGroup>
       </FormField>
-      <ListCard>
-        <ListRow
-          icon={CircleCheck}
-          label="Select items"
-          description="Or touch and hold any item"
-          onPress={() => {
-            onClose();
-            onStartSelection();
-          }}
-        />
-      </ListCard>
     </Sheet>
   );
 }
