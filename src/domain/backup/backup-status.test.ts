@@ -18,7 +18,7 @@ function getMessage(items, status = {}) {
 
 it.each([
   [24, null],
-  [25, '25 items need a backup to reach a new phone'],
+  [25, '25 recent items need a backup to reach a new phone'],
 ])('with %d items in no backup returns %p', (itemCount, expectedMessage) => {
   const items = [...buildItems(40, 5), ...buildItems(itemCount, 1)];
   expect(getMessage(items, { lastBackupAt: subtractDays(2) })).toBe(expectedMessage);
@@ -47,7 +47,7 @@ it('returns null without items', () => {
 
 it.each([
   [29, null],
-  [30, '30 items need a backup to reach a new phone'],
+  [30, 'Your wardrobe needs a backup to reach a new phone'],
 ])('%d days after a dismissal returns %p', (dayCount, expectedMessage) => {
   const status = { promptDismissedAt: subtractDays(dayCount) };
   expect(getMessage(buildItems(30, 50), status)).toBe(expectedMessage);
@@ -56,5 +56,5 @@ it.each([
 it('prompts again 25 items after a dismissal', () => {
   const items = [...buildItems(30, 5), ...buildItems(25, 1)];
   const status = { promptDismissedAt: subtractDays(2) };
-  expect(getMessage(items, status)).toBe('55 items need a backup to reach a new phone');
+  expect(getMessage(items, status)).toBe('Your wardrobe needs a backup to reach a new phone');
 });

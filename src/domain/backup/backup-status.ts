@@ -59,7 +59,10 @@ export function getBackupPromptMessage(
 
   const newItemCount = countItemsCreatedAfter(items, lastBackupAt);
   if (newItemCount >= PROMPT_ITEM_COUNT) {
-    return `${formatCount(newItemCount, 'item')} need a backup to reach a new phone`;
+    // A count of all items includes the archived ones, so it would contradict the Closet's count.
+    return lastBackupAt === null
+      ? 'Your wardrobe needs a backup to reach a new phone'
+      : `${formatCount(newItemCount, 'recent item')} need a backup to reach a new phone`;
   }
   const oldestChangeAt = findOldestChangeAt(items, status);
   const dayCount = oldestChangeAt === null ? 0 : countDaysSince(oldestChangeAt);

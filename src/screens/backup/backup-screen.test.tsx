@@ -83,11 +83,11 @@ describe('backup', () => {
     const items = Array.from({ length: 25 }, () => buildItem());
     const app = await renderApp({ wardrobe: buildWardrobe({ items }) });
     expect(
-      await screen.findByText('25 items need a backup to reach a new phone'),
+      await screen.findByText('Your wardrobe needs a backup to reach a new phone'),
     ).toBeOnTheScreen();
     await pressButtons('Dismiss');
     await app.restart();
-    expect(screen.queryByText('25 items need a backup to reach a new phone')).toBeNull();
+    expect(screen.queryByText('Your wardrobe needs a backup to reach a new phone')).toBeNull();
   });
 });
 
