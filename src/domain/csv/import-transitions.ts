@@ -1,6 +1,6 @@
 import { deleteItems, type ItemDeletion } from '../items/delete-items';
 import type { ItemFields } from '../items/item';
-import { createItem } from '../items/item-transitions';
+import { createItems } from '../items/item-transitions';
 import { restoreItems } from '../items/restore-items';
 import { indexRecords, removeRecord } from '../wardrobe/records';
 import {
@@ -36,8 +36,9 @@ export function importItems(
     itemCount: fieldSets.length,
     createdAt: context.now,
   };
-  const newItems = fieldSets.map((fields) =>
-    createItem({ ...fields, importBatchId: batch.id }, context),
+  const newItems = createItems(
+    fieldSets.map((fields) => ({ ...fields, importBatchId: batch.id })),
+    context,
   );
   return acceptTransition(
     {

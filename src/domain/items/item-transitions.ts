@@ -15,8 +15,15 @@ export const ITEM_NOT_FOUND = rejectTransition(
   'That item is no longer in your closet',
 );
 
-export function createItem(fields: ItemFields, context: TransitionContext): Item {
-  return { ...fields, id: context.generateId(), createdAt: context.now, updatedAt: context.now };
+/** Sorts break a `createdAt` tie by id, so ascending ids preserve the order of `fieldSets`. */
+export function createItems(fieldSets: readonly ItemFields[], context: TransitionContext): Item[] {
+  const ids = fieldSets.map(() => context.generateId()).sort();
+  return fieldSets.map((fields, index) => ({
+    ...fields,
+    id: ids[index] as string,
+    createdAt: context.now,
+    updatedAt: context.now,
+  }));
 }
 
 /** Adds one item for each element of `fieldSets`, awards their points, and returns the new items. */
@@ -25,7 +32,7 @@ export function addItems(
   fieldSets: readonly ItemFields[],
   context: TransitionContext,
 ): AcceptedTransition<Item[]> {
-  const newItems = fieldSets.map((fields) => createItem(fields, context));
+  const newItems = createItems(fieldSets, context);
   const items = [...wardrobe.items, ...newItems];
   return acceptTransition(
     awardPoints({ ...wardrobe, items }, ACTION_POINTS.addItem * newItems.length),
