@@ -50,6 +50,36 @@ describe('createOutfit', () => {
 
     expect(result.status).toBe(expectedStatus);
   });
+
+  it.each([
+    ['wearEntries', buildWearEntry],
+    ['plannedOutfits', buildPlannedOutfit],
+  ])('links a record in %s that has the same items', (collectionName, buildRecord) => {
+    const records = [buildRecord({ itemIds: ['jeans', 'shirt'] })];
+
+    const { wardrobe, value } = createOutfit(
+      { ...original, [collectionName]: records },
+      { itemIds: ['shirt', 'jeans'] },
+      context,
+    );
+
+    expect(wardrobe[collectionName][0].outfitId).toBe(value.id);
+  });
+
+  it.each([
+    ['an additional item', { itemIds: ['shirt', 'jeans', 'boots'] }],
+    ['another outfit', { itemIds: ['shirt', 'jeans'], outfitId: 'office' }],
+  ])('does not link an entry that has %s', (_, overrides) => {
+    const wearEntries = [buildWearEntry(overrides)];
+
+    const { wardrobe } = createOutfit(
+      { ...original, wearEntries },
+      { itemIds: ['shirt', 'jeans'] },
+      context,
+    );
+
+    expect(wardrobe.wearEntries).toBe(wearEntries);
+  });
 });
 
 describe('createOutfitFromRecord', () => {

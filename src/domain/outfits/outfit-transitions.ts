@@ -1,5 +1,6 @@
 import { ACTION_POINTS, awardPoints } from '../rewards/points';
 import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
+import { haveSameIds } from '../wardrobe/have-same-ids';
 import { indexRecords, mapRecords, replaceRecord, selectRecords } from '../wardrobe/records';
 import {
   acceptTransition,
@@ -29,7 +30,7 @@ function validateItemCount(itemIds: readonly string[]): RejectedTransition | nul
 }
 
 /** Adds an outfit and awards its points. Without `fields.name` it gets the proposed name. */
-export function createOutfit(
+function addOutfit(
   wardrobe: Wardrobe,
   fields: NewOutfitFields,
   context: TransitionContext,
@@ -52,6 +53,21 @@ export function createOutfit(
     awardPoints({ ...wardrobe, outfits }, ACTION_POINTS.createOutfit),
     outfit,
   );
+}
+
+/** Adds an outfit, and links each wear entry and plan that has exactly its items and no outfit. */
+export function createOutfit(
+  wardrobe: Wardrobe,
+  fields: NewOutfitFields,
+  context: TransitionContext,
+): TransitionResult<Outfit> {
+  const result = addOutfit(wardrobe, fields, context);
+  if (result.status === 'rejected') return result;
+  const outfit = result.value;
+  const recordIds = [...wardrobe.wearEntries, ...wardrobe.plannedOutfits]
+    .filter(({ outfitId, itemIds }) => outfitId === null && haveSameIds(itemIds, outfit.itemIds))
+    .map(({ id }) => id);
+  return acceptTransition(setOutfitLinks(result.wardrobe, new Set(recordIds), outfit.id), outfit);
 }
 
 /** Creates an outfit, and links the wear entry or plan `recordId` to it if they share an item. */
@@ -79,7 +95,7 @@ export function duplicateOutfit(
   const outfit = indexRecords(wardrobe.outfits).get(outfitId);
   if (!outfit) return OUTFIT_NOT_FOUND;
   const name = createUniqueOutfitName(outfit.name, wardrobe.outfits);
-  return createOutfit(wardrobe, { ...outfit, name }, context);
+  return addOutfit(wardrobe, { ...outfit, name }, context);
 }
 
 /**
