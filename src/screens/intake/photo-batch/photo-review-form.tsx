@@ -94,7 +94,7 @@ export function PhotoReviewForm({ photo, onSave }: PhotoReviewFormProps): ReactN
       />
       {isSearchOpen && (
         <FullScreenSheet title="What is it?" onClose={() => setIsSearchOpen(false)}>
-          <TemplateBrowser renderTile={renderTile} />
+          <TemplateBrowser autoFocus renderTile={renderTile} />
         </FullScreenSheet>
       )}
     </>

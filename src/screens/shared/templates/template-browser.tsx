@@ -12,11 +12,17 @@ import { TemplateGrid } from './template-grid';
 
 interface TemplateBrowserProps {
   initialCategory?: Category;
+  /** Focuses the search field on mount. */
+  autoFocus?: boolean;
   renderTile: (template: Template, size: number) => ReactNode;
 }
 
 /** Search and category chips above the template grid. It fills a parent that has no side padding. */
-export function TemplateBrowser({ initialCategory, renderTile }: TemplateBrowserProps): ReactNode {
+export function TemplateBrowser({
+  initialCategory,
+  autoFocus,
+  renderTile,
+}: TemplateBrowserProps): ReactNode {
   const [query, setQuery] = useState('');
   const [categories, setCategories] = useState(initialCategory ? [initialCategory] : []);
   const templates = searchTemplates(query).filter(
@@ -35,6 +41,7 @@ export function TemplateBrowser({ initialCategory, renderTile }: TemplateBrowser
           label="Search garments"
           value={query}
           onChange={handleQueryChange}
+          autoFocus={autoFocus}
           style={styles.searchField}
         />
         <CategoryChips options={CATEGORIES} values={categories} onChange={setCategories} />
