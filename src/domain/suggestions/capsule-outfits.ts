@@ -39,6 +39,26 @@ function limitGroupCounts(
   return limitedGroups;
 }
 
+function listEligibleItems(capsule: Capsule, context: SuggestionContext): Item[] {
+  const capsuleItemIds = new Set(capsule.itemIds);
+  return context.items.filter(
+    (item) =>
+      isAvailable(item) &&
+      !capsuleItemIds.has(item.id) &&
+      getItemProfile(item).holidayMonth === undefined &&
+      (capsule.season === null || isInSeason(item, capsule.season)),
+  );
+}
+
+/** True when an eligible item exists for a category that is below its target. It ranks no items. */
+export function hasCapsuleCandidates(capsule: Capsule, context: SuggestionContext): boolean {
+  const categories = new Set(listEligibleItems(capsule, context).map((item) => item.category));
+  return calculateCapsuleBalance(capsule, selectRecords(context.items, capsule.itemIds)).some(
+    ({ category, itemCount, targetItemCount }) =>
+      itemCount < targetItemCount && categories.has(category),
+  );
+}
+
 /**
  * Proposes available items of the capsule's season for each category that is below its target,
  * without exceeding `targetCount`.
@@ -52,14 +72,7 @@ export function proposeCapsuleItems(
   const freeCount = capsule.targetCount - capsuleItems.length;
   if (freeCount <= 0) return [];
 
-  const capsuleItemIds = new Set(capsule.itemIds);
-  const eligibleItems = context.items.filter(
-    (item) =>
-      isAvailable(item) &&
-      !capsuleItemIds.has(item.id) &&
-      getItemProfile(item).holidayMonth === undefined &&
-      (capsule.season === null || isInSeason(item, capsule.season)),
-  );
+  const eligibleItems = listEligibleItems(capsule, context);
   const getRandomScore = createRandomScorer(seed);
   const rankCategory = (category: Category): SelectionGroup['candidates'] =>
     sortByScore(

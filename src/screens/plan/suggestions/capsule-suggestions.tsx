@@ -4,15 +4,19 @@ import type { ReactNode } from 'react';
 
 import type { Capsule } from '../../../domain/capsules/capsule';
 import { isCapsuleFull } from '../../../domain/capsules/capsule-balance';
-import { combineCapsuleItems } from '../../../domain/suggestions/capsule-outfits';
+import {
+  combineCapsuleItems,
+  hasCapsuleCandidates,
+} from '../../../domain/suggestions/capsule-outfits';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 import { CombinationsCard } from './combinations-card';
 import { ProposalLink } from './proposal-link';
 
-/** The outfit count of a capsule and, until it is full, the link that fills it. */
+/** The outfit count of a capsule and, while the closet has items to add, the link that fills it. */
 export function CapsuleSuggestions({ capsule }: { capsule: Capsule }): ReactNode {
   const router = useRouter();
-  const combinations = combineCapsuleItems(capsule, useAtomValue(suggestionContextAtom));
+  const context = useAtomValue(suggestionContextAtom);
+  const combinations = combineCapsuleItems(capsule, context);
   return (
     <>
       {capsule.itemIds.length > 0 && (
@@ -22,7 +26,7 @@ export function CapsuleSuggestions({ capsule }: { capsule: Capsule }): ReactNode
           onPress={() => router.navigate(`/capsules/${capsule.id}/outfits`)}
         />
       )}
-      {!isCapsuleFull(capsule) && (
+      {!isCapsuleFull(capsule) && hasCapsuleCandidates(capsule, context) && (
         <ProposalLink
           label="Fill from my closet"
           description="Pieces that add the most outfits"
