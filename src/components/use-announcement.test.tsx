@@ -1,16 +1,8 @@
 import { render } from '@testing-library/react-native';
 import { Activity } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { recordAnnouncements } from '../../tests/support/record-announcements';
 import { useAnnouncement, useChangeAnnouncement } from './use-announcement';
-
-function recordAnnouncements() {
-  const messages = [];
-  for (const methodName of ['announceForAccessibility', 'announceForAccessibilityWithOptions']) {
-    jest.spyOn(AccessibilityInfo, methodName).mockImplementation((text) => messages.push(text));
-  }
-  return messages;
-}
 
 function Message({ text }) {
   useAnnouncement(text);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -7,37 +8,37 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { View, type LayoutRectangle, type ViewProps } from 'react-native';
+
+/** A full-screen sheet and the screen below it are both focused, so there can be several. */
+type Footers = readonly { height: number }[];
 
 const FooterHeightContext = createContext(0);
-const SetLayoutsContext = createContext<Dispatch<SetStateAction<readonly LayoutRectangle[]>>>(
-  () => undefined,
-);
+const SetFootersContext = createContext<Dispatch<SetStateAction<Footers>>>(() => undefined);
 
 export function FooterHeightProvider({ children }: { children: ReactNode }): ReactNode {
-  const [layouts, setLayouts] = useState<readonly LayoutRectangle[]>([]);
+  const [footers, setFooters] = useState<Footers>([]);
   return (
-    <SetLayoutsContext value={setLayouts}>
-      <FooterHeightContext value={Math.max(0, ...layouts.map(({ height }) => height))}>
+    <SetFootersContext value={setFooters}>
+      <FooterHeightContext value={Math.max(0, ...footers.map(({ height }) => height))}>
         {children}
       </FooterHeightContext>
-    </SetLayoutsContext>
+    </SetFootersContext>
   );
 }
 
-/** Returns the height of the tallest mounted `MeasuredFooter`, or 0 when none is mounted. */
+/** Returns the height of the focused screen's footer, including the bottom inset; 0 without one. */
 export function useFooterHeight(): number {
   return use(FooterHeightContext);
 }
 
-/** A view that reports its height to `useFooterHeight` while it is mounted. */
-export function MeasuredFooter(viewProps: Omit<ViewProps, 'onLayout'>): ReactNode {
-  const setLayouts = use(SetLayoutsContext);
-  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+/** Registers a footer of `height` while the calling screen is focused. */
+export function useFooterRegistration(height: number): void {
+  const setFooters = use(SetFootersContext);
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (layout === null) return undefined;
-    setLayouts((layouts) => [...layouts, layout]);
-    return () => setLayouts((layouts) => layouts.filter((candidate) => candidate !== layout));
-  }, [layout, setLayouts]);
-  return <View {...viewProps} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)} />;
+    if (!isFocused) return undefined;
+    const footer = { height };
+    setFooters((footers) => [...footers, footer]);
+    return () => setFooters((footers) => footers.filter((otherFooter) => otherFooter !== footer));
+  }, [height, isFocused, setFooters]);
 }

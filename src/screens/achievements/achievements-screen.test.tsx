@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
 import { buildItem, buildWardrobe, TEST_NOW } from '../../../tests/support/builders';
+import { recordAnnouncements } from '../../../tests/support/record-announcements';
 import { renderApp } from '../../../tests/support/render-app';
 import { pressButtons } from '../../../tests/support/user-actions';
 
@@ -62,10 +62,9 @@ describe('unlock toast', () => {
   });
 
   it('announces the unlock', async () => {
+    const messages = recordAnnouncements();
     await renderAndCommit();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Achievement unlocked: Page turner. 5 points',
-    );
+    expect(messages).toEqual(['Achievement unlocked: Page turner. 5 points']);
   });
 
   it('omits the points of an achievement worth 0', async () => {

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
 import { CELL_PADDING } from '../../../components/calendar/month-grid';
 import { Touchable } from '../../../components/controls/touchable';
@@ -54,7 +55,7 @@ export function DayCell({
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(...labelParts)}
       onPress={() => onPress(date, coverRecord !== undefined)}
       style={styles.touchTarget}
     >

@@ -106,7 +106,7 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
           control={control}
           name="name"
           label="Name"
-          placeholder="Spring essentials"
+          placeholder="For example, Spring essentials"
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
         />
