@@ -30,7 +30,7 @@ export const WARDROBE_VISITS = [
   createVisit('/items/quick-add', 'Quick add'),
   createVisit('/items/photo-batch', 'Add from photos'),
   createVisit('/items/add-photos', 'Skip'),
-  createVisit('/items/cutouts', 'All cut-outs checked'),
+  createVisit('/items/cutouts', 'All cut-outs reviewed'),
   createVisit('/items/[id]', 'Mark worn today', 'item-trench-coat'),
   createVisit('/items/[id]/edit', 'Edit item', 'item-trench-coat'),
   createVisit('/items/[id]/photo', 'Trench coat', 'item-trench-coat'),

@@ -19,7 +19,7 @@ export const scenarios: Scenario[] = [
     path: '/plan',
     fixture: 'empty',
     steps: async (page: Page): Promise<void> => {
-      await pressButtons(page, 'Plan a capsule');
+      await pressButtons(page, 'Create a capsule');
       await createCapsule(page);
       await pressButtons(page, 'Back');
     },

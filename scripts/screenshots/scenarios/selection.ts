@@ -23,7 +23,7 @@ export const scenarios: Scenario[] = [
   { name: 'selection-edit-menu', steps: createSelectionSteps('Edit') },
   { name: 'selection-seasons', steps: createSelectionSteps('Edit', 'Set seasons') },
   { name: 'selection-tags', steps: createSelectionSteps('Edit', 'Set tags') },
-  { name: 'selection-status', steps: createSelectionSteps('Edit', 'Set status') },
+  { name: 'selection-status', steps: createSelectionSteps('Edit', 'Set availability') },
   { name: 'selection-add-menu', steps: createSelectionSteps('Add to') },
   { name: 'selection-outfits', steps: createSelectionSteps('Add to', 'A saved outfit') },
   { name: 'selection-capsules', steps: createSelectionSteps('Add to', 'A capsule') },

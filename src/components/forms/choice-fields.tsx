@@ -13,7 +13,7 @@ export interface ChoiceProps<Option extends string | number> extends FormFieldPr
 interface SingleChoiceFieldProps<Option extends string | number> extends ChoiceProps<Option> {
   value: Option | null;
   onChange: (value: Option) => void;
-  /** Adds a first chip that stands for null, such as "Any season". */
+  /** Adds a first chip that stands for null, such as "All year". */
   nullOption?: { label: string; onSelect: () => void };
 }
 

@@ -24,8 +24,8 @@ interface Shortage {
 const SHORTAGES: Record<Exclude<MissingItems['cause'], 'combination'>, Shortage> = {
   base: {
     slots: ['top', 'bottom', 'onePiece'],
-    pluralNoun: 'main pieces',
-    title: 'A few pieces are missing',
+    pluralNoun: 'main items',
+    title: 'A few items are missing',
     message: 'Add a top and a bottom, or a dress, to make an outfit.',
   },
   top: {
@@ -38,7 +38,7 @@ const SHORTAGES: Record<Exclude<MissingItems['cause'], 'combination'>, Shortage>
     slots: ['bottom'],
     pluralNoun: 'bottoms',
     title: 'A bottom is missing',
-    message: 'Add pants, shorts or a skirt to complete an outfit.',
+    message: 'Add trousers, shorts or a skirt to complete an outfit.',
   },
   layer: {
     slots: ['outerwear', 'midLayer'],
@@ -51,9 +51,9 @@ const SHORTAGES: Record<Exclude<MissingItems['cause'], 'combination'>, Shortage>
 const NO_COMBINATION: MissingItems = {
   cause: 'combination',
   isUnavailable: false,
-  title: 'A plain, all-year piece is missing',
+  title: 'A plain, all-year item is missing',
   message:
-    'Every outfit from your available pieces would mix two patterns, summer with winter, or a pair you ruled out.',
+    'Every outfit from your available items would mix two patterns, summer with winter, or a pair you ruled out.',
 };
 
 function findCause(

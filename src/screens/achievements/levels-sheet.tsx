@@ -11,9 +11,9 @@ import { formatCount } from '../../domain/text/format-count';
 
 const POINTS_BY_ACTION_LABEL = {
   'Create an outfit': ACTION_POINTS.createOutfit,
-  'Finish a capsule': ACTION_POINTS.finishCapsule,
+  'Fill a capsule': ACTION_POINTS.finishCapsule,
   'Add an item': ACTION_POINTS.addItem,
-  'Complete a packing list': ACTION_POINTS.completePackingList,
+  'Check off a packing list': ACTION_POINTS.completePackingList,
   'Read a guide': ACTION_POINTS.readGuide,
 };
 

@@ -37,7 +37,7 @@ export function BackupScreen(): ReactNode {
       <ProgressStep
         headerTitle="Backup"
         artwork={<ItemMosaic items={wardrobe.items} checkedFraction={fraction} />}
-        title="Packing your wardrobe"
+        title="Making your backup"
         message="Every item, outfit and photo is going into one file. Keep the app open."
         fraction={fraction}
         onCancel={cancelTask}

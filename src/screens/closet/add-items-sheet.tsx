@@ -50,7 +50,7 @@ export function AddItemsSheet({ onClose }: { onClose: () => void }): ReactNode {
         </MethodCard>
         <MethodCard
           label="One item"
-          description="Start from a template"
+          description="With every detail"
           onPress={() => openRoute('/items/templates')}
         >
           <GarmentIllustration illustrationId="trench" colors={['beige']} size={ARTWORK_SIZE} />

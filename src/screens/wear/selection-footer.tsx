@@ -61,7 +61,7 @@ export function SelectionFooter({
         <View style={styles.items}>
           {selectedItems.length === 0 ? (
             <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
-              Tap each piece to add it.
+              Tap each item to add it.
             </AppText>
           ) : (
             <ItemButtonRow

@@ -76,7 +76,7 @@ export function ClosetCutoutBanner(): ReactNode {
     return (
       <Banner
         icon={Scissors}
-        message={`${formatCount(reviewCount, 'cut-out')} to check`}
+        message={`${formatCount(reviewCount, 'cut-out')} to review`}
         action={{ label: 'Review', onPress: () => router.navigate('/items/cutouts') }}
       />
     );

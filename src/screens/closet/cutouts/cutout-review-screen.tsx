@@ -26,7 +26,7 @@ export function CutoutReviewScreen(): ReactNode {
       <ScreenScrollView>
         <EmptyState
           artwork={<IconArtwork icon={Scissors} />}
-          title="All cut-outs checked"
+          title="All cut-outs reviewed"
           message="To switch between a photo and its cut-out, open the item and tap its picture."
           action={{ label: 'Done', onPress: goBack }}
         />

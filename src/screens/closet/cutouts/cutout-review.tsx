@@ -42,7 +42,7 @@ export function CutoutReview({ item, followingCount = 0 }: CutoutReviewProps): R
           <ItemThumbnail item={item} size={originalSize} />
           <View style={styles.question}>
             <AppText role="heading" variant="heading">
-              Check this one
+              Review this one
             </AppText>
             <AppText variant="small" color="textSecondary">
               It was hard to cut out. Is anything missing?
@@ -51,7 +51,7 @@ export function CutoutReview({ item, followingCount = 0 }: CutoutReviewProps): R
               <AppText
                 variant="smallMedium"
                 color="accent"
-              >{`${followingCount} more to check`}</AppText>
+              >{`${followingCount} more to review`}</AppText>
             )}
           </View>
         </View>

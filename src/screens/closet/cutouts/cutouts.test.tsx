@@ -52,7 +52,7 @@ it('repeats the failed jobs of a halted queue after "Try again"', async () => {
 it('applies an uncertain cut-out after a review from the Closet', async () => {
   const app = await renderCoat({ cutoutFileName: 'coat.png', cutoutStatus: 'needsReview' });
   await pressButtons('Review', 'Use cut-out');
-  expect(await screen.findByText('All cut-outs checked')).toBeOnTheScreen();
+  expect(await screen.findByText('All cut-outs reviewed')).toBeOnTheScreen();
   expect((await readCoat(app)).cutoutStatus).toBe('applied');
 });
 

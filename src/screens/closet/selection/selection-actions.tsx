@@ -88,7 +88,7 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
     { icon: Tag, label: 'Set tags', onPress: () => openSheet('tags') },
     {
       icon: WashingMachine,
-      label: 'Set status',
+      label: 'Set availability',
       description: 'Available, laundry, storage or archived',
       onPress: () => openSheet('status'),
     },

@@ -51,7 +51,7 @@ it('applies seasons, tags and favorite to one selection', async () => {
 
 it('sets the status of all items without a long press', async () => {
   await renderApp({ wardrobe });
-  await pressButtons('Select items', 'Select all', 'Edit', /^Set status/);
+  await pressButtons('Select items', 'Select all', 'Edit', /^Set availability/);
   await pressControl('radio', /^In laundry/);
   expect(await screen.findByText('3 in the laundry')).toBeOnTheScreen();
 });

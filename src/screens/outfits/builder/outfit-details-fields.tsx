@@ -31,7 +31,7 @@ export function OutfitDetailsFields({
         name="name"
         label="Name"
         placeholder={proposedName}
-        hint="Leave it blank to name the outfit after its main pieces."
+        hint="Leave it blank to name the outfit after its main items."
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="done"
       />
@@ -48,7 +48,7 @@ export function OutfitDetailsFields({
         label="Season"
         options={SEASONS}
         optionLabels={SEASON_LABELS}
-        nullLabel="Any season"
+        nullLabel="All year"
       />
       <ListCard>
         <Controller

@@ -26,7 +26,7 @@ export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps)
       <FlatLay items={items} width={isCompact ? 100 : 168} />
       <View style={styles.summary}>
         <AppText variant="heading" numberOfLines={isCompact ? 1 : 3} maxFontSizeMultiplier={1.2}>
-          {isEmpty ? 'Pick a piece' : name}
+          {isEmpty ? 'Pick an item' : name}
         </AppText>
         <AppText
           variant="small"

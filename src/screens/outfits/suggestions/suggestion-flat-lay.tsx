@@ -88,7 +88,7 @@ function ItemControls({
         <Touchable
           key={item.id}
           aria-label={pinnedItemIds.includes(item.id) ? `${item.name}, pinned` : item.name}
-          accessibilityHint="Pin or swap this piece"
+          accessibilityHint="Pin or swap this item"
           onPress={() => onItemPress(item)}
           onPressIn={() => setPressedItem(item)}
           onPressOut={() => setPressedItem(null)}

@@ -61,7 +61,7 @@ export function SuggestionItemSheet({
       <AppText variant="small" color="textSecondary">
         {alternatives.length > 0
           ? 'Swap it for'
-          : 'No other available piece can take its place here.'}
+          : 'No other available item can take its place here.'}
       </AppText>
       {alternatives.length > 0 && (
         <FlatList
@@ -94,7 +94,7 @@ export function SuggestionItemSheet({
           <ListRow
             icon={Unlink}
             label="Not this pair"
-            description="Keep it apart from another piece"
+            description="Keep it apart from another item"
             onPress={() => setIsPairSheetOpen(true)}
           />
         )}

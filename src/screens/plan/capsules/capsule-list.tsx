@@ -24,7 +24,7 @@ export function CapsuleList({ capsules, emptyTitle, onCapsulePress }: CapsuleLis
           artwork={<CapsuleArtwork />}
           title={emptyTitle}
           message="A capsule is a small set of your clothes that all go together."
-          action={{ label: 'Plan a capsule', onPress: () => router.navigate('/capsules/new') }}
+          action={{ label: 'Create a capsule', onPress: () => router.navigate('/capsules/new') }}
         />
       </ScreenScrollView>
     );

@@ -22,7 +22,7 @@ export function NoOutfits(): ReactNode {
           />
         }
         title="No outfits yet"
-        message="Put a few pieces together once, then wear the look again with one tap."
+        message="Put a few items together once, then wear the outfit again with one tap."
         action={{ label: 'Create an outfit', onPress: () => router.navigate('/outfits/new') }}
       />
     </ScreenScrollView>
