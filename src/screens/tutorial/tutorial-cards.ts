@@ -17,7 +17,7 @@ export const TUTORIAL_CARDS: readonly TutorialCard[] = [
   {
     tabLabel: 'Closet',
     title: 'Fill it in minutes',
-    text: 'Tap the clothes you own, add a batch of photos or import a spreadsheet. Anything without a photo is drawn in its own colors.',
+    text: 'Tap what you own, add photos or import a spreadsheet. Photos become cut-outs, and the rest is drawn in its own colors.',
     Picture: ClosetPicture,
   },
   {
@@ -35,7 +35,7 @@ export const TUTORIAL_CARDS: readonly TutorialCard[] = [
   {
     tabLabel: 'Insights',
     title: 'See what works',
-    text: 'Learn your colors, what you wear most and what each wear costs. Then rediscover the pieces at the back of the closet.',
+    text: 'Learn your colors, what you wear most and what each wear costs. Then rediscover the items at the back of the closet.',
     Picture: InsightsPicture,
   },
   {
