@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -8,37 +7,37 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-
-/** A full-screen sheet and the screen below it are both focused, so there can be several. */
-type Footers = readonly { height: number }[];
+import { View, type LayoutRectangle, type ViewProps } from 'react-native';
 
 const FooterHeightContext = createContext(0);
-const SetFootersContext = createContext<Dispatch<SetStateAction<Footers>>>(() => undefined);
+const SetLayoutsContext = createContext<Dispatch<SetStateAction<readonly LayoutRectangle[]>>>(
+  () => undefined,
+);
 
 export function FooterHeightProvider({ children }: { children: ReactNode }): ReactNode {
-  const [footers, setFooters] = useState<Footers>([]);
+  const [layouts, setLayouts] = useState<readonly LayoutRectangle[]>([]);
   return (
-    <SetFootersContext value={setFooters}>
-      <FooterHeightContext value={Math.max(0, ...footers.map(({ height }) => height))}>
+    <SetLayoutsContext value={setLayouts}>
+      <FooterHeightContext value={Math.max(0, ...layouts.map(({ height }) => height))}>
         {children}
       </FooterHeightContext>
-    </SetFootersContext>
+    </SetLayoutsContext>
   );
 }
 
-/** Returns the height of the focused screen's footer, including the bottom inset; 0 without one. */
+/** Returns the height of the tallest mounted `MeasuredFooter`, or 0 when none is mounted. */
 export function useFooterHeight(): number {
   return use(FooterHeightContext);
 }
 
-/** Registers a footer of `height` while the calling screen is focused. */
-export function useFooterRegistration(height: number): void {
-  const setFooters = use(SetFootersContext);
-  const isFocused = useIsFocused();
+/** A view that reports its height to `useFooterHeight` while it is mounted. */
+export function MeasuredFooter(viewProps: Omit<ViewProps, 'onLayout'>): ReactNode {
+  const setLayouts = use(SetLayoutsContext);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
   useEffect(() => {
-    if (!isFocused) return undefined;
-    const footer = { height };
-    setFooters((footers) => [...footers, footer]);
-    return () => setFooters((footers) => footers.filter((otherFooter) => otherFooter !== footer));
-  }, [height, isFocused, setFooters]);
+    if (layout === null) return undefined;
+    setLayouts((layouts) => [...layouts, layout]);
+    return () => setLayouts((layouts) => layouts.filter((candidate) => candidate !== layout));
+  }, [layout, setLayouts]);
+  return <View {...viewProps} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)} />;
 }

@@ -6,7 +6,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DoubleTapGuard } from '../../components/controls/double-tap-guard';
 import { FooterHeightProvider } from '../../components/layout/footer-height';
-import { FooterHeightProvider } from '../../components/layout/footer-height';
 import { SheetHost } from '../../components/overlays/sheet-host';
 import { useServices } from '../../services/services';
 import { createAppStore } from '../../state/app-store';
@@ -34,11 +33,9 @@ export function RootLayout(): ReactNode {
             <AppThemeProvider>
               <DoubleTapGuard>
                 <FooterHeightProvider>
-                  <FooterHeightProvider>
-                    <SheetHost overlay={<ToastHost />}>
-                      <RootNavigator />
-                    </SheetHost>
-                  </FooterHeightProvider>
+                  <SheetHost overlay={<ToastHost />}>
+                    <RootNavigator />
+                  </SheetHost>
                 </FooterHeightProvider>
               </DoubleTapGuard>
             </AppThemeProvider>
