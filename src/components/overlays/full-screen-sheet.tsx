@@ -15,7 +15,7 @@ import type { SheetProps } from './sheet';
 export function FullScreenSheet({ title, onClose, children, footer }: SheetProps): ReactNode {
   const { animationDuration } = useTheme();
   return (
-    <ModalPortal title={title} onClose={onClose}>
+    <ModalPortal title={title} isFullScreen onClose={onClose}>
       <Animated.View
         entering={animationDuration > 0 ? FadeInDown.duration(animationDuration) : undefined}
         style={StyleSheet.absoluteFill}

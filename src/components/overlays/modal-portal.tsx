@@ -10,6 +10,7 @@ import { useSheetRegistration } from './sheet-host';
 
 interface ModalPortalProps {
   title: string;
+  isFullScreen?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -29,9 +30,9 @@ export function ModalPortal(props: ModalPortalProps): ReactNode {
   );
 }
 
-function Dialog({ title, onClose, children }: ModalPortalProps): ReactNode {
+function Dialog({ title, isFullScreen = false, onClose, children }: ModalPortalProps): ReactNode {
   const { animationDuration } = useTheme();
-  const { isCovered } = useSheetRegistration();
+  const { isCovered } = useSheetRegistration(isFullScreen);
   useBackButton(true, onClose);
   return (
     <Animated.View

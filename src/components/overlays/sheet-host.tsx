@@ -11,10 +11,15 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+interface OpenSheet {
+  id: string;
+  isFullScreen: boolean;
+}
+
 interface SheetStack {
   /** In opening order. */
-  sheetIds: readonly string[];
-  setSheetIds: Dispatch<SetStateAction<readonly string[]>>;
+  sheets: readonly OpenSheet[];
+  setSheets: Dispatch<SetStateAction<readonly OpenSheet[]>>;
 }
 
 const SheetStackContext = createContext<SheetStack | null>(null);
@@ -27,11 +32,11 @@ interface SheetHostProps {
 
 /** Renders open sheets above `children`, and hides `children` from screen readers meanwhile. */
 export function SheetHost({ children, overlay }: SheetHostProps): ReactNode {
-  const [sheetIds, setSheetIds] = useState<readonly string[]>([]);
+  const [sheets, setSheets] = useState<readonly OpenSheet[]>([]);
   return (
-    <SheetStackContext value={{ sheetIds, setSheetIds }}>
+    <SheetStackContext value={{ sheets, setSheets }}>
       <PortalProvider>
-        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
+        <View aria-hidden={sheets.length > 0} collapsable={false} style={styles.content}>
           {children}
         </View>
       </PortalProvider>
@@ -46,19 +51,20 @@ function useSheetStack(): SheetStack {
   return sheetStack;
 }
 
-export function useHasOpenSheet(): boolean {
-  return useSheetStack().sheetIds.length > 0;
+/** True when the topmost open sheet is not a full-screen one. */
+export function useIsBottomSheetOpen(): boolean {
+  return useSheetStack().sheets.at(-1)?.isFullScreen === false;
 }
 
 /** Registers a sheet while it is mounted. `isCovered` is true while a later sheet is open. */
-export function useSheetRegistration(): { isCovered: boolean } {
-  const { sheetIds, setSheetIds } = useSheetStack();
+export function useSheetRegistration(isFullScreen: boolean): { isCovered: boolean } {
+  const { sheets, setSheets } = useSheetStack();
   const sheetId = useId();
   useEffect(() => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
-  }, [sheetId, setSheetIds]);
-  return { isCovered: sheetIds.slice(0, -1).includes(sheetId) };
+    setSheets((openSheets) => [...openSheets, { id: sheetId, isFullScreen }]);
+    return () => setSheets((openSheets) => openSheets.filter(({ id }) => id !== sheetId));
+  }, [sheetId, isFullScreen, setSheets]);
+  return { isCovered: sheets.slice(0, -1).some(({ id }) => id === sheetId) };
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -73,6 +73,12 @@ describe('unlock toast', () => {
     expect(screen.queryByText('+0')).not.toBeOnTheScreen();
   });
 
+  it('disappears on a press', async () => {
+    await renderAndCommit();
+    await pressButtons('Dismiss achievement');
+    expect(screen.queryByRole('status')).not.toBeOnTheScreen();
+  });
+
   it('disappears after 4 seconds', async () => {
     const app = await renderAndCommit();
     await app.advanceTime(4000);

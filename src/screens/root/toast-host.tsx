@@ -12,7 +12,7 @@ import { TextButton } from '../../components/controls/text-button';
 import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
 import { useFooterHeight } from '../../components/layout/footer-height';
-import { useHasOpenSheet } from '../../components/overlays/sheet-host';
+import { useIsBottomSheetOpen } from '../../components/overlays/sheet-host';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
@@ -23,8 +23,6 @@ const MESSAGE_TIMEOUT_MILLISECONDS = 4000;
 const ACTION_TIMEOUT_MILLISECONDS = 8000;
 /** Keeps toasts above the tab bar. */
 const BOTTOM_OFFSET = 76;
-/** Keeps toasts below the header of a full-screen sheet. */
-const TOP_OFFSET = 60;
 const TOAST_GAP = 8;
 
 export function ToastHost(): ReactNode {
@@ -34,15 +32,15 @@ export function ToastHost(): ReactNode {
   const clearance = useAtomValue(toastClearanceAtom);
   const footerHeight = useFooterHeight();
   const bottom = Math.max(insets.bottom + BOTTOM_OFFSET + clearance, footerHeight + TOAST_GAP);
-  // A sheet's buttons occupy the bottom of the screen, so toasts move to the top.
-  const hasOpenSheet = useHasOpenSheet();
-  const justifyContent = hasOpenSheet ? 'flex-start' : 'flex-end';
+  // A bottom sheet occupies the usual position, so toasts move to the top.
+  const isBottomSheetOpen = useIsBottomSheetOpen();
+  const justifyContent = isBottomSheetOpen ? 'flex-start' : 'flex-end';
   return (
     <KeyboardStickyView
-      enabled={!hasOpenSheet}
+      enabled={!isBottomSheetOpen}
       pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { top: insets.top + TOP_OFFSET, bottom, justifyContent }]}
+      style={[styles.host, { top: insets.top + TOAST_GAP, bottom, justifyContent }]}
     >
       <UnlockToast />
       {toasts.map((toast) => (

@@ -94,6 +94,14 @@ describe('wear calendar', () => {
     expect((await app.readWardrobe()).wearEntries).toEqual(wearEntries);
   });
 
+  it('removes the Undo toast on "Dismiss message"', async () => {
+    await renderCalendar({ wearEntries });
+
+    await pressButtons(LOGGED_DAY_LABEL, 'Remove Oxford shirt and jeans', 'Dismiss message');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('saves an entry as an outfit whose history has that day', async () => {
     await renderCalendar({ wearEntries });
 
