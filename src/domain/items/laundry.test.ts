@@ -1,6 +1,6 @@
 import { buildContext, buildItem, buildWardrobe } from '../../../tests/support/builders';
 import { updateItems } from './item-transitions';
-import { finishLaundry, revertFinishLaundry } from './laundry';
+import { finishLaundry, isLaundryCandidate, revertFinishLaundry } from './laundry';
 
 const context = buildContext();
 const wardrobe = buildWardrobe({
@@ -21,6 +21,17 @@ it('makes only the items in the laundry available', () => {
     'available',
   ]);
 });
+
+it.each([
+  ['tops', 'available', true],
+  ['tops', 'archived', false],
+  ['outerwear', 'available', false],
+])(
+  'isLaundryCandidate for category %s and status %s returns %s',
+  (category, availabilityStatus, expectedResult) => {
+    expect(isLaundryCandidate(buildItem({ category, availabilityStatus }))).toBe(expectedResult);
+  },
+);
 
 it('rejects when no item is in the laundry', () => {
   expect(finishLaundry(buildWardrobe(), context).reason).toBe('laundryEmpty');

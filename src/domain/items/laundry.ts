@@ -5,8 +5,16 @@ import {
   type TransitionResult,
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
+import type { Category } from './category';
 import type { Item } from './item';
 import { updateItems } from './item-transitions';
+
+const RARELY_WASHED_CATEGORIES: readonly Category[] = ['outerwear', 'shoes', 'bags', 'accessories'];
+
+/** True for an available item of a category that is usually washed after a wear. */
+export function isLaundryCandidate({ availabilityStatus, category }: Item): boolean {
+  return availabilityStatus === 'available' && !RARELY_WASHED_CATEGORIES.includes(category);
+}
 
 export function isInLaundry(item: Item): boolean {
   return item.availabilityStatus === 'laundry';

@@ -11,7 +11,7 @@ import {
   type AvailabilityStatus,
 } from '../../domain/items/item-attributes';
 import type { ItemsSheetProps } from './items-sheet-props';
-import { useBulkEdit } from './use-bulk-edit';
+import { useBulkEdit } from '../shared/use-bulk-edit';
 
 const DESCRIPTIONS: Record<AvailabilityStatus, string> = {
   available: 'Ready to wear',

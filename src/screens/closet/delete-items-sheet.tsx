@@ -13,7 +13,7 @@ import { formatCount } from '../../domain/text/format-count';
 import { useAppActions } from '../../state/use-app-actions';
 import { wardrobeAtom } from '../../state/wardrobe-atoms';
 import type { ItemsSheetProps } from './items-sheet-props';
-import { useBulkEdit } from './use-bulk-edit';
+import { useBulkEdit } from '../shared/use-bulk-edit';
 
 interface DeleteItemsSheetProps extends ItemsSheetProps {
   /** Called after the items are archived instead. The default is `onFinish`. */

@@ -4,6 +4,7 @@ import { buildPlannedOutfit, buildWearEntry } from '../../../tests/support/build
 import { buildOutfitWardrobe, OFFICE_RECORD } from '../../../tests/support/outfit-wardrobe';
 import { renderApp } from '../../../tests/support/render-app';
 import { pressButtons, pressControl, pressDays } from '../../../tests/support/user-actions';
+import { isInLaundry } from '../../domain/items/laundry';
 
 const LOGGED_DAY_LABEL = 'Monday, January 4, 1 logged';
 const wearEntries = [buildWearEntry({ date: '2027-01-04', itemIds: ['shirt', 'jeans'] })];
@@ -100,6 +101,23 @@ describe('wear calendar', () => {
     await pressButtons(LOGGED_DAY_LABEL, 'Remove Oxford shirt and jeans', 'Dismiss message');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('moves the top and the bottom of a recent entry to the laundry', async () => {
+    const app = await renderCalendar(
+      { wearEntries: [buildWearEntry({ ...OFFICE_RECORD, date: '2027-01-04' })] },
+      { now: '2027-01-09T12:00:00' },
+    );
+
+    await pressButtons(LOGGED_DAY_LABEL, 'Put 2 items in the laundry');
+
+    const { items } = await app.readWardrobe();
+    expect(
+      items
+        .filter(isInLaundry)
+        .map(({ id }) => id)
+        .sort(),
+    ).toEqual(['jeans', 'shirt']);
   });
 
   it('saves an entry as an outfit whose history has that day', async () => {

@@ -9,7 +9,7 @@ import { getItemLastWornOn } from '../../../domain/wear/wear-statistics';
 import { todayAtom } from '../../../state/app-store';
 import { wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { useWearActions } from '../../shared/use-wear-actions';
-import { useBulkEdit } from '../use-bulk-edit';
+import { useBulkEdit } from '../../shared/use-bulk-edit';
 
 /** Logs a wear, or brings an archived item back. */
 export function ItemPrimaryButton({ item }: { item: Item }): ReactNode {

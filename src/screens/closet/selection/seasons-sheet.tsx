@@ -6,7 +6,7 @@ import { ItemThumbnailRow } from '../../../components/item-thumbnail-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
 import type { ItemsSheetProps } from '../items-sheet-props';
-import { useBulkEdit } from '../use-bulk-edit';
+import { useBulkEdit } from '../../shared/use-bulk-edit';
 
 export function SeasonsSheet({ items, onFinish, onClose }: ItemsSheetProps): ReactNode {
   const commitEdit = useBulkEdit(items);

@@ -29,7 +29,7 @@ import { useWearActions } from '../../shared/use-wear-actions';
 import { AvailabilitySheet } from '../availability-sheet';
 import { useBackgroundRemoval } from '../cutouts/use-background-removal';
 import { DeleteItemsSheet } from '../delete-items-sheet';
-import { useBulkEdit } from '../use-bulk-edit';
+import { useBulkEdit } from '../../shared/use-bulk-edit';
 import { AddToCapsuleSheet, AddToOutfitSheet, AddToPackingListSheet } from './add-to-sheets';
 import { SeasonsSheet } from './seasons-sheet';
 import { TagsSheet } from './tags-sheet';

@@ -11,7 +11,7 @@ import { listSharedTags } from '../../../domain/items/bulk-edit';
 import { tagsFieldSchema } from '../../../domain/items/item-form';
 import { TagsField } from '../editor/tags-field';
 import type { ItemsSheetProps } from '../items-sheet-props';
-import { useBulkEdit } from '../use-bulk-edit';
+import { useBulkEdit } from '../../shared/use-bulk-edit';
 
 const tagsFormSchema = v.object({ tags: tagsFieldSchema });
 

@@ -12,13 +12,17 @@ import { IconButton } from '../../../components/controls/icon-button';
 import { FlatLay } from '../../../components/flat-lay';
 import { Card } from '../../../components/layout/card';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { countDaysBetween } from '../../../domain/dates/local-date';
 import type { CalendarRecord } from '../../../domain/wear/calendar-record';
 import { isPlannedOutfit } from '../../../domain/wear/planned-outfit';
 import { todayAtom } from '../../../state/app-store';
 import { useWearActions } from '../../shared/use-wear-actions';
 import { useRecordSummary } from '../../shared/wear/use-record-summary';
+import { LaundryButton } from './laundry-button';
 
 const FLAT_LAY_WIDTH_FRACTION = 0.38;
+/** The age, in days, of the oldest wear entry that has a `LaundryButton`. */
+const MAX_LAUNDRY_AGE_DAYS = 7;
 
 interface DayRecordCardProps {
   record: CalendarRecord;
@@ -59,6 +63,9 @@ export function DayRecordCard({ record, onRemove }: DayRecordCardProps): ReactNo
       </View>
       {isPlannedOutfit(record) && record.date <= today && (
         <Button icon={Check} label="Wore it" isCompact onPress={() => confirmPlan(record)} />
+      )}
+      {!isPlannedOutfit(record) && countDaysBetween(record.date, today) <= MAX_LAUNDRY_AGE_DAYS && (
+        <LaundryButton items={items} />
       )}
       <View style={styles.actions}>
         <Button
