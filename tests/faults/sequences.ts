@@ -32,6 +32,7 @@ const REMOVAL_NAMES = [
   'deleteCapsule',
   'removeCapsuleItem',
   'deletePackingRow',
+  'regeneratePackingList',
   'acceptPackingProposal',
   'removeCalendarRecord',
   'updateCalendarRecord',

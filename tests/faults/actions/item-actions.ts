@@ -2,6 +2,7 @@ import { COLOR_KEYS } from '../../../src/domain/colors/palette';
 import {
   cancelCutouts,
   queueCutouts,
+  retryFailedCutouts,
   setAutomaticRemoval,
   setCutoutApplied,
 } from '../../../src/domain/cutouts/cutout-transitions';
@@ -114,6 +115,7 @@ export const ITEM_ACTIONS = {
     );
   },
   queueCutouts: (app, input) => app.commit(queueCutouts, [input.pickItemIds(20)]),
+  retryFailedCutouts: (app) => app.commit(retryFailedCutouts, []),
   cancelCutouts: (app, input) =>
     app.commit(cancelCutouts, [input.pickBoolean() ? input.pickId('items') : undefined]),
   setCutoutApplied: (app, input) =>

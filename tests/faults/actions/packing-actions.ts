@@ -15,7 +15,10 @@ import {
   updatePackingList,
 } from '../../../src/domain/packing/packing-list-transitions';
 import { moveRow, setRowChecked } from '../../../src/domain/packing/packing-rows';
-import { regeneratePackingList } from '../../../src/domain/packing/regenerate-packing-list';
+import {
+  regeneratePackingList,
+  restorePreviousRows,
+} from '../../../src/domain/packing/regenerate-packing-list';
 import {
   addPackingRow,
   deletePackingRow,
@@ -65,7 +68,10 @@ export const PACKING_ACTIONS = {
     app.commit(updatePackingList, [input.pickId('packingLists'), pickListFields(input)]),
   regeneratePackingList(app, input) {
     const mode = input.pickValue(['keepCustomRows', 'replaceAllRows']);
-    return app.commit(regeneratePackingList, [input.pickId('packingLists'), mode]);
+    const id = input.pickId('packingLists');
+    return app.commit(regeneratePackingList, [id, mode], (wardrobe, rows) =>
+      restorePreviousRows(wardrobe, id, rows),
+    );
   },
   deletePackingList: (app, input) =>
     app.commit(deletePackingList, [input.pickId('packingLists')], restorePackingList),
