@@ -25,7 +25,7 @@ function failImageLoad() {
 it('draws the illustration when the photo file is missing', async () => {
   await renderImage({});
   await failImageLoad();
-  expect(screen.container.queryAll((node) => node.type === 'RNSVGSvgView')).toHaveLength(1);
+  expect(screen.container.queryAll((node) => node.type.startsWith('RNSVGSvgView'))).toHaveLength(1);
 });
 
 it('shows the original when the cut-out file is missing', async () => {

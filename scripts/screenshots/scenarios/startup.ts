@@ -1,9 +1,17 @@
+import type { Page } from '@playwright/test';
+
 import { pressButtons } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 /** The item editor calls `getRegion` while it renders. */
 const FAIL_REGION_SCRIPT =
   "void (previewServices.operatingSystem.getRegion = () => { throw new Error('getRegion failed'); })";
+
+async function openFailingEditor(page: Page): Promise<void> {
+  await page.evaluate(FAIL_REGION_SCRIPT);
+  await pressButtons(page, 'Blank item');
+  await page.getByText('Something went wrong').waitFor();
+}
 
 export const scenarios: Scenario[] = [
   { name: 'startup-load-failure', fixture: 'empty', fault: 'load-failure' },
@@ -14,10 +22,6 @@ export const scenarios: Scenario[] = [
     name: 'error-boundary',
     path: '/items/templates',
     fixture: 'empty',
-    async steps(page) {
-      await page.evaluate(FAIL_REGION_SCRIPT);
-      await pressButtons(page, 'Blank item');
-      await page.getByText('Something went wrong').waitFor();
-    },
+    steps: openFailingEditor,
   },
 ];
