@@ -12,6 +12,7 @@ export interface TextButtonProps {
   accessibilityLabel?: string;
   color?: ThemeColorName;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function TextButton({
@@ -20,6 +21,7 @@ export function TextButton({
   accessibilityLabel,
   color = 'accent',
   isDisabled = false,
+  ...textProps
 }: TextButtonProps): ReactNode {
   return (
     <Touchable
@@ -28,7 +30,7 @@ export function TextButton({
       disabled={isDisabled}
       style={styles.button}
     >
-      <AppText variant="smallStrong" color={color}>
+      <AppText variant="smallStrong" color={color} {...textProps}>
         {label}
       </AppText>
     </Touchable>

@@ -44,7 +44,7 @@ export function TabHeader({
             </AppText>
             {subtitleAction && (
               <View style={styles.subtitleAction}>
-                <TextButton {...subtitleAction} />
+                <TextButton {...subtitleAction} maxFontSizeMultiplier={1.4} />
               </View>
             )}
           </View>
