@@ -8,7 +8,7 @@ import {
   CLOSET_ARBITRARIES,
   getSortedIds,
 } from '../../../tests/support/suggestions';
-import { combineCapsuleItems, proposeCapsuleItems } from './capsule-outfits';
+import { combineCapsuleItems, hasCapsuleCandidates, proposeCapsuleItems } from './capsule-outfits';
 import { formatCombinationSummary } from './format-outfit-count';
 import { getItemProfile } from './item-profile';
 import { combineItems, getCombinationItems } from './outfit-combinations';
@@ -68,6 +68,24 @@ describe('combineCapsuleItems', () => {
     });
     fc.assert(property, { seed: 8, numRuns: 40 });
   });
+});
+
+describe('hasCapsuleCandidates', () => {
+  it.each([
+    ['shirt, jeans', true],
+    ['shirt, t-shirt', false],
+  ])(
+    'with the items "%s" and only bottoms below target returns %s',
+    (descriptions, expectedResult) => {
+      const capsule = buildCapsule({
+        targetCount: 5,
+        categoryTargets: { tops: 20, bottoms: 80 },
+        itemIds: ['shirt'],
+      });
+      const context = buildSuggestionContext(createDescribedItems(descriptions));
+      expect(hasCapsuleCandidates(capsule, context)).toBe(expectedResult);
+    },
+  );
 });
 
 describe('proposeCapsuleItems', () => {
