@@ -2,12 +2,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import type {
-  ExportFile,
-  FilePickResult,
-  FileTransfer,
-  SaveOptions,
-} from '../services/file-transfer';
+import type { ExportFile, FilePickResult, FileTransfer } from '../services/file-transfer';
+import type { TaskOptions } from '../services/task-options';
 import { createUniqueDirectory, deleteIfExists } from './directories';
 import { appendFileBytes, readFileBytes } from './file-bytes';
 
@@ -74,7 +70,7 @@ function findUnusedFileName(directory: Directory, fileName: string): string {
 async function copyFileContent(
   sourceFile: File,
   destinationFile: File,
-  { signal, onProgress }: SaveOptions,
+  { signal, onProgress }: TaskOptions,
 ): Promise<void> {
   const handle = destinationFile.open(FileMode.WriteOnly);
   try {

@@ -1,3 +1,5 @@
+import type { TaskOptions } from './task-options';
+
 export interface ReadableFile {
   name: string;
   byteCount: number;
@@ -12,17 +14,14 @@ export interface PickedFile extends ReadableFile {
 
 export type FilePickResult = { status: 'picked'; file: PickedFile } | { status: 'cancelled' };
 
-export interface SaveOptions {
-  /** An abort deletes the partial copy, and the result is `cancelled`. */
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
-}
-
 /** A file in the cache directory that is written in chunks and then handed to the user. */
 export interface ExportFile {
   appendBytes: (bytes: Uint8Array) => Promise<void>;
-  /** Copies the file to a directory that the user picks. */
-  saveToDirectory: (options?: SaveOptions) => Promise<'saved' | 'cancelled'>;
+  /**
+   * Copies the file to a directory that the user picks. Aborting `options.signal` deletes the
+   * partial copy and returns `cancelled`.
+   */
+  saveToDirectory: (options?: TaskOptions) => Promise<'saved' | 'cancelled'>;
   /** Opens the share sheet, which does not report whether the user saved the file. */
   shareFile: () => Promise<void>;
   deleteFile: () => Promise<void>;

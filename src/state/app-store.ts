@@ -7,7 +7,7 @@ import type { Services } from '../services/services';
 
 export type AppStore = ReturnType<typeof createStore>;
 
-export type LoadState =
+type LoadState =
   | { status: 'loading' }
   | { status: 'loaded'; invalidRecordCount: number }
   | { status: 'failed'; cause: 'unreadable' | 'newerSchemaVersion' };

@@ -1,7 +1,5 @@
 import { BackupRefusalError, type RefusalCause } from '../domain/backup/refusal';
-import type { TaskOptions } from '../storage/progress';
-
-export type BackupTaskOptions = TaskOptions;
+import type { TaskOptions } from '../services/task-options';
 
 export type BackupTaskResult<Value> =
   | { status: 'completed'; value: Value }
@@ -11,7 +9,7 @@ export type BackupTaskResult<Value> =
 
 /** Converts the outcome of `task` to a value. It never rejects. */
 export async function runBackupTask<Value>(
-  { signal }: BackupTaskOptions,
+  { signal }: TaskOptions,
   task: () => Promise<Value>,
 ): Promise<BackupTaskResult<Value>> {
   try {

@@ -1,18 +1,16 @@
 import { strFromU8 } from 'fflate';
 
-import {
-  findItemsWithMissingPhotos,
-  removeMissingPhotos,
-  selectFeaturedItems,
-} from '../domain/backup/wardrobe-summary';
+import { selectFeaturedItems } from '../domain/backup/featured-items';
+import { findItemsWithMissingPhotos, removeMissingPhotos } from '../domain/backup/missing-photos';
 import { getDisplayedFileName, isTransparentFile } from '../domain/items/displayed-photo';
 import type { Item } from '../domain/items/item';
 import type { ReadableFile } from '../services/file-transfer';
+import type { TaskOptions } from '../services/task-options';
 import { yieldToEventLoop } from '../services/yield-to-event-loop';
 import { readBackup, type VerifiedBackup } from '../storage/backup/read-backup';
 import { parseRecordRows, type ParsedWardrobe } from '../storage/parse-record-rows';
 import type { AppStore } from './app-store';
-import { runBackupTask, type BackupTaskOptions, type BackupTaskResult } from './backup-task';
+import { runBackupTask, type BackupTaskResult } from './backup-task';
 import { settingsAtom } from './wardrobe-atoms';
 
 /** `wardrobe` is for display only. A restore writes `rows`. */
@@ -40,7 +38,7 @@ async function readPreviewPhotoUris(
 export function checkBackup(
   store: AppStore,
   file: ReadableFile,
-  options: BackupTaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<BackupTaskResult<CheckedBackup>> {
   return runBackupTask(options, async () => {
     const backup = await readBackup(file, options);

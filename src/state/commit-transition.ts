@@ -1,6 +1,6 @@
 import { unlockAchievements } from '../domain/rewards/unlock-achievements';
 import type { Transition, TransitionContext } from '../domain/wardrobe/transition';
-import type { TaskOptions } from '../storage/progress';
+import type { TaskOptions } from '../services/task-options';
 import { writeWardrobeChanges } from '../storage/write-wardrobe-changes';
 import {
   committedWardrobeAtom,

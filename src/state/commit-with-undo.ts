@@ -4,7 +4,7 @@ import type {
   TransitionResult,
 } from '../domain/wardrobe/transition';
 import type { Wardrobe } from '../domain/wardrobe/wardrobe';
-import type { TaskOptions } from '../storage/progress';
+import type { TaskOptions } from '../services/task-options';
 import type { AppStore } from './app-store';
 import { commitTransition, SAVE_FAILURE_TOAST, type CommitResult } from './commit-transition';
 import { showToast } from './toasts';

@@ -1,12 +1,13 @@
-import { findItemsWithMissingPhotos } from '../domain/backup/wardrobe-summary';
+import { findItemsWithMissingPhotos } from '../domain/backup/missing-photos';
 import { toLocalDate } from '../domain/dates/local-date';
 import type { Item } from '../domain/items/item';
 import type { Wardrobe } from '../domain/wardrobe/wardrobe';
 import type { ExportFile } from '../services/file-transfer';
+import type { TaskOptions } from '../services/task-options';
 import { writeBackup } from '../storage/backup/write-backup';
 import { readRecordRows, type RecordRow } from '../storage/record-rows';
 import { getServices, type AppStore } from './app-store';
-import { runBackupTask, type BackupTaskOptions, type BackupTaskResult } from './backup-task';
+import { runBackupTask, type BackupTaskResult } from './backup-task';
 import { enqueueDatabaseTask } from './database-queue';
 import { wardrobeAtom } from './wardrobe-atoms';
 
@@ -34,7 +35,7 @@ function readSnapshot(
 
 export function createBackup(
   store: AppStore,
-  options: BackupTaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<BackupTaskResult<CreatedBackup>> {
   const { fileTransfer, photoStore, operatingSystem } = getServices(store);
   return runBackupTask(options, async () => {

@@ -1,6 +1,7 @@
 import { INITIAL_BACKUP_STATUS } from '../domain/backup/backup-status';
 import { hasRecords } from '../domain/backup/wardrobe-summary';
 import type { Wardrobe } from '../domain/wardrobe/wardrobe';
+import type { TaskOptions } from '../services/task-options';
 import { PREVIOUS_WARDROBE_FIELD } from '../storage/backup/device-state-fields';
 import { replaceStoredWardrobe, swapStoredWardrobes } from '../storage/backup/replace-wardrobe';
 import { restorePhotos } from '../storage/backup/restore-photos';
@@ -8,7 +9,7 @@ import { readDeviceStateRow } from '../storage/device-state';
 import { parseRecordRows } from '../storage/parse-record-rows';
 import { readRecordRows } from '../storage/record-rows';
 import { getServices, loadStateAtom, type AppStore } from './app-store';
-import { runBackupTask, type BackupTaskOptions, type BackupTaskResult } from './backup-task';
+import { runBackupTask, type BackupTaskResult } from './backup-task';
 import type { CheckedBackup } from './check-backup';
 import { enqueueDatabaseTask } from './database-queue';
 import { reloadWardrobe } from './load-wardrobe';
@@ -38,7 +39,7 @@ async function replaceWardrobe(
 export function restoreBackup(
   store: AppStore,
   backup: CheckedBackup,
-  options: BackupTaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<BackupTaskResult<void>> {
   const services = getServices(store);
   const { database, reminderScheduler } = services;

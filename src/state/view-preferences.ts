@@ -4,7 +4,7 @@ import { atomWithStorage, RESET, unwrap } from 'jotai/utils';
 import * as v from 'valibot';
 
 import { ITEM_SORT_ORDERS } from '../domain/items/sort-items';
-import { parseJson } from '../storage/parse-record-rows';
+import { parseJson } from '../storage/parse-json';
 import type { AppStore } from './app-store';
 
 const viewPreferencesSchema = v.object({

@@ -1,13 +1,8 @@
+import { listItemFileNames } from '../domain/items/photo-files';
 import type { Database } from '../services/database';
 import type { PhotoStore } from '../services/photo-store';
 import type { ParsedWardrobe } from './parse-record-rows';
-
-const QUOTED_PHOTO_FILE_NAME = /"[\w-]+\.(?:jpg|png)"/g;
-
-/** Finds photo file names in `json` without parsing it, so it also serves invalid records. */
-export function findPhotoFileNames(json: string): string[] {
-  return (json.match(QUOTED_PHOTO_FILE_NAME) ?? []).map((quotedName) => quotedName.slice(1, -1));
-}
+import { findPhotoFileNames } from './photo-references';
 
 /**
  * Deletes the photos that no item, draft or previous record references. Deletes nothing while an
@@ -21,9 +16,8 @@ export async function deleteUnreferencedPhotos(
   if (invalidRecordCount > 0 || (await database.hasQuarantinedFiles())) return;
 
   const unreferencedFileNames = new Set(await photoStore.listFileNames());
-  for (const { photoFileName, cutoutFileName } of wardrobe.items) {
-    if (photoFileName !== null) unreferencedFileNames.delete(photoFileName);
-    if (cutoutFileName !== null) unreferencedFileNames.delete(cutoutFileName);
+  for (const fileName of wardrobe.items.flatMap(listItemFileNames)) {
+    unreferencedFileNames.delete(fileName);
   }
   if (unreferencedFileNames.size === 0) return;
 

@@ -1,7 +1,7 @@
 import type * as v from 'valibot';
 
 import type { DatabaseConnection } from '../services/database';
-import { parseJson } from './parse-record-rows';
+import { parseJson } from './parse-json';
 
 /** Declares one value of the `device_state` table, which is in no backup. */
 export interface DeviceStateField<Value> {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 
 import { settingsSchema, type Settings } from '../domain/settings/settings';
 import type { IdentifiedRecord } from '../domain/wardrobe/records';
@@ -8,6 +8,7 @@ import {
   createEmptyWardrobe,
   type Wardrobe,
 } from '../domain/wardrobe/wardrobe';
+import { parseJson } from './parse-json';
 import type { RecordRow } from './record-rows';
 
 /** The collection of the single settings record. */
@@ -16,18 +17,6 @@ export const SETTINGS_COLLECTION = 'settings';
 export interface ParsedWardrobe {
   wardrobe: Wardrobe;
   invalidRecordCount: number;
-}
-
-/** Returns null when `json` is malformed or does not match `schema`. */
-export function parseJson<Value>(
-  schema: v.GenericSchema<unknown, Value>,
-  json: string,
-): Value | null {
-  try {
-    return v.parse(schema, JSON.parse(json));
-  } catch {
-    return null;
-  }
 }
 
 function parseCollection<Entry extends IdentifiedRecord>(

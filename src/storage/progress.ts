@@ -1,8 +1,4 @@
-export interface TaskOptions {
-  signal?: AbortSignal;
-  /** `fraction` is in the range 0 to 1. */
-  onProgress?: (fraction: number) => void;
-}
+import type { TaskOptions } from '../services/task-options';
 
 /** Awaits `processValue` for each value in order. Throws between two values once `signal` aborts. */
 export async function processWithProgress<Value>(

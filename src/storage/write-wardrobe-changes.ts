@@ -4,8 +4,9 @@ import { settingsSchema } from '../domain/settings/settings';
 import type { IdentifiedRecord } from '../domain/wardrobe/records';
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS, type Wardrobe } from '../domain/wardrobe/wardrobe';
 import type { DatabaseConnection } from '../services/database';
+import type { TaskOptions } from '../services/task-options';
 import { yieldToEventLoop } from '../services/yield-to-event-loop';
-import { processWithProgress, type TaskOptions } from './progress';
+import { processWithProgress } from './progress';
 import { diffRecords } from './diff-records';
 import { SETTINGS_COLLECTION } from './parse-record-rows';
 import {

@@ -7,7 +7,7 @@ const SURFACE_SIGMA = 5;
 /** A higher exponent suppresses a color more strongly when the border has it too. */
 const MASK_EXPONENT = 2;
 
-export interface WeightedColor {
+interface WeightedColor {
   color: Lab65;
   weight: number;
 }

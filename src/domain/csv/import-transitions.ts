@@ -13,7 +13,7 @@ import {
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { ImportBatch, ImportSource } from './import-batch';
 
-export interface ImportDeletion {
+interface ImportDeletion {
   batch: ImportBatch;
   itemDeletion: ItemDeletion;
 }

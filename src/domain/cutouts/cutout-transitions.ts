@@ -14,7 +14,7 @@ export interface CutoutJob {
   photoFileName: string;
 }
 
-export interface Cutout {
+interface Cutout {
   fileName: string;
   isConfident: boolean;
 }

@@ -24,13 +24,13 @@ export type FabricPaint =
   | { type: 'pattern'; size: number; shapes: Shape[] };
 
 /** Paths to draw with round caps and joins, and the paint that they reference as `paintId`. */
-export interface Scene {
+interface Scene {
   /** Null for a solid fabric below MEDIUM_DETAIL_SIZE, where a gradient is not visible. */
   fabricPaint: FabricPaint | null;
   shapes: Shape[];
 }
 
-export interface SceneOptions {
+interface SceneOptions {
   colors: readonly ColorKey[];
   pattern: Pattern;
   /** Rendered size in points, which selects the level of detail. Full detail when absent. */

@@ -1,6 +1,7 @@
 import type { GuideProgress } from '../guides/guide-progress';
 import { GUIDE_IDS_BY_TOPIC, GUIDE_TOPICS } from '../guides/guide-topics';
 import { getReadGuideIds } from '../guides/read-guides';
+import { countPhotos } from '../items/photo-files';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
 import type { CollectionName, Wardrobe } from '../wardrobe/wardrobe';
 import { getWearStatistics, type WearStatistics } from '../wear/wear-statistics';
@@ -41,10 +42,7 @@ function countReadTopics(guideProgress: readonly GuideProgress[]): number {
 
 export const ACHIEVEMENT_RULES = {
   itemCount: createRule('items', (items) => items.length),
-  photographedItemCount: createRule(
-    'items',
-    (items) => items.filter((item) => item.photoFileName !== null).length,
-  ),
+  photographedItemCount: createRule('items', countPhotos),
   coloredItemCount: createRule(
     'items',
     (items) => items.filter((item) => item.colors.length > 0).length,

@@ -7,5 +7,3 @@ export const unlockSchema = v.object({
   achievementId: idSchema,
   unlockedAt: timestampSchema,
 });
-
-export type Unlock = v.InferOutput<typeof unlockSchema>;

@@ -6,7 +6,6 @@ import { createTextSchema, idSchema } from '../wardrobe/field-schemas';
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export const ANIMATION_SPEEDS = ['off', 'normal', 'fast'] as const;
 export type AnimationSpeed = (typeof ANIMATION_SPEEDS)[number];

@@ -5,7 +5,7 @@ import { ItemThumbnail } from '../../components/item-thumbnail';
 import { Card } from '../../components/layout/card';
 import { HeadingGroup } from '../../components/layout/heading-group';
 import { useColumnWidth } from '../../components/layout/use-column-width';
-import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/wardrobe-summary';
+import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/featured-items';
 import type { Item } from '../../domain/items/item';
 
 /** The gap between thumbnails, plus a share of the card's padding and border. */

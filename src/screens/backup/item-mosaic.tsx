@@ -7,7 +7,7 @@ import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { ItemThumbnail } from '../../components/item-thumbnail';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import { useTheme } from '../../components/theme/theme';
-import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/wardrobe-summary';
+import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/featured-items';
 import type { Item } from '../../domain/items/item';
 
 const TILE_GAP = 8;

@@ -10,8 +10,8 @@ import { FactRow } from '../../components/layout/fact-row';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
 import { useGoBack } from '../../components/use-go-back';
 import { formatByteCount } from '../../domain/text/format-byte-count';
+import type { TaskOptions } from '../../services/task-options';
 import { recordSavedBackup } from '../../state/backup-status';
-import type { BackupTaskOptions } from '../../state/backup-task';
 import type { CreatedBackup } from '../../state/create-backup';
 import { useAppActions } from '../../state/use-app-actions';
 import { useUnsavedChangesGuard } from '../shared/use-unsaved-changes-guard';
@@ -72,7 +72,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
     playHaptic('success');
   }
 
-  async function saveFile(options: BackupTaskOptions): Promise<void> {
+  async function saveFile(options: TaskOptions): Promise<void> {
     const result = await file.saveToDirectory(options).catch(() => 'failed');
     if (result === 'saved') return confirmSave();
     if (result === 'failed') {

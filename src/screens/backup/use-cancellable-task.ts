@@ -1,13 +1,13 @@
 import { usePreventRemove } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
-import type { BackupTaskOptions } from '../../state/backup-task';
+import type { TaskOptions } from '../../services/task-options';
 
 interface CancellableTask {
   /** Null while no task runs. */
   fraction: number | null;
   /** `task` must not reject. */
-  runTask: (task: (options: BackupTaskOptions) => Promise<void>) => Promise<void>;
+  runTask: (task: (options: TaskOptions) => Promise<void>) => Promise<void>;
   cancelTask: () => void;
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { ListCard } from '../../components/layout/card';
 import type { TextVariant } from '../../components/theme/tokens';
-import { countPhotos } from '../../domain/backup/wardrobe-summary';
+import { countPhotos } from '../../domain/items/photo-files';
 import { formatNumber } from '../../domain/text/format-count';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { getWearStatistics } from '../../domain/wear/wear-statistics';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { StatisticRow } from '../../components/layout/statistic-row';
-import { countPhotos } from '../../domain/backup/wardrobe-summary';
+import { countPhotos } from '../../domain/items/photo-files';
 import { formatNumber } from '../../domain/text/format-count';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { getWearStatistics } from '../../domain/wear/wear-statistics';

@@ -6,7 +6,7 @@ import { assertBackup } from '../../domain/backup/refusal';
 import { photoFileNameSchema } from '../../domain/items/item';
 import { timestampSchema } from '../../domain/wardrobe/field-schemas';
 import { SCHEMA_VERSION } from '../migrations';
-import { parseJson } from '../parse-record-rows';
+import { parseJson } from '../parse-json';
 
 const FORMAT_NAME = 'offline-wardrobe-backup';
 const FORMAT_VERSION = 1;

@@ -6,6 +6,7 @@ import {
 } from '../../domain/backup/limits';
 import { assertBackup } from '../../domain/backup/refusal';
 import type { ReadableFile } from '../../services/file-transfer';
+import type { TaskOptions } from '../../services/task-options';
 import { upgradeRecordRows } from '../migrations';
 import type { RecordRow } from '../record-rows';
 import { findRootPaths, hasNestedPhotoPath, indexEntries } from './entry-paths';
@@ -15,7 +16,7 @@ import {
   PHOTO_ENTRY_PREFIX,
   RECORDS_ENTRY_NAME,
 } from './manifest';
-import { processWithProgress, type TaskOptions } from '../progress';
+import { processWithProgress } from '../progress';
 import { parseRecordLines } from './record-lines';
 import { readZipDirectory, type ZipEntry } from './zip-directory';
 import { readEntry, readVerifiedEntry } from './zip-entry';

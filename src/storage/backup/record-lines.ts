@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { MAX_RECORD_COUNT, MAX_RECORDS_BYTE_COUNT } from '../../domain/backup/limits';
 import { assertBackup } from '../../domain/backup/refusal';
-import { parseJson } from '../parse-record-rows';
+import { parseJson } from '../parse-json';
 import type { RecordRow } from '../record-rows';
 
 // `json` stays a string, so that a record which is not valid JSON is copied unchanged.

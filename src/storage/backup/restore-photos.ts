@@ -1,25 +1,16 @@
 import type { PhotoStore } from '../../services/photo-store';
 import type { Services } from '../../services/services';
+import type { TaskOptions } from '../../services/task-options';
 import { yieldToEventLoop } from '../../services/yield-to-event-loop';
+import { renamePhotoReferences } from '../photo-references';
 import type { RecordRow } from '../record-rows';
 import { calculateChecksum } from './checksum';
-import { processWithProgress, type TaskOptions } from '../progress';
+import { processWithProgress } from '../progress';
 import type { BackupPhoto, VerifiedBackup } from './read-backup';
-
-/** Matches the field, not user text: inside a JSON string, each quote follows a backslash. */
-const PHOTO_FIELD = /("(?:photo|cutout)FileName"\s*:\s*")([\w.-]+)/g;
 
 async function isPhotoStored(photoStore: PhotoStore, photo: BackupPhoto): Promise<boolean> {
   const bytes = await photoStore.readBytes(photo.fileName).catch(() => null);
   return bytes?.length === photo.byteCount && (await calculateChecksum(bytes)) === photo.crc32;
-}
-
-/** Edits `json` as text, so that it also serves an invalid record. */
-function renamePhotoReferences(json: string, newFileNames: ReadonlyMap<string, string>): string {
-  return json.replace(
-    PHOTO_FIELD,
-    (_match, prefix: string, fileName: string) => prefix + (newFileNames.get(fileName) ?? fileName),
-  );
 }
 
 /**

@@ -2,7 +2,8 @@ import { MAX_PHOTO_BYTE_COUNT, MAX_PHOTO_COUNT } from '../../domain/backup/limit
 import { assertBackup } from '../../domain/backup/refusal';
 import type { ExportFile } from '../../services/file-transfer';
 import type { PhotoStore } from '../../services/photo-store';
-import { findPhotoFileNames } from '../delete-unreferenced-photos';
+import type { TaskOptions } from '../../services/task-options';
+import { findPhotoFileNames } from '../photo-references';
 import type { RecordRow } from '../record-rows';
 import {
   MANIFEST_ENTRY_NAME,
@@ -11,7 +12,7 @@ import {
   serializeManifest,
   type Manifest,
 } from './manifest';
-import { processWithProgress, type TaskOptions } from '../progress';
+import { processWithProgress } from '../progress';
 import { serializeRecordLines } from './record-lines';
 import { createZipWriter } from './zip-writer';
 

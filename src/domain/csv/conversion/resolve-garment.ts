@@ -4,7 +4,7 @@ import { findTemplate } from '../../templates/templates';
 import { findCategoryTerms, isCategoryName } from '../values/categories';
 import { findGarment } from '../values/garments';
 
-export interface GarmentTexts {
+interface GarmentTexts {
   name: string;
   categoryText: string;
   typeText: string;

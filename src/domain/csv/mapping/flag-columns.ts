@@ -6,7 +6,7 @@ import type { ImportField } from './import-field';
 import { calculateShare, isCheckboxColumn, isDate } from './score-values';
 
 /** The texts that a set and an unset cell stand for, in a column such as "Summer" or "Date sold". */
-export interface FlagTexts {
+interface FlagTexts {
   setText: string;
   unsetText: string;
 }

@@ -9,7 +9,7 @@ import {
   type PhraseIndex,
 } from './phrases';
 
-export interface CategoryTerm {
+interface CategoryTerm {
   category: Category;
   /** "Footwear" is a `category`, "Boots" a `garment` and "Denim" a `modifier`. */
   kind: 'category' | 'garment' | 'modifier';

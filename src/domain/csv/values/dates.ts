@@ -2,7 +2,7 @@ import { addDays, isLocalDate, type LocalDate } from '../../dates/local-date';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface ParsedDate {
+interface ParsedDate {
   date: LocalDate;
   /** True when the text has only a month or a year, and `date` is its first day. */
   isPartial: boolean;
