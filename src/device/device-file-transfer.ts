@@ -5,6 +5,7 @@ import { Platform, Share } from 'react-native';
 import type { ExportFile, FilePickResult, FileTransfer } from '../services/file-transfer';
 import type { TaskOptions } from '../services/task-options';
 import { createUniqueDirectory, deleteIfExists } from './directories';
+import { getErrorCode } from './error-code';
 import { appendFileBytes, readFileBytes } from './file-bytes';
 
 const COPY_CHUNK_BYTE_COUNT = 4 * 1024 * 1024;
@@ -48,7 +49,7 @@ async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (CANCELLATION_CODES.includes((error as { code?: unknown }).code)) return null;
+    if (CANCELLATION_CODES.includes(getErrorCode(error))) return null;
     throw error;
   }
 }

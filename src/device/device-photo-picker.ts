@@ -8,6 +8,7 @@ import {
 } from 'expo-image-picker';
 
 import type { PhotoPicker, PhotoPickResult } from '../services/photo-picker';
+import { getErrorCode } from './error-code';
 
 /** With `quality` 1 the picker copies the file; the photo store does the only compression. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -28,8 +29,7 @@ export const devicePhotoPicker: PhotoPicker = {
     try {
       return convertResult(await launchCameraAsync(PICKER_OPTIONS));
     } catch (error) {
-      if ((error as { code?: unknown }).code === PERMISSION_DENIED_CODE)
-        return { status: 'denied' };
+      if (getErrorCode(error) === PERMISSION_DENIED_CODE) return { status: 'denied' };
       throw error;
     }
   },

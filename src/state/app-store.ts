@@ -42,3 +42,7 @@ export function getServices(store: AppStore): Services {
 export function refreshToday(store: AppStore): void {
   store.set(todayAtom, toLocalDate(getServices(store).clock.getCurrentTime()));
 }
+
+export function getCurrentTimestamp(store: AppStore): string {
+  return getServices(store).clock.getCurrentTime().toISOString();
+}

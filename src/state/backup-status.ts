@@ -8,7 +8,7 @@ import {
 import type { Wardrobe } from '../domain/wardrobe/wardrobe';
 import { BACKUP_STATUS_FIELD } from '../storage/backup/device-state-fields';
 import { readDeviceStateRow, writeDeviceStateRow } from '../storage/device-state';
-import { getServices, todayAtom, type AppStore } from './app-store';
+import { getCurrentTimestamp, getServices, todayAtom, type AppStore } from './app-store';
 import { enqueueDatabaseTask } from './database-queue';
 import { itemsAtom, wardrobeAtom } from './wardrobe-atoms';
 
@@ -58,6 +58,6 @@ export function recordSavedBackup(
 }
 
 export function dismissBackupPrompt(store: AppStore): Promise<void> {
-  const promptDismissedAt = getServices(store).clock.getCurrentTime().toISOString();
+  const promptDismissedAt = getCurrentTimestamp(store);
   return enqueueDatabaseTask(store, () => updateBackupStatus(store, { promptDismissedAt }));
 }

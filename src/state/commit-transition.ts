@@ -4,6 +4,7 @@ import type { TaskOptions } from '../services/task-options';
 import { writeWardrobeChanges } from '../storage/write-wardrobe-changes';
 import {
   committedWardrobeAtom,
+  getCurrentTimestamp,
   getServices,
   loadStateAtom,
   refreshToday,
@@ -26,10 +27,10 @@ export const SAVE_FAILURE_TOAST: ToastContent = {
 };
 
 function createTransitionContext(store: AppStore): TransitionContext {
-  const { clock, idGenerator } = getServices(store);
+  const { idGenerator } = getServices(store);
   refreshToday(store);
   return {
-    now: clock.getCurrentTime().toISOString(),
+    now: getCurrentTimestamp(store),
     today: store.get(todayAtom),
     generateId: idGenerator.generateId,
   };

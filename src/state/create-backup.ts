@@ -6,7 +6,7 @@ import type { ExportFile } from '../services/file-transfer';
 import type { TaskOptions } from '../services/task-options';
 import { writeBackup } from '../storage/backup/write-backup';
 import { readRecordRows, type RecordRow } from '../storage/record-rows';
-import { getServices, type AppStore } from './app-store';
+import { getCurrentTimestamp, getServices, type AppStore } from './app-store';
 import { runBackupTask, type BackupTaskResult } from './backup-task';
 import { enqueueDatabaseTask } from './database-queue';
 import { wardrobeAtom } from './wardrobe-atoms';
@@ -25,11 +25,11 @@ export interface CreatedBackup {
 function readSnapshot(
   store: AppStore,
 ): Promise<{ rows: RecordRow[]; wardrobe: Wardrobe; createdAt: string }> {
-  const { database, clock } = getServices(store);
+  const { database } = getServices(store);
   return enqueueDatabaseTask(store, async () => ({
     rows: await readRecordRows(await database.getConnection()),
     wardrobe: store.get(wardrobeAtom),
-    createdAt: clock.getCurrentTime().toISOString(),
+    createdAt: getCurrentTimestamp(store),
   }));
 }
 

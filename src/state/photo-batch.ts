@@ -8,6 +8,7 @@ import { readDeviceStateRow } from '../storage/device-state';
 import { getServices, type AppStore } from './app-store';
 import { detectPhotoColors } from './detect-photo-colors';
 import { readDeviceState, writeDeviceState } from './device-state';
+import { createTaskQueue } from './task-queue';
 
 const batchPhotoSchema = v.object({
   fileName: photoFileNameSchema,
@@ -26,8 +27,7 @@ export const batchPhotosAtom = atom<readonly BatchPhoto[]>([]);
 /** The picked photos that are not yet stored. */
 export const queuedSourceUrisAtom = atom<readonly string[]>([]);
 export const failedPhotoCountAtom = atom(0);
-// The promise is wrapped in an object because jotai treats a promise value as an async atom.
-const importQueueAtom = atom({ lastImport: Promise.resolve() });
+const enqueueImportTask = createTaskQueue();
 
 /** Reads the stored batch and cancels queued imports. Call it only inside a queued database task. */
 export async function reloadPhotoBatch(
@@ -88,11 +88,9 @@ async function importQueuedPhoto(store: AppStore, sourceUri: string): Promise<vo
 /** Stores one photo at a time and appends it to the batch. A failure is counted, never thrown. */
 export function importBatchPhotos(store: AppStore, sourceUris: readonly string[]): Promise<void> {
   store.set(queuedSourceUrisAtom, (queuedUris) => [...queuedUris, ...sourceUris]);
-  const lastImport = store.get(importQueueAtom).lastImport.then(async () => {
+  return enqueueImportTask(store, async () => {
     for (const sourceUri of sourceUris) await importQueuedPhoto(store, sourceUri);
   });
-  store.set(importQueueAtom, { lastImport });
-  return lastImport;
 }
 
 /** Stores a marker while `pickSourceUris` runs, because Android can destroy the activity meanwhile. */

@@ -8,7 +8,7 @@ import { restorePhotos } from '../storage/backup/restore-photos';
 import { readDeviceStateRow } from '../storage/device-state';
 import { parseRecordRows } from '../storage/parse-record-rows';
 import { readRecordRows } from '../storage/record-rows';
-import { getServices, loadStateAtom, type AppStore } from './app-store';
+import { getCurrentTimestamp, getServices, loadStateAtom, type AppStore } from './app-store';
 import { runBackupTask, type BackupTaskResult } from './backup-task';
 import type { CheckedBackup } from './check-backup';
 import { enqueueDatabaseTask } from './database-queue';
@@ -28,7 +28,7 @@ async function replaceWardrobe(
   replaceRows: (replacedAt: string) => Promise<void>,
 ): Promise<void> {
   await enqueueDatabaseTask(store, async () => {
-    await replaceRows(getServices(store).clock.getCurrentTime().toISOString());
+    await replaceRows(getCurrentTimestamp(store));
     store.set(isReminderDeniedAtom, false);
     await reloadWardrobe(store);
   });

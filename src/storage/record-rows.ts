@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../domain/collections/split-into-chunks';
 import type { DatabaseConnection } from '../services/database';
 
 export interface RecordKey {
@@ -17,11 +18,7 @@ type RecordTable = (typeof RECORD_TABLES)[number];
 const ROWS_PER_STATEMENT = 200;
 
 export function splitIntoBatches<Row>(rows: readonly Row[]): Row[][] {
-  const batches: Row[][] = [];
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
-    batches.push(rows.slice(offset, offset + ROWS_PER_STATEMENT));
-  }
-  return batches;
+  return splitIntoChunks(rows, ROWS_PER_STATEMENT);
 }
 
 /** Returns every row in insertion order. */

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getDayOfMonth, getMonthStart, shiftMonth } from '../../domain/dates/calendar-month';
+import { getMonthStart, shiftMonth } from '../../domain/dates/calendar-month';
 import { formatDate } from '../../domain/dates/format-date';
-import type { LocalDate } from '../../domain/dates/local-date';
+import { getDayOfMonth, type LocalDate } from '../../domain/dates/local-date';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { CELL_PADDING, MonthGrid } from './month-grid';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getMonthStart, getYear, listMonthStarts } from '../../domain/dates/calendar-month';
+import { getMonthStart, listMonthStarts } from '../../domain/dates/calendar-month';
 import { formatDate } from '../../domain/dates/format-date';
-import type { LocalDate } from '../../domain/dates/local-date';
+import { getYear, type LocalDate } from '../../domain/dates/local-date';
 import { PeriodHeader } from './period-header';
 import { PickerCell, type PickerCellProps } from './picker-cell';
 

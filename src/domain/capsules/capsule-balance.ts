@@ -1,3 +1,4 @@
+import { sumValues } from '../collections/sum-values';
 import { CATEGORIES, type Category } from '../items/category';
 import type { Item } from '../items/item';
 import type { Capsule } from './capsule';
@@ -30,7 +31,7 @@ export function calculateTargetItemCounts({
     const hundredths = (categoryTargets[category] ?? 0) * targetCount;
     return { category, quotient: Math.floor(hundredths / 100), remainder: hundredths % 100 };
   }).sort((first, second) => second.remainder - first.remainder);
-  const roundUpCount = Math.round(quotas.reduce((sum, { remainder }) => sum + remainder, 0) / 100);
+  const roundUpCount = Math.round(sumValues(quotas.map(({ remainder }) => remainder)) / 100);
   return new Map(
     quotas.map(({ category, quotient }, index) => [
       category,

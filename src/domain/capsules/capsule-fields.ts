@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { sumValues } from '../collections/sum-values';
 import { CATEGORIES } from '../items/category';
 import { capsuleSchema, type Capsule } from './capsule';
 
@@ -7,7 +8,7 @@ export type CategoryTargets = Capsule['categoryTargets'];
 
 /** Returns 100 minus the sum of `categoryTargets`; negative when the sum exceeds 100. */
 export function calculateRemainingPercent(categoryTargets: CategoryTargets): number {
-  return CATEGORIES.reduce((percent, category) => percent - (categoryTargets[category] ?? 0), 100);
+  return 100 - sumValues(CATEGORIES.map((category) => categoryTargets[category] ?? 0));
 }
 
 export const capsuleFieldsSchema = v.object({

@@ -1,7 +1,7 @@
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
 import { ACTION_POINTS, awardPoints } from '../rewards/points';
 import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
-import { indexRecords, removeRecord, replaceRecord } from '../wardrobe/records';
+import { appendRecord, indexRecords, removeRecord, replaceRecord } from '../wardrobe/records';
 import {
   acceptTransition,
   rejectTransition,
@@ -110,6 +110,6 @@ export function deleteCapsule(wardrobe: Wardrobe, capsuleId: string): Transition
 /** The inverse of `deleteCapsule`. Items that were deleted in between are skipped. */
 export function restoreCapsule(wardrobe: Wardrobe, capsule: Capsule): TransitionResult {
   const itemIds = filterExistingItemIds(wardrobe, capsule.itemIds);
-  const capsules = [...removeRecord(wardrobe.capsules, capsule.id), { ...capsule, itemIds }];
+  const capsules = appendRecord(wardrobe.capsules, { ...capsule, itemIds });
   return acceptTransition({ ...wardrobe, capsules });
 }

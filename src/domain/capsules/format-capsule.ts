@@ -1,5 +1,5 @@
-import { SEASON_LABELS } from '../dates/season';
 import type { Category } from '../items/category';
+import { formatSeasons } from '../items/format-item';
 import { formatCount } from '../text/format-count';
 import type { Capsule } from './capsule';
 import type { CategoryBalance } from './capsule-balance';
@@ -33,5 +33,5 @@ export function formatCapsuleProgress({ itemIds, targetCount }: Capsule): string
 }
 
 export function formatCapsuleSeason({ season }: Capsule): string {
-  return season === null ? 'All year' : SEASON_LABELS[season];
+  return formatSeasons(season === null ? [] : [season]);
 }

@@ -1,5 +1,6 @@
 import type { Lab65 } from 'culori';
 
+import { clampNumber } from '../numbers/clamp-number';
 import { mergeSamples, type ColorSample } from './color-sample';
 
 /** The brightest fraction of the photo, from which the exposure is estimated. */
@@ -68,7 +69,7 @@ function removeColorCast(color: Lab65, cast: ColorCast): Lab65 {
 
 function applyExposureGain({ mode, l, a, b }: Lab65, highlightGain: number): Lab65 {
   const { start, end } = GAIN_LIGHTNESS_RANGE;
-  const gain = highlightGain ** Math.min(1, Math.max(0, (l - start) / (end - start)));
+  const gain = highlightGain ** clampNumber((l - start) / (end - start), 0, 1);
   return { mode, l: (l + LIGHTNESS_OFFSET) * gain - LIGHTNESS_OFFSET, a: a * gain, b: b * gain };
 }
 

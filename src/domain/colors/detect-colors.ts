@@ -1,5 +1,6 @@
 import { differenceCiede2000, type Lab65 } from 'culori';
 
+import { sumValues } from '../collections/sum-values';
 import { clusterSamples } from './cluster-samples';
 import { createColorHistogram, type RgbaImage } from './color-histogram';
 import type { ColorSample } from './color-sample';
@@ -24,7 +25,7 @@ function classifyColor(color: Lab65): { colorKey: ColorKey; probability: number 
     const difference = Math.min(...shades.map((shade) => calculateDifference(color, shade)));
     return { colorKey, likelihood: Math.exp(-difference / SOFTMAX_TEMPERATURE) };
   });
-  const totalLikelihood = matches.reduce((sum, { likelihood }) => sum + likelihood, 0);
+  const totalLikelihood = sumValues(matches.map(({ likelihood }) => likelihood));
   return matches.map(({ colorKey, likelihood }) => ({
     colorKey,
     probability: likelihood / totalLikelihood,
@@ -32,7 +33,7 @@ function classifyColor(color: Lab65): { colorKey: ColorKey; probability: number 
 }
 
 function isCutout(samples: readonly ColorSample[]): boolean {
-  return samples.reduce((sum, { borderShare }) => sum + borderShare, 0) < MIN_OPAQUE_BORDER_SHARE;
+  return sumValues(samples.map(({ borderShare }) => borderShare)) < MIN_OPAQUE_BORDER_SHARE;
 }
 
 /** Returns the three most likely colors of the garment, best first; none for a transparent image. */

@@ -2,7 +2,7 @@ import { deleteItems, type ItemDeletion } from '../items/delete-items';
 import type { ItemFields } from '../items/item';
 import { createItems } from '../items/item-transitions';
 import { restoreItems } from '../items/restore-items';
-import { indexRecords, removeRecord } from '../wardrobe/records';
+import { appendRecord, indexRecords, removeRecord } from '../wardrobe/records';
 import {
   acceptTransition,
   rejectTransition,
@@ -72,6 +72,6 @@ export function restoreImport(
   wardrobe: Wardrobe,
   { batch, itemDeletion }: ImportDeletion,
 ): TransitionResult {
-  const importBatches = [...removeRecord(wardrobe.importBatches, batch.id), batch];
+  const importBatches = appendRecord(wardrobe.importBatches, batch);
   return restoreItems({ ...wardrobe, importBatches }, itemDeletion);
 }

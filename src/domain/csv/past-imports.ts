@@ -1,3 +1,4 @@
+import { groupValues } from '../collections/group-values';
 import type { Item } from '../items/item';
 import { compareCodeUnits } from '../text/compare-text';
 import type { ImportBatch } from './import-batch';
@@ -13,13 +14,9 @@ export function listPastImports(
   batches: readonly ImportBatch[],
   items: readonly Item[],
 ): PastImport[] {
-  const importsByBatchId = new Map(
-    batches.map((batch) => [batch.id, { batch, items: [] as Item[] }]),
-  );
-  for (const item of items) {
-    if (item.importBatchId !== null) importsByBatchId.get(item.importBatchId)?.items.push(item);
-  }
-  return [...importsByBatchId.values()]
+  const itemsByBatchId = groupValues(items, (item) => item.importBatchId);
+  return batches
+    .map((batch) => ({ batch, items: itemsByBatchId.get(batch.id) ?? [] }))
     .filter((pastImport) => pastImport.items.length > 0)
     .sort((first, second) => compareCodeUnits(second.batch.createdAt, first.batch.createdAt));
 }

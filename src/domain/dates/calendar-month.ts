@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
+import { groupValues } from '../collections/group-values';
 import { addDays, parseLocalDate, toLocalDate, type LocalDate } from './local-date';
 
 export const DAYS_PER_WEEK = 7;
@@ -18,14 +19,6 @@ const WEEKDAY_NAMES = [
 
 export function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;
-}
-
-export function getYear(date: LocalDate): number {
-  return Number(date.slice(0, 4));
-}
-
-export function getDayOfMonth(date: LocalDate): number {
-  return Number(date.slice(8));
 }
 
 export function shiftMonth(monthStart: LocalDate, monthCount: number): LocalDate {
@@ -62,14 +55,9 @@ interface MonthDates {
 
 /** Groups ascending `dates` by month, with the latest month first. */
 export function groupDatesByMonth(dates: readonly LocalDate[]): MonthDates[] {
-  const months: MonthDates[] = [];
-  for (const date of dates) {
-    const monthStart = getMonthStart(date);
-    const lastMonth = months.at(-1);
-    if (lastMonth?.monthStart === monthStart) lastMonth.dates.push(date);
-    else months.push({ monthStart, dates: [date] });
-  }
-  return months.reverse();
+  return [...groupValues(dates, getMonthStart)]
+    .map(([monthStart, monthDates]) => ({ monthStart, dates: monthDates }))
+    .reverse();
 }
 
 /** Counts the distinct `dates` in the month of `monthStart`. */

@@ -14,7 +14,7 @@ function formatUtcDate(epochMilliseconds: number): LocalDate {
 
 export function isLocalDate(text: string): boolean {
   // A day that its month lacks is either invalid or rolls over to another day of the month.
-  return v.ISO_DATE_REGEX.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  return v.ISO_DATE_REGEX.test(text) && new Date(text).getUTCDate() === getDayOfMonth(text);
 }
 
 export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate, 'Enter a real date'));
@@ -27,11 +27,6 @@ export function toLocalDate(instant: Date | string): LocalDate {
 /** Returns the start of `date` in the device time zone. */
 export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);
-}
-
-/** Returns 1 for January. */
-export function getMonth(date: LocalDate): number {
-  return Number(date.slice(5, 7));
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -52,4 +47,17 @@ export function calculateDayGaps(dates: readonly LocalDate[]): number[] {
     previousTime = time;
   }
   return dayGaps;
+}
+
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns 1 for January. */
+export function getMonth(date: LocalDate): number {
+  return Number(date.slice(5, 7));
+}
+
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
 }

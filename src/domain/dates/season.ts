@@ -10,6 +10,20 @@ export const SEASON_LABELS: Record<Season, string> = {
   winter: 'Winter',
 };
 
+/** Named values of `Item.seasons`. */
+export const SEASON_PRESETS = {
+  spring: ['spring'],
+  summer: ['summer'],
+  autumn: ['autumn'],
+  winter: ['winter'],
+  warm: ['spring', 'summer'],
+  cold: ['autumn', 'winter'],
+  mild: ['spring', 'autumn'],
+  notWinter: ['spring', 'summer', 'autumn'],
+  notSummer: ['spring', 'autumn', 'winter'],
+  allYear: [],
+} satisfies Record<string, Season[]>;
+
 export const HEMISPHERES = ['northern', 'southern'] as const;
 export type Hemisphere = (typeof HEMISPHERES)[number];
 

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../collections/split-into-chunks';
 import type { BodySlot } from './body-slot';
 import {
   BOX_GAP,
@@ -92,11 +93,7 @@ function createRightColumn(boxes: BoxGroup, waistY: number, height: number): Box
 }
 
 function createOverflowRows(boxes: BoxGroup): BoxGroup[] {
-  const rows: BoxGroup[] = [];
-  for (let index = 0; index < boxes.length; index += MAX_ROW_LENGTH) {
-    rows.push(createFloorRow(boxes.slice(index, index + MAX_ROW_LENGTH)));
-  }
-  return rows;
+  return splitIntoChunks(boxes, MAX_ROW_LENGTH).map(createFloorRow);
 }
 
 /** Returns the one-piece, or the innermost top and the first bottom. */

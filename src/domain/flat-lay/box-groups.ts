@@ -1,3 +1,4 @@
+import { sumValues } from '../collections/sum-values';
 import type { BoundingBox } from '../illustrations/illustration';
 import type { ItemBox } from './item-box';
 
@@ -33,7 +34,7 @@ export function stackGroups(groups: readonly BoxGroup[], gap: number): BoxGroup 
 
 /** Stacks `groups` with equal gaps so that they span `height`, or more when they do not fit. */
 export function distributeGroups(groups: readonly BoxGroup[], height: number): BoxGroup {
-  const contentHeight = groups.reduce((sum, group) => sum + getGroupHeight(group), 0);
+  const contentHeight = sumValues(groups.map(getGroupHeight));
   const gap = (height - contentHeight) / (groups.length - 1);
   if (gap >= BOX_GAP) return stackGroups(groups, gap);
 

@@ -1,3 +1,4 @@
+import { sumValues } from '../collections/sum-values';
 import { containsAllWords, normalizeSearchText } from '../text/search-text';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
 import type { Guide } from './guide';
@@ -23,7 +24,7 @@ const getSearchTexts = memoizeByReference((guide: Guide) => {
 });
 
 function countMatches(text: string, words: readonly string[]): number {
-  return words.reduce((matchCount, word) => matchCount + text.split(word).length - 1, 0);
+  return sumValues(words.map((word) => text.split(word).length - 1));
 }
 
 function calculateRelevance(guide: Guide, words: readonly string[]): number {

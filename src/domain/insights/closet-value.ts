@@ -1,3 +1,4 @@
+import { sumValues } from '../collections/sum-values';
 import { calculateCostPerWear } from '../items/cost-per-wear';
 import type { Item } from '../items/item';
 import { compareByNewest } from '../items/sort-items';
@@ -45,7 +46,7 @@ export function calculateClosetValue(
   const lowestCount = Math.min(Math.ceil(costs.length / 2), MAX_RANKED_ITEM_COUNT);
   const highestCount = Math.min(Math.floor(costs.length / 2), MAX_RANKED_ITEM_COUNT);
   return {
-    totalPrice: prices.reduce((sum, price) => sum + price, 0),
+    totalPrice: sumValues(prices),
     pricedItemCount: prices.length,
     unpricedItemCount: items.length - prices.length,
     unwornPricedItemCount: prices.length - costs.length,

@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
+import { countValues } from '../collections/count-values';
 import { COLOR_KEYS, type ColorKey } from '../colors/palette';
 import { parseLocalDate, toLocalDate, type LocalDate } from '../dates/local-date';
 import { CATEGORIES, type Category } from '../items/category';
@@ -32,10 +33,7 @@ export function countItemsByCategory(usages: readonly ItemUsage[]): CategoryCoun
 
 /** Lists the colors in use, most frequent first. As in the Closet filter, each of an item's colors counts. */
 export function countItemsByColor(items: readonly Item[]): ColorCount[] {
-  const itemCounts = new Map<ColorKey, number>();
-  for (const colorKey of items.flatMap((item) => item.colors)) {
-    itemCounts.set(colorKey, (itemCounts.get(colorKey) ?? 0) + 1);
-  }
+  const itemCounts = countValues(items.flatMap((item) => item.colors));
   return COLOR_KEYS.map((colorKey) => ({ colorKey, itemCount: itemCounts.get(colorKey) ?? 0 }))
     .filter(({ itemCount }) => itemCount > 0)
     .sort(compareByItemCount);

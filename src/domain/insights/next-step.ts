@@ -1,5 +1,5 @@
 import type { Season } from '../dates/season';
-import { isInSeason } from '../items/item';
+import { isAvailable, isInSeason } from '../items/item';
 import { getItemTraits } from '../templates/item-traits';
 import { compareByWearPriority, type ItemUsage } from './item-usage';
 import { selectFirstValues } from './select-first-values';
@@ -15,7 +15,7 @@ function findWearItemStep(usages: readonly ItemUsage[], season: Season): NextSte
   const candidates = usages.filter(
     (candidate) =>
       !isInRotation(candidate) &&
-      candidate.item.availabilityStatus === 'available' &&
+      isAvailable(candidate.item) &&
       isInSeason(candidate.item, season) &&
       getItemTraits(candidate.item).outfitSlot !== 'none',
   );

@@ -1,5 +1,6 @@
+import { countValues } from '../collections/count-values';
 import { findTemplate } from '../templates/templates';
-import { countColors, listEntryColors, removeLastEntry } from './quick-add';
+import { listEntryColors, removeLastEntry } from './quick-add';
 
 const blackTShirt = { template: findTemplate('t-shirt'), colorKey: 'black' };
 const navyTShirt = { template: findTemplate('t-shirt'), colorKey: 'navy' };
@@ -7,7 +8,7 @@ const blackJeans = { template: findTemplate('jeans'), colorKey: 'black' };
 const entries = [blackTShirt, navyTShirt, blackTShirt, blackJeans];
 
 it('counts the repeated colors of one template', () => {
-  expect([...countColors(listEntryColors(entries, blackTShirt.template))]).toEqual([
+  expect([...countValues(listEntryColors(entries, blackTShirt.template))]).toEqual([
     ['black', 2],
     ['navy', 1],
   ]);

@@ -12,13 +12,6 @@ export function listEntryColors(entries: readonly QuickAddEntry[], template: Tem
   return entries.filter((entry) => entry.template === template).map(({ colorKey }) => colorKey);
 }
 
-/** Counts each color, in the order of first occurrence. */
-export function countColors(colorKeys: readonly ColorKey[]): Map<ColorKey, number> {
-  const counts = new Map<ColorKey, number>();
-  for (const colorKey of colorKeys) counts.set(colorKey, (counts.get(colorKey) ?? 0) + 1);
-  return counts;
-}
-
 /** Removes the last entry with the given template and color, if there is one. */
 export function removeLastEntry(
   entries: readonly QuickAddEntry[],

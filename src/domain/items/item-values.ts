@@ -1,3 +1,4 @@
+import { countValues } from '../collections/count-values';
 import { compareCodeUnits } from '../text/compare-text';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '../text/search-text';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
@@ -28,13 +29,9 @@ function createValueCollector(
   getValues: (item: Item) => readonly (string | null)[],
 ): (items: readonly Item[]) => readonly UsedValue[] {
   return memoizeByReference((items: readonly Item[]) => {
-    const itemCountsByText = new Map<string, number>();
-    for (const text of items.flatMap(getValues)) {
-      if (text) itemCountsByText.set(text, (itemCountsByText.get(text) ?? 0) + 1);
-    }
-
     const usedValues = new Map<string, UsedValue>();
-    for (const [text, itemCount] of itemCountsByText) {
+    for (const [text, itemCount] of countValues(items.flatMap(getValues))) {
+      if (!text) continue;
       const normalizedText = normalizeSearchText(text);
       const usedValue = usedValues.get(normalizedText);
       if (usedValue) usedValue.itemCount += itemCount;

@@ -116,3 +116,7 @@ export function isArchived(item: Item): boolean {
 export function isInSeason(item: Item, season: Season): boolean {
   return item.seasons.length === 0 || item.seasons.includes(season);
 }
+
+export function isAvailable(item: Item): boolean {
+  return item.availabilityStatus === 'available';
+}

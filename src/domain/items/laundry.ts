@@ -6,14 +6,14 @@ import {
 } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { Category } from './category';
-import type { Item } from './item';
+import { isAvailable, type Item } from './item';
 import { updateItems } from './item-transitions';
 
 const RARELY_WASHED_CATEGORIES: readonly Category[] = ['outerwear', 'shoes', 'bags', 'accessories'];
 
 /** True for an available item of a category that is usually washed after a wear. */
-export function isLaundryCandidate({ availabilityStatus, category }: Item): boolean {
-  return availabilityStatus === 'available' && !RARELY_WASHED_CATEGORIES.includes(category);
+export function isLaundryCandidate(item: Item): boolean {
+  return isAvailable(item) && !RARELY_WASHED_CATEGORIES.includes(item.category);
 }
 
 export function isInLaundry(item: Item): boolean {
@@ -46,7 +46,7 @@ export function revertFinishLaundry(
   return updateItems(
     wardrobe,
     itemIds,
-    (item) => (item.availabilityStatus === 'available' ? { availabilityStatus: 'laundry' } : {}),
+    (item) => (isAvailable(item) ? { availabilityStatus: 'laundry' } : {}),
     context,
   );
 }

@@ -1,6 +1,11 @@
 import { MAX_OUTFIT_ITEM_COUNT } from '../outfits/outfit';
 import type { PackingList } from '../packing/packing-list';
-import { indexRecords, mapRecords, type IdentifiedRecord } from '../wardrobe/records';
+import {
+  indexRecords,
+  mapRecords,
+  resolveReference,
+  type IdentifiedRecord,
+} from '../wardrobe/records';
 import { acceptTransition, type AcceptedTransition } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { ItemDeletion, ItemListRecord } from './delete-items';
@@ -12,11 +17,6 @@ function appendMissingRecords<Entry extends IdentifiedRecord>(
 ): readonly Entry[] {
   const missingRecords = candidates.filter(({ id }) => !indexRecords(records).has(id));
   return missingRecords.length === 0 ? records : [...records, ...missingRecords];
-}
-
-/** Returns `id`, or null when its record is no longer in `records`. */
-function resolveReference(records: readonly IdentifiedRecord[], id: string | null): string | null {
-  return id !== null && indexRecords(records).has(id) ? id : null;
 }
 
 /** Inserts each of `restoredIds` at its previous index, up to `maxItemCount` ids in a record. */

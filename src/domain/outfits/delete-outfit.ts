@@ -1,5 +1,5 @@
 import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
-import { indexRecords, removeRecord } from '../wardrobe/records';
+import { appendRecord, indexRecords, removeRecord } from '../wardrobe/records';
 import { acceptTransition, type TransitionResult } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { Outfit } from './outfit';
@@ -36,6 +36,6 @@ export function restoreOutfit(
   { outfit, linkedRecordIds }: OutfitDeletion,
 ): TransitionResult {
   const itemIds = filterExistingItemIds(wardrobe, outfit.itemIds);
-  const outfits = [...removeRecord(wardrobe.outfits, outfit.id), { ...outfit, itemIds }];
+  const outfits = appendRecord(wardrobe.outfits, { ...outfit, itemIds });
   return acceptTransition(setOutfitLinks({ ...wardrobe, outfits }, linkedRecordIds, outfit.id));
 }

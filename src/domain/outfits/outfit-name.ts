@@ -1,22 +1,20 @@
 import { selectMainItems } from '../flat-lay/body-slot';
 import type { Item } from '../items/item';
 import { findTemplate } from '../templates/templates';
+import { truncateText } from '../text/truncate-text';
 import { MAX_NAME_LENGTH } from '../wardrobe/field-schemas';
 import type { Outfit } from './outfit';
 
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
-
 function appendSuffix(name: string, suffix: string): string {
-  const truncatedName = name.slice(0, MAX_NAME_LENGTH - suffix.length);
-  return truncatedName.replace(TRAILING_HIGH_SURROGATE, '').trimEnd() + suffix;
+  return truncateText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
 
 /** Returns `baseName`, with the lowest number from 2 appended when one of `outfits` has that name. */
 export function createUniqueOutfitName(baseName: string, outfits: readonly Outfit[]): string {
   const existingNames = new Set(outfits.map((outfit) => outfit.name));
   let name = baseName;
-  for (let number = 2; existingNames.has(name); number += 1) {
-    name = appendSuffix(baseName, ` ${number}`);
+  for (let copyNumber = 2; existingNames.has(name); copyNumber += 1) {
+    name = appendSuffix(baseName, ` ${copyNumber}`);
   }
   return name;
 }

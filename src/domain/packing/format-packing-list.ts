@@ -1,5 +1,6 @@
+import { getMonthStart } from '../dates/calendar-month';
 import { formatDate, formatDuration } from '../dates/format-date';
-import { countDaysBetween, type LocalDate } from '../dates/local-date';
+import { countDaysBetween, getYear, type LocalDate } from '../dates/local-date';
 import { formatCount } from '../text/format-count';
 import type { PackingDates } from './generate-rows';
 import {
@@ -13,12 +14,12 @@ import { countCheckedRows, groupRows } from './packing-rows';
 
 /** Returns "June 1–5" or "Jun 28 – Jul 3", with the year unless it is the year of `today`. */
 export function formatDateRange({ startDate, endDate }: PackingDates, today: LocalDate): string {
-  const year = endDate.slice(0, 4);
-  if (!startDate.startsWith(year)) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  const year = getYear(endDate);
+  if (getYear(startDate) !== year) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
 
-  const yearSuffix = today.startsWith(year) ? '' : `, ${year}`;
+  const yearSuffix = getYear(today) === year ? '' : `, ${year}`;
   if (startDate === endDate) return `${formatDate(startDate, 'MMMM d')}${yearSuffix}`;
-  return startDate.slice(0, 7) === endDate.slice(0, 7)
+  return getMonthStart(startDate) === getMonthStart(endDate)
     ? `${formatDate(startDate, 'MMMM d')}–${formatDate(endDate, 'd')}${yearSuffix}`
     : `${formatDate(startDate, 'MMM d')} – ${formatDate(endDate, 'MMM d')}${yearSuffix}`;
 }

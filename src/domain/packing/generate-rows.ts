@@ -1,4 +1,5 @@
 import { countDaysBetween } from '../dates/local-date';
+import { clampNumber } from '../numbers/clamp-number';
 import type { TransitionContext } from '../wardrobe/transition';
 import { GARMENT_ROWS } from './garment-rows';
 import {
@@ -25,8 +26,9 @@ type RowDefinition = Pick<PackingRow, 'label' | 'qty' | 'section'>;
 
 /** Returns the quantity of tops, underwear and socks. */
 export function calculateDailyQuantity({ startDate, endDate }: PackingDates): number {
-  const nightCount = Math.min(
-    Math.max(countDaysBetween(startDate, endDate), MIN_NIGHT_COUNT),
+  const nightCount = clampNumber(
+    countDaysBetween(startDate, endDate),
+    MIN_NIGHT_COUNT,
     MAX_NIGHT_COUNT,
   );
   return Math.min(nightCount + 1, MAX_DAILY_QUANTITY);

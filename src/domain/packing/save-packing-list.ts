@@ -1,5 +1,5 @@
 import { ACTION_POINTS, awardPoints } from '../rewards/points';
-import { indexRecords, replaceRecord } from '../wardrobe/records';
+import { replaceRecord, resolveReference } from '../wardrobe/records';
 import { rejectTransition, type TransitionContext } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { PackingList, PackingRow } from './packing-list';
@@ -41,6 +41,6 @@ export function savePackingList(
 
 /** Sets `itemId` to null when that item is not in `wardrobe`. */
 export function unlinkMissingItem(wardrobe: Wardrobe, row: PackingRow): PackingRow {
-  const isMissing = row.itemId !== null && !indexRecords(wardrobe.items).has(row.itemId);
-  return isMissing ? { ...row, itemId: null } : row;
+  const itemId = resolveReference(wardrobe.items, row.itemId);
+  return itemId === row.itemId ? row : { ...row, itemId };
 }

@@ -1,3 +1,4 @@
+import { sumValues } from '../collections/sum-values';
 import type { AchievementRuleKey } from './achievement-rules';
 
 type AchievementRow = readonly [
@@ -93,5 +94,5 @@ export const ACHIEVEMENTS: readonly Achievement[] = ACHIEVEMENT_GROUPS.flatMap((
 );
 
 export function sumAchievementPoints(achievements: readonly Achievement[]): number {
-  return achievements.reduce((total, { points }) => total + points, 0);
+  return sumValues(achievements.map(({ points }) => points));
 }

@@ -1,7 +1,8 @@
 import type { Capsule } from '../capsules/capsule';
 import { calculateCapsuleBalance } from '../capsules/capsule-balance';
+import { sumValues } from '../collections/sum-values';
 import type { Category } from '../items/category';
-import { isInSeason, type Item } from '../items/item';
+import { isAvailable, isInSeason, type Item } from '../items/item';
 import { selectRecords } from '../wardrobe/records';
 import { SEASON_CLIMATES } from './climate-rules';
 import { getItemProfile, getProfileItems } from './item-profile';
@@ -13,7 +14,7 @@ import {
   selectVersatileItems,
   type SelectionGroup,
 } from './select-versatile-items';
-import { isAvailable, type SuggestionContext } from './suggestion-context';
+import type { SuggestionContext } from './suggestion-context';
 
 export function combineCapsuleItems(
   { itemIds, season }: Pick<Capsule, 'itemIds' | 'season'>,
@@ -29,7 +30,7 @@ function limitGroupCounts(
   maxTotalCount: number,
 ): SelectionGroup[] {
   const limitedGroups = groups.map((group) => ({ ...group }));
-  const totalCount = groups.reduce((sum, { count }) => sum + count, 0);
+  const totalCount = sumValues(groups.map(({ count }) => count));
   for (let excessCount = totalCount - maxTotalCount; excessCount > 0; excessCount -= 1) {
     const largestGroup = limitedGroups.reduce((largest, group) =>
       group.count > largest.count ? group : largest,

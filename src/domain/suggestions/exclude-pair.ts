@@ -1,4 +1,5 @@
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
+import { haveSameIds } from '../wardrobe/have-same-ids';
 import { removeRecord, selectRecords } from '../wardrobe/records';
 import {
   acceptTransition,
@@ -15,7 +16,7 @@ export function excludeItemPair(
   context: TransitionContext,
 ): TransitionResult<ExcludedItemPair> {
   if (selectRecords(wardrobe.items, itemIds).length < itemIds.length) return ITEM_NOT_FOUND;
-  if (wardrobe.excludedItemPairs.some((pair) => itemIds.every((id) => pair.itemIds.includes(id)))) {
+  if (wardrobe.excludedItemPairs.some((pair) => haveSameIds(itemIds, pair.itemIds))) {
     return rejectTransition('alreadyExcluded', "You've already ruled out that pair");
   }
   const pair = { id: context.generateId(), itemIds };

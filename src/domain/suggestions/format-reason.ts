@@ -1,6 +1,7 @@
 import { PALETTE, type ColorKey } from '../colors/palette';
 import { formatDuration } from '../dates/format-date';
 import type { BodySlot } from '../flat-lay/body-slot';
+import { isAvailable } from '../items/item';
 import type { Pattern } from '../items/item-attributes';
 import { findItemTemplate } from '../templates/item-traits';
 import { suitsClimate } from './climate-rules';
@@ -15,7 +16,7 @@ import {
 import { suitsDressCode, type DressCode } from './occasion-rules';
 import type { Conditions } from './rank-items';
 import type { Suggestion } from './suggest-outfit';
-import { isAvailable, type SuggestionContext } from './suggestion-context';
+import type { SuggestionContext } from './suggestion-context';
 
 const MIN_NOTABLE_IDLE_DAY_COUNT = 21;
 

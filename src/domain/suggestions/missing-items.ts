@@ -1,9 +1,9 @@
 import type { BodySlot } from '../flat-lay/body-slot';
-import { isArchived } from '../items/item';
+import { isArchived, isAvailable } from '../items/item';
 import type { Climate } from '../packing/packing-list';
 import { selectRecords } from '../wardrobe/records';
 import { getItemProfile, isBaseItem, isLayer } from './item-profile';
-import { isAvailable, type SuggestionContext } from './suggestion-context';
+import type { SuggestionContext } from './suggestion-context';
 
 /** Why no outfit is possible. `title` and `message` are user text. */
 export interface MissingItems {

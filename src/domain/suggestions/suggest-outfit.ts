@@ -1,3 +1,4 @@
+import { sumValues } from '../collections/sum-values';
 import type { BodySlot } from '../flat-lay/body-slot';
 import type { Item } from '../items/item';
 import type { Climate } from '../packing/packing-list';
@@ -96,7 +97,7 @@ function listSlotPlans(
         )
         .map((slots) => ({
           slots,
-          mismatch: slots.reduce((sum, slot) => sum + getMismatch(slot), 0),
+          mismatch: sumValues(slots.map(getMismatch)),
           // The best top competes with the best one-piece.
           score: (slots[0] && pools[slots[0]][0]?.score) ?? 0,
         })),

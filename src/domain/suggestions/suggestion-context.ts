@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, type LocalDate } from '../dates/local-date';
 import { getSeason, type Hemisphere, type Season } from '../dates/season';
-import type { Item } from '../items/item';
+import { isAvailable, type Item } from '../items/item';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { getItemLastWornOn, getWearStatistics } from '../wear/wear-statistics';
 import { getItemProfile, type ItemProfile } from './item-profile';
@@ -22,10 +22,6 @@ export interface SuggestionContext extends PairRules {
   /** The day on which the suggestions are worn. */
   date: LocalDate;
   season: Season;
-}
-
-export function isAvailable(item: Item): boolean {
-  return item.availabilityStatus === 'available';
 }
 
 export function isAvailableDaywear(item: Item): boolean {

@@ -1,17 +1,6 @@
-import type { Season } from '../dates/season';
+import { SEASON_PRESETS } from '../dates/season';
 import type { Category } from '../items/category';
 import type { Template } from './template';
-
-const SEASON_PRESETS = {
-  allYear: [],
-  summer: ['summer'],
-  winter: ['winter'],
-  warm: ['spring', 'summer'],
-  mild: ['spring', 'autumn'],
-  cold: ['autumn', 'winter'],
-  notSummer: ['spring', 'autumn', 'winter'],
-  notWinter: ['spring', 'summer', 'autumn'],
-} satisfies Record<string, Season[]>;
 
 /** The table form of a `Template`, used by the files in catalog/. */
 type TemplateRow = [

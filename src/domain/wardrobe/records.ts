@@ -59,3 +59,19 @@ export function removeRecord<Entry extends IdentifiedRecord>(
 ): readonly Entry[] {
   return filterRecords(records, (record) => record.id !== id);
 }
+
+/** Returns `id`, or null when its record is no longer in `records`. */
+export function resolveReference(
+  records: readonly IdentifiedRecord[],
+  id: string | null,
+): string | null {
+  return id !== null && indexRecords(records).has(id) ? id : null;
+}
+
+/** Appends `record`, and removes an existing record with the same id. */
+export function appendRecord<Entry extends IdentifiedRecord>(
+  records: readonly Entry[],
+  record: Entry,
+): readonly Entry[] {
+  return [...removeRecord(records, record.id), record];
+}

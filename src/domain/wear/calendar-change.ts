@@ -1,5 +1,5 @@
 import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
-import { indexRecords, removeRecord, replaceRecord } from '../wardrobe/records';
+import { appendRecord, removeRecord, replaceRecord, resolveReference } from '../wardrobe/records';
 import { acceptTransition, type AcceptedTransition } from '../wardrobe/transition';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import type { PlannedOutfit } from './planned-outfit';
@@ -23,8 +23,7 @@ export function removeDanglingIds<Entry extends WearEntry>(
 ): Entry | undefined {
   const itemIds = filterExistingItemIds(wardrobe, record.itemIds);
   if (itemIds.length === 0) return undefined;
-  const hasOutfit = record.outfitId !== null && indexRecords(wardrobe.outfits).has(record.outfitId);
-  return { ...record, itemIds, outfitId: hasOutfit ? record.outfitId : null };
+  return { ...record, itemIds, outfitId: resolveReference(wardrobe.outfits, record.outfitId) };
 }
 
 function swapRecord<Entry extends WearEntry>(
@@ -35,12 +34,12 @@ function swapRecord<Entry extends WearEntry>(
 ): readonly Entry[] {
   const record = after && removeDanglingIds(wardrobe, after);
   if (!record) return before ? removeRecord(records, before.id) : records;
-  return before ? replaceRecord(records, record) : [...removeRecord(records, record.id), record];
+  return before ? replaceRecord(records, record) : appendRecord(records, record);
 }
 
 function unlinkDeletedPackingList(wardrobe: Wardrobe, plannedOutfit: PlannedOutfit): PlannedOutfit {
-  const hasPackingList = wardrobe.packingLists.some(({ id }) => id === plannedOutfit.packingListId);
-  return hasPackingList ? plannedOutfit : { ...plannedOutfit, packingListId: null };
+  const packingListId = resolveReference(wardrobe.packingLists, plannedOutfit.packingListId);
+  return { ...plannedOutfit, packingListId };
 }
 
 export function applyCalendarChange(

@@ -1,5 +1,5 @@
 import { formatDate } from '../dates/format-date';
-import { countDaysBetween, type LocalDate } from '../dates/local-date';
+import { countDaysBetween, getYear, type LocalDate } from '../dates/local-date';
 
 const RELATIVE_DAY_LABELS: Record<number, string> = {
   [-1]: 'Yesterday',
@@ -12,7 +12,7 @@ function findRelativeLabel(date: LocalDate, today: LocalDate): string | undefine
 }
 
 function isCurrentYear(date: LocalDate, today: LocalDate): boolean {
-  return date.slice(0, 4) === today.slice(0, 4);
+  return getYear(date) === getYear(today);
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow", "Mon, Jan 4" or "Dec 28, 2026". */

@@ -1,3 +1,4 @@
+import { groupValues } from '../collections/group-values';
 import type { LocalDate } from '../dates/local-date';
 import type { Item } from '../items/item';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
@@ -19,12 +20,7 @@ function appendDate(datesById: Map<string, LocalDate[]>, id: string, date: Local
 
 export const getWearStatistics = memoizeByReference(
   (wearEntries: readonly WearEntry[]): WearStatistics => {
-    const entriesByDate = new Map<LocalDate, WearEntry[]>();
-    for (const entry of wearEntries) {
-      const entries = entriesByDate.get(entry.date);
-      if (entries) entries.push(entry);
-      else entriesByDate.set(entry.date, [entry]);
-    }
+    const entriesByDate = groupValues(wearEntries, (entry) => entry.date);
 
     const loggedDates = [...entriesByDate.keys()].sort();
     const datesByItemId = new Map<string, LocalDate[]>();

@@ -9,9 +9,10 @@ import {
   MAX_TAG_LENGTH,
   type ItemFields,
 } from '../../items/item';
+import { truncateText } from '../../text/truncate-text';
 import { MAX_NOTES_LENGTH } from '../../wardrobe/field-schemas';
 import type { DetectedFormats } from '../mapping/value-formats';
-import { quoteExcerpt, truncateText } from '../table/cell-text';
+import { quoteExcerpt } from '../table/cell-text';
 import {
   parseAvailabilityStatus,
   parseBoolean,

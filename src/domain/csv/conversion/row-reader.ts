@@ -1,5 +1,6 @@
+import { truncateText } from '../../text/truncate-text';
 import { IMPORT_FIELD_LABELS, type ImportField } from '../mapping/import-field';
-import { quoteExcerpt, truncateText } from '../table/cell-text';
+import { quoteExcerpt } from '../table/cell-text';
 
 /** The text of one row by field. The cells of a field with several columns are joined. */
 export type FieldTexts = Partial<Record<ImportField, string>>;

@@ -1,3 +1,5 @@
+import { truncateText } from '../../text/truncate-text';
+
 const PLACEHOLDER_PATTERN =
   /^(?:[-–—_?./]*|#?n[./]?a\.?|none|null|nil|nan|unknown|tb[acd]|no brand|unbranded|\(blank\))$/i;
 const NON_PRINTABLE_ASCII = /[^ -~]/;
@@ -31,15 +33,6 @@ export function cleanCellText(cell: string): string {
     .replace(INVISIBLE_CHARACTER, '')
     .replace(/[\t\u00a0\u202f]/g, ' ')
     .trim();
-}
-
-/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
 }
 
 /** Returns the start of `text` on one line and in quotes, for a warning. */

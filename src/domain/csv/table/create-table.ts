@@ -1,5 +1,6 @@
+import { truncateText } from '../../text/truncate-text';
 import { hasItemExportHeaders } from '../export/item-export';
-import { cleanCellText, isPlaceholder, truncateText } from './cell-text';
+import { cleanCellText, isPlaceholder } from './cell-text';
 import { expandDittoMarks } from './ditto-marks';
 import { applyMergedCategories } from './merged-cells';
 import type { Delimiter } from './parse-rows';

@@ -1,5 +1,5 @@
+import { truncateText } from '../../text/truncate-text';
 import { MAX_NOTES_LENGTH } from '../../wardrobe/field-schemas';
-import { truncateText } from './cell-text';
 import type { DataRow } from './table';
 
 const DITTO_MARK = /^(?:["”〃]|''|ditto|same as above)$/i;

@@ -1,21 +1,8 @@
-import type { Season } from '../../dates/season';
+import { SEASON_PRESETS, type Season } from '../../dates/season';
 import { memoizeByText } from './memoize-by-text';
 import { createPhraseIndex, findPhrases, hasOnlyPhrases } from './phrases';
 
-const SEASONS_BY_TERM = {
-  spring: ['spring'],
-  summer: ['summer'],
-  autumn: ['autumn'],
-  winter: ['winter'],
-  warm: ['spring', 'summer'],
-  cold: ['autumn', 'winter'],
-  mild: ['spring', 'autumn'],
-  notWinter: ['spring', 'summer', 'autumn'],
-  notSummer: ['spring', 'autumn', 'winter'],
-  allYear: [],
-} satisfies Record<string, Season[]>;
-
-const SEASON_INDEX = createPhraseIndex<keyof typeof SEASONS_BY_TERM>({
+const SEASON_INDEX = createPhraseIndex<keyof typeof SEASON_PRESETS>({
   spring: 'spring, spr, sp',
   summer: 'summer, sum, su, hot, hot weather',
   autumn: 'autumn, fall, aut, au, fa',
@@ -41,11 +28,11 @@ export const parseSeasons = memoizeByText((text): readonly Season[] | null => {
   );
   if (NEGATION.test(text)) {
     const term = terms.find((candidate) => candidate === 'notWinter' || candidate === 'notSummer');
-    return term ? SEASONS_BY_TERM[term] : null;
+    return term ? SEASON_PRESETS[term] : null;
   }
   if (terms.length === 0) return null;
   if (terms.includes('allYear')) return [];
-  return [...new Set(terms.flatMap<Season>((term) => SEASONS_BY_TERM[term]))];
+  return [...new Set(terms.flatMap<Season>((term) => SEASON_PRESETS[term]))];
 });
 
 export function isSeasonName(text: string): boolean {

@@ -13,7 +13,8 @@ import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
-import { countColors, listEntryColors } from '../../../domain/intake/quick-add';
+import { countValues } from '../../../domain/collections/count-values';
+import { listEntryColors } from '../../../domain/intake/quick-add';
 import { CATEGORIES, type Category } from '../../../domain/items/category';
 import { searchTemplates } from '../../../domain/templates/search-templates';
 import type { Template } from '../../../domain/templates/template';
@@ -114,7 +115,7 @@ export function QuickAddScreen(): ReactNode {
           <ColorCounter
             key={selectedTemplate.id}
             template={selectedTemplate}
-            counts={countColors(listEntryColors(entries, selectedTemplate))}
+            counts={countValues(listEntryColors(entries, selectedTemplate))}
             onAdd={(colorKey) => addEntry({ template: selectedTemplate, colorKey })}
             onRemove={(colorKey) => removeEntry({ template: selectedTemplate, colorKey })}
           />

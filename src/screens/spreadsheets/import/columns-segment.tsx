@@ -17,8 +17,8 @@ import {
   type ColumnMapping,
   type ImportField,
 } from '../../../domain/csv/mapping/import-field';
-import { truncateText } from '../../../domain/csv/table/cell-text';
 import { formatColumnName, type Column } from '../../../domain/csv/table/table';
+import { truncateText } from '../../../domain/text/truncate-text';
 import { CardList } from '../card-list';
 import { SegmentHeader } from './segment-header';
 
