@@ -88,6 +88,12 @@ it('recovers nothing after a completed pick', async () => {
   expect(await recoverBatchPick(await loadStore(services))).toBe(false);
 });
 
+it('recovers nothing after a pick that rejected', async () => {
+  await runBatchPick(store, () => Promise.reject(new Error('No camera'))).catch(() => undefined);
+
+  expect(await recoverBatchPick(await loadStore(services))).toBe(false);
+});
+
 it('leaves no file when the batch is discarded during an import', async () => {
   void importBatchPhotos(store, [navyUri, redUri]);
   await Promise.resolve();

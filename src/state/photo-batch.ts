@@ -99,9 +99,11 @@ export async function runBatchPick(
   pickSourceUris: () => Promise<string[]>,
 ): Promise<string[]> {
   await writeDeviceState(store, PICK_MARKER_FIELD, true).catch(() => undefined);
-  const sourceUris = await pickSourceUris();
-  await writeDeviceState(store, PICK_MARKER_FIELD, null).catch(() => undefined);
-  return sourceUris;
+  try {
+    return await pickSourceUris();
+  } finally {
+    await writeDeviceState(store, PICK_MARKER_FIELD, null).catch(() => undefined);
+  }
 }
 
 /** Starts to import the result of an interrupted `runBatchPick`. Returns false when there was none. */
