@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../app-text';
 import { Button, type ButtonProps } from '../controls/button';
+import { ScreenScrollView } from './screen';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   /** Usually a `GarmentArtwork` or an `IconArtwork`. */
   artwork: ReactNode;
   title: string;
@@ -37,6 +38,15 @@ export function EmptyState({
         {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
       </View>
     </View>
+  );
+}
+
+/** An `EmptyState` with its own screen margins and scrolling. */
+export function ScrollingEmptyState(props: EmptyStateProps): ReactNode {
+  return (
+    <ScreenScrollView>
+      <EmptyState {...props} />
+    </ScreenScrollView>
   );
 }
 

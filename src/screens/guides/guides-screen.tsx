@@ -1,15 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow } from '../../components/controls/chip';
 import { SearchField } from '../../components/controls/search-field';
-import { IconArtwork } from '../../components/icon-artwork';
-import { EmptyState } from '../../components/layout/empty-state';
 import { NavigationHeader } from '../../components/layout/headers';
-import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { NoResultsState } from '../../components/layout/no-results-state';
+import { Screen } from '../../components/layout/screen';
 import { ScreenList } from '../../components/layout/screen-list';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import type { Guide } from '../../domain/guides/guide';
@@ -79,14 +77,11 @@ export function GuidesScreen(): ReactNode {
           scrollResetKey={`${selectedTopic}:${query}`}
         />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            artwork={<IconArtwork icon={SearchX} />}
-            title="No guides found"
-            message="Try a fabric, a garment or a problem, like wool, jeans or stains."
-            action={emptyStateAction}
-          />
-        </ScreenScrollView>
+        <NoResultsState
+          title="No guides found"
+          message="Try a fabric, a garment or a problem, like wool, jeans or stains."
+          action={emptyStateAction}
+        />
       )}
     </Screen>
   );

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
-import { EmptyState } from '../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../components/layout/empty-state';
 import { NavigationHeader } from '../../components/layout/headers';
 import { HeadingGroup } from '../../components/layout/heading-group';
-import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { Screen } from '../../components/layout/screen';
 import { ScreenList } from '../../components/layout/screen-list';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useGoBack } from '../../components/use-go-back';
@@ -75,14 +75,12 @@ function UnderusedList({ inSeason, outOfSeason }: UnderusedGroups): ReactNode {
 
   if (entries.length === 0) {
     return (
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<EmptyClosetArtwork />}
-          title="Nothing is waiting"
-          message={RULE_TEXT}
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<EmptyClosetArtwork />}
+        title="Nothing is waiting"
+        message={RULE_TEXT}
+        action={{ label: 'Go back', onPress: goBack }}
+      />
     );
   }
   return (

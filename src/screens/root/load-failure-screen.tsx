@@ -4,8 +4,8 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { ReactNode } from 'react';
 
 import { IconArtwork } from '../../components/icon-artwork';
-import { EmptyState } from '../../components/layout/empty-state';
-import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { ScrollingEmptyState } from '../../components/layout/empty-state';
+import { Screen } from '../../components/layout/screen';
 import { loadStateAtom } from '../../state/app-store';
 import { loadWardrobe } from '../../state/load-wardrobe';
 import { showToast } from '../../state/toasts';
@@ -37,17 +37,15 @@ export function LoadFailureScreen(): ReactNode {
   if (loadState.status !== 'failed') return null;
   return (
     <Screen>
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<IconArtwork icon={DatabaseZap} tone="error" />}
-          {...FAILURE_TEXTS[loadState.cause]}
-          action={{ label: 'Try again', onPress: handleRetryPress }}
-          secondaryAction={{
-            label: 'Restore a backup',
-            onPress: () => router.navigate('/restore'),
-          }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<IconArtwork icon={DatabaseZap} tone="error" />}
+        {...FAILURE_TEXTS[loadState.cause]}
+        action={{ label: 'Try again', onPress: handleRetryPress }}
+        secondaryAction={{
+          label: 'Restore a backup',
+          onPress: () => router.navigate('/restore'),
+        }}
+      />
     </Screen>
   );
 }

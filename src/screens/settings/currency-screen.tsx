@@ -1,15 +1,13 @@
 import { useAtomValue } from 'jotai';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { SearchField } from '../../components/controls/search-field';
-import { IconArtwork } from '../../components/icon-artwork';
-import { EmptyState } from '../../components/layout/empty-state';
 import { NavigationHeader } from '../../components/layout/headers';
 import { RadioRow } from '../../components/layout/list-row';
-import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import { NoResultsState } from '../../components/layout/no-results-state';
+import { Screen } from '../../components/layout/screen';
 import { ScreenList } from '../../components/layout/screen-list';
 import { createThemedStyles } from '../../components/theme/theme';
 import { RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
@@ -46,14 +44,11 @@ export function CurrencyScreen(): ReactNode {
           estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            artwork={<IconArtwork icon={SearchX} />}
-            title="No currency found"
-            message="Try a country, or a three-letter code such as EUR."
-            action={{ label: 'Show all currencies', onPress: () => setQuery('') }}
-          />
-        </ScreenScrollView>
+        <NoResultsState
+          title="No currency found"
+          message="Try a country, or a three-letter code such as EUR."
+          action={{ label: 'Show all currencies', onPress: () => setQuery('') }}
+        />
       )}
     </Screen>
   );

@@ -3,9 +3,9 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactNode } from 'react';
 
 import { IconArtwork } from '../../../components/icon-artwork';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
 import { cutoutReviewItemsAtom } from '../../../state/cutouts/cutout-atoms';
 import { CutoutReview } from './cutout-review';
@@ -23,14 +23,12 @@ export function CutoutReviewScreen(): ReactNode {
   return (
     <Screen>
       <NavigationHeader />
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<IconArtwork icon={Scissors} />}
-          title="All cut-outs reviewed"
-          message="To switch between a photo and its cut-out, open the item and tap its picture."
-          action={{ label: 'Done', onPress: goBack }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<IconArtwork icon={Scissors} />}
+        title="All cut-outs reviewed"
+        message="To switch between a photo and its cut-out, open the item and tap its picture."
+        action={{ label: 'Done', onPress: goBack }}
+      />
     </Screen>
   );
 }

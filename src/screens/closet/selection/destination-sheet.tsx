@@ -1,11 +1,10 @@
 import { useAtomValue } from 'jotai';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
 import { FlatLay } from '../../../components/flat-lay';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState, type EmptyStateProps } from '../../../components/layout/empty-state';
 import { ListRow } from '../../../components/layout/list-row';
-import { ScreenScrollView } from '../../../components/layout/screen';
 import { ScreenList } from '../../../components/layout/screen-list';
 import { FullScreenSheet } from '../../../components/overlays/full-screen-sheet';
 import { selectRecords } from '../../../domain/wardrobe/records';
@@ -24,7 +23,7 @@ export interface Destination {
 interface DestinationSheetProps {
   title: string;
   destinations: readonly Destination[];
-  emptyState: Omit<ComponentProps<typeof EmptyState>, 'artwork'>;
+  emptyState: Omit<EmptyStateProps, 'artwork'>;
   onSelect: (destination: Destination) => unknown;
   onClose: () => void;
 }
@@ -53,9 +52,7 @@ export function DestinationSheet({
       {destinations.length > 0 ? (
         <ScreenList data={destinations} keyExtractor={({ id }) => id} renderItem={renderRow} />
       ) : (
-        <ScreenScrollView>
-          <EmptyState artwork={<EmptyClosetArtwork />} {...emptyState} />
-        </ScreenScrollView>
+        <ScrollingEmptyState artwork={<EmptyClosetArtwork />} {...emptyState} />
       )}
     </FullScreenSheet>
   );

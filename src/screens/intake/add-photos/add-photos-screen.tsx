@@ -3,9 +3,9 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '../../../components/controls/icon-button';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
 import { listItemsWithoutPhoto } from '../../../domain/intake/photo-review';
 import { selectRecords } from '../../../domain/wardrobe/records';
@@ -83,15 +83,13 @@ export function AddPhotosScreen(): ReactNode {
   return (
     <Screen>
       <NavigationHeader title="Add photos" backButton="close" />
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<PhotoStackArtwork />}
-          title={hasSkippedItems ? 'That was the last one' : 'No photos missing'}
-          message="Items without a photo wait here, and keep their drawing until they get one."
-          action={{ label: 'Done', onPress: goBack }}
-          secondaryAction={revisitAction}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<PhotoStackArtwork />}
+        title={hasSkippedItems ? 'That was the last one' : 'No photos missing'}
+        message="Items without a photo wait here, and keep their drawing until they get one."
+        action={{ label: 'Done', onPress: goBack }}
+        secondaryAction={revisitAction}
+      />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '../../../components/layout/empty-state';
-import { ScreenScrollView } from '../../../components/layout/screen';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { ScreenList } from '../../../components/layout/screen-list';
 import type { Capsule } from '../../../domain/capsules/capsule';
 import { compareByNewest } from '../../../domain/items/sort-items';
@@ -19,14 +18,12 @@ export function CapsuleList({ capsules, emptyTitle, onCapsulePress }: CapsuleLis
   const router = useRouter();
   if (capsules.length === 0) {
     return (
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<CapsuleArtwork />}
-          title={emptyTitle}
-          message="A capsule is a small set of your clothes that all go together."
-          action={{ label: 'Create a capsule', onPress: () => router.navigate('/capsules/new') }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<CapsuleArtwork />}
+        title={emptyTitle}
+        message="A capsule is a small set of your clothes that all go together."
+        action={{ label: 'Create a capsule', onPress: () => router.navigate('/capsules/new') }}
+      />
     );
   }
   return (

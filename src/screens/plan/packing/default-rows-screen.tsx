@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { ListRow } from '../../../components/layout/list-row';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import { ScreenList } from '../../../components/layout/screen-list';
 import { createThemedStyles } from '../../../components/theme/theme';
 import {
@@ -63,13 +63,11 @@ export function DefaultRowsScreen(): ReactNode {
     >
       <NavigationHeader />
       {rows.length === 0 ? (
-        <ScreenScrollView>
-          <EmptyState
-            artwork={<PackingArtwork />}
-            title="Always pack"
-            message="Add what you never travel without, and it joins every new packing list."
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          artwork={<PackingArtwork />}
+          title="Always pack"
+          message="Add what you never travel without, and it joins every new packing list."
+        />
       ) : (
         <ScreenList
           data={rows}

@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '../../../components/layout/card';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { SectionHeader } from '../../../components/layout/headers';
 import { ListRow } from '../../../components/layout/list-row';
-import { ScreenScrollView } from '../../../components/layout/screen';
 import { ScreenList } from '../../../components/layout/screen-list';
 import { groupPackingLists, type ScheduleStatus } from '../../../domain/packing/packing-schedule';
 import { todayAtom } from '../../../state/app-store';
@@ -29,15 +28,13 @@ export function PackingOverview(): ReactNode {
 
   if (groups.length === 0) {
     return (
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<PackingArtwork />}
-          title="No trips yet"
-          message="Pick your dates and get a checklist made for the trip."
-          action={{ label: 'Plan a trip', onPress: () => router.navigate('/packing/new') }}
-          secondaryAction={{ label: 'Always pack', icon: Pin, onPress: openDefaultRows }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<PackingArtwork />}
+        title="No trips yet"
+        message="Pick your dates and get a checklist made for the trip."
+        action={{ label: 'Plan a trip', onPress: () => router.navigate('/packing/new') }}
+        secondaryAction={{ label: 'Always pack', icon: Pin, onPress: openDefaultRows }}
+      />
     );
   }
 

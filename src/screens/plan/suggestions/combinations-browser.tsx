@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { HeadingGroup } from '../../../components/layout/heading-group';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Item } from '../../../domain/items/item';
@@ -67,14 +67,12 @@ export function CombinationsBrowser({
       {tiles.length > 0 ? (
         <TileGrid records={tiles} columnCount={2} header={header} renderTile={renderTile} />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            artwork={<EmptyClosetArtwork />}
-            title="No outfits yet"
-            message="Add a top and a bottom that go together, or a dress."
-            action={{ label: 'Go back', variant: 'secondary', onPress: goBack }}
-          />
-        </ScreenScrollView>
+        <ScrollingEmptyState
+          artwork={<EmptyClosetArtwork />}
+          title="No outfits yet"
+          message="Add a top and a bottom that go together, or a dress."
+          action={{ label: 'Go back', variant: 'secondary', onPress: goBack }}
+        />
       )}
       {selectedItems && (
         <CombinationSheet items={selectedItems} onClose={() => setSelectedItems(null)} />

@@ -1,9 +1,6 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { IconArtwork } from '../../../components/icon-artwork';
-import { EmptyState } from '../../../components/layout/empty-state';
-import { ScreenScrollView } from '../../../components/layout/screen';
+import { NoResultsState } from '../../../components/layout/no-results-state';
 import type { Item } from '../../../domain/items/item';
 import { EMPTY_ITEM_FILTER, filterItems, type ItemFilter } from '../../../domain/items/item-filter';
 import { formatCount } from '../../../domain/text/format-count';
@@ -24,14 +21,11 @@ export function NoMatchingItems({ items, filter, onChange }: NoMatchingItemsProp
     onPress: () => onChange(archiveFilter),
   };
   return (
-    <ScreenScrollView>
-      <EmptyState
-        artwork={<IconArtwork icon={SearchX} />}
-        title="No items match"
-        message="Try another word or fewer filters."
-        action={{ label: 'Show all items', onPress: () => onChange(EMPTY_ITEM_FILTER) }}
-        secondaryAction={archivedCount > 0 ? archiveAction : undefined}
-      />
-    </ScreenScrollView>
+    <NoResultsState
+      title="No items match"
+      message="Try another word or fewer filters."
+      action={{ label: 'Show all items', onPress: () => onChange(EMPTY_ITEM_FILTER) }}
+      secondaryAction={archivedCount > 0 ? archiveAction : undefined}
+    />
   );
 }

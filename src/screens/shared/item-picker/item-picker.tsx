@@ -5,8 +5,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { AvailabilityBadge } from '../../../components/availability-badge';
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
 import { ItemTile } from '../../../components/item-tile';
-import { EmptyState } from '../../../components/layout/empty-state';
-import { ScreenScrollView } from '../../../components/layout/screen';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
@@ -77,16 +76,14 @@ export function ItemPicker({
 function NoCandidates(): ReactNode {
   const router = useRouter();
   return (
-    <ScreenScrollView>
-      <EmptyState
-        artwork={<EmptyClosetArtwork size={140} />}
-        title="No items to choose from"
-        message="Add some clothes to your closet and they'll show up here."
-        action={{
-          label: 'Quick add the basics',
-          onPress: () => router.navigate('/items/quick-add'),
-        }}
-      />
-    </ScreenScrollView>
+    <ScrollingEmptyState
+      artwork={<EmptyClosetArtwork size={140} />}
+      title="No items to choose from"
+      message="Add some clothes to your closet and they'll show up here."
+      action={{
+        label: 'Quick add the basics',
+        onPress: () => router.navigate('/items/quick-add'),
+      }}
+    />
   );
 }

@@ -5,27 +5,24 @@ import type { ReactNode } from 'react';
 
 import { GarmentArtwork } from '../../../components/garment-artwork';
 import { IconArtwork } from '../../../components/icon-artwork';
-import { EmptyState } from '../../../components/layout/empty-state';
-import { ScreenScrollView } from '../../../components/layout/screen';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { EMPTY_OUTFIT_FILTER, type OutfitFilter } from '../../../domain/outfits/outfit-filter';
 
 export function NoOutfits(): ReactNode {
   const router = useRouter();
   return (
-    <ScreenScrollView>
-      <EmptyState
-        artwork={
-          <GarmentArtwork
-            left={{ illustrationId: 'blazer', colors: ['navy'] }}
-            center={{ illustrationId: 'sweater', colors: ['cream', 'navy'], pattern: 'striped' }}
-            right={{ illustrationId: 'pleatedSkirt', colors: ['olive'] }}
-          />
-        }
-        title="No outfits yet"
-        message="Put a few items together once, then wear the outfit again with one tap."
-        action={{ label: 'Create an outfit', onPress: () => router.navigate('/outfits/new') }}
-      />
-    </ScreenScrollView>
+    <ScrollingEmptyState
+      artwork={
+        <GarmentArtwork
+          left={{ illustrationId: 'blazer', colors: ['navy'] }}
+          center={{ illustrationId: 'sweater', colors: ['cream', 'navy'], pattern: 'striped' }}
+          right={{ illustrationId: 'pleatedSkirt', colors: ['olive'] }}
+        />
+      }
+      title="No outfits yet"
+      message="Put a few items together once, then wear the outfit again with one tap."
+      action={{ label: 'Create an outfit', onPress: () => router.navigate('/outfits/new') }}
+    />
   );
 }
 
@@ -37,17 +34,15 @@ interface NoMatchingOutfitsProps {
 export function NoMatchingOutfits({ filter, onChange }: NoMatchingOutfitsProps): ReactNode {
   const hasQuery = filter.query.trim() !== '';
   return (
-    <ScreenScrollView>
-      <EmptyState
-        artwork={<IconArtwork icon={hasQuery ? SearchX : Heart} />}
-        title={hasQuery ? 'No outfits match' : 'No favorites yet'}
-        message={
-          hasQuery
-            ? 'Try the name of an outfit, an occasion or one of its items.'
-            : 'Open an outfit and tap its heart to keep it here.'
-        }
-        action={{ label: 'Show all outfits', onPress: () => onChange(EMPTY_OUTFIT_FILTER) }}
-      />
-    </ScreenScrollView>
+    <ScrollingEmptyState
+      artwork={<IconArtwork icon={hasQuery ? SearchX : Heart} />}
+      title={hasQuery ? 'No outfits match' : 'No favorites yet'}
+      message={
+        hasQuery
+          ? 'Try the name of an outfit, an occasion or one of its items.'
+          : 'Open an outfit and tap its heart to keep it here.'
+      }
+      action={{ label: 'Show all outfits', onPress: () => onChange(EMPTY_OUTFIT_FILTER) }}
+    />
   );
 }

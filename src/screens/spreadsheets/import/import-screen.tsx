@@ -3,9 +3,9 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { IconArtwork } from '../../../components/icon-artwork';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import { useAnnouncement } from '../../../components/use-announcement';
 import type { TableResult } from '../../../domain/csv/table/read-table';
 import { REFUSALS } from '../../../domain/csv/table/refusals';
@@ -61,12 +61,10 @@ function FilePrompt({ screenTitle, actionLabel, ...content }: FilePromptProps): 
   return (
     <Screen>
       <NavigationHeader title={screenTitle} backButton="close" />
-      <ScreenScrollView>
-        <EmptyState
-          {...content}
-          action={{ label: actionLabel, onPress: () => pickSpreadsheet(store) }}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        {...content}
+        action={{ label: actionLabel, onPress: () => pickSpreadsheet(store) }}
+      />
     </Screen>
   );
 }

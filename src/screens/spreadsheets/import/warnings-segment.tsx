@@ -7,8 +7,7 @@ import { AppText } from '../../../components/app-text';
 import { Icon } from '../../../components/icon';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { Card } from '../../../components/layout/card';
-import { EmptyState } from '../../../components/layout/empty-state';
-import { ScreenScrollView } from '../../../components/layout/screen';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
 import type { ImportPreview } from '../../../domain/csv/conversion/convert-table';
@@ -25,13 +24,11 @@ export function WarningsSegment({ preview }: { preview: ImportPreview }): ReactN
   const { items, warnings } = preview;
   if (warnings.length === 0) {
     return (
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<SpreadsheetArtwork />}
-          title="Nothing to check"
-          message="Every row was read, and nothing was cut or skipped."
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<SpreadsheetArtwork />}
+        title="Nothing to check"
+        message="Every row was read, and nothing was cut or skipped."
+      />
     );
   }
 
