@@ -1,13 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
-
-const DEFAULT_TEXTS = {
-  title: 'Discard changes?',
-  message: "What you entered here hasn't been saved.",
-  cancelLabel: 'Keep editing',
-};
+import { DiscardSheet, type DiscardTexts } from '../../components/overlays/discard-sheet';
 
 interface UnsavedChangesGuard {
   /** Render it anywhere in the screen. */
@@ -19,7 +13,7 @@ interface UnsavedChangesGuard {
 /** Asks for confirmation before the screen is left while `hasUnsavedChanges` is true. */
 export function useUnsavedChangesGuard(
   hasUnsavedChanges: boolean,
-  texts = DEFAULT_TEXTS,
+  texts?: DiscardTexts,
 ): UnsavedChangesGuard {
   const [isDisabled, setIsDisabled] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
@@ -40,9 +34,9 @@ export function useUnsavedChangesGuard(
   }
 
   const discardSheet = blockedNavigation && (
-    <ConfirmationSheet
+    <DiscardSheet
       {...texts}
-      actions={[{ label: 'Discard', variant: 'destructive', onPress: handleDiscardPress }]}
+      onDiscard={handleDiscardPress}
       onClose={() => setBlockedNavigation(null)}
     />
   );

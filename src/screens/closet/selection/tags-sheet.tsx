@@ -5,13 +5,13 @@ import * as v from 'valibot';
 
 import { Button } from '../../../components/controls/button';
 import { ItemThumbnailRow } from '../../../components/item-thumbnail-row';
-import { ConfirmationSheet } from '../../../components/overlays/confirmation-sheet';
+import { DiscardSheet } from '../../../components/overlays/discard-sheet';
 import { Sheet } from '../../../components/overlays/sheet';
 import { listSharedTags } from '../../../domain/items/bulk-edit';
 import { tagsFieldSchema } from '../../../domain/items/item-form';
+import { useBulkEdit } from '../../shared/use-bulk-edit';
 import { TagsField } from '../editor/tags-field';
 import type { ItemsSheetProps } from '../items-sheet-props';
-import { useBulkEdit } from '../../shared/use-bulk-edit';
 
 const tagsFormSchema = v.object({ tags: tagsFieldSchema });
 
@@ -34,11 +34,9 @@ export function TagsSheet({ items, onFinish, onClose }: ItemsSheetProps): ReactN
 
   if (isConfirmingDiscard) {
     return (
-      <ConfirmationSheet
-        title="Discard changes?"
+      <DiscardSheet
         message="These tags haven't been saved."
-        actions={[{ label: 'Discard', variant: 'destructive', onPress: onClose }]}
-        cancelLabel="Keep editing"
+        onDiscard={onClose}
         onClose={() => setIsConfirmingDiscard(false)}
       />
     );

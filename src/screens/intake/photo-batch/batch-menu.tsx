@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '../../../components/layout/list-row';
-import { ConfirmationSheet } from '../../../components/overlays/confirmation-sheet';
+import { DiscardSheet } from '../../../components/overlays/discard-sheet';
 import { Sheet } from '../../../components/overlays/sheet';
 import { formatCount } from '../../../domain/text/format-count';
 import { discardPhotoBatch } from '../../../state/photo-batch';
@@ -36,10 +36,11 @@ export function BatchMenu({ remainingCount, onPick, onClose }: BatchMenuProps): 
 
   if (isConfirmingDiscard) {
     return (
-      <ConfirmationSheet
+      <DiscardSheet
         title={`${discardLabel}?`}
         message="Photos you took here can't be brought back. Your photo library and the items you already saved stay as they are."
-        actions={[{ label: 'Discard', variant: 'destructive', onPress: handleDiscardPress }]}
+        cancelLabel="Cancel"
+        onDiscard={handleDiscardPress}
         onClose={onClose}
       />
     );

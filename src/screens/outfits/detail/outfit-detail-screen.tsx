@@ -9,7 +9,6 @@ import { IconButton } from '../../../components/controls/icon-button';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
-import { deleteOutfit, restoreOutfit } from '../../../domain/outfits/delete-outfit';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { updateOutfit } from '../../../domain/outfits/outfit-transitions';
 import { useAppActions } from '../../../state/use-app-actions';
@@ -27,7 +26,7 @@ export function OutfitDetailScreen(): ReactNode {
 function OutfitDetail({ outfit }: { outfit: Outfit }): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
-  const { commitTransition, commitWithUndo, playHaptic } = useAppActions();
+  const { commitTransition, playHaptic } = useAppActions();
 
   function handleEditPress(): void {
     router.navigate(`/outfits/${outfit.id}/edit`);
@@ -39,15 +38,6 @@ function OutfitDetail({ outfit }: { outfit: Outfit }): ReactNode {
     await commitTransition((wardrobe, context) =>
       updateOutfit(wardrobe, outfit.id, changes, context),
     );
-  }
-
-  async function handleDelete(): Promise<void> {
-    // Leaving first keeps the not-found state from appearing during the transition.
-    goBack();
-    await commitWithUndo((wardrobe) => deleteOutfit(wardrobe, outfit.id), {
-      message: 'Outfit deleted',
-      undo: restoreOutfit,
-    });
   }
 
   const footer = isIncomplete(outfit) ? (
@@ -66,7 +56,7 @@ function OutfitDetail({ outfit }: { outfit: Outfit }): ReactNode {
           onPress={handleFavoritePress}
         />
         <IconButton icon={Pencil} label="Edit outfit" onPress={handleEditPress} />
-        <OutfitMenu outfit={outfit} onDelete={handleDelete} />
+        <OutfitMenu outfit={outfit} />
       </NavigationHeader>
       <OutfitOverview outfit={outfit} />
     </Screen>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { Capsule } from '../../../domain/capsules/capsule';
 import { deleteCapsule, restoreCapsule } from '../../../domain/capsules/capsule-transitions';
 import { useAppActions } from '../../../state/use-app-actions';
-import { RecordMenu } from '../record-menu';
+import { RecordMenu } from '../../shared/record-menu';
 
 export function CapsuleMenu({ capsule: { id, name } }: { capsule: Capsule }): ReactNode {
   const router = useRouter();

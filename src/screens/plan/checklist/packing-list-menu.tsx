@@ -15,8 +15,8 @@ import {
 import { useServices } from '../../../services/services';
 import { todayAtom } from '../../../state/app-store';
 import { useAppActions } from '../../../state/use-app-actions';
+import { RecordMenu } from '../../shared/record-menu';
 import { RegenerateSheet } from '../packing/regenerate-sheet';
-import { RecordMenu } from '../record-menu';
 
 export function PackingListMenu({ packingList }: { packingList: PackingList }): ReactNode {
   const router = useRouter();

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/controls/button';
-import { ConfirmationSheet } from '../../../components/overlays/confirmation-sheet';
+import { DiscardSheet } from '../../../components/overlays/discard-sheet';
 import { FullScreenSheet } from '../../../components/overlays/full-screen-sheet';
 import type { Item } from '../../../domain/items/item';
 import { formatCount } from '../../../domain/text/format-count';
@@ -51,10 +51,9 @@ export function ItemPickerSheet({
         />
       </FullScreenSheet>
       {isDiscardSheetOpen && (
-        <ConfirmationSheet
-          title="Discard changes?"
+        <DiscardSheet
           message="Your selection hasn't been saved."
-          actions={[{ label: 'Discard', variant: 'destructive', onPress: onClose }]}
+          onDiscard={onClose}
           cancelLabel="Keep choosing"
           onClose={() => setIsDiscardSheetOpen(false)}
         />

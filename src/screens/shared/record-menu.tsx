@@ -9,7 +9,9 @@ import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet'
 import { useGoBack } from '../../components/use-go-back';
 
 interface RecordMenuProps {
-  subject: 'Capsule' | 'Trip';
+  /** A capitalized noun for the user, such as "Capsule". */
+  subject: string;
+  buttonLabel?: string;
   name: string;
   /** Shown above the delete action. */
   actions: readonly ListRowProps[];
@@ -17,9 +19,10 @@ interface RecordMenuProps {
   onDelete: () => Promise<unknown>;
 }
 
-/** The header menu of a capsule or a packing list. A confirmed deletion leaves the screen. */
+/** The header menu of an outfit, a capsule or a packing list. A confirmed deletion leaves the screen. */
 export function RecordMenu({
   subject,
+  buttonLabel = `${subject} options`,
   name,
   actions,
   deletionMessage,
@@ -38,11 +41,7 @@ export function RecordMenu({
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={`${subject} options`}
-        onPress={() => setOpenSheet('menu')}
-      />
+      <IconButton icon={Ellipsis} label={buttonLabel} onPress={() => setOpenSheet('menu')} />
       {openSheet === 'menu' && (
         <ActionSheet
           title={name}
