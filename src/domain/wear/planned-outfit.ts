@@ -27,3 +27,10 @@ export function findNextPlannedDate(
   );
   return upcomingPlans.map((plan) => plan.date).sort()[0];
 }
+
+export function selectPlansOnDate(
+  plannedOutfits: readonly PlannedOutfit[],
+  date: LocalDate,
+): PlannedOutfit[] {
+  return plannedOutfits.filter((plan) => plan.date === date);
+}

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { selectPlansOnDate } from '../../domain/wear/planned-outfit';
 import { todayAtom } from '../../state/app-store';
 import { plannedOutfitsAtom } from '../../state/wardrobe-atoms';
 import { useWearActions } from '../shared/use-wear-actions';
@@ -9,7 +10,7 @@ import { DuePlanCard } from '../shared/wear/wear-summary-card';
 
 export function TodayPlans(): ReactNode {
   const today = useAtomValue(todayAtom);
-  const plans = useAtomValue(plannedOutfitsAtom).filter((plan) => plan.date === today);
+  const plans = selectPlansOnDate(useAtomValue(plannedOutfitsAtom), today);
   const { confirmPlan } = useWearActions();
   if (plans.length === 0) return null;
 

@@ -10,6 +10,7 @@ import { isLocalDate } from '../../domain/dates/local-date';
 import type { Item } from '../../domain/items/item';
 import type { Outfit } from '../../domain/outfits/outfit';
 import { formatCount } from '../../domain/text/format-count';
+import { selectPlansOnDate } from '../../domain/wear/planned-outfit';
 import { todayAtom } from '../../state/app-store';
 import {
   activeItemsAtom,
@@ -44,7 +45,7 @@ export function WearLogScreen(): ReactNode {
   const isFuture = date > today;
   const verb = isFuture ? 'Plan' : 'Log';
   const logCaption = entriesByDate.has(date) ? 'What else you wore' : 'What you wore';
-  const duePlan = isFuture ? undefined : plannedOutfits.find((plan) => plan.date === date);
+  const duePlan = isFuture ? undefined : selectPlansOnDate(plannedOutfits, date)[0];
 
   function handleItemToggle(item: Item): void {
     // Without a `date` in the route, the selection would move to the next day at midnight.

@@ -14,6 +14,7 @@ import type { ColorKey } from '../../../domain/colors/palette';
 import { listPhotoCandidates, type PhotoTarget } from '../../../domain/intake/photo-review';
 import { rankTemplatesByRecentUse } from '../../../domain/intake/rank-templates';
 import { CATEGORIES, type Category } from '../../../domain/items/category';
+import { filterTemplatesByCategory } from '../../../domain/templates/filter-templates';
 import type { Template } from '../../../domain/templates/template';
 import type { BatchPhoto } from '../../../state/photo-batch';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
@@ -38,9 +39,7 @@ export function PhotoReviewForm({ photo, onSave }: PhotoReviewFormProps): ReactN
   const [categories, setCategories] = useState<Category[]>([]);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const candidates = colorKey === null ? [] : listPhotoCandidates(items, colorKey);
-  const templates = rankTemplatesByRecentUse(items).filter(
-    (template) => categories.length === 0 || categories.includes(template.category),
-  );
+  const templates = filterTemplatesByCategory(rankTemplatesByRecentUse(items), categories);
 
   const renderTile = (template: Template, size: number): ReactNode => (
     <TemplateTile

@@ -16,6 +16,7 @@ import { useHasCompactHeight } from '../../../components/use-has-compact-height'
 import { countValues } from '../../../domain/collections/count-values';
 import { listEntryColors } from '../../../domain/intake/quick-add';
 import { CATEGORIES, type Category } from '../../../domain/items/category';
+import { filterTemplatesByCategory } from '../../../domain/templates/filter-templates';
 import { searchTemplates } from '../../../domain/templates/search-templates';
 import type { Template } from '../../../domain/templates/template';
 import { BASIC_TEMPLATE_IDS, TEMPLATES } from '../../../domain/templates/templates';
@@ -32,7 +33,7 @@ const BASIC_TEMPLATES = selectRecords(TEMPLATES, BASIC_TEMPLATE_IDS);
 function listTemplates(query: string | null, categories: readonly Category[]): readonly Template[] {
   if (query !== null) return searchTemplates(query);
   if (categories.length === 0) return BASIC_TEMPLATES;
-  return TEMPLATES.filter((template) => categories.includes(template.category));
+  return filterTemplatesByCategory(TEMPLATES, categories);
 }
 
 export function QuickAddScreen(): ReactNode {

@@ -11,6 +11,7 @@ import { Sheet } from '../../../components/overlays/sheet';
 import { useListAnimations } from '../../../components/use-list-animations';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { formatDayTitle } from '../../../domain/wear/format-day';
+import { selectPlansOnDate } from '../../../domain/wear/planned-outfit';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { useWearActions } from '../../shared/use-wear-actions';
@@ -25,7 +26,7 @@ interface DaySheetProps {
 export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
   const today = useAtomValue(todayAtom);
   const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(date) ?? [];
-  const plans = useAtomValue(plannedOutfitsAtom).filter((plan) => plan.date === date);
+  const plans = selectPlansOnDate(useAtomValue(plannedOutfitsAtom), date);
   const { removeRecord } = useWearActions();
   const animations = useListAnimations();
   const records = [...plans, ...wearEntries];

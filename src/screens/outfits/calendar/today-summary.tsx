@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
+import { selectPlansOnDate } from '../../../domain/wear/planned-outfit';
 import { findLargestRecord } from '../../../domain/wear/wear-entry';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
@@ -17,7 +18,7 @@ interface TodaySummaryProps {
 /** What was logged today, or the button that logs it when today has no plan to confirm. */
 export function TodaySummary({ onOpen, onLog }: TodaySummaryProps): ReactNode {
   const today = useAtomValue(todayAtom);
-  const hasPlan = useAtomValue(plannedOutfitsAtom).some((plan) => plan.date === today);
+  const hasPlan = selectPlansOnDate(useAtomValue(plannedOutfitsAtom), today).length > 0;
   const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(today) ?? [];
   const coverRecord = findLargestRecord(wearEntries);
 

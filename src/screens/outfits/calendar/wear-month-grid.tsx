@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MonthGrid } from '../../../components/calendar/month-grid';
 import type { LocalDate } from '../../../domain/dates/local-date';
+import { selectPlansOnDate } from '../../../domain/wear/planned-outfit';
 import { findLargestRecord } from '../../../domain/wear/wear-entry';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
@@ -20,7 +21,7 @@ export function WearMonthGrid({ monthStart, onDayPress }: WearMonthGridProps): R
 
   function renderDay(date: LocalDate, cellWidth: number): ReactNode {
     const wearEntries = entriesByDate.get(date) ?? [];
-    const plans = plannedOutfits.filter((plan) => plan.date === date);
+    const plans = selectPlansOnDate(plannedOutfits, date);
     return (
       <DayCell
         date={date}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../components/controls/search-field';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { CATEGORIES, type Category } from '../../../domain/items/category';
+import { filterTemplatesByCategory } from '../../../domain/templates/filter-templates';
 import { searchTemplates } from '../../../domain/templates/search-templates';
 import type { Template } from '../../../domain/templates/template';
 import { CategoryChips } from '../item-filter/category-chips';
@@ -25,9 +26,7 @@ export function TemplateBrowser({
 }: TemplateBrowserProps): ReactNode {
   const [query, setQuery] = useState('');
   const [categories, setCategories] = useState(initialCategory ? [initialCategory] : []);
-  const templates = searchTemplates(query).filter(
-    (template) => categories.length === 0 || categories.includes(template.category),
-  );
+  const templates = filterTemplatesByCategory(searchTemplates(query), categories);
 
   function handleQueryChange(newQuery: string): void {
     setQuery(newQuery);
