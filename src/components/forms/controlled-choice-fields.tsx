@@ -6,6 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
+import { SwitchRow, type ListRowProps } from '../layout/list-row';
 import { MultipleChoiceField, SingleChoiceField, type ChoiceProps } from './choice-fields';
 
 interface FieldBinding<Values extends FieldValues, Output, Value> {
@@ -44,4 +45,14 @@ export function ControlledMultipleChoiceField<
 }: ChoiceProps<Option> & FieldBinding<Values, Output, Option[]>): ReactNode {
   const { value, onChange } = useController({ control, name }).field;
   return <MultipleChoiceField {...choiceProps} values={value} onChange={onChange} />;
+}
+
+/** A `SwitchRow` bound to a react-hook-form field. */
+export function ControlledSwitchRow<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: Pick<ListRowProps, 'icon' | 'label'> & FieldBinding<Values, Output, boolean>): ReactNode {
+  const { value, onChange } = useController({ control, name }).field;
+  return <SwitchRow {...rowProps} value={value} onChange={onChange} />;
 }

@@ -8,7 +8,7 @@ import { IconButton } from '../controls/icon-button';
 import { TextButton, type TextButtonProps } from '../controls/text-button';
 import { Icon } from '../icon';
 import { createThemedStyles } from '../theme/theme';
-import { RADII } from '../theme/tokens';
+import { GRID_GAP, RADII } from '../theme/tokens';
 import { useAnnouncement } from '../use-announcement';
 
 interface BannerProps {
@@ -17,6 +17,8 @@ interface BannerProps {
   tone?: 'accent' | 'error';
   action?: TextButtonProps;
   onDismiss?: () => unknown;
+  /** For a parent without a gap, such as the header of a grid. */
+  hasBottomMargin?: boolean;
 }
 
 export function Banner({
@@ -25,6 +27,7 @@ export function Banner({
   tone = 'accent',
   action,
   onDismiss,
+  hasBottomMargin = false,
 }: BannerProps): ReactNode {
   const styles = useStyles();
   useAnnouncement(tone === 'error' ? message : null);
@@ -34,6 +37,7 @@ export function Banner({
         styles.banner,
         tone === 'error' && styles.errorBanner,
         onDismiss && styles.dismissibleBanner,
+        hasBottomMargin && styles.bottomMargin,
       ]}
     >
       <Icon icon={icon} color={tone} />
@@ -62,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   errorBanner: { backgroundColor: colors.errorBackground },
   dismissibleBanner: { paddingRight: 4 },
+  bottomMargin: { marginBottom: GRID_GAP },
   content: {
     flex: 1,
     marginLeft: 12,

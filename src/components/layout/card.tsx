@@ -3,6 +3,17 @@ import { View, type ViewProps } from 'react-native';
 
 import { createThemedStyles } from '../theme/theme';
 import { RADII } from '../theme/tokens';
+import { useColumnWidth } from './use-column-width';
+
+const PADDING = 16;
+const BORDER_WIDTH = 1;
+/** The distance from one edge of a `Card` to its content. */
+export const CARD_INSET = PADDING + BORDER_WIDTH;
+
+/** Returns the content width of a `Card` between the screen margins. */
+export function useCardContentWidth(): number {
+  return useColumnWidth(1) - 2 * CARD_INSET;
+}
 
 interface CardProps extends ViewProps {
   tone?: 'surface' | 'accent';
@@ -29,10 +40,10 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    padding: 16,
+    padding: PADDING,
     gap: 12,
     borderRadius: RADII.card,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },

@@ -1,12 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatNumber } from '../../domain/text/format-count';
 import { AppText } from '../app-text';
 import { createThemedStyles } from '../theme/theme';
 
-export interface Statistic {
+interface Statistic {
   value: string;
   label: string;
+}
+
+export function createCountStatistic(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): Statistic {
+  return { value: formatNumber(count), label: count === 1 ? singular : plural };
 }
 
 /** Two or three figures side by side, between horizontal rules. */

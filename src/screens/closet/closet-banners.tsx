@@ -5,10 +5,8 @@ import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WashingMachine from 'lucide-react-native/icons/washing-machine';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/layout/banner';
-import { GRID_GAP } from '../../components/theme/tokens';
 import { finishLaundry, isInLaundry, revertFinishLaundry } from '../../domain/items/laundry';
 import { formatCount } from '../../domain/text/format-count';
 import { backupPromptMessageAtom, dismissBackupPrompt } from '../../state/backup-status';
@@ -39,14 +37,13 @@ function InvalidRecordBanner(): ReactNode {
   const [isDismissed, setIsDismissed] = useAtom(isInvalidRecordBannerDismissedAtom);
   if (invalidRecordCount === 0 || isDismissed) return null;
   return (
-    <View style={styles.banner}>
-      <Banner
-        icon={TriangleAlert}
-        tone="error"
-        message={`Skipped ${formatCount(invalidRecordCount, 'saved record')} that couldn't be read. Nothing was deleted.`}
-        onDismiss={() => setIsDismissed(true)}
-      />
-    </View>
+    <Banner
+      hasBottomMargin
+      icon={TriangleAlert}
+      tone="error"
+      message={`Skipped ${formatCount(invalidRecordCount, 'saved record')} that couldn't be read. Nothing was deleted.`}
+      onDismiss={() => setIsDismissed(true)}
+    />
   );
 }
 
@@ -55,13 +52,12 @@ function PhotoBatchBanner(): ReactNode {
   const photoCount = useAtomValue(batchPhotosAtom).length;
   if (photoCount === 0) return null;
   return (
-    <View style={styles.banner}>
-      <Banner
-        icon={Images}
-        message={`${formatCount(photoCount, 'photo')} to review`}
-        action={{ label: 'Continue', onPress: () => openAddRoute('/items/photo-batch') }}
-      />
-    </View>
+    <Banner
+      hasBottomMargin
+      icon={Images}
+      message={`${formatCount(photoCount, 'photo')} to review`}
+      action={{ label: 'Continue', onPress: () => openAddRoute('/items/photo-batch') }}
+    />
   );
 }
 
@@ -71,14 +67,13 @@ function BackupBanner(): ReactNode {
   const message = useAtomValue(backupPromptMessageAtom);
   if (message === null) return null;
   return (
-    <View style={styles.banner}>
-      <Banner
-        icon={HardDriveDownload}
-        message={message}
-        action={{ label: 'Back up', onPress: () => router.navigate('/backup') }}
-        onDismiss={() => dismissBackupPrompt(store)}
-      />
-    </View>
+    <Banner
+      hasBottomMargin
+      icon={HardDriveDownload}
+      message={message}
+      action={{ label: 'Back up', onPress: () => router.navigate('/backup') }}
+      onDismiss={() => dismissBackupPrompt(store)}
+    />
   );
 }
 
@@ -90,17 +85,14 @@ function LaundryBanner(): ReactNode {
   const countText = formatCount(laundryCount, 'item');
   const undoOptions = { message: `${countText} back in your closet`, undo: revertFinishLaundry };
   return (
-    <View style={styles.banner}>
-      <Banner
-        icon={WashingMachine}
-        message={`${laundryCount} in the laundry`}
-        action={{
-          label: 'Laundry done',
-          onPress: () => commitWithUndo(finishLaundry, undoOptions),
-        }}
-      />
-    </View>
+    <Banner
+      hasBottomMargin
+      icon={WashingMachine}
+      message={`${laundryCount} in the laundry`}
+      action={{
+        label: 'Laundry done',
+        onPress: () => commitWithUndo(finishLaundry, undoOptions),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginBottom: GRID_GAP } });

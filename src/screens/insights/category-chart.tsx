@@ -5,6 +5,7 @@ import { CartesianChart, HorizontalBar } from 'victory-native';
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/controls/touchable';
 import { ItemThumbnail } from '../../components/item-thumbnail';
+import { useCardContentWidth } from '../../components/layout/card';
 import { useTheme } from '../../components/theme/theme';
 import { GRID_GAP, TEXT_VARIANTS } from '../../components/theme/tokens';
 import { useHasLargeText } from '../../components/use-has-large-text';
@@ -20,7 +21,7 @@ import {
   MAX_CHART_FONT_SCALE,
   useChartFontScale,
 } from './chart-options';
-import { InsightCard, useCardContentWidth } from './insight-card';
+import { InsightCard } from './insight-card';
 
 const THUMBNAIL_SIZE = 42;
 const BAR_LEFT = THUMBNAIL_SIZE + GRID_GAP;

@@ -5,6 +5,7 @@ import { Bar, CartesianChart } from 'victory-native';
 
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/controls/touchable';
+import { useCardContentWidth } from '../../components/layout/card';
 import { useTheme } from '../../components/theme/theme';
 import { PALETTE } from '../../domain/colors/palette';
 import type { ColorCount } from '../../domain/insights/distributions';
@@ -18,7 +19,7 @@ import {
   useChartFont,
   useChartFontScale,
 } from './chart-options';
-import { InsightCard, useCardContentWidth } from './insight-card';
+import { InsightCard } from './insight-card';
 
 const CHART_HEIGHT = 100;
 /** The width of the longest color name. */

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Area, CartesianChart, Line, Scatter } from 'victory-native';
 
+import { useCardContentWidth } from '../../components/layout/card';
 import { useTheme } from '../../components/theme/theme';
 import { formatDate } from '../../domain/dates/format-date';
 import type { MonthCount } from '../../domain/insights/distributions';
 import { formatCount } from '../../domain/text/format-count';
 import { ChartEntrance } from './chart-entrance';
 import { useChartFont } from './chart-options';
-import { InsightCard, useCardContentWidth } from './insight-card';
+import { InsightCard } from './insight-card';
 
 const CHART_HEIGHT = 168;
 const LABELED_MONTH_INTERVAL = 3;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/controls/touchable';
-import { ListCard } from '../../components/layout/card';
+import { ListCard, useCardContentWidth } from '../../components/layout/card';
 import { Sheet } from '../../components/overlays/sheet';
 import { ProgressBar } from '../../components/progress-bar';
 import type { NextStep } from '../../domain/insights/next-step';
@@ -18,7 +18,6 @@ import {
 } from '../../domain/insights/style-score';
 import { CATEGORIES } from '../../domain/items/category';
 import { formatCount, formatNumber } from '../../domain/text/format-count';
-import { useCardContentWidth } from './insight-card';
 import { NextStepRow } from './next-step-row';
 import { ScoreGauge } from './score-gauge';
 

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { ArcGauge } from '../../components/arc-gauge';
+import { useCardContentWidth } from '../../components/layout/card';
 import type { WearPeriod } from '../../domain/insights/insights';
 import { formatCount } from '../../domain/text/format-count';
 import { formatPercent } from '../../domain/text/format-percent';
 import { MAX_CHART_FONT_SCALE } from './chart-options';
-import { InsightCard, useCardContentWidth } from './insight-card';
+import { InsightCard } from './insight-card';
 
 const MAX_GAUGE_SIZE = 88;
 const MIN_GAUGE_GAP = 10;

@@ -12,8 +12,7 @@ import { ListCard } from '../../components/layout/card';
 import { NavigationHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
-import { StatisticRow, type Statistic } from '../../components/layout/statistic-row';
-import { formatNumber } from '../../domain/text/format-count';
+import { createCountStatistic, StatisticRow } from '../../components/layout/statistic-row';
 import { eraseAllData, type EraseResult } from '../../state/erase-all-data';
 import { showToast, type ToastContent } from '../../state/toasts';
 import { itemsAtom, outfitsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';
@@ -28,10 +27,6 @@ const RESULT_TOASTS: Record<EraseResult, ToastContent> = {
   },
   failed: { message: "Couldn't erase, try again. Nothing was removed.", tone: 'error' },
 };
-
-function createStatistic(count: number, singular: string, plural: string): Statistic {
-  return { value: formatNumber(count), label: count === 1 ? singular : plural };
-}
 
 export function EraseScreen(): ReactNode {
   const store = useStore();
@@ -73,9 +68,9 @@ export function EraseScreen(): ReactNode {
         </View>
         <StatisticRow
           statistics={[
-            createStatistic(items.length, 'item', 'items'),
-            createStatistic(outfits.length, 'outfit', 'outfits'),
-            createStatistic(loggedDates.length, 'day logged', 'days logged'),
+            createCountStatistic(items.length, 'item'),
+            createCountStatistic(outfits.length, 'outfit'),
+            createCountStatistic(loggedDates.length, 'day logged', 'days logged'),
           ]}
         />
         <ListCard>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { TextButton } from '../../components/controls/text-button';
 import { ItemThumbnail } from '../../components/item-thumbnail';
-import { Card } from '../../components/layout/card';
+import { Card, CARD_INSET } from '../../components/layout/card';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import type { PastImport } from '../../domain/csv/past-imports';
 import { formatDate } from '../../domain/dates/format-date';
@@ -13,8 +13,6 @@ import { formatCount } from '../../domain/text/format-count';
 
 const THUMBNAIL_COUNT = 5;
 const THUMBNAIL_GAP = 8;
-/** The padding and border of both sides of a `Card`. */
-const CARD_INSET = 34;
 
 interface PastImportCardProps {
   pastImport: PastImport;
@@ -24,7 +22,7 @@ interface PastImportCardProps {
 export function PastImportCard({ pastImport, onUndoPress }: PastImportCardProps): ReactNode {
   const { batch, items } = pastImport;
   const thumbnailSize =
-    useColumnWidth(THUMBNAIL_COUNT, THUMBNAIL_GAP) - CARD_INSET / THUMBNAIL_COUNT;
+    useColumnWidth(THUMBNAIL_COUNT, THUMBNAIL_GAP) - (2 * CARD_INSET) / THUMBNAIL_COUNT;
   return (
     <Card>
       <View style={styles.header}>

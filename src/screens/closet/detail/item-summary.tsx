@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { ColorDot } from '../../../components/controls/color-swatch';
-import { StatisticRow } from '../../../components/layout/statistic-row';
+import { createCountStatistic, StatisticRow } from '../../../components/layout/statistic-row';
 import { calculateCostPerWear } from '../../../domain/items/cost-per-wear';
 import { formatColors, formatLastWornOn, formatSeasons } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
@@ -51,7 +51,7 @@ function ItemStatistics({ item }: { item: Item }): ReactNode {
   return (
     <StatisticRow
       statistics={[
-        { value: String(wearCount), label: wearCount === 1 ? 'time worn' : 'times worn' },
+        createCountStatistic(wearCount, 'time worn', 'times worn'),
         { value: formatLastWornOn(getItemLastWornOn(item, statistics), today), label: 'last worn' },
         ...(costPerWear === null ? [] : [{ value: formatMoney(costPerWear), label: 'per wear' }]),
       ]}

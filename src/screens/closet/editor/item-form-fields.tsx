@@ -1,15 +1,14 @@
 import { useAtomValue } from 'jotai';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 
 import {
   ControlledMultipleChoiceField,
   ControlledSingleChoiceField,
+  ControlledSwitchRow,
 } from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { ListCard } from '../../../components/layout/card';
-import { SwitchRow } from '../../../components/layout/list-row';
 import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
 import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/items/category';
 import type { Item } from '../../../domain/items/item';
@@ -80,13 +79,7 @@ export function ItemFormFields({ editor, savedItem }: ItemFormFieldsProps): Reac
         multiline
       />
       <ListCard>
-        <Controller
-          control={control}
-          name="favorite"
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow icon={Heart} label="Favorite" value={value} onChange={onChange} />
-          )}
-        />
+        <ControlledSwitchRow control={control} name="favorite" icon={Heart} label="Favorite" />
       </ListCard>
       <MoreDetailsSection control={control} />
       {editor.discardSheet}

@@ -1,27 +1,21 @@
 import { useAtom } from 'jotai';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/layout/banner';
-import { GRID_GAP } from '../../../components/theme/tokens';
 import { formatCount } from '../../../domain/text/format-count';
 import { failedPhotoCountAtom } from '../../../state/photo-batch';
 
-/** Supplies its own bottom margin. */
 export function ImportFailureBanner(): ReactNode {
   const [failedCount, setFailedCount] = useAtom(failedPhotoCountAtom);
   if (failedCount === 0) return null;
   return (
-    <View style={styles.banner}>
-      <Banner
-        icon={ImageOff}
-        tone="error"
-        message={`Couldn't add ${formatCount(failedCount, 'photo')}. ${failedCount === 1 ? 'It' : 'They'} may be damaged, or your phone may be full.`}
-        onDismiss={() => setFailedCount(0)}
-      />
-    </View>
+    <Banner
+      hasBottomMargin
+      icon={ImageOff}
+      tone="error"
+      message={`Couldn't add ${formatCount(failedCount, 'photo')}. ${failedCount === 1 ? 'It' : 'They'} may be damaged, or your phone may be full.`}
+      onDismiss={() => setFailedCount(0)}
+    />
   );
 }
-
-const styles = StyleSheet.create({ banner: { marginBottom: GRID_GAP } });

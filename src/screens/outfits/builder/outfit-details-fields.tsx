@@ -1,15 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import {
   ControlledMultipleChoiceField,
   ControlledSingleChoiceField,
+  ControlledSwitchRow,
 } from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { ListCard } from '../../../components/layout/card';
-import { SwitchRow } from '../../../components/layout/list-row';
 import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
 import { OCCASION_LABELS, OCCASIONS } from '../../../domain/outfits/outfit';
 import type { OutfitFormValues } from '../../../domain/outfits/outfit-form';
@@ -51,19 +51,12 @@ export function OutfitDetailsFields({
         nullLabel="All year"
       />
       <ListCard>
-        <Controller
-          control={control}
-          name="favorite"
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow icon={Heart} label="Favorite" value={value} onChange={onChange} />
-          )}
-        />
-        <Controller
+        <ControlledSwitchRow control={control} name="favorite" icon={Heart} label="Favorite" />
+        <ControlledSwitchRow
           control={control}
           name="isWornToday"
-          render={({ field: { value, onChange } }) => (
-            <SwitchRow icon={Check} label="Wore this today" value={value} onChange={onChange} />
-          )}
+          icon={Check}
+          label="Wore this today"
         />
       </ListCard>
       <ControlledTextField

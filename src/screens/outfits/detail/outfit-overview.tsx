@@ -11,7 +11,7 @@ import { ItemTile } from '../../../components/item-tile';
 import { Banner } from '../../../components/layout/banner';
 import { SectionHeader } from '../../../components/layout/headers';
 import { ScreenScrollView } from '../../../components/layout/screen';
-import { StatisticRow } from '../../../components/layout/statistic-row';
+import { createCountStatistic, StatisticRow } from '../../../components/layout/statistic-row';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { GRID_GAP } from '../../../components/theme/tokens';
 import { formatDate } from '../../../domain/dates/format-date';
@@ -38,7 +38,7 @@ export function OutfitOverview({ outfit }: { outfit: Outfit }): ReactNode {
   const maxHeight = useWindowDimensions().height * MAX_FLAT_LAY_HEIGHT_FRACTION;
   const labels = listOutfitLabels(outfit);
   const statistics = [
-    { value: String(wearDates.length), label: wearDates.length === 1 ? 'time worn' : 'times worn' },
+    createCountStatistic(wearDates.length, 'time worn', 'times worn'),
     { value: formatLastWornOn(wearDates.at(-1) ?? null, today), label: 'last worn' },
     nextPlannedOn
       ? { value: formatDate(nextPlannedOn, 'MMM d'), label: 'next planned' }

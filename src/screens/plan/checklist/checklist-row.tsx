@@ -12,8 +12,8 @@ import { Icon } from '../../../components/icon';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
-import { AVAILABILITY_LABELS } from '../../../domain/items/item-attributes';
 import type { PackingRow } from '../../../domain/packing/packing-list';
 import { DragHandle } from './drag-handle';
 import type { RowActions } from './use-row-actions';
@@ -33,7 +33,7 @@ function formatItemCaption(row: PackingRow, item: Item, plannedDays: string | un
   const { name, availabilityStatus } = item;
   return [
     name === row.label ? undefined : name,
-    availabilityStatus === 'available' ? undefined : AVAILABILITY_LABELS[availabilityStatus],
+    formatAvailabilityHint(availabilityStatus),
     plannedDays,
   ]
     .filter((part) => part !== undefined)

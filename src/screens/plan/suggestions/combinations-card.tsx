@@ -6,8 +6,7 @@ import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { FlatLay } from '../../../components/flat-lay';
 import { Icon } from '../../../components/icon';
-import { Card } from '../../../components/layout/card';
-import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { Card, useCardContentWidth } from '../../../components/layout/card';
 import { formatCombinationSummary } from '../../../domain/suggestions/format-outfit-count';
 import {
   getCombinationItems,
@@ -16,7 +15,6 @@ import {
 
 const PREVIEW_COUNT = 4;
 const PREVIEW_GAP = 8;
-const CARD_INSET = 17;
 
 interface CombinationsCardProps {
   itemCount: number;
@@ -32,7 +30,7 @@ export function CombinationsCard({
   onPress,
 }: CombinationsCardProps): ReactNode {
   const title = formatCombinationSummary(itemCount, combinations.bases.length);
-  const rowWidth = useColumnWidth(1) - 2 * CARD_INSET;
+  const rowWidth = useCardContentWidth();
   const previewWidth = Math.floor((rowWidth - (PREVIEW_COUNT - 1) * PREVIEW_GAP) / PREVIEW_COUNT);
   const previews = combinations.bases
     .slice(0, PREVIEW_COUNT)
