@@ -1,32 +1,26 @@
 import { useState, type ReactNode } from 'react';
 
 import type { LocalDate } from '../../domain/dates/local-date';
-import { FormField, type FormFieldProps } from '../forms/form-field';
+import { FormField } from '../forms/form-field';
 import { DateButton } from './date-button';
 import { DatePickerSheet, type SingleDateProps } from './date-picker-sheet';
 
-interface DateFieldProps extends FormFieldProps, SingleDateProps {
+interface DateFieldProps extends SingleDateProps {
+  label: string;
   onChange: (date: LocalDate) => void;
   /** Makes the date optional. */
   onClear?: () => void;
 }
 
 /** A form field that opens a `DatePickerSheet`. */
-export function DateField({
-  label,
-  hint,
-  errorMessage,
-  onChange,
-  ...sheetProps
-}: DateFieldProps): ReactNode {
+export function DateField({ label, onChange, ...sheetProps }: DateFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <FormField label={label} hint={hint} errorMessage={errorMessage}>
+    <FormField label={label}>
       <DateButton
         label={label}
         value={sheetProps.value}
         isActive={isOpen}
-        isInvalid={errorMessage !== undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

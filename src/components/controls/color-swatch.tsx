@@ -20,7 +20,7 @@ interface ColorSwatchProps {
   colorKey: ColorKey;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio' | 'button';
+  role?: 'checkbox' | 'button';
 }
 
 export function ColorSwatch({

@@ -6,8 +6,7 @@ import { FormField, type FormFieldProps } from './form-field';
 
 export interface ChoiceProps<Option extends string | number> extends FormFieldProps {
   options: readonly Option[];
-  /** Without it, each option is its own label. */
-  optionLabels?: Record<Option, string>;
+  optionLabels: Record<Option, string>;
 }
 
 interface SingleChoiceFieldProps<Option extends string | number> extends ChoiceProps<Option> {
@@ -40,7 +39,7 @@ export function SingleChoiceField<Option extends string | number>({
           <Chip
             key={option}
             role="radio"
-            label={optionLabels?.[option] ?? String(option)}
+            label={optionLabels[option]}
             isSelected={option === value}
             onPress={() => onChange(option)}
           />
@@ -69,7 +68,7 @@ export function MultipleChoiceField<Option extends string>({
           <Chip
             key={option}
             role="checkbox"
-            label={optionLabels?.[option] ?? option}
+            label={optionLabels[option]}
             isSelected={values.includes(option)}
             onPress={() => onChange(toggleValue(values, option))}
           />

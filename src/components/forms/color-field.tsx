@@ -13,25 +13,18 @@ import { FormField, type FormFieldProps } from './form-field';
 const SWATCH_INSET = 5;
 
 interface ColorFieldProps extends FormFieldProps {
-  options?: readonly ColorKey[];
   values: readonly ColorKey[];
   onChange: (values: ColorKey[]) => void;
 }
 
 /** A full-width grid of swatches. The names of the selected colors replace the hint. */
-export function ColorField({
-  options = COLOR_KEYS,
-  values,
-  onChange,
-  hint,
-  ...fieldProps
-}: ColorFieldProps): ReactNode {
+export function ColorField({ values, onChange, hint, ...fieldProps }: ColorFieldProps): ReactNode {
   const gridWidth = useColumnWidth(1) + 2 * SWATCH_INSET;
   const cellWidth = Math.floor(gridWidth / Math.floor(gridWidth / MIN_TOUCH_SIZE));
   return (
     <FormField {...fieldProps} hint={values.length > 0 ? formatColors(values) : hint}>
       <View style={styles.grid}>
-        {options.map((colorKey) => (
+        {COLOR_KEYS.map((colorKey) => (
           <View key={colorKey} style={[styles.cell, { width: cellWidth }]}>
             <ColorSwatch
               colorKey={colorKey}

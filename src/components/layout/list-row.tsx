@@ -112,22 +112,15 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onChange: (value: boolean) => unknown;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  isDisabled = false,
-  ...content
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactNode {
   return (
     <Touchable
       role="switch"
       aria-label={formatRowLabel(content)}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      disabled={isDisabled}
       style={styles.row}
     >
       <RowContent {...content} />

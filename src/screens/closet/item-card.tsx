@@ -14,7 +14,7 @@ import { hasOpaquePhoto } from '../../domain/items/displayed-photo';
 import { formatAvailabilityHint, formatWearCount } from '../../domain/items/format-item';
 import type { Item } from '../../domain/items/item';
 import { CutoutBadge } from './cutouts/cutout-badge';
-import { useItemActions } from './use-item-actions';
+import { useFavoriteToggle } from './use-favorite-toggle';
 
 /** The smallest card with room for the availability badge's label. */
 const MIN_LABELED_SIZE = 130;
@@ -39,7 +39,7 @@ export function ItemCard({
 }: ItemCardProps): ReactNode {
   const styles = useStyles();
   const router = useRouter();
-  const { toggleFavorite } = useItemActions(item);
+  const toggleFavorite = useFavoriteToggle(item.id);
   const isCompact = size < MIN_LABELED_SIZE;
   const isSelecting = isSelected !== undefined;
   const toggleSelection = (): void => onToggleSelection(item.id);

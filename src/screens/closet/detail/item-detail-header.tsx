@@ -13,7 +13,7 @@ import { createThemedStyles, useTheme } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Item } from '../../../domain/items/item';
-import { useItemActions } from '../use-item-actions';
+import { useFavoriteToggle } from '../use-favorite-toggle';
 
 interface ItemDetailHeaderProps {
   item: Item;
@@ -28,7 +28,7 @@ export function ItemDetailHeader({ item, isOpaque }: ItemDetailHeaderProps): Rea
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const goBack = useGoBack();
-  const { toggleFavorite } = useItemActions(item);
+  const toggleFavorite = useFavoriteToggle(item.id);
   const fadeStyle = {
     opacity: isOpaque ? 1 : 0,
     transitionProperty: 'opacity',

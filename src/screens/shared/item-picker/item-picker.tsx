@@ -15,17 +15,17 @@ import { activeItemsAtom } from '../../../state/wardrobe-atoms';
 import { ItemFilterBar } from '../item-filter/item-filter-bar';
 import { NoMatchingItems } from '../item-filter/no-matching-items';
 
+const COLUMN_COUNT = 3;
+
 export interface ItemPickerOptions {
   /** The candidates in display order. The default is every active item, newest first. */
   items?: readonly Item[];
   initialFilter?: Partial<ItemFilter>;
-  columnCount?: 3 | 4;
   getCaption?: (item: Item) => string | undefined;
 }
 
 interface ItemPickerProps extends ItemPickerOptions {
-  /** When defined, the tiles are checkboxes. */
-  selectedItemIds?: readonly string[];
+  selectedItemIds: readonly string[];
   onItemPress: (item: Item) => unknown;
 }
 
@@ -33,7 +33,6 @@ interface ItemPickerProps extends ItemPickerOptions {
 export function ItemPicker({
   items,
   initialFilter,
-  columnCount = 3,
   getCaption,
   selectedItemIds,
   onItemPress,
@@ -53,7 +52,7 @@ export function ItemPicker({
       ) : (
         <TileGrid
           records={matchingItems}
-          columnCount={columnCount}
+          columnCount={COLUMN_COUNT}
           scrollResetKey={deferredFilter}
           renderTile={(item, size) => (
             <ItemTile
@@ -61,7 +60,7 @@ export function ItemPicker({
               size={size}
               caption={getCaption?.(item)}
               badgeLabel={formatAvailabilityHint(item.availabilityStatus)}
-              isChecked={selectedItemIds?.includes(item.id)}
+              isChecked={selectedItemIds.includes(item.id)}
               onPress={() => onItemPress(item)}
             >
               <AvailabilityBadge status={item.availabilityStatus} />
