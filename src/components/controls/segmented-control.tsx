@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../app-text';
 import { createThemedStyles } from '../theme/theme';
-import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SHADOWS } from '../theme/tokens';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Option extends string> {
@@ -76,6 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedSegment: {
     backgroundColor: colors.raisedSurface,
-    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)',
+    boxShadow: SHADOWS.segment,
   },
 }));

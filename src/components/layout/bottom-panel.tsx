@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/theme';
-import { RADII } from '../theme/tokens';
+import { RADII, SHADOWS } from '../theme/tokens';
 
 const MIN_BOTTOM_PADDING = 12;
 
@@ -20,6 +20,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 -1px 0 ${colors.border}, 0 -6px 20px rgba(0, 0, 0, 0.08)`,
+    boxShadow: `0 -1px 0 ${colors.border}, ${SHADOWS.bottomPanel}`,
   },
 }));

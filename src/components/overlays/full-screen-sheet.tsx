@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { NavigationHeader } from '../layout/headers';
 import { Screen } from '../layout/screen';
-import { useTheme } from '../theme/theme';
+import { useLayoutAnimation } from '../use-layout-animation';
 import { ModalPortal } from './modal-portal';
 import type { SheetProps } from './sheet';
 
@@ -13,13 +13,10 @@ import type { SheetProps } from './sheet';
  * own margins and scrolling.
  */
 export function FullScreenSheet({ title, onClose, children, footer }: SheetProps): ReactNode {
-  const { animationDuration } = useTheme();
+  const entering = useLayoutAnimation(FadeInDown);
   return (
     <ModalPortal title={title} isFullScreen onClose={onClose}>
-      <Animated.View
-        entering={animationDuration > 0 ? FadeInDown.duration(animationDuration) : undefined}
-        style={StyleSheet.absoluteFill}
-      >
+      <Animated.View entering={entering} style={StyleSheet.absoluteFill}>
         <Screen footer={footer}>
           <NavigationHeader title={title} backButton="close" onBack={onClose} />
           {children}

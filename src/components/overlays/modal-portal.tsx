@@ -4,8 +4,8 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
-import { useTheme } from '../theme/theme';
 import { useBackButton } from '../use-back-button';
+import { useLayoutAnimation } from '../use-layout-animation';
 import { useSheetRegistration } from './sheet-host';
 
 interface ModalPortalProps {
@@ -31,7 +31,7 @@ export function ModalPortal(props: ModalPortalProps): ReactNode {
 }
 
 function Dialog({ title, isFullScreen = false, onClose, children }: ModalPortalProps): ReactNode {
-  const { animationDuration } = useTheme();
+  const exiting = useLayoutAnimation(FadeOut);
   const { isCovered } = useSheetRegistration(isFullScreen);
   useBackButton(true, onClose);
   return (
@@ -40,7 +40,7 @@ function Dialog({ title, isFullScreen = false, onClose, children }: ModalPortalP
       aria-label={title}
       aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
-      exiting={animationDuration > 0 ? FadeOut.duration(animationDuration) : undefined}
+      exiting={exiting}
       style={StyleSheet.absoluteFill}
     >
       {children}

@@ -70,3 +70,16 @@ export const RADII = {
   sheet: 28,
   pill: 999,
 } as const;
+
+/** `boxShadow` values, the same in both themes. */
+export const SHADOWS = {
+  segment: '0 1px 3px rgba(0, 0, 0, 0.12)',
+  bottomPanel: '0 -6px 20px rgba(0, 0, 0, 0.08)',
+  draggedRow: '0 4px 16px rgba(0, 0, 0, 0.18)',
+  toast: '0 6px 20px rgba(0, 0, 0, 0.2)',
+  unlockToast: '0 8px 28px rgba(0, 0, 0, 0.18)',
+  sharePreview: '0 2px 14px rgba(0, 0, 0, 0.14)',
+  photoArtwork: '0 8px 20px rgba(0, 0, 0, 0.12)',
+  tableArtwork: '0 4px 14px rgba(0, 0, 0, 0.1)',
+  tutorialCard: '0 8px 24px rgba(0, 0, 0, 0.1)',
+} as const;

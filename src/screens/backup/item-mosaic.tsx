@@ -6,7 +6,7 @@ import { CheckMark } from '../../components/check-mark';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { ItemThumbnail } from '../../components/item-thumbnail';
 import { useColumnWidth } from '../../components/layout/use-column-width';
-import { useTheme } from '../../components/theme/theme';
+import { useLayoutAnimation } from '../../components/use-layout-animation';
 import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/featured-items';
 import type { Item } from '../../domain/items/item';
 
@@ -51,15 +51,12 @@ interface MosaicTileProps {
 }
 
 function MosaicTile({ item, size, isChecked }: MosaicTileProps): ReactNode {
-  const { animationDuration } = useTheme();
+  const entering = useLayoutAnimation(ZoomIn);
   return (
     <View>
       <ItemThumbnail item={item} size={size} />
       {isChecked && (
-        <Animated.View
-          entering={animationDuration > 0 ? ZoomIn.duration(animationDuration) : undefined}
-          style={styles.checkMark}
-        >
+        <Animated.View entering={entering} style={styles.checkMark}>
           <CheckMark isChecked />
         </Animated.View>
       )}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ArtworkGarment } from '../../components/garment-artwork';
 import { GarmentIllustration } from '../../components/garment-illustration';
 import { createThemedStyles } from '../../components/theme/theme';
-import { RADII } from '../../components/theme/tokens';
+import { RADII, SHADOWS } from '../../components/theme/tokens';
 import { useHasCompactHeight } from '../../components/use-has-compact-height';
 
 /** In drawing order. `direction` is -1 for the left photo, 1 for the right and 0 for the center. */
@@ -50,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 6,
     borderRadius: RADII.image,
     backgroundColor: colors.surface,
-    boxShadow: `0 0 0 1px ${colors.border}, 0 8px 20px rgba(0, 0, 0, 0.12)`,
+    boxShadow: `0 0 0 1px ${colors.border}, ${SHADOWS.photoArtwork}`,
   },
   picture: {
     justifyContent: 'center',

@@ -13,9 +13,10 @@ import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
 import { useFooterHeight } from '../../components/layout/footer-height';
 import { useIsBottomSheetOpen } from '../../components/overlays/sheet-host';
-import { createThemedStyles, useTheme } from '../../components/theme/theme';
-import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../components/theme/tokens';
+import { createThemedStyles } from '../../components/theme/theme';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SHADOWS } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useLayoutAnimation } from '../../components/use-layout-animation';
 import { dismissToast, toastClearanceAtom, toastsAtom, type Toast } from '../../state/toasts';
 import { UnlockToast } from './unlock-toast';
 
@@ -52,7 +53,8 @@ export function ToastHost(): ReactNode {
 
 function ToastCard({ toast: { id, message, tone, action } }: { toast: Toast }): ReactNode {
   const styles = useStyles();
-  const { animationDuration } = useTheme();
+  const entering = useLayoutAnimation(FadeInDown);
+  const exiting = useLayoutAnimation(FadeOut);
   const store = useStore();
   const timeout = action ? ACTION_TIMEOUT_MILLISECONDS : MESSAGE_TIMEOUT_MILLISECONDS;
   useAnnouncement(message);
@@ -70,8 +72,8 @@ function ToastCard({ toast: { id, message, tone, action } }: { toast: Toast }): 
   return (
     <Animated.View
       pointerEvents={action ? 'auto' : 'none'}
-      entering={animationDuration > 0 ? FadeInDown.duration(animationDuration) : undefined}
-      exiting={animationDuration > 0 ? FadeOut.duration(animationDuration) : undefined}
+      entering={entering}
+      exiting={exiting}
       style={[styles.toast, tone === 'error' && styles.errorToast]}
     >
       {tone === 'error' && <Icon icon={CircleAlert} color="textInverse" />}
@@ -105,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 12,
     borderRadius: RADII.field,
     backgroundColor: colors.accent,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
+    boxShadow: SHADOWS.toast,
   },
   errorToast: { backgroundColor: colors.error },
   message: { flex: 1, paddingVertical: 12 },

@@ -8,8 +8,9 @@ import { Touchable } from '../../components/controls/touchable';
 import { AchievementEmblem } from '../../components/rewards/achievement-emblem';
 import { ConfettiBurst } from '../../components/rewards/confetti-burst';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
-import { RADII } from '../../components/theme/tokens';
+import { RADII, SHADOWS } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useLayoutAnimation } from '../../components/use-layout-animation';
 import { sumAchievementPoints, type Achievement } from '../../domain/rewards/achievements';
 import { formatCount } from '../../domain/text/format-count';
 import { unlockToastAtom } from '../../state/toasts';
@@ -48,7 +49,8 @@ interface UnlockCardProps {
 function UnlockCard({ achievements, onDismiss }: UnlockCardProps): ReactNode {
   const styles = useStyles();
   const { animationDuration } = useTheme();
-  const isAnimated = animationDuration > 0;
+  const entering = useLayoutAnimation(FadeInDown);
+  const exiting = useLayoutAnimation(FadeOut);
 
   const caption =
     achievements.length === 1
@@ -59,11 +61,7 @@ function UnlockCard({ achievements, onDismiss }: UnlockCardProps): ReactNode {
   useAnnouncement(`${caption}: ${titles}${points > 0 ? `. ${formatCount(points, 'point')}` : ''}`);
 
   return (
-    <Animated.View
-      entering={isAnimated ? FadeInDown.duration(animationDuration) : undefined}
-      exiting={isAnimated ? FadeOut.duration(animationDuration) : undefined}
-      style={styles.card}
-    >
+    <Animated.View entering={entering} exiting={exiting} style={styles.card}>
       <View style={styles.emblems}>
         <ConfettiBurst key={achievements.length} />
         {achievements.slice(-MAX_EMBLEM_COUNT).map((achievement, index) => (
@@ -71,7 +69,7 @@ function UnlockCard({ achievements, onDismiss }: UnlockCardProps): ReactNode {
             key={achievement.id}
             style={[
               index > 0 && styles.overlappingEmblem,
-              isAnimated && {
+              animationDuration > 0 && {
                 animationName: EMBLEM_KEYFRAMES,
                 animationDuration: 2 * animationDuration,
               },
@@ -120,7 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.raisedSurface,
-    boxShadow: '0 8px 28px rgba(0, 0, 0, 0.18)',
+    boxShadow: SHADOWS.unlockToast,
   },
   emblems: { flexDirection: 'row' },
   overlappingEmblem: { marginLeft: -30 },

@@ -5,7 +5,7 @@ import { AppText } from '../../components/app-text';
 import { GarmentIllustration } from '../../components/garment-illustration';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import { createThemedStyles } from '../../components/theme/theme';
-import { RADII } from '../../components/theme/tokens';
+import { RADII, SHADOWS } from '../../components/theme/tokens';
 
 const TABLE_ROWS = [
   ['Item', 'Color'],
@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginLeft: TABLE_MARGIN,
     borderRadius: RADII.thumbnail,
     backgroundColor: colors.surface,
-    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.1)',
+    boxShadow: SHADOWS.tableArtwork,
     overflow: 'hidden',
     transform: [{ rotate: '-4deg' }],
   },

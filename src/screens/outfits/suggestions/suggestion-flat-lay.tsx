@@ -7,8 +7,9 @@ import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { FlatLay } from '../../../components/flat-lay';
 import { Icon } from '../../../components/icon';
-import { createThemedStyles, useTheme } from '../../../components/theme/theme';
+import { createThemedStyles } from '../../../components/theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
+import { useLayoutAnimation } from '../../../components/use-layout-animation';
 import type { FlatLayPlacement } from '../../../domain/flat-lay/flat-lay-layout';
 import type { BoundingBox } from '../../../domain/illustrations/illustration';
 import type { Item } from '../../../domain/items/item';
@@ -38,11 +39,11 @@ function createTouchTargetStyle({ x, y, width, height }: BoundingBox): ViewStyle
 
 /** A flat lay in which each garment is a button, and a pinned one has a lock. */
 export function SuggestionFlatLay({ items, ...overlayProps }: SuggestionFlatLayProps): ReactNode {
-  const { animationDuration } = useTheme();
+  const entering = useLayoutAnimation(FadeIn);
   return (
     <Animated.View
       key={items.map((item) => item.id).join()}
-      entering={animationDuration > 0 ? FadeIn.duration(animationDuration) : undefined}
+      entering={entering}
       style={StyleSheet.absoluteFill}
     >
       <FlatLay

@@ -11,7 +11,7 @@ import { Touchable } from '../../../components/controls/touchable';
 import { Icon } from '../../../components/icon';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { createThemedStyles } from '../../../components/theme/theme';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SHADOWS } from '../../../components/theme/tokens';
 import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
 import type { PackingRow } from '../../../domain/packing/packing-list';
@@ -100,7 +100,7 @@ export function ChecklistRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', paddingRight: 7, backgroundColor: colors.background },
-  draggedRow: { backgroundColor: colors.surface, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)' },
+  draggedRow: { backgroundColor: colors.surface, boxShadow: SHADOWS.draggedRow },
   divider: {
     position: 'absolute',
     left: SCREEN_MARGIN,

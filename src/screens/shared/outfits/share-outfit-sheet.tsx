@@ -8,7 +8,7 @@ import { FlatLay } from '../../../components/flat-lay';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { Sheet } from '../../../components/overlays/sheet';
 import { ThemeContext, type Theme } from '../../../components/theme/theme';
-import { LIGHT_COLORS, RADII } from '../../../components/theme/tokens';
+import { LIGHT_COLORS, RADII, SHADOWS } from '../../../components/theme/tokens';
 import { PALETTE } from '../../../domain/colors/palette';
 import { selectMainItems } from '../../../domain/flat-lay/body-slot';
 import type { Item } from '../../../domain/items/item';
@@ -101,7 +101,7 @@ function OutfitPoster({ name, items }: SharedOutfit): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', boxShadow: '0 2px 14px rgba(0, 0, 0, 0.14)' },
+  frame: { alignSelf: 'center', boxShadow: SHADOWS.sharePreview },
   poster: { padding: POSTER_PADDING, backgroundColor: LIGHT_COLORS.surface },
   caption: { gap: 4, paddingHorizontal: 8, paddingTop: 14, paddingBottom: 4 },
   palette: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingTop: 6 },
@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
     height: 14,
     borderRadius: RADII.pill,
     borderWidth: 1,
-    borderColor: 'rgba(0, 0, 0, 0.12)',
+    borderColor: `${LIGHT_COLORS.textPrimary}22`,
   },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Icon } from '../../../components/icon';
 import { Card } from '../../../components/layout/card';
-import { RADII } from '../../../components/theme/tokens';
+import { RADII, SHADOWS } from '../../../components/theme/tokens';
 
 /** Every picture is laid out on a square of this size, and `ScaledPicture` shrinks it to fit. */
 export const PICTURE_SIZE = 350;
@@ -65,7 +65,7 @@ export function PictureRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   canvas: { width: PICTURE_SIZE, height: PICTURE_SIZE },
-  card: { position: 'absolute', padding: 12, gap: 8, boxShadow: '0 8px 24px rgba(0, 0, 0, 0.1)' },
+  card: { position: 'absolute', padding: 12, gap: 8, boxShadow: SHADOWS.tutorialCard },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
