@@ -1,6 +1,6 @@
 import type { ColorKey } from '../../domain/colors/palette';
 import type { AchievementId } from '../../domain/rewards/achievements';
-import { createCirclePath, createRectanglePath } from './emblem-shapes';
+import { createCirclePath, createRoundedRectanglePath } from '../svg-paths';
 import type { MotifLayer } from './emblem';
 
 /** The fabric color of each achievement's emblem, followed by the layers of its motif. */
@@ -12,8 +12,12 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
   ],
   'ten-items': [
     'blue',
-    ['fill', 'light', createRectanglePath(9, 7, 30, 10, 5) + createRectanglePath(5, 31, 38, 10, 5)],
-    ['fill', 'accent', createRectanglePath(7, 19, 34, 10, 5)],
+    [
+      'fill',
+      'light',
+      createRoundedRectanglePath(9, 7, 30, 10, 5) + createRoundedRectanglePath(5, 31, 38, 10, 5),
+    ],
+    ['fill', 'accent', createRoundedRectanglePath(7, 19, 34, 10, 5)],
     ['stroke', 'fabric', 'M19 7Q24 15 29 7M20 24H41M5 36H28'],
   ],
   'thirty-items': [
@@ -57,7 +61,7 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
   'ten-outfits': [
     'burgundy',
     ['fill', 'accent', 'M12 8L4 10Q1 11 2 14L9 41Q10 43 12 43Z'],
-    ['fill', 'light', createRectanglePath(14, 4, 30, 40, 4)],
+    ['fill', 'light', createRoundedRectanglePath(14, 4, 30, 40, 4)],
     ['fill', 'fabric', 'M24 11H26Q29 16 32 11H34L33 21L39 36Q29 39 19 36L25 21Z'],
   ],
   'four-occasions': [
@@ -68,7 +72,7 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
       'M18 20L5 11Q2 10 1.5 13Q0 24 1.5 35Q2 38 5 37L18 28ZM30 20L43 11Q46 10 46.5 13Q48 24 46.5 35Q46 38 43 37L30 28Z',
     ],
     ['stroke', 'fabric', 'M18 23L10 20M18 25L10 28M30 23L38 20M30 25L38 28'],
-    ['fill', 'accent', createRectanglePath(18.5, 17, 11, 14, 3)],
+    ['fill', 'accent', createRoundedRectanglePath(18.5, 17, 11, 14, 3)],
   ],
   'first-wear': [
     'blue',
@@ -99,7 +103,7 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
   'thirty-day-streak': [
     'purple',
     ['fill', 'light', 'M8 4H34V7L30 11H12L8 7ZM8 44H34V41L30 37H12L8 41Z'],
-    ['fill', 'accent', createRectanglePath(11, 12.5, 20, 23, 2)],
+    ['fill', 'accent', createRoundedRectanglePath(11, 12.5, 20, 23, 2)],
     ['stroke', 'fabric', 'M10 21L32 17M10 30L32 26'],
     ['stroke', 'accent', 'M30 14C42 14 43 22 39 27S39 37 45 35'],
   ],
@@ -111,7 +115,7 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
       'light',
       createCirclePath(5, 13, 3) + createCirclePath(24, 6, 3) + createCirclePath(43, 13, 3),
     ],
-    ['fill', 'light', createRectanglePath(10, 36, 28, 5, 2)],
+    ['fill', 'light', createRoundedRectanglePath(10, 36, 28, 5, 2)],
     ['fill', 'fabric', 'M24 22L27 26.5L24 31L21 26.5Z'],
   ],
   'four-seasons': [
@@ -136,7 +140,7 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
       'light',
       'M18 5Q24 11 30 5L38 8Q41 10 42 15L46 35L39.5 36.5L36 21V38H12V21L8.5 36.5L2 35L6 15Q7 10 10 8Z',
     ],
-    ['fill', 'accent', createRectanglePath(13, 39.5, 22, 4, 1)],
+    ['fill', 'accent', createRoundedRectanglePath(13, 39.5, 22, 4, 1)],
     [
       'fill',
       'fabric',
@@ -178,8 +182,8 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
   ],
   'five-planned-days': [
     'olive',
-    ['fill', 'light', createRectanglePath(8, 6, 32, 39, 4)],
-    ['fill', 'accent', createRectanglePath(16, 2, 16, 8, 3)],
+    ['fill', 'light', createRoundedRectanglePath(8, 6, 32, 39, 4)],
+    ['fill', 'accent', createRoundedRectanglePath(16, 2, 16, 8, 3)],
     [
       'stroke',
       'fabric',
@@ -197,15 +201,15 @@ export const ACHIEVEMENT_MOTIFS: Record<AchievementId, readonly [ColorKey, ...Mo
     [
       'fill',
       'light',
-      createRectanglePath(5, 23, 18, 17, 2) + createRectanglePath(25, 23, 18, 17, 2),
+      createRoundedRectanglePath(5, 23, 18, 17, 2) + createRoundedRectanglePath(25, 23, 18, 17, 2),
     ],
-    ['fill', 'accent', createRectanglePath(15, 4, 18, 17, 2)],
+    ['fill', 'accent', createRoundedRectanglePath(15, 4, 18, 17, 2)],
     ['stroke', 'fabric', 'M15 9H33M22 14.5H26M5 28H43M12 33.5H16M32 33.5H36'],
   ],
   'first-packing-list': [
     'green',
     ['stroke', 'light', 'M18 12V8Q18 6 20 6H28Q30 6 30 8V12'],
-    ['fill', 'light', createRectanglePath(4, 12, 40, 27, 5)],
+    ['fill', 'light', createRoundedRectanglePath(4, 12, 40, 27, 5)],
     ['fill', 'accent', 'M10 11H15V40H10ZM33 11H38V40H33Z'],
     ['fill', 'fabric', createCirclePath(26, 29, 3.5) + 'M19 19L25 17.5L26 21.5L20 23Z'],
   ],

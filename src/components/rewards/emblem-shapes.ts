@@ -1,30 +1,9 @@
+import { createCirclePath, createRoundedRectanglePath } from '../svg-paths';
+
 /** Side length of the square view box of an emblem. */
 export const EMBLEM_VIEW_BOX_SIZE = 100;
 
 const CENTER = EMBLEM_VIEW_BOX_SIZE / 2;
-
-export function createCirclePath(centerX: number, centerY: number, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 1`;
-  return `M${centerX - radius} ${centerY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
-}
-
-export function createRectanglePath(
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-  radius: number,
-): string {
-  const arc = `A${radius} ${radius} 0 0 1`;
-  const right = x + width;
-  const bottom = y + height;
-  return (
-    `M${x + radius} ${y}H${right - radius}${arc} ${right} ${y + radius}` +
-    `V${bottom - radius}${arc} ${right - radius} ${bottom}` +
-    `H${x + radius}${arc} ${x} ${bottom - radius}` +
-    `V${y + radius}${arc} ${x + radius} ${y}Z`
-  );
-}
 
 type Point = readonly [x: number, y: number];
 
@@ -64,8 +43,8 @@ export const EMBLEM_SHAPES = {
     stitchPath: createCirclePath(CENTER, CENTER, 39),
   },
   square: {
-    outlinePath: createRectanglePath(7, 7, 86, 86, 22),
-    stitchPath: createRectanglePath(14, 14, 72, 72, 16),
+    outlinePath: createRoundedRectanglePath(7, 7, 86, 86, 22),
+    stitchPath: createRoundedRectanglePath(14, 14, 72, 72, 16),
   },
   scalloped: {
     outlinePath: createScallopedPath(16, 44, 11),

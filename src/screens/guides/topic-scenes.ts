@@ -1,4 +1,4 @@
-import { createCirclePath } from '../../components/rewards/emblem-shapes';
+import { createCirclePath } from '../../components/svg-paths';
 import type { GuideGarment } from '../../domain/guides/guide';
 import type { GuideTopic } from '../../domain/guides/guide-topics';
 

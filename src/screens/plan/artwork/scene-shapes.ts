@@ -1,3 +1,5 @@
+import { createRectanglePath } from '../../../components/svg-paths';
+
 export const SCENE_WIDTH = 360;
 export const SCENE_HEIGHT = 140;
 
@@ -35,24 +37,15 @@ type SceneColor = keyof typeof SCENE_COLORS;
 /** An SVG path that is filled, or stroked when `strokeWidth` is present. */
 export type SceneShape = readonly [color: SceneColor, path: string, strokeWidth?: number];
 
-export function drawRectangle(x: number, y: number, width: number, height: number): string {
-  return `M${x} ${y}h${width}v${height}h${-width}Z`;
-}
-
-export function drawCircle(centerX: number, centerY: number, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${centerX - radius} ${centerY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
-}
-
-export function drawCloud(left: number, bottom: number): string {
+export function createCloudPath(left: number, bottom: number): string {
   return `M${left} ${bottom}a5 5 0 0 1 2-10a10 10 0 0 1 19-3a7 7 0 0 1 11 4a4.5 4.5 0 0 1 1 9Z`;
 }
 
-export function drawBird(x: number, y: number): string {
+export function createBirdPath(x: number, y: number): string {
   return `M${x} ${y}q3-3 5 1q2-4 5-1`;
 }
 
-export function drawPine(centerX: number, bottom: number, height: number): string {
+export function createPinePath(centerX: number, bottom: number, height: number): string {
   const unit = height / 10;
   // prettier-ignore
   const offsets = [[1.7, 3.4], [-0.8, 0], [1.6, 2.8], [-0.9, 0], [1.6, 2.8], [-2.8, 0], [0, 1]] as const;
@@ -62,8 +55,18 @@ export function drawPine(centerX: number, bottom: number, height: number): strin
 }
 
 /** A grid of 5 by 7 rectangles whose top left corner is at `x`, `y`. */
-export function drawWindows(x: number, y: number, columnCount: number, rowCount: number): string {
+export function createWindowsPath(
+  x: number,
+  y: number,
+  columnCount: number,
+  rowCount: number,
+): string {
   return Array.from({ length: columnCount * rowCount }, (_value, index) =>
-    drawRectangle(x + (index % columnCount) * 10, y + Math.floor(index / columnCount) * 13, 5, 7),
+    createRectanglePath(
+      x + (index % columnCount) * 10,
+      y + Math.floor(index / columnCount) * 13,
+      5,
+      7,
+    ),
   ).join('');
 }
