@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PALETTE, type ColorKey } from '../../domain/colors/palette';
+import { ColorDot } from '../color-dot';
 import { createThemedStyles } from '../theme/theme';
 import { RADII } from '../theme/tokens';
 import { Chip } from './chip';
-import { ColorDot } from './color-swatch';
 
 interface ColorChipProps {
   colorKey: ColorKey;

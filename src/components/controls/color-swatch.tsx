@@ -1,20 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { PALETTE, type ColorKey } from '../../domain/colors/palette';
+import { ColorDot } from '../color-dot';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
 import { Touchable } from './touchable';
-
-/** A decorative dot in a palette color, outlined so that black and white show on both themes. */
-export function ColorDot({ colorKey, size }: { colorKey: ColorKey; size: number }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View
-      style={[styles.dot, { width: size, height: size, backgroundColor: PALETTE[colorKey].hex }]}
-    />
-  );
-}
 
 interface ColorSwatchProps {
   colorKey: ColorKey;
@@ -45,7 +35,6 @@ export function ColorSwatch({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  dot: { borderRadius: RADII.pill, borderWidth: 1, borderColor: `${colors.textPrimary}38` },
   ring: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

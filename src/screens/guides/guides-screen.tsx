@@ -1,5 +1,3 @@
-import { useRouter } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,22 +6,11 @@ import { SearchField } from '../../components/controls/search-field';
 import { NavigationHeader } from '../../components/layout/headers';
 import { NoResultsState } from '../../components/layout/no-results-state';
 import { Screen } from '../../components/layout/screen';
-import { ScreenList } from '../../components/layout/screen-list';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
-import type { Guide } from '../../domain/guides/guide';
-import {
-  GUIDE_IDS_BY_TOPIC,
-  GUIDE_TOPICS,
-  type GuideTopic,
-} from '../../domain/guides/guide-topics';
+import { GUIDE_TOPICS, type GuideTopic } from '../../domain/guides/guide-topics';
 import { GUIDES } from '../../domain/guides/guides';
-import { getReadGuideIds } from '../../domain/guides/read-guides';
 import { searchGuides } from '../../domain/guides/search-guides';
-import { guideProgressAtom } from '../../state/wardrobe-atoms';
-import { GuideRow } from './guide-row';
-import { TopicBanner } from './topic-banner';
-
-const ESTIMATED_ROW_HEIGHT = 128;
+import { GuideList } from './guide-list';
 
 const TOPIC_CHIP_LABELS: Record<GuideTopic, string> = {
   capsules: 'Capsules',
@@ -84,40 +71,6 @@ export function GuidesScreen(): ReactNode {
         />
       )}
     </Screen>
-  );
-}
-
-interface GuideListProps {
-  guides: readonly Guide[];
-  /** Shows a banner above the first guide of each topic. */
-  hasTopicBanners: boolean;
-  scrollResetKey: string;
-}
-
-function GuideList({ guides, hasTopicBanners, scrollResetKey }: GuideListProps): ReactNode {
-  const router = useRouter();
-  const readGuideIds = getReadGuideIds(useAtomValue(guideProgressAtom));
-
-  const renderGuide = ({ item: guide }: { item: Guide }): ReactNode => (
-    <>
-      {hasTopicBanners && guide.id === GUIDE_IDS_BY_TOPIC[guide.topic][0] && (
-        <TopicBanner topic={guide.topic} readGuideIds={readGuideIds} />
-      )}
-      <GuideRow
-        guide={guide}
-        isRead={readGuideIds.has(guide.id)}
-        onPress={() => router.navigate(`/guides/${guide.id}`)}
-      />
-    </>
-  );
-  return (
-    <ScreenList
-      data={guides}
-      keyExtractor={(guide) => guide.id}
-      renderItem={renderGuide}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      scrollResetKey={scrollResetKey}
-    />
   );
 }
 

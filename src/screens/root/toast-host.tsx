@@ -1,33 +1,21 @@
-import { useAtomValue, useStore } from 'jotai';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../components/app-text';
-import { TextButton } from '../../components/controls/text-button';
-import { Touchable } from '../../components/controls/touchable';
-import { Icon } from '../../components/icon';
 import { useFooterHeight } from '../../components/layout/footer-height';
 import { useIsBottomSheetOpen } from '../../components/overlays/sheet-host';
-import { createThemedStyles } from '../../components/theme/theme';
-import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SHADOWS } from '../../components/theme/tokens';
-import { useAnnouncement } from '../../components/use-announcement';
-import { useLayoutAnimation } from '../../components/use-layout-animation';
-import { dismissToast, toastClearanceAtom, toastsAtom, type Toast } from '../../state/toasts';
+import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { toastClearanceAtom, toastsAtom } from '../../state/toasts';
+import { ToastCard } from './toast-card';
 import { UnlockToast } from './unlock-toast';
 
-const MESSAGE_TIMEOUT_MILLISECONDS = 4000;
-const ACTION_TIMEOUT_MILLISECONDS = 8000;
 /** Keeps toasts above the tab bar. */
 const BOTTOM_OFFSET = 76;
 const TOAST_GAP = 8;
 
 export function ToastHost(): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useAtomValue(toastsAtom);
   const clearance = useAtomValue(toastClearanceAtom);
@@ -51,73 +39,6 @@ export function ToastHost(): ReactNode {
   );
 }
 
-function ToastCard({ toast: { id, message, tone, action } }: { toast: Toast }): ReactNode {
-  const styles = useStyles();
-  const entering = useLayoutAnimation(FadeInDown);
-  const exiting = useLayoutAnimation(FadeOut);
-  const store = useStore();
-  const timeout = action ? ACTION_TIMEOUT_MILLISECONDS : MESSAGE_TIMEOUT_MILLISECONDS;
-  useAnnouncement(message);
-
-  useEffect(() => {
-    const timer = setTimeout(() => dismissToast(store, id), timeout);
-    return () => clearTimeout(timer);
-  }, [store, id, timeout]);
-
-  function handleActionPress(): unknown {
-    dismissToast(store, id);
-    return action?.onPress();
-  }
-
-  return (
-    <Animated.View
-      pointerEvents={action ? 'auto' : 'none'}
-      entering={entering}
-      exiting={exiting}
-      style={[styles.toast, tone === 'error' && styles.errorToast]}
-    >
-      {tone === 'error' && <Icon icon={CircleAlert} color="textInverse" />}
-      <AppText role="alert" variant="smallMedium" color="textInverse" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <>
-          <TextButton label={action.label} color="textInverse" onPress={handleActionPress} />
-          <View style={styles.divider} />
-          <Touchable
-            aria-label="Dismiss message"
-            onPress={() => dismissToast(store, id)}
-            style={styles.dismissButton}
-          >
-            <Icon icon={X} size={18} color="textInverse" />
-          </Touchable>
-        </>
-      )}
-    </Animated.View>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   host: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, gap: TOAST_GAP },
-  toast: {
-    minHeight: 48,
-    paddingHorizontal: 16,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    borderRadius: RADII.field,
-    backgroundColor: colors.accent,
-    boxShadow: SHADOWS.toast,
-  },
-  errorToast: { backgroundColor: colors.error },
-  message: { flex: 1, paddingVertical: 12 },
-  dismissButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    marginLeft: -12,
-    marginRight: -16,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  divider: { width: 1, height: 20, opacity: 0.35, backgroundColor: colors.textInverse },
-}));
+});

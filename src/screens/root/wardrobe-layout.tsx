@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useCutoutQueue } from './use-cutout-queue';
 import { useLaunchDestination } from './use-launch-destination';
-import { useReminderSchedule, useReminderTaps } from './use-reminder';
+import { useReminderSchedule } from './use-reminder-schedule';
+import { useReminderTaps } from './use-reminder-taps';
 import { useStackOptions } from './use-stack-options';
 
 /** The stack of every screen that requires a loaded wardrobe and a finished tutorial. */

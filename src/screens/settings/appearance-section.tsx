@@ -10,7 +10,8 @@ import { ANIMATION_SPEEDS, THEME_PREFERENCES } from '../../domain/settings/setti
 import { useAppActions } from '../../state/use-app-actions';
 import { settingsAtom } from '../../state/wardrobe-atoms';
 import { useSettingsUpdate } from '../shared/use-settings-update';
-import { ChoiceRow, SettingsSection } from './settings-section';
+import { ChoiceRow } from './choice-row';
+import { SettingsSection } from './settings-section';
 
 const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const ANIMATION_SPEED_LABELS = { off: 'Off', normal: 'Normal', fast: 'Fast' };

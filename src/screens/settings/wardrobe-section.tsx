@@ -19,7 +19,8 @@ import { useServices } from '../../services/services';
 import { useAppActions } from '../../state/use-app-actions';
 import { currentSeasonAtom, excludedItemPairsAtom, settingsAtom } from '../../state/wardrobe-atoms';
 import { useSettingsUpdate } from '../shared/use-settings-update';
-import { ChoiceRow, SettingsSection } from './settings-section';
+import { ChoiceRow } from './choice-row';
+import { SettingsSection } from './settings-section';
 
 const HEMISPHERE_LABELS = { northern: 'Northern', southern: 'Southern' };
 

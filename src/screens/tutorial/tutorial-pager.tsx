@@ -1,16 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { ScrollView, useWindowDimensions, type ScrollViewInstance } from 'react-native';
 
 import { Button } from '../../components/controls/button';
 import { TextButton } from '../../components/controls/text-button';
 import { NavigationHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/screen';
-import { createThemedStyles, useTheme } from '../../components/theme/theme';
-import { RADII } from '../../components/theme/tokens';
-import { useAnnouncement } from '../../components/use-announcement';
+import { useTheme } from '../../components/theme/theme';
 import { useBackButton } from '../../components/use-back-button';
+import { PageIndicator } from './page-indicator';
 import { TUTORIAL_CARDS } from './tutorial-cards';
 import { TutorialPage } from './tutorial-page';
 
@@ -91,30 +89,3 @@ export function TutorialPager({ finishLabel, onFinish, onExit }: TutorialPagerPr
     </Screen>
   );
 }
-
-function PageIndicator({ pageIndex }: { pageIndex: number }): ReactNode {
-  const styles = useStyles();
-  const { animationDuration } = useTheme();
-  const label = `Card ${pageIndex + 1} of ${TUTORIAL_CARDS.length}`;
-  useAnnouncement(label);
-  return (
-    <View accessible role="img" aria-label={label} style={styles.indicator}>
-      {TUTORIAL_CARDS.map(({ tabLabel }, index) => (
-        <Animated.View
-          key={tabLabel}
-          style={[
-            styles.dot,
-            index === pageIndex && styles.currentDot,
-            { transitionProperty: 'width', transitionDuration: animationDuration },
-          ]}
-        />
-      ))}
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  indicator: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingBottom: 12 },
-  dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.border },
-  currentDot: { width: 24, backgroundColor: colors.accent },
-}));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
-import { ColorDot } from '../../../components/controls/color-swatch';
+import { ColorDot } from '../../../components/color-dot';
 import { createCountStatistic, StatisticRow } from '../../../components/layout/statistic-row';
 import { calculateCostPerWear } from '../../../domain/items/cost-per-wear';
 import { formatColors, formatLastWornOn, formatSeasons } from '../../../domain/items/format-item';

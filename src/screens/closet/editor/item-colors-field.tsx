@@ -1,5 +1,4 @@
-import { useStore } from 'jotai';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -11,35 +10,10 @@ import type { ColorKey } from '../../../domain/colors/palette';
 import { getDisplayedFileName } from '../../../domain/items/displayed-photo';
 import { itemSchema, type Item } from '../../../domain/items/item';
 import { changeColors } from '../../../domain/items/item-form-changes';
-import { detectPhotoColors } from '../../../state/detect-photo-colors';
 import { useAppActions } from '../../../state/use-app-actions';
+import { useDetectedColors } from './use-detected-colors';
 import type { ItemEditor } from './use-item-editor';
 import { usePhotoFields } from './use-photo-fields';
-
-/** Detects the colors of `fileName`, and calls `onDetect` once with the best one. */
-function useDetectedColors(
-  fileName: string | null,
-  onDetect: (colorKey: ColorKey) => void,
-): ColorKey[] {
-  const store = useStore();
-  const [detection, setDetection] = useState<{ fileName: string; colorKeys: ColorKey[] }>();
-  const handleDetection = useEffectEvent(onDetect);
-
-  useEffect(() => {
-    if (fileName === null) return undefined;
-    let isCurrent = true;
-    void detectPhotoColors(store, fileName).then((colorKeys) => {
-      if (!isCurrent) return;
-      setDetection({ fileName, colorKeys });
-      if (colorKeys[0]) handleDetection(colorKeys[0]);
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [store, fileName]);
-
-  return detection?.fileName === fileName ? detection.colorKeys : [];
-}
 
 interface ItemColorsFieldProps {
   editor: ItemEditor;

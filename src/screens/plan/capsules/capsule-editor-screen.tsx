@@ -28,8 +28,9 @@ import { useAppActions } from '../../../state/use-app-actions';
 import { activeItemsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
-import { CategoryTargetsField, TargetRemainder } from './category-targets-field';
+import { CategoryTargetsField } from './category-targets-field';
 import { PresetField } from './preset-field';
+import { TargetRemainder } from './target-remainder';
 import { useRouteCapsule } from './use-route-capsule';
 
 const DEFAULT_TARGET_COUNT = 20;

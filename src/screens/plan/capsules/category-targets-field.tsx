@@ -3,13 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Stepper } from '../../../components/controls/stepper';
-import { FieldError, FormField } from '../../../components/forms/form-field';
-import { useAnnouncement } from '../../../components/use-announcement';
+import { FormField } from '../../../components/forms/form-field';
 import { calculateTargetItemCounts } from '../../../domain/capsules/capsule-balance';
-import {
-  calculateRemainingPercent,
-  type CategoryTargets,
-} from '../../../domain/capsules/capsule-fields';
+import type { CategoryTargets } from '../../../domain/capsules/capsule-fields';
 import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/items/category';
 import { formatCount } from '../../../domain/text/format-count';
 import { CategoryIllustration } from './category-illustration';
@@ -56,38 +52,6 @@ export function CategoryTargetsField({
         );
       })}
     </FormField>
-  );
-}
-
-function formatRemainingPercent(remainingPercent: number): string {
-  if (remainingPercent === 0) return 'Targets add up to 100%';
-  return remainingPercent > 0
-    ? `${remainingPercent}% left to assign`
-    : `${-remainingPercent}% too much`;
-}
-
-interface TargetRemainderProps {
-  categoryTargets: CategoryTargets;
-  errorMessage?: string;
-}
-
-export function TargetRemainder({
-  categoryTargets,
-  errorMessage,
-}: TargetRemainderProps): ReactNode {
-  const remainingPercent = calculateRemainingPercent(categoryTargets);
-  const remainderText = formatRemainingPercent(remainingPercent);
-  useAnnouncement(remainingPercent !== 0 && errorMessage === undefined ? remainderText : null);
-  if (errorMessage !== undefined)
-    return <FieldError message={`${errorMessage}: ${remainderText}`} />;
-  return (
-    <AppText
-      variant={remainingPercent === 0 ? 'small' : 'smallStrong'}
-      color={remainingPercent === 0 ? 'textSecondary' : 'error'}
-      align="center"
-    >
-      {remainderText}
-    </AppText>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CheckMark } from '../../../components/check-mark';
-import { ColorDot } from '../../../components/controls/color-swatch';
+import { ColorDot } from '../../../components/color-dot';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ArcGauge } from '../../../components/arc-gauge';
-import { ColorDot } from '../../../components/controls/color-swatch';
+import { ColorDot } from '../../../components/color-dot';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { PALETTE } from '../../../domain/colors/palette';
 import type { ColorCount } from '../../../domain/insights/distributions';

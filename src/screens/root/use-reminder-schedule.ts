@@ -1,9 +1,7 @@
-import { useNavigation, useRouter } from 'expo-router';
 import { useStore } from 'jotai';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../../services/services';
 import { activeReminderTimeAtom, synchronizeReminder } from '../../state/reminder';
 
 /**
@@ -24,16 +22,4 @@ export function useReminderSchedule(): void {
       subscription.remove();
     };
   }, [store]);
-}
-
-/** Opens today's wear log when the reminder is tapped while the app runs. */
-export function useReminderTaps(): void {
-  const { reminderScheduler } = useServices();
-  const router = useRouter();
-  const navigation = useNavigation();
-  const handleTap = useEffectEvent(() => {
-    // The restore screen covers this stack, and must stay in front while it replaces the wardrobe.
-    if (navigation.isFocused()) router.navigate('/wear/log');
-  });
-  useEffect(() => reminderScheduler.subscribeToTaps(() => handleTap()), [reminderScheduler]);
 }
