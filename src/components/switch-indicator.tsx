@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { createThemedStyles, useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
 
-const THUMB_TRAVEL = 20;
+const ACTIVE_THUMB_OFFSET = 20;
 
 /** The track and thumb of a switch. The whole surrounding row is the control. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
@@ -18,7 +18,7 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
           styles.thumb,
           isOn && styles.activeThumb,
           {
-            transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+            transform: [{ translateX: isOn ? ACTIVE_THUMB_OFFSET : 0 }],
             transitionProperty: 'transform',
             transitionDuration: animationDuration,
           },

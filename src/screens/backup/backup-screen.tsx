@@ -17,11 +17,11 @@ import { useCancellableTask } from './use-cancellable-task';
 import { WardrobeStatistics } from './wardrobe-statistics';
 
 function formatFailureMessage(refusalCause: RefusalCause | null): string {
-  const advice =
+  const recoveryHint =
     refusalCause === null
       ? 'Free up some space on this phone and try again.'
       : REFUSAL_TEXTS[refusalCause].message;
-  return `Couldn't make the backup. ${advice}`;
+  return `Couldn't make the backup. ${recoveryHint}`;
 }
 
 export function BackupScreen(): ReactNode {

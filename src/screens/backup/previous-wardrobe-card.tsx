@@ -17,9 +17,9 @@ import { WardrobeComparison } from './wardrobe-comparison';
 export function PreviousWardrobeCard(): ReactNode {
   const store = useStore();
   const currentWardrobe = useAtomValue(wardrobeAtom);
-  const previous = usePreviousWardrobe();
+  const previousWardrobe = usePreviousWardrobe();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (previous === null) return null;
+  if (previousWardrobe === null) return null;
 
   async function handleSwitchPress(): Promise<void> {
     const { status } = await revertRestore(store);
@@ -32,11 +32,11 @@ export function PreviousWardrobeCard(): ReactNode {
     );
   }
 
-  const { items } = previous.wardrobe;
+  const { items } = previousWardrobe.wardrobe;
   return (
     <ItemGroupCard
       title="Your previous wardrobe"
-      message={`${formatCount(items.length, 'item')}, replaced on ${formatDate(toLocalDate(previous.replacedAt))}. Kept until your next restore.`}
+      message={`${formatCount(items.length, 'item')}, replaced on ${formatDate(toLocalDate(previousWardrobe.replacedAt))}. Kept until your next restore.`}
       items={items}
     >
       <Button
@@ -56,7 +56,7 @@ export function PreviousWardrobeCard(): ReactNode {
           <WardrobeComparison
             columns={[
               { label: 'Now', wardrobe: currentWardrobe },
-              { label: 'Previous', wardrobe: previous.wardrobe },
+              { label: 'Previous', wardrobe: previousWardrobe.wardrobe },
             ]}
           />
         </ConfirmationSheet>

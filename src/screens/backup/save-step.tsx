@@ -6,7 +6,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import type { ButtonProps } from '../../components/controls/button';
 import { ListCard } from '../../components/layout/card';
-import { FactRow } from '../../components/layout/fact-row';
+import { InfoRow } from '../../components/layout/info-row';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
 import { useGoBack } from '../../components/use-go-back';
 import { formatByteCount } from '../../domain/text/format-byte-count';
@@ -48,7 +48,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
   const goBack = useGoBack();
   const { showToast, playHaptic } = useAppActions();
   const [status, setStatus] = useState<keyof typeof STATUS_TEXTS>('unsaved');
-  const [isQuestionOpen, setIsQuestionOpen] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const wasShared = useRef(false);
   const { fraction, runTask, cancelTask } = useCancellableTask();
   const { discardSheet } = useUnsavedChangesGuard(
@@ -67,7 +67,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
 
   async function confirmSave(): Promise<void> {
     await recordSavedBackup(store, backup);
-    setIsQuestionOpen(false);
+    setIsConfirmationOpen(false);
     setStatus('saved');
     playHaptic('success');
   }
@@ -86,7 +86,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
   function handleSharePress(): Promise<void> {
     wasShared.current = true;
     return file.shareFile().then(
-      () => setIsQuestionOpen(true),
+      () => setIsConfirmationOpen(true),
       () => showToast({ message: "Couldn't share the backup, try again", tone: 'error' }),
     );
   }
@@ -120,7 +120,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
       actions={status === 'saved' ? [{ label: 'Done', onPress: goBack }] : destinationActions}
     >
       <ListCard>
-        <FactRow
+        <InfoRow
           icon={FileArchive}
           title={backup.fileName}
           description={`${formatByteCount(backup.byteCount)} · ${caption}`}
@@ -128,13 +128,13 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
       </ListCard>
       <MissingPhotosCard items={backup.itemsWithMissingPhotos} />
       {backup.itemsWithMissingPhotos.length === 0 && <WardrobeStatistics wardrobe={wardrobe} />}
-      {isQuestionOpen && (
+      {isConfirmationOpen && (
         <ConfirmationSheet
           title="Was the file saved?"
           message="The app can't see what happened after sharing. Say yes only if the file arrived somewhere safe."
           actions={[{ label: 'Yes, it was saved', onPress: confirmSave }]}
           cancelLabel="Not yet"
-          onClose={() => setIsQuestionOpen(false)}
+          onClose={() => setIsConfirmationOpen(false)}
         />
       )}
       {discardSheet}

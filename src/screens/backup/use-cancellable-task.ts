@@ -13,23 +13,23 @@ interface CancellableTask {
 
 /** Tracks one task at a time. Navigating back while it runs cancels it and keeps the screen open. */
 export function useCancellableTask(): CancellableTask {
-  const controller = useRef<AbortController | null>(null);
+  const abortControllerRef = useRef<AbortController | null>(null);
   const [percent, setPercent] = useState<number | null>(null);
 
   function cancelTask(): void {
-    controller.current?.abort();
+    abortControllerRef.current?.abort();
   }
 
   usePreventRemove(percent !== null, cancelTask);
-  useEffect(() => () => controller.current?.abort(), []);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   return {
     fraction: percent === null ? null : percent / 100,
     runTask: async (task) => {
-      controller.current = new AbortController();
+      abortControllerRef.current = new AbortController();
       setPercent(0);
       await task({
-        signal: controller.current.signal,
+        signal: abortControllerRef.current.signal,
         onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
       });
       setPercent(null);

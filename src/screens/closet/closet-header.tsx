@@ -17,7 +17,7 @@ interface ClosetHeaderProps {
 
 export function ClosetHeader({ subtitle, onStartSelection }: ClosetHeaderProps): ReactNode {
   const router = useRouter();
-  const [openSheet, setOpenSheet] = useState<'add' | 'view' | null>(null);
+  const [openSheetName, setOpenSheetName] = useState<'add' | 'view' | null>(null);
   const selectAction = onStartSelection && {
     label: 'Select',
     accessibilityLabel: 'Select items',
@@ -36,7 +36,7 @@ export function ClosetHeader({ subtitle, onStartSelection }: ClosetHeaderProps):
             <IconButton
               icon={ArrowUpDown}
               label="Sort and view"
-              onPress={() => setOpenSheet('view')}
+              onPress={() => setOpenSheetName('view')}
             />
           </>
         )}
@@ -44,11 +44,11 @@ export function ClosetHeader({ subtitle, onStartSelection }: ClosetHeaderProps):
           icon={Plus}
           label="Add items"
           variant="primary"
-          onPress={() => setOpenSheet('add')}
+          onPress={() => setOpenSheetName('add')}
         />
       </TabHeader>
-      {openSheet === 'add' && <AddItemsSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'view' && <ClosetViewSheet onClose={() => setOpenSheet(null)} />}
+      {openSheetName === 'add' && <AddItemsSheet onClose={() => setOpenSheetName(null)} />}
+      {openSheetName === 'view' && <ClosetViewSheet onClose={() => setOpenSheetName(null)} />}
     </>
   );
 }

@@ -24,7 +24,7 @@ export function ClosetScreen(): ReactNode {
   const activeItems = useAtomValue(activeItemsAtom);
   const { availabilityStatuses } = useAtomValue(closetFilterAtom);
   const isArchiveOpen = items.length > 0 && availabilityStatuses.includes('archived');
-  if (activeItems.length > 0 || isArchiveOpen) return <FilledCloset items={items} />;
+  if (activeItems.length > 0 || isArchiveOpen) return <PopulatedCloset items={items} />;
   return (
     <Screen>
       <ClosetHeader />
@@ -33,7 +33,7 @@ export function ClosetScreen(): ReactNode {
   );
 }
 
-function FilledCloset({ items }: { items: readonly Item[] }): ReactNode {
+function PopulatedCloset({ items }: { items: readonly Item[] }): ReactNode {
   const sortedItems = useSortedItems();
   const [filter, setFilter] = useAtom(closetFilterAtom);
   // The search field echoes each keystroke before the grid renders its result.

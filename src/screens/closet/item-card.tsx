@@ -16,9 +16,9 @@ import type { Item } from '../../domain/items/item';
 import { CutoutBadge } from './cutouts/cutout-badge';
 import { useFavoriteToggle } from './use-favorite-toggle';
 
-/** The smallest card with room for the availability badge's label. */
+/** The minimum `size` at which the availability badge's label fits. */
 const MIN_LABELED_SIZE = 130;
-/** The smallest card with room for the cut-out badge's label beside the heart. */
+/** The minimum `size` at which the cut-out badge's label fits beside the favorite button. */
 const MIN_CUTOUT_LABEL_SIZE = 150;
 
 interface ItemCardProps {
@@ -70,7 +70,7 @@ export function ItemCard({
           onPress={toggleFavorite}
           style={[styles.favoriteButton, isCompact && styles.compactFavoriteButton]}
         >
-          <View style={[styles.heart, hasOpaquePhoto(item) && styles.heartOverPhoto]}>
+          <View style={[styles.favoriteIcon, hasOpaquePhoto(item) && styles.favoriteIconOverPhoto]}>
             <Icon
               icon={Heart}
               size={isCompact ? 16 : 19}
@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'flex-end',
   },
   compactFavoriteButton: { padding: 2 },
-  heart: { padding: 6, borderRadius: RADII.pill },
+  favoriteIcon: { padding: 6, borderRadius: RADII.pill },
   emptyCheckMark: {
     position: 'absolute',
     top: 7,
@@ -103,5 +103,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
-  heartOverPhoto: { backgroundColor: colors.surface },
+  favoriteIconOverPhoto: { backgroundColor: colors.surface },
 }));

@@ -24,7 +24,7 @@ export function PhotoStackArtwork(): ReactNode {
         <View
           key={direction}
           style={[
-            styles.print,
+            styles.frame,
             {
               transform: [
                 { rotate: `${direction * 10}deg` },
@@ -34,7 +34,7 @@ export function PhotoStackArtwork(): ReactNode {
             },
           ]}
         >
-          <View style={[styles.picture, { height: size * 1.3 }]}>
+          <View style={[styles.image, { height: size * 1.3 }]}>
             <GarmentIllustration {...garment} size={size} />
           </View>
         </View>
@@ -45,14 +45,14 @@ export function PhotoStackArtwork(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   stack: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
-  print: {
+  frame: {
     position: 'absolute',
     padding: 6,
     borderRadius: RADII.image,
     backgroundColor: colors.surface,
     boxShadow: `0 0 0 1px ${colors.border}, ${SHADOWS.photoArtwork}`,
   },
-  picture: {
+  image: {
     justifyContent: 'center',
     paddingHorizontal: 4,
     borderRadius: RADII.thumbnail,

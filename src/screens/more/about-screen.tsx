@@ -11,13 +11,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { ListCard } from '../../components/layout/card';
-import { FactRow } from '../../components/layout/fact-row';
 import { NavigationHeader } from '../../components/layout/headers';
+import { InfoRow } from '../../components/layout/info-row';
 import { ListRow } from '../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { useServices } from '../../services/services';
 
-const PRIVACY_FACTS = [
+const PRIVACY_ROWS = [
   {
     icon: Smartphone,
     title: 'Only on this phone',
@@ -55,7 +55,7 @@ export function AboutScreen(): ReactNode {
     <Screen>
       <NavigationHeader title="About" />
       <ScreenScrollView>
-        <View style={styles.identity}>
+        <View style={styles.header}>
           <EmptyClosetArtwork size={132} />
           <AppText variant="title" style={styles.appName}>
             Wardrobe
@@ -65,8 +65,8 @@ export function AboutScreen(): ReactNode {
           </AppText>
         </View>
         <ListCard>
-          {PRIVACY_FACTS.map((fact) => (
-            <FactRow key={fact.title} {...fact} />
+          {PRIVACY_ROWS.map((row) => (
+            <InfoRow key={row.title} {...row} />
           ))}
         </ListCard>
         <ListCard>
@@ -83,6 +83,6 @@ export function AboutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center' },
+  header: { alignItems: 'center' },
   appName: { marginTop: 12 },
 });

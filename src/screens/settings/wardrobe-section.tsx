@@ -6,7 +6,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
-import { FactRow } from '../../components/layout/fact-row';
+import { InfoRow } from '../../components/layout/info-row';
 import { ListRow, SwitchRow } from '../../components/layout/list-row';
 import { setAutomaticRemoval } from '../../domain/cutouts/cutout-transitions';
 import { HEMISPHERES } from '../../domain/dates/season';
@@ -59,7 +59,7 @@ function BackgroundRemovalRow(): ReactNode {
   const { imageSegmenter } = useServices();
   if (!imageSegmenter.isSupported()) {
     return (
-      <FactRow
+      <InfoRow
         icon={Scissors}
         title="Remove backgrounds automatically"
         description="Not available on this phone. You can still paste cut-outs."

@@ -29,8 +29,8 @@ export function RecordMenu({
   onDelete,
 }: RecordMenuProps): ReactNode {
   const goBack = useGoBack();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [openSheetName, setOpenSheetName] = useState<'menu' | 'deletion' | null>(null);
+  const closeSheet = (): void => setOpenSheetName(null);
   const noun = subject.toLowerCase();
 
   async function handleDeletePress(): Promise<void> {
@@ -41,8 +41,8 @@ export function RecordMenu({
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={buttonLabel} onPress={() => setOpenSheet('menu')} />
-      {openSheet === 'menu' && (
+      <IconButton icon={Ellipsis} label={buttonLabel} onPress={() => setOpenSheetName('menu')} />
+      {openSheetName === 'menu' && (
         <ActionSheet
           title={name}
           onClose={closeSheet}
@@ -52,12 +52,12 @@ export function RecordMenu({
               label: `Delete ${noun}`,
               icon: Trash,
               isDestructive: true,
-              onPress: () => setOpenSheet('deletion'),
+              onPress: () => setOpenSheetName('deletion'),
             },
           ]}
         />
       )}
-      {openSheet === 'deletion' && (
+      {openSheetName === 'deletion' && (
         <ConfirmationSheet
           title={`Delete this ${noun}?`}
           message={deletionMessage}

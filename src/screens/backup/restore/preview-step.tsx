@@ -21,14 +21,14 @@ import { ReplaceSheet } from './replace-sheet';
 
 interface PreviewStepProps {
   backup: CheckedBackup;
-  previous: PreviousWardrobe | null;
+  previousWardrobe: PreviousWardrobe | null;
   pickAction: TextButtonProps;
   onRestore: () => unknown;
 }
 
 export function PreviewStep({
   backup,
-  previous,
+  previousWardrobe,
   pickAction,
   onRestore,
 }: PreviewStepProps): ReactNode {
@@ -37,7 +37,7 @@ export function PreviewStep({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { wardrobe, invalidRecordCount } = backup;
   const isComparable = isLoaded && hasRecords(currentWardrobe);
-  const needsConfirmation = isComparable || !isLoaded || previous !== null;
+  const needsConfirmation = isComparable || !isLoaded || previousWardrobe !== null;
 
   return (
     <StepScreen
@@ -75,7 +75,7 @@ export function PreviewStep({
       {isSheetOpen && (
         <ReplaceSheet
           replacement={wardrobe}
-          previous={previous}
+          previousWardrobe={previousWardrobe}
           onConfirm={onRestore}
           onClose={() => setIsSheetOpen(false)}
         />

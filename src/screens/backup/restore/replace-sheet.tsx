@@ -25,14 +25,14 @@ const MESSAGES = {
 
 interface ReplaceSheetProps {
   replacement: Wardrobe;
-  previous: PreviousWardrobe | null;
+  previousWardrobe: PreviousWardrobe | null;
   onConfirm: () => unknown;
   onClose: () => void;
 }
 
 export function ReplaceSheet({
   replacement,
-  previous,
+  previousWardrobe,
   onConfirm,
   onClose,
 }: ReplaceSheetProps): ReactNode {
@@ -45,7 +45,7 @@ export function ReplaceSheet({
       actions={[
         {
           label: 'Replace wardrobe',
-          variant: previous ? 'destructive' : 'primary',
+          variant: previousWardrobe ? 'destructive' : 'primary',
           onPress: onConfirm,
         },
       ]}
@@ -58,11 +58,11 @@ export function ReplaceSheet({
           items={removedItems}
         />
       )}
-      {previous && (
+      {previousWardrobe && (
         <Banner
           icon={TriangleAlert}
           tone="error"
-          message={`Only one previous wardrobe is kept. The one replaced on ${formatDate(toLocalDate(previous.replacedAt))}, with ${formatCount(previous.wardrobe.items.length, 'item')}, will be deleted for good.`}
+          message={`Only one previous wardrobe is kept. The one replaced on ${formatDate(toLocalDate(previousWardrobe.replacedAt))}, with ${formatCount(previousWardrobe.wardrobe.items.length, 'item')}, will be deleted for good.`}
         />
       )}
     </ConfirmationSheet>

@@ -21,7 +21,7 @@ const READ_FAILURE_TEXTS = {
 
 export function RestoreScreen(): ReactNode {
   const { step, fraction, isPicking, pickBackup, startRestore, cancelTask } = useRestoreFlow();
-  const previous = usePreviousWardrobe();
+  const previousWardrobe = usePreviousWardrobe();
   const progressProps = { headerTitle: 'Restore', fraction, onCancel: cancelTask };
 
   function createPickAction(label: string): ButtonProps {
@@ -56,7 +56,7 @@ export function RestoreScreen(): ReactNode {
       return (
         <PreviewStep
           backup={step.backup}
-          previous={previous}
+          previousWardrobe={previousWardrobe}
           pickAction={createPickAction('Choose another file')}
           onRestore={() => startRestore(step.backup)}
         />
@@ -81,6 +81,6 @@ export function RestoreScreen(): ReactNode {
         />
       );
     case 'restored':
-      return <RestoredStep canRevert={previous !== null} />;
+      return <RestoredStep canRevert={previousWardrobe !== null} />;
   }
 }

@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '../../../components/layout/card';
-import { FactRow } from '../../../components/layout/fact-row';
+import { InfoRow } from '../../../components/layout/info-row';
 import { useBackButton } from '../../../components/use-back-button';
 import { loadStateAtom } from '../../../state/app-store';
 import { wardrobeAtom } from '../../../state/wardrobe-atoms';
@@ -35,7 +35,7 @@ export function RestoredStep({ canRevert }: { canRevert: boolean }): ReactNode {
       <WardrobeStatistics wardrobe={wardrobe} />
       {canRevert && (
         <ListCard>
-          <FactRow
+          <InfoRow
             icon={Undo2}
             title="Your previous wardrobe is kept"
             description="Find it in More, under Backup."

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { ButtonProps } from '../../../components/controls/button';
 import { ListCard } from '../../../components/layout/card';
-import { FactRow } from '../../../components/layout/fact-row';
+import { InfoRow } from '../../../components/layout/info-row';
 import { StepScreen } from '../step-screen';
 import { RestoreArtwork } from './restore-artwork';
 
@@ -19,17 +19,17 @@ export function StartStep({ pickAction }: { pickAction: ButtonProps }): ReactNod
       actions={[pickAction]}
     >
       <ListCard>
-        <FactRow
+        <InfoRow
           icon={Smartphone}
           title="iPhone or Android"
           description="A backup from either works here."
         />
-        <FactRow
+        <InfoRow
           icon={Eye}
           title="You see it first"
           description="Nothing changes until you say so."
         />
-        <FactRow
+        <InfoRow
           icon={ShieldCheck}
           title="All or nothing"
           description="If it can't finish, nothing is replaced."

@@ -15,8 +15,8 @@ import { ItemWearSection } from '../../shared/wear/item-wear-section';
 import { DeleteItemsSheet } from '../delete-items-sheet';
 import { useRouteItem } from '../use-route-item';
 import { ItemDetailHeader } from './item-detail-header';
+import { ItemDetailImage } from './item-detail-image';
 import { ItemDetailsSection } from './item-details-section';
-import { ItemHero } from './item-hero';
 import { ItemPrimaryButton } from './item-primary-button';
 import { ItemSummary } from './item-summary';
 
@@ -43,7 +43,7 @@ export function ItemDetailScreen(): ReactNode {
         }
         contentContainerStyle={styles.content}
       >
-        <ItemHero item={item} />
+        <ItemDetailImage item={item} />
         <ItemSummary item={item} />
         <ItemOutfitsSection item={item} />
         <ItemDetailsSection item={item} />

@@ -59,8 +59,8 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
   const { logWear } = useWearActions();
   const { isSupported, removeBackgrounds } = useBackgroundRemoval();
   const commitEdit = useBulkEdit(items);
-  const [sheetName, openSheet] = useState<SheetName | null>(null);
-  const onClose = (): void => openSheet(null);
+  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  const onClose = (): void => setOpenSheetName(null);
   const sheetProps = { items, onClose, onFinish };
 
   const itemIds = items.map(({ id }) => id);
@@ -84,13 +84,13 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
   }
 
   const editActions = [
-    { icon: SunSnow, label: 'Set seasons', onPress: () => openSheet('seasons') },
-    { icon: Tag, label: 'Set tags', onPress: () => openSheet('tags') },
+    { icon: SunSnow, label: 'Set seasons', onPress: () => setOpenSheetName('seasons') },
+    { icon: Tag, label: 'Set tags', onPress: () => setOpenSheetName('tags') },
     {
       icon: WashingMachine,
       label: 'Set availability',
       description: 'Available, laundry, storage or archived',
-      onPress: () => openSheet('status'),
+      onPress: () => setOpenSheetName('status'),
     },
     {
       icon: Scissors,
@@ -114,10 +114,10 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
       icon: Layers,
       label: 'A saved outfit',
       isDisabled: exceedsOutfitLimit || !hasOutfits,
-      onPress: () => openSheet('outfit'),
+      onPress: () => setOpenSheetName('outfit'),
     },
-    { icon: LayoutGrid, label: 'A capsule', onPress: () => openSheet('capsule') },
-    { icon: Luggage, label: 'A trip', onPress: () => openSheet('packingList') },
+    { icon: LayoutGrid, label: 'A capsule', onPress: () => setOpenSheetName('capsule') },
+    { icon: Luggage, label: 'A trip', onPress: () => setOpenSheetName('packingList') },
   ];
   return (
     <>
@@ -126,7 +126,7 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
           icon={Pencil}
           label="Edit"
           isDisabled={isEmpty}
-          onPress={() => openSheet('editMenu')}
+          onPress={() => setOpenSheetName('editMenu')}
         />
         <ToolbarButton
           icon={areAllFavorites ? HeartOff : Heart}
@@ -138,7 +138,7 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
           icon={CopyPlus}
           label="Add to"
           isDisabled={isUnwearable}
-          onPress={() => openSheet('addMenu')}
+          onPress={() => setOpenSheetName('addMenu')}
         />
         <ToolbarButton
           icon={CalendarCheck}
@@ -151,22 +151,22 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
           label="Delete"
           color="error"
           isDisabled={isEmpty}
-          onPress={() => openSheet('delete')}
+          onPress={() => setOpenSheetName('delete')}
         />
       </BottomPanel>
-      {sheetName === 'editMenu' && (
+      {openSheetName === 'editMenu' && (
         <ActionSheet title="Edit selected" actions={editActions} onClose={onClose} />
       )}
-      {sheetName === 'seasons' && <SeasonsSheet {...sheetProps} onFinish={onClose} />}
-      {sheetName === 'tags' && <TagsSheet {...sheetProps} onFinish={onClose} />}
-      {sheetName === 'status' && <AvailabilitySheet {...sheetProps} />}
-      {sheetName === 'addMenu' && (
+      {openSheetName === 'seasons' && <SeasonsSheet {...sheetProps} onFinish={onClose} />}
+      {openSheetName === 'tags' && <TagsSheet {...sheetProps} onFinish={onClose} />}
+      {openSheetName === 'status' && <AvailabilitySheet {...sheetProps} />}
+      {openSheetName === 'addMenu' && (
         <ActionSheet title="Add to" actions={addActions} onClose={onClose} />
       )}
-      {sheetName === 'outfit' && <AddToOutfitSheet {...sheetProps} />}
-      {sheetName === 'capsule' && <AddToCapsuleSheet {...sheetProps} />}
-      {sheetName === 'packingList' && <AddToPackingListSheet {...sheetProps} />}
-      {sheetName === 'delete' && <DeleteItemsSheet {...sheetProps} />}
+      {openSheetName === 'outfit' && <AddToOutfitSheet {...sheetProps} />}
+      {openSheetName === 'capsule' && <AddToCapsuleSheet {...sheetProps} />}
+      {openSheetName === 'packingList' && <AddToPackingListSheet {...sheetProps} />}
+      {openSheetName === 'delete' && <DeleteItemsSheet {...sheetProps} />}
     </>
   );
 }

@@ -22,17 +22,17 @@ export function AddPhotosScreen(): ReactNode {
   const items = useAtomValue(itemsAtom);
   const [skippedIds, setSkippedIds] = useState<ReadonlySet<string>>(new Set());
   const [savedIds, setSavedIds] = useState<ReadonlySet<string>>(new Set());
-  const [chosenItemId, setChosenItemId] = useState<string>();
+  const [selectedItemId, setSelectedItemId] = useState<string>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const itemsWithoutPhoto = listItemsWithoutPhoto(items);
   const remainingItems = itemsWithoutPhoto.filter(
-    ({ id }) => !skippedIds.has(id) || id === chosenItemId,
+    ({ id }) => !skippedIds.has(id) || id === selectedItemId,
   );
   const savedItems = selectRecords(items, [...savedIds]).filter(
     ({ photoFileName }) => photoFileName !== null,
   );
-  const item = remainingItems.find(({ id }) => id === chosenItemId) ?? remainingItems[0];
+  const item = remainingItems.find(({ id }) => id === selectedItemId) ?? remainingItems[0];
   const totalCount = savedItems.length + itemsWithoutPhoto.length;
 
   if (item) {
@@ -54,7 +54,7 @@ export function AddPhotosScreen(): ReactNode {
           onSave={() => setSavedIds((itemIds) => new Set(itemIds).add(item.id))}
           onSkip={() => {
             setSkippedIds((itemIds) => new Set(itemIds).add(item.id));
-            setChosenItemId(undefined);
+            setSelectedItemId(undefined);
           }}
         />
         {isPickerOpen && (
@@ -63,7 +63,7 @@ export function AddPhotosScreen(): ReactNode {
             items={itemsWithoutPhoto}
             selectedItemId={item.id}
             onSelect={({ id }) => {
-              setChosenItemId(id);
+              setSelectedItemId(id);
               setIsPickerOpen(false);
             }}
             onClose={() => setIsPickerOpen(false)}
@@ -74,11 +74,11 @@ export function AddPhotosScreen(): ReactNode {
   }
 
   const hasSkippedItems = itemsWithoutPhoto.length > 0;
-  const revisitAction = hasSkippedItems
+  const resetSkippedAction = hasSkippedItems
     ? { label: 'Back to skipped', onPress: () => setSkippedIds(new Set()) }
     : undefined;
   if (savedItems.length > 0) {
-    return <PhotoSummary items={savedItems} secondaryAction={revisitAction} />;
+    return <PhotoSummary items={savedItems} secondaryAction={resetSkippedAction} />;
   }
   return (
     <Screen>
@@ -88,7 +88,7 @@ export function AddPhotosScreen(): ReactNode {
         title={hasSkippedItems ? 'That was the last one' : 'No photos missing'}
         message="Items without a photo wait here, and keep their drawing until they get one."
         action={{ label: 'Done', onPress: goBack }}
-        secondaryAction={revisitAction}
+        secondaryAction={resetSkippedAction}
       />
     </Screen>
   );

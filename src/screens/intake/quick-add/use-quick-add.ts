@@ -33,19 +33,19 @@ export function useQuickAdd(): QuickAdd {
     cancelLabel: 'Keep adding',
   });
 
-  function confirmChange(verb: string, { template, colorKey }: QuickAddEntry): void {
+  function announceChange(verb: string, { template, colorKey }: QuickAddEntry): void {
     playHaptic('selection');
     AccessibilityInfo.announceForAccessibility(`${verb} ${formatItemName(template, colorKey)}`);
   }
 
   function addEntry(entry: QuickAddEntry): void {
     setEntries((previousEntries) => [...previousEntries, entry]);
-    confirmChange('Added', entry);
+    announceChange('Added', entry);
   }
 
   function removeEntry(entry: QuickAddEntry): void {
     setEntries((previousEntries) => removeLastEntry(previousEntries, entry));
-    confirmChange('Removed', entry);
+    announceChange('Removed', entry);
   }
 
   async function saveEntries(): Promise<void> {

@@ -57,7 +57,7 @@ export function OutfitBuilder({
   const hasCandidates = useAtomValue(activeItemsAtom).length > 0;
   const contentWidth = useColumnWidth(1);
   const [step, setStep] = useState(initialStep);
-  const [isMixing, setIsMixing] = useState(startsInMixer);
+  const [isMixerOpen, setIsMixerOpen] = useState(startsInMixer);
 
   const canStepBack = step !== initialStep && items.length > 0;
   const showInitialStep = (): void => setStep(initialStep);
@@ -71,7 +71,7 @@ export function OutfitBuilder({
     onSaved(result.value);
   }
 
-  const viewAction = isMixing
+  const viewAction = isMixerOpen
     ? { icon: LayoutGrid, label: 'Pick from the grid' }
     : { icon: Shuffle, label: 'Use the mixer' };
   const header = (
@@ -81,7 +81,7 @@ export function OutfitBuilder({
       onBack={canStepBack ? showInitialStep : undefined}
     >
       {step === 'items' && hasCandidates && (
-        <IconButton {...viewAction} onPress={() => setIsMixing(!isMixing)} />
+        <IconButton {...viewAction} onPress={() => setIsMixerOpen(!isMixerOpen)} />
       )}
     </NavigationHeader>
   );
@@ -90,7 +90,7 @@ export function OutfitBuilder({
       ? { label: 'Next', isDisabled: items.length === 0, onPress: () => setStep('details') }
       : { label: 'Save outfit', onPress: handleSubmit(saveOutfit) };
 
-  if (step === 'items' && isMixing) {
+  if (step === 'items' && isMixerOpen) {
     return (
       <>
         <Mixer items={items} onChange={setItemIds} header={header} nextAction={primaryAction} />

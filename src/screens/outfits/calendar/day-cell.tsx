@@ -28,7 +28,7 @@ interface DayCellProps {
   wearEntryCount: number;
   planCount: number;
   /** The entry or plan that the cell draws. */
-  coverRecord: WearEntry | undefined;
+  displayedRecord: WearEntry | undefined;
   onPress: (date: LocalDate, hasRecords: boolean) => void;
 }
 
@@ -38,11 +38,11 @@ export function DayCell({
   isToday,
   wearEntryCount,
   planCount,
-  coverRecord,
+  displayedRecord,
   onPress,
 }: DayCellProps): ReactNode {
   const styles = useStyles();
-  const items = selectRecords(useAtomValue(itemsAtom), coverRecord?.itemIds ?? []);
+  const items = selectRecords(useAtomValue(itemsAtom), displayedRecord?.itemIds ?? []);
   const flatLayWidth = width - 2 * CELL_PADDING;
   const flatLayHeight = Math.round(flatLayWidth * FLAT_LAY_HEIGHT_RATIO);
   const labelParts = [
@@ -55,7 +55,7 @@ export function DayCell({
   return (
     <Touchable
       aria-label={joinLabelParts(...labelParts)}
-      onPress={() => onPress(date, coverRecord !== undefined)}
+      onPress={() => onPress(date, displayedRecord !== undefined)}
       style={styles.touchTarget}
     >
       <View style={[styles.cell, wearEntryCount > 0 && styles.loggedCell]}>
@@ -68,7 +68,7 @@ export function DayCell({
         >
           {getDayOfMonth(date)}
         </AppText>
-        {coverRecord && (
+        {displayedRecord && (
           <FlatLay
             items={items}
             width={flatLayWidth}
@@ -77,7 +77,7 @@ export function DayCell({
             isSummary
           />
         )}
-        {isToday && !coverRecord && (
+        {isToday && !displayedRecord && (
           <View style={styles.addIcon}>
             <Icon icon={Plus} size={16} color="accent" />
           </View>

@@ -20,10 +20,10 @@ export function TodaySummary({ onOpen, onLog }: TodaySummaryProps): ReactNode {
   const today = useAtomValue(todayAtom);
   const hasPlan = selectPlansOnDate(useAtomValue(plannedOutfitsAtom), today).length > 0;
   const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(today) ?? [];
-  const coverRecord = findLargestRecord(wearEntries);
+  const displayedRecord = findLargestRecord(wearEntries);
 
-  if (!coverRecord && hasPlan) return null;
-  if (!coverRecord) {
+  if (!displayedRecord && hasPlan) return null;
+  if (!displayedRecord) {
     return (
       <>
         <Button icon={Plus} label="Log today's outfit" onPress={onLog} />
@@ -35,7 +35,7 @@ export function TodaySummary({ onOpen, onLog }: TodaySummaryProps): ReactNode {
   }
   return (
     <LoggedWearCard
-      record={coverRecord}
+      record={displayedRecord}
       caption={wearEntries.length > 1 ? `Today · ${wearEntries.length} entries` : 'Today'}
       onPress={onOpen}
     />

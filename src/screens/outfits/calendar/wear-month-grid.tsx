@@ -29,7 +29,7 @@ export function WearMonthGrid({ monthStart, onDayPress }: WearMonthGridProps): R
         isToday={date === today}
         wearEntryCount={wearEntries.length}
         planCount={plans.length}
-        coverRecord={findLargestRecord(wearEntries) ?? findLargestRecord(plans)}
+        displayedRecord={findLargestRecord(wearEntries) ?? findLargestRecord(plans)}
         onPress={onDayPress}
       />
     );

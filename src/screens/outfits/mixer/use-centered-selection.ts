@@ -4,7 +4,7 @@ import { FlatList, type ScrollEvent } from 'react-native';
 import { useTheme } from '../../../components/theme/theme';
 
 /** A carousel has stopped when no scroll event arrives for this long. */
-const SETTLE_TIMEOUT_MILLISECONDS = 140;
+const SCROLL_IDLE_TIMEOUT_MILLISECONDS = 140;
 
 interface CenteredSelection<Entry> {
   listKey: number;
@@ -28,8 +28,8 @@ export function useCenteredSelection<Entry>(
   const listRef = useRef<FlatList<Entry>>(null);
   const [centeredIndex, setCenteredIndex] = useState(selectedIndex);
   const [isDragging, setIsDragging] = useState(false);
-  const [hasSettled, setHasSettled] = useState(true);
-  const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [isScrollIdle, setIsScrollIdle] = useState(true);
+  const idleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   // A distant selection remounts the list at that cell. Scrolling there would show blank cells.
   const [mount, setMount] = useState({ listKey: 0, initialScrollIndex: selectedIndex });
@@ -50,17 +50,20 @@ export function useCenteredSelection<Entry>(
     if (centeredIndex !== selectedIndex) onSelect(centeredIndex);
   });
   useEffect(() => {
-    if (hasSettled && !isDragging) selectCenteredCell();
-  }, [hasSettled, isDragging]);
+    if (isScrollIdle && !isDragging) selectCenteredCell();
+  }, [isScrollIdle, isDragging]);
 
   return {
     ...mount,
     ref: listRef,
     onScroll({ nativeEvent }) {
       setCenteredIndex(Math.round(nativeEvent.contentOffset.x / cellWidth));
-      setHasSettled(false);
-      clearTimeout(settleTimer.current);
-      settleTimer.current = setTimeout(() => setHasSettled(true), SETTLE_TIMEOUT_MILLISECONDS);
+      setIsScrollIdle(false);
+      clearTimeout(idleTimerRef.current);
+      idleTimerRef.current = setTimeout(
+        () => setIsScrollIdle(true),
+        SCROLL_IDLE_TIMEOUT_MILLISECONDS,
+      );
     },
     onScrollBeginDrag: () => setIsDragging(true),
     onScrollEndDrag: () => setIsDragging(false),

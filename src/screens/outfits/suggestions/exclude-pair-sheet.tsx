@@ -19,9 +19,9 @@ interface ExcludePairSheetProps {
 export function ExcludePairSheet({ item, outfitItems, onClose }: ExcludePairSheetProps): ReactNode {
   const { commitWithUndo } = useAppActions();
 
-  async function handlePartnerPress(partner: Item): Promise<void> {
+  async function handleItemPress(otherItem: Item): Promise<void> {
     const result = await commitWithUndo(
-      (wardrobe, context) => excludeItemPair(wardrobe, [item.id, partner.id], context),
+      (wardrobe, context) => excludeItemPair(wardrobe, [item.id, otherItem.id], context),
       { message: "You won't see those two together again", undo: allowItemPair },
     );
     if (result.status === 'committed') onClose();
@@ -32,14 +32,14 @@ export function ExcludePairSheet({ item, outfitItems, onClose }: ExcludePairShee
       <AppText color="textSecondary">{`What doesn't go with ${item.name}? You can clear these pairs in Settings.`}</AppText>
       <View>
         {outfitItems
-          .filter((partner) => partner.id !== item.id)
-          .map((partner) => (
+          .filter((otherItem) => otherItem.id !== item.id)
+          .map((otherItem) => (
             <ListRow
-              key={partner.id}
-              label={partner.name}
-              leading={<ItemThumbnail item={partner} size={52} />}
+              key={otherItem.id}
+              label={otherItem.name}
+              leading={<ItemThumbnail item={otherItem} size={52} />}
               hasChevron={false}
-              onPress={() => handlePartnerPress(partner)}
+              onPress={() => handleItemPress(otherItem)}
             />
           ))}
       </View>

@@ -14,13 +14,13 @@ interface OccasionPickerProps {
 export function OccasionPicker({ value, onChange }: OccasionPickerProps): ReactNode {
   const rowRef = useRef<ScrollViewInstance>(null);
 
-  function revealInitialChip(): void {
+  function scrollToInitialChip(): void {
     if (OCCASIONS.indexOf(value) >= VISIBLE_CHIP_COUNT)
       rowRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
-    <View role="radiogroup" aria-label="Occasion" onLayout={revealInitialChip}>
+    <View role="radiogroup" aria-label="Occasion" onLayout={scrollToInitialChip}>
       <ChipRow ref={rowRef}>
         {OCCASIONS.map((occasion) => (
           <Chip

@@ -82,7 +82,7 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
               {shareText}
             </AppText>
           </View>
-          {status !== 'balanced' && <StatusFlag balance={balance} />}
+          {status !== 'balanced' && <StatusBadge balance={balance} />}
         </View>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${actualPercent * barScale}%` }]} />
@@ -94,7 +94,7 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
   );
 }
 
-function StatusFlag({ balance }: { balance: CategoryBalance }): ReactNode {
+function StatusBadge({ balance }: { balance: CategoryBalance }): ReactNode {
   const styles = useStyles();
   const { status, itemCount, targetItemCount } = balance;
   const isOver = status === 'over';
@@ -102,7 +102,7 @@ function StatusFlag({ balance }: { balance: CategoryBalance }): ReactNode {
   const hasExcessItems = isOver && itemCount > targetItemCount;
   const color = hasExcessItems ? 'error' : 'textPrimary';
   return (
-    <View style={[styles.flag, hasExcessItems && styles.excessFlag]}>
+    <View style={[styles.badge, hasExcessItems && styles.excessBadge]}>
       <Icon icon={isOver ? ArrowUp : ArrowDown} size={13} color={color} />
       <AppText variant="captionMedium" color={color}>
         {STATUS_LABELS[status]}
@@ -123,7 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 4,
   },
   text: { flexShrink: 1 },
-  flag: {
+  badge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
@@ -133,7 +133,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.imageBackground,
   },
-  excessFlag: { backgroundColor: colors.errorBackground },
+  excessBadge: { backgroundColor: colors.errorBackground },
   track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
   bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.accent },
   targetMark: {

@@ -21,7 +21,7 @@ export function ItemOutfitsSection({ item }: { item: Item }): ReactNode {
   const hasOutfits = outfits.length > 0;
   if (isArchived(item) && !hasOutfits) return null;
 
-  const styleAction = {
+  const suggestionsAction = {
     label: 'Style this',
     onPress: () => router.navigate(`/items/${item.id}/suggestions`),
   };
@@ -29,7 +29,7 @@ export function ItemOutfitsSection({ item }: { item: Item }): ReactNode {
     <View>
       <SectionHeader
         title={hasOutfits ? `In ${formatCount(outfits.length, 'outfit')}` : 'In no outfits yet'}
-        action={isArchived(item) ? undefined : styleAction}
+        action={isArchived(item) ? undefined : suggestionsAction}
       />
       {hasOutfits ? (
         <OutfitCarousel outfits={outfits} columnCount={3} />

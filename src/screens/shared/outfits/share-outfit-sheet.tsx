@@ -17,9 +17,9 @@ import { useServices } from '../../../services/services';
 import { useAppActions } from '../../../state/use-app-actions';
 
 /** The image looks the same in both themes. */
-const POSTER_THEME: Theme = { colors: LIGHT_COLORS, isDark: false, animationDuration: 0 };
-const POSTER_PADDING = 14;
-const MAX_POSTER_WIDTH = 400;
+const IMAGE_THEME: Theme = { colors: LIGHT_COLORS, isDark: false, animationDuration: 0 };
+const IMAGE_PADDING = 14;
+const MAX_IMAGE_WIDTH = 400;
 
 interface SharedOutfit {
   name: string;
@@ -34,12 +34,12 @@ export function ShareOutfitSheet({
 }: SharedOutfit & { onClose: () => void }): ReactNode {
   const { viewCapture, fileTransfer } = useServices();
   const { showToast } = useAppActions();
-  const posterRef = useRef<ViewInstance>(null);
+  const captureViewRef = useRef<ViewInstance>(null);
 
   async function handleSharePress(): Promise<void> {
-    if (!posterRef.current) return;
+    if (!captureViewRef.current) return;
     try {
-      const bytes = await viewCapture.capturePng(posterRef.current);
+      const bytes = await viewCapture.capturePng(captureViewRef.current);
       const file = await fileTransfer.createExportFile('outfit.png', 'image/png');
       await file.appendBytes(bytes);
       await file.shareFile();
@@ -57,22 +57,22 @@ export function ShareOutfitSheet({
     >
       <View style={styles.frame}>
         {/* Android removes a collapsable view from the native tree, and then cannot capture it. */}
-        <View ref={posterRef} collapsable={false}>
-          <OutfitPoster name={name} items={items} />
+        <View ref={captureViewRef} collapsable={false}>
+          <OutfitImage name={name} items={items} />
         </View>
       </View>
     </Sheet>
   );
 }
 
-function OutfitPoster({ name, items }: SharedOutfit): ReactNode {
-  const width = Math.min(useColumnWidth(1), MAX_POSTER_WIDTH);
+function OutfitImage({ name, items }: SharedOutfit): ReactNode {
+  const width = Math.min(useColumnWidth(1), MAX_IMAGE_WIDTH);
   const mainItems = selectMainItems(items, MAX_OUTFIT_ITEM_COUNT);
   const colorKeys = [...new Set(mainItems.flatMap((item) => item.colors.slice(0, 1)))];
   return (
-    <ThemeContext value={POSTER_THEME}>
-      <View style={[styles.poster, { width }]}>
-        <FlatLay items={mainItems} width={width - 2 * POSTER_PADDING} />
+    <ThemeContext value={IMAGE_THEME}>
+      <View style={[styles.image, { width }]}>
+        <FlatLay items={mainItems} width={width - 2 * IMAGE_PADDING} />
         <View style={styles.caption}>
           <AppText variant="heading" align="center" allowFontScaling={false}>
             {name}
@@ -102,7 +102,7 @@ function OutfitPoster({ name, items }: SharedOutfit): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', boxShadow: SHADOWS.sharePreview },
-  poster: { padding: POSTER_PADDING, backgroundColor: LIGHT_COLORS.surface },
+  image: { padding: IMAGE_PADDING, backgroundColor: LIGHT_COLORS.surface },
   caption: { gap: 4, paddingHorizontal: 8, paddingTop: 14, paddingBottom: 4 },
   palette: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingTop: 6 },
   swatch: {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
-import { FactRow } from '../../../components/layout/fact-row';
+import { InfoRow } from '../../../components/layout/info-row';
 import { Sheet } from '../../../components/overlays/sheet';
 
 const PASTE_FAILURE_MESSAGES = {
@@ -30,13 +30,13 @@ export function PasteHelpSheet({ failure, onClose }: PasteHelpSheetProps): React
     >
       <AppText color="textSecondary">{PASTE_FAILURE_MESSAGES[failure]}</AppText>
       <View>
-        <FactRow
+        <InfoRow
           icon={Pointer}
           title="Touch and hold the garment"
           description="In your phone's photos or gallery app"
         />
-        <FactRow icon={Copy} title="Tap Copy" description="Once the garment is outlined" />
-        <FactRow
+        <InfoRow icon={Copy} title="Tap Copy" description="Once the garment is outlined" />
+        <InfoRow
           icon={ClipboardPaste}
           title="Come back and paste"
           description="Allow pasting if your phone asks"

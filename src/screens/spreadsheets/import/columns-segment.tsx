@@ -35,10 +35,10 @@ export function ColumnsSegment({ columns, mapping, onChange }: ColumnsSegmentPro
       <CardList
         entries={columns}
         getKey={(column) => String(column.index)}
-        renderCard={(column, position) => (
+        renderCard={(column, columnIndex) => (
           <ColumnCard
             column={column}
-            field={mapping[position] ?? 'notes'}
+            field={mapping[columnIndex] ?? 'notes'}
             onPress={() => setOpenColumn(column)}
           />
         )}

@@ -49,7 +49,7 @@ export function ImportEditor({ fileName, table }: { fileName: string; table: Tab
       items={preview.items.filter(({ id }) => !excludedItemIds.includes(id))}
       previousBatch={previousBatch}
       pendingFraction={pendingFraction}
-      hasOpenQuestion={hasUnresolvedFormat(preview.formats)}
+      isFormatUnresolved={hasUnresolvedFormat(preview.formats)}
       onImported={disableGuard}
     />
   );

@@ -16,7 +16,7 @@ interface ImportFooterProps {
   previousBatch: ImportBatch | undefined;
   /** Not null while `items` is outdated. */
   pendingFraction: number | null;
-  hasOpenQuestion: boolean;
+  isFormatUnresolved: boolean;
   /** Called after the commit, before the Closet opens. */
   onImported: () => void;
 }
@@ -26,7 +26,7 @@ export function ImportFooter({
   items,
   previousBatch,
   pendingFraction,
-  hasOpenQuestion,
+  isFormatUnresolved,
   onImported,
 }: ImportFooterProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -54,14 +54,14 @@ export function ImportFooter({
       {pendingFraction !== null && pendingFraction > 0 && (
         <ProgressBar label="Rows read" fraction={pendingFraction} />
       )}
-      {hasOpenQuestion && (
+      {isFormatUnresolved && (
         <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
           Answer the question under Items first.
         </AppText>
       )}
       <Button
         label={`Import ${formatCount(items.length, 'item')}`}
-        isDisabled={pendingFraction !== null || hasOpenQuestion || items.length === 0}
+        isDisabled={pendingFraction !== null || isFormatUnresolved || items.length === 0}
         onPress={previousBatch ? () => setIsConfirming(true) : startImport}
       />
       {isConfirming && previousBatch && (

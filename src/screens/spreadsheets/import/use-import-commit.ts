@@ -26,22 +26,22 @@ export function useImportCommit(onCommitted: () => void): ImportCommit {
   const router = useRouter();
   const { commitWithUndo } = useAppActions();
   const setClosetFilter = useSetAtom(closetFilterAtom);
-  const controller = useRef<AbortController | null>(null);
+  const abortControllerRef = useRef<AbortController | null>(null);
   const [savedFraction, setSavedFraction] = useState<number | null>(null);
-  useEffect(() => () => controller.current?.abort(), []);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function commitImport(
     source: ImportSource,
     fieldSets: readonly ItemFields[],
   ): Promise<void> {
-    if (controller.current) return;
-    controller.current = new AbortController();
+    if (abortControllerRef.current) return;
+    abortControllerRef.current = new AbortController();
     const result = await commitWithUndo(
       (wardrobe, context) => importItems(wardrobe, source, fieldSets, context),
       {
         message: `Imported ${formatCount(fieldSets.length, 'item')}`,
         undo: (wardrobe, batch) => deleteImport(wardrobe, batch.id),
-        signal: controller.current.signal,
+        signal: abortControllerRef.current.signal,
         onProgress: fieldSets.length >= MIN_PROGRESS_ITEM_COUNT ? setSavedFraction : undefined,
       },
     );
@@ -50,10 +50,10 @@ export function useImportCommit(onCommitted: () => void): ImportCommit {
       onCommitted();
       router.dismissTo('/');
     } else {
-      controller.current = null;
+      abortControllerRef.current = null;
       setSavedFraction(null);
     }
   }
 
-  return { savedFraction, commitImport, cancelCommit: () => controller.current?.abort() };
+  return { savedFraction, commitImport, cancelCommit: () => abortControllerRef.current?.abort() };
 }

@@ -30,10 +30,10 @@ export function useImportPreview(table: Table, options: ImportOptions): PreviewS
       const step = steps.next();
       setFraction(step.done ? 0 : step.value);
       if (step.done) setResult({ options, preview: step.value });
-      else timeout = setTimeout(runStep);
+      else timer = setTimeout(runStep);
     }
-    let timeout = setTimeout(runStep);
-    return () => clearTimeout(timeout);
+    let timer = setTimeout(runStep);
+    return () => clearTimeout(timer);
   }, [table, options, today]);
 
   return {

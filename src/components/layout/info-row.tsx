@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../app-text';
 import { IconTile } from '../icon-tile';
 
-interface FactRowProps {
+interface InfoRowProps {
   icon: LucideIcon;
   title: string;
   description: string;
 }
 
 /** A row of a `ListCard` that has no action. */
-export function FactRow({ icon, title, description }: FactRowProps): ReactNode {
+export function InfoRow({ icon, title, description }: InfoRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <IconTile icon={icon} />

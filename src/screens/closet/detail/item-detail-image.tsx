@@ -16,7 +16,7 @@ const IMAGE_HEIGHT_FRACTION = 0.34;
 const TOP_PADDINGS = { photo: 56, illustration: 28 };
 
 /** The picture at the top of Item detail. It extends behind the status bar and opens the photo screen. */
-export function ItemHero({ item }: { item: Item }): ReactNode {
+export function ItemDetailImage({ item }: { item: Item }): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const insets = useSafeAreaInsets();
@@ -24,7 +24,7 @@ export function ItemHero({ item }: { item: Item }): ReactNode {
   const hasPhoto = item.photoFileName !== null;
   const paddingTop = insets.top + (hasPhoto ? TOP_PADDINGS.photo : TOP_PADDINGS.illustration);
   return (
-    <View style={[styles.hero, { paddingTop }]}>
+    <View style={[styles.frame, { paddingTop }]}>
       <Touchable
         aria-label={hasPhoto ? 'View photo' : 'Add a photo'}
         onPress={() => router.navigate(`/items/${item.id}/photo`)}
@@ -45,7 +45,7 @@ export function ItemHero({ item }: { item: Item }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: {
+  frame: {
     marginHorizontal: -SCREEN_MARGIN,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 16,
