@@ -15,7 +15,7 @@ import { useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
 
 const OUTLINE_WIDTH = 0.8;
-/** A smaller cut-out is not worth the second image view of its outline. */
+/** Below this `width`, a cut-out has no outline, which would cost a second image view. */
 const MIN_OUTLINED_SIZE = 32;
 
 export type ItemAppearance = ItemPhotoFields &

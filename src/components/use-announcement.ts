@@ -10,7 +10,7 @@ function queueAnnouncement(message: string): void {
   }
 }
 
-/** Has the screen reader speak `message` on mount and on change. Null announces nothing. */
+/** Announces `message` to screen readers on mount and on change. Null announces nothing. */
 export function useAnnouncement(message: string | null): void {
   // The effects of a tab run again each time it regains focus.
   const announcedMessage = useRef<string | null>(null);
@@ -20,7 +20,7 @@ export function useAnnouncement(message: string | null): void {
   }, [message]);
 }
 
-/** Has the screen reader speak each change of `text`. `aria-live` has no effect on iOS or on Text. */
+/** Announces each change of `text`. `aria-live` has no effect on iOS or on Text. */
 export function useChangeAnnouncement(text: string): void {
   const previousText = useRef(text);
   useEffect(() => {

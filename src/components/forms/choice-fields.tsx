@@ -12,7 +12,7 @@ export interface ChoiceProps<Option extends string | number> extends FormFieldPr
 interface SingleChoiceFieldProps<Option extends string | number> extends ChoiceProps<Option> {
   value: Option | null;
   onChange: (value: Option) => void;
-  /** Adds a first chip that stands for null, such as "All year". */
+  /** Adds a first chip that selects null, such as "All year". */
   nullOption?: { label: string; onSelect: () => void };
 }
 

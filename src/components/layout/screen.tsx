@@ -12,7 +12,7 @@ import { SCREEN_MARGIN } from '../theme/tokens';
 import { MeasuredFooter } from './footer-height';
 
 const FOOTER_PADDING = 12;
-/** Room for a one-row footer and a field's error between the focused input and the keyboard. */
+/** The gap between the focused input and the keyboard: a one-row footer plus a field error. */
 const FOCUSED_INPUT_OFFSET = 132;
 
 interface ScreenProps {

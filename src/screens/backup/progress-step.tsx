@@ -12,7 +12,7 @@ interface ProgressStepProps extends Omit<StepScreenProps, 'actions'> {
   onCancel: () => void;
 }
 
-/** Cancel is not in the footer, where the second tap of a double tap on the last step would land. */
+/** Cancel is outside the footer, so a double tap on the previous step's button cannot press it. */
 export function ProgressStep({
   fraction,
   onCancel,

@@ -42,7 +42,7 @@ const DISCARD_TEXTS = {
   cancelLabel: 'Keep it',
 };
 
-/** Hands `backup` to the user, and records its date once it has been saved. */
+/** Saves or shares `backup`, and records its date once it has been saved. */
 export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
   const store = useStore();
   const goBack = useGoBack();

@@ -16,7 +16,7 @@ import { invalidRecordCountAtom, itemsAtom } from '../../state/wardrobe-atoms';
 import { ClosetCutoutBanner } from './cutouts/cutout-banners';
 import { useOpenAddRoute } from './use-open-add-route';
 
-/** Lasts until the next launch. */
+/** Not persisted, so it resets at launch. */
 const isInvalidRecordBannerDismissedAtom = atom(false);
 
 /** The notices above the Closet's content. Each supplies its own bottom margin. */

@@ -28,7 +28,7 @@ export function InsightsScreen(): ReactNode {
 
 function InsightSections({ insights }: { insights: Insights }): ReactNode {
   const { items, styleScore } = insights;
-  // The sections below the first screenful mount in a second, interruptible render.
+  // The sections below the initial viewport mount in a second, interruptible render.
   const hasPainted = useDeferredValue(true, false);
   if (styleScore === null) return <EmptyInsights items={items} />;
   return (

@@ -14,7 +14,7 @@ const PHOTOS: readonly { garment: ArtworkGarment; direction: number }[] = [
   { garment: { illustrationId: 'sweater', colors: ['green'] }, direction: 0 },
 ];
 
-/** Three fanned photo prints of garments. */
+/** Three overlapping, rotated frames with a garment in each. */
 export function PhotoStackArtwork(): ReactNode {
   const styles = useStyles();
   const size = useHasCompactHeight() ? 76 : 116;

@@ -12,7 +12,7 @@ import { useStackOptions } from './use-stack-options';
 /** Exactly one of these is open, and the others redirect to it. `restore` is always open. */
 const GUARDED_ROUTE_NAMES = ['(wardrobe)', 'welcome', 'load-failure'];
 
-/** Holds the splash screen until fonts and data have loaded, then selects the first screen. */
+/** Shows the splash screen until fonts and data have loaded, then selects the first screen. */
 export function RootNavigator(): ReactNode {
   const { operatingSystem } = useServices();
   const { status } = useAtomValue(loadStateAtom);

@@ -22,7 +22,7 @@ export function CurrencyScreen(): ReactNode {
   const styles = useStyles();
   const { currency: selectedCode } = useAtomValue(settingsAtom);
   const [query, setQuery] = useState('');
-  // The order stays fixed while the screen slides away after a selection.
+  // The order stays fixed during the exit transition after a selection.
   const [initialCode] = useState(selectedCode);
   const currencies = searchCurrencies(query, initialCode);
 

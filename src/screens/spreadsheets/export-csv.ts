@@ -11,7 +11,7 @@ const CSV_EXPORTS = {
 
 export type ExportKind = keyof typeof CSV_EXPORTS;
 
-/** Writes the CSV file and hands it to the user. It reports a failure in a toast and never rejects. */
+/** Writes the CSV file to `destination`. It reports a failure in a toast and never rejects. */
 export async function exportCsv(
   store: AppStore,
   kind: ExportKind,

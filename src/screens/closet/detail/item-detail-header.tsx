@@ -21,7 +21,7 @@ interface ItemDetailHeaderProps {
   isOpaque: boolean;
 }
 
-/** The buttons that float over `ItemDetailImage`. */
+/** The buttons that overlay `ItemDetailImage`. */
 export function ItemDetailHeader({ item, isOpaque }: ItemDetailHeaderProps): ReactNode {
   const styles = useStyles();
   const { animationDuration } = useTheme();

@@ -11,7 +11,7 @@ import { wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { useWearActions } from '../../shared/use-wear-actions';
 import { useBulkEdit } from '../../shared/use-bulk-edit';
 
-/** Logs a wear, or brings an archived item back. */
+/** Logs a wear, or makes an archived item available. */
 export function ItemPrimaryButton({ item }: { item: Item }): ReactNode {
   const { logWear } = useWearActions();
   const commitEdit = useBulkEdit([item]);

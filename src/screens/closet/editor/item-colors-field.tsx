@@ -25,7 +25,7 @@ export function ItemColorsField({ editor, savedItem }: ItemColorsFieldProps): Re
   const { showToast } = useAppActions();
   const colors = useWatch({ control: editor.control, name: 'colors' });
   const fileName = getDisplayedFileName(usePhotoFields(editor.control));
-  // True while `colors` holds a detected color that the user has not touched.
+  // True while `colors` holds a detected color that the user has not changed.
   const isPreselected = useRef(false);
   const newFileName = savedItem && fileName === getDisplayedFileName(savedItem) ? null : fileName;
 

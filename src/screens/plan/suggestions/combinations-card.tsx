@@ -23,7 +23,7 @@ interface CombinationsCardProps {
   onPress?: () => void;
 }
 
-/** "8 pieces, 10 outfits", above the first few of them. */
+/** The item and outfit counts, above the first `PREVIEW_COUNT` outfits. */
 export function CombinationsCard({
   itemCount,
   combinations,

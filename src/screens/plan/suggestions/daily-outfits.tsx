@@ -16,7 +16,7 @@ interface DailyOutfitsProps {
   dailyOutfits: readonly Item[][];
 }
 
-/** The outfit of each day until laundry. Its parent has the screen margins as side padding. */
+/** One tile for each of `dailyOutfits`. Its parent has the screen margins as side padding. */
 export function DailyOutfits({ packingList, dailyOutfits }: DailyOutfitsProps): ReactNode {
   const [selectedItems, setSelectedItems] = useState<readonly Item[] | null>(null);
   return (

@@ -26,7 +26,7 @@ interface SharedOutfit {
   items: readonly Item[];
 }
 
-/** Shows the image of an outfit, and hands it to the share sheet. */
+/** Shows the image of an outfit, and passes it to the system share sheet. */
 export function ShareOutfitSheet({
   name,
   items,

@@ -10,7 +10,7 @@ import { itemsAtom, outfitsAtom } from '../../../state/wardrobe-atoms';
 interface RecordSummary {
   items: Item[];
   outfit: Outfit | undefined;
-  /** The outfit's name, or the main garments of loose items. */
+  /** The outfit's name, or a proposed name when `outfitId` is null. */
   title: string;
 }
 

@@ -55,7 +55,7 @@ interface DuePlanCardProps extends Omit<WearSummaryCardProps, 'children'> {
   onConfirm: () => unknown;
 }
 
-/** A plan whose day has come, with the button that confirms it. */
+/** A plan whose `date` is today or earlier, with the button that confirms it. */
 export function DuePlanCard({ onConfirm, ...cardProps }: DuePlanCardProps): ReactNode {
   return (
     <WearSummaryCard {...cardProps}>

@@ -10,7 +10,7 @@ import { formatCount } from '../../../domain/text/format-count';
 import { closetFilterAtom } from '../../../state/closet-filter';
 import { useAppActions } from '../../../state/use-app-actions';
 
-/** Fewer items save so soon that a Cancel button would only catch the second half of a double tap. */
+/** Below this count there is no Cancel button, which only the second tap of a double tap would hit. */
 const MIN_PROGRESS_ITEM_COUNT = 1000;
 
 interface ImportCommit {
