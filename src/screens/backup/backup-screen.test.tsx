@@ -32,12 +32,17 @@ async function pickBackup(app, bytes = backupBytes) {
 }
 
 describe('backup', () => {
-  it('saves the file and shows its date on More', async () => {
+  it('saves the file under a name with the date', async () => {
     const app = await renderWithCoat('/more');
     await pressButtons(/^Backup/, 'Back up now', 'Save to a folder', 'Done');
     expect(app.services.fileTransfer.savedFiles).toMatchObject([
       { name: 'wardrobe-backup-2027-01-22.zip' },
     ]);
+  });
+
+  it('shows the date of the saved backup on More', async () => {
+    await renderWithCoat('/more');
+    await pressButtons(/^Backup/, 'Back up now', 'Save to a folder', 'Done');
     expect(await screen.findByText('Last backup Jan 22, 2027')).toBeOnTheScreen();
   });
 
@@ -51,7 +56,7 @@ describe('backup', () => {
     await expectHeading(expectedHeading);
   });
 
-  it('asks before leaving a backup whose directory picker was cancelled', async () => {
+  it('requests confirmation before leaving a backup whose directory picker was cancelled', async () => {
     const app = await renderWithCoat('/more');
     app.services.fileTransfer.setSaveCancelled(true);
     await pressButtons(/^Backup/, 'Back up now', 'Save to a folder', 'Back');

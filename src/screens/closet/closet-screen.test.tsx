@@ -47,7 +47,7 @@ describe('the grid', () => {
     expect(await screen.findByText('1 in the laundry')).toBeOnTheScreen();
   });
 
-  it('reaches the archive when every item is archived', async () => {
+  it('offers the archive filter when every item is archived', async () => {
     const items = [{ ...shirt, availabilityStatus: 'archived' }];
     await renderApp({ wardrobe: buildWardrobe({ items }) });
     await pressButtons('Show 1 archived item');

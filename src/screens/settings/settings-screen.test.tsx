@@ -71,12 +71,19 @@ describe('daily reminder', () => {
     await waitFor(() => expect(services.reminderScheduler.getScheduledTime()).toBe('07:45'));
   });
 
-  it('stays off and links to the system settings when the permission is denied', async () => {
+  it('stays off when the permission is denied', async () => {
     const { services } = await renderSettings();
     services.reminderScheduler.setPermissionStatus('denied');
     await pressControl('switch', /^Daily reminder/);
     await pressButtons('Open settings');
     expect(screen.getByRole('switch', { name: /^Daily reminder/ })).not.toBeChecked();
+  });
+
+  it('links to the system settings when the permission is denied', async () => {
+    const { services } = await renderSettings();
+    services.reminderScheduler.setPermissionStatus('denied');
+    await pressControl('switch', /^Daily reminder/);
+    await pressButtons('Open settings');
     expect(services.operatingSystem.getAppSettingsOpenCount()).toBe(1);
   });
 
@@ -117,7 +124,7 @@ describe('daily reminder', () => {
     await waitFor(() => expect(app.getPathname()).toBe('/wear/log'));
   });
 
-  it('yields to an interrupted photo pick at launch', async () => {
+  it('has lower precedence at launch than an interrupted photo pick', async () => {
     const app = await renderApp({
       prepareServices({ reminderScheduler, photoPicker }) {
         reminderScheduler.tapReminder();

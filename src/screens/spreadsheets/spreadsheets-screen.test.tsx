@@ -4,20 +4,20 @@ import { buildItem, buildWardrobe, buildWearEntry } from '../../../tests/support
 import { renderApp } from '../../../tests/support/render-app';
 import { pressButtons, pressControl } from '../../../tests/support/user-actions';
 
-const SHEET = 'Item,Color,Store,Wears\nCardigan,Mustard,Ardent,4\nLoafers,Brown,Juniper,lots';
+const CSV_CONTENT = 'Item,Color,Store,Wears\nCardigan,Mustard,Ardent,4\nLoafers,Brown,Juniper,lots';
 
 function openSpreadsheets(collections) {
   return renderApp({ wardrobe: buildWardrobe(collections), initialUrl: '/spreadsheets' });
 }
 
-async function pickSheet(app, content) {
+async function pickCsvFile(app, content) {
   app.services.fileTransfer.queueFile('closet.csv', content);
   await pressButtons('Import a spreadsheet');
 }
 
-async function openPreview(content = SHEET) {
+async function openPreview(content = CSV_CONTENT) {
   const app = await openSpreadsheets();
-  await pickSheet(app, content);
+  await pickCsvFile(app, content);
   return app;
 }
 
@@ -36,10 +36,15 @@ async function readStoredValues(app, field) {
 }
 
 describe('import', () => {
-  it('stores the items and opens the Closet', async () => {
+  it('stores the items', async () => {
     const app = await openPreview();
     await completeImport();
     expect(await readStoredValues(app, 'name')).toEqual(['Cardigan', 'Loafers']);
+  });
+
+  it('opens the Closet after the commit', async () => {
+    const app = await openPreview();
+    await completeImport();
     expect(app.getPathname()).toBe('/');
   });
 
@@ -108,11 +113,11 @@ describe('import', () => {
     expect(app.services.fileTransfer.listCachedFileNames()).toEqual([]);
   });
 
-  it('asks before importing the same rows twice', async () => {
+  it('requests confirmation before importing the same rows twice', async () => {
     const app = await openPreview();
     await completeImport();
     await app.navigate('/spreadsheets');
-    await pickSheet(app, SHEET);
+    await pickCsvFile(app, CSV_CONTENT);
     await pressImport('2 items');
     expect(await screen.findByText('Import this file again?')).toBeOnTheScreen();
     expect(await readStoredValues(app, 'name')).toHaveLength(2);

@@ -68,7 +68,7 @@ describe('wear calendar', () => {
     expect((await app.readWardrobe()).wearEntries).toMatchObject([expectedFields]);
   });
 
-  it('asks before discarding a changed date', async () => {
+  it('requests confirmation before discarding a changed date', async () => {
     await renderCalendar({ wearEntries });
 
     await pressButtons(LOGGED_DAY_LABEL, 'Edit Oxford shirt and jeans', 'Next day', 'Close');

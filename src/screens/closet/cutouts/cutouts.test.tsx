@@ -118,11 +118,17 @@ it('turns automatic removal off in Settings', async () => {
   expect((await app.readWardrobe()).settings.removeBackgroundsAutomatically).toBe(false);
 });
 
-it('shows no progress on an unsupported device, and offers to paste', async () => {
+describe('on an unsupported device', () => {
   const prepareServices = ({ imageSegmenter }) => imageSegmenter.setSupported(false);
-  const app = await renderCoat(PENDING, { prepareServices });
-  await screen.findByText('Coat');
-  expect(screen.queryByRole('img', { name: /out Coat$/ })).toBeNull();
-  await app.navigate(PHOTO_URL);
-  expect(await screen.findByText(/you can paste a cut-out/)).toBeOnTheScreen();
+
+  it('shows no progress on the card', async () => {
+    await renderCoat(PENDING, { prepareServices });
+    await screen.findByText('Coat');
+    expect(screen.queryByRole('img', { name: /out Coat$/ })).toBeNull();
+  });
+
+  it('offers to paste a cut-out', async () => {
+    await renderCoat(PENDING, { prepareServices, initialUrl: PHOTO_URL });
+    expect(await screen.findByText(/you can paste a cut-out/)).toBeOnTheScreen();
+  });
 });

@@ -18,14 +18,15 @@ async function openSavedItem() {
   return app;
 }
 
-it('shows an edited price and tag on Item detail', async () => {
+it.each([
+  ['Price (USD)', '49,90', 'Price, $49.90'],
+  ['Tags', 'Office', 'Tags, Office'],
+])('shows the edited field "%s" on Item detail', async (fieldLabel, text, expectedLabel) => {
   await openSavedItem();
   await pressButtons('More details');
-  await enterText('Price (USD)', '49,90');
-  await enterText('Tags', 'Office');
+  await enterText(fieldLabel, text);
   await pressButtons('Save');
-  expect(await screen.findByLabelText('Price, $49.90')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Tags, Office')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 it('returns to the Closet after a deletion', async () => {
@@ -35,7 +36,7 @@ it('returns to the Closet after a deletion', async () => {
   expect(await screen.findByRole('heading', { name: 'Your closet is empty' })).toBeOnTheScreen();
 });
 
-it('asks before "Archive instead" discards typed text', async () => {
+it('requests confirmation before "Archive instead" discards typed text', async () => {
   await openSavedItem();
   await enterText('Notes', 'Gave it to a friend');
   await pressButtons('Delete item', 'Archive instead');
@@ -50,7 +51,7 @@ it('opens the template picker after "Save and add another"', async () => {
   expect((await app.readWardrobe()).items).toMatchObject([{ name: 'Navy shirt' }]);
 });
 
-it('asks before discarding an added photo', async () => {
+it('requests confirmation before discarding an added photo', async () => {
   const app = await openNewItem();
   app.services.photoPicker.queuePhotos([photo]);
   await pressButtons('Add photo', 'Choose from library');

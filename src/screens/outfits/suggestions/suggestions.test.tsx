@@ -26,7 +26,7 @@ function renderCloset(
 }
 
 describe('SuggestionView', () => {
-  it('saves the suggestion and logs it as that outfit', async () => {
+  it('links the wear entry of a saved suggestion to its outfit', async () => {
     const app = await renderCloset(ONE_OUTFIT, '/outfits');
     await pressControl('tab', 'Ideas');
     await pressButtons('Save outfit');
@@ -51,7 +51,7 @@ describe('SuggestionView', () => {
     ]);
   });
 
-  it('remembers an excluded pair after a restart', async () => {
+  it('persists an excluded pair across a restart', async () => {
     const app = await renderCloset(ONE_OUTFIT, '/items/jeans/suggestions');
     await pressButtons('Blue jeans, pinned', /^Not this pair/, 'White T-shirt');
     await screen.findByText("You won't see those two together again");
@@ -68,7 +68,7 @@ describe('SuggestionView', () => {
 });
 
 describe('sharing', () => {
-  it('hands a PNG file to the share sheet', async () => {
+  it('passes a PNG file to the share sheet', async () => {
     const app = await renderCloset(ONE_OUTFIT, '/items/jeans/suggestions');
     await pressButtons('Share as image', 'Share image');
     await waitFor(() =>
@@ -95,7 +95,7 @@ it('keeps the pinned item of the mixer through a shuffle and a save', async () =
   expect((await app.readWardrobe()).outfits[0].itemIds).toEqual(['shorts', 't-shirt', 'sneakers']);
 });
 
-it('fills a capsule without the item that the user left out', async () => {
+it('fills a capsule without an unchecked item', async () => {
   await renderCloset(`${ONE_OUTFIT}, beige chinos, navy sweater`, '/capsules/spring', {
     capsules: [buildCapsule({ id: 'spring' })],
   });
@@ -120,7 +120,7 @@ describe('Pack from my closet', () => {
     expect(screen.queryByText('Blue jeans')).toBeNull();
   });
 
-  it('puts the days on the calendar', async () => {
+  it('stores a planned outfit for each day', async () => {
     const app = await renderCloset(ONE_OUTFIT, '/packing/lisbon/proposal', { packingLists });
     await pressButtons('Pack 3 pieces');
     await screen.findByText('Your clothes are on the list');

@@ -27,7 +27,7 @@ describe('CapsuleScreen', () => {
     expect(screen.queryByRole('checkbox', { name: 'Linen shirt' })).not.toBeOnTheScreen();
   });
 
-  it('asks before discarding a changed selection in the item picker', async () => {
+  it('requests confirmation before discarding a changed selection in the item picker', async () => {
     await openCapsule();
 
     await pressButtons('Add pieces');
@@ -58,7 +58,7 @@ describe('CapsuleScreen', () => {
     ]);
   });
 
-  it('asks before discarding a typed name', async () => {
+  it('requests confirmation before discarding a typed name', async () => {
     await openCapsule();
 
     await pressButtons('Capsule options', /^Edit capsule/);
