@@ -8,10 +8,11 @@ const MIN_ANDROID_API_LEVELS = { with64Bits: 26, with32Bits: 31 };
 
 function isSupportedIosVersion(version: string): boolean {
   const parts = version.split('.').map(Number);
-  const firstDifference = MIN_IOS_VERSION.map(
-    (minimum, index) => (parts[index] ?? 0) - minimum,
-  ).find((difference) => difference !== 0);
-  return firstDifference === undefined || firstDifference > 0;
+  for (const [index, minPart] of MIN_IOS_VERSION.entries()) {
+    const part = parts[index] ?? 0;
+    if (part !== minPart) return part > minPart;
+  }
+  return true;
 }
 
 function isSupportedAndroidVersion(apiLevel: number): boolean {

@@ -5,7 +5,7 @@ const MIN_REGION_FRACTION = 0.15;
 const MIN_HOLE_FRACTION = 0.002;
 
 /** Removes small foreground regions and fills small holes. */
-function removeSpecks(mask: Mask): Mask {
+function removeSmallRegions(mask: Mask): Mask {
   const values = mask.values.slice();
   const regions = findRegions(mask, 'foreground');
   const largestArea = regions.reduce((area, region) => Math.max(area, region.length), 0);
@@ -39,5 +39,5 @@ function blurMask(mask: Mask): Mask {
 
 /** Turns the model's probabilities into an opaque garment with a smooth outline. */
 export function cleanMask(rawMask: Mask): Mask {
-  return blurMask(removeTranslucency(removeSpecks(rawMask)));
+  return blurMask(removeTranslucency(removeSmallRegions(rawMask)));
 }

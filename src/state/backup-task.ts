@@ -1,11 +1,11 @@
-import { BackupRefusalError, type RefusalCause } from '../domain/backup/refusal';
+import { BackupRefusalError, type BackupRefusalCause } from '../domain/backup/refusal';
 import type { TaskOptions } from '../services/task-options';
 
 export type BackupTaskResult<Value> =
   | { status: 'completed'; value: Value }
   | { status: 'cancelled' }
   /** `refusalCause` is null after an I/O failure. */
-  | { status: 'failed'; refusalCause: RefusalCause | null; error: unknown };
+  | { status: 'failed'; refusalCause: BackupRefusalCause | null; error: unknown };
 
 /** Converts the outcome of `task` to a value. It never rejects. */
 export async function runBackupTask<Value>(

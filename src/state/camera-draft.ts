@@ -33,7 +33,7 @@ export const recoveredFormValuesAtom = atom<Partial<ItemFormValues>>({});
 /**
  * Stores `draft` while `pickPhotos` runs, because Android can destroy the activity behind the
  * camera or the library. A failed draft write does not block the pick. The cut-out queue is
- * paused meanwhile, which leaves the model's memory to the camera.
+ * paused meanwhile, which frees the model's memory for the camera.
  */
 export async function runWithCameraDraft<Result>(
   store: AppStore,

@@ -34,7 +34,7 @@ beforeAll(async () => {
   backupBytes = await createBackupBytes(NEW_DATA.wardrobe, NEW_DATA.photos);
 });
 
-function createOldPhone() {
+function createServicesWithOldData() {
   return createServicesWithPhotos(OLD_DATA.wardrobe, OLD_DATA.photos);
 }
 
@@ -68,10 +68,10 @@ async function runWithFaults({ database, photoStore }, isFaulty, runOperation) {
   return { status, writeCount };
 }
 
-/** Runs `runOperation` on a new phone for each of its writes, and once more without a fault. */
-async function runWithEachFault({ createPhone, runOperation, isFaulty, verifyPhone }) {
+/** Runs `runOperation` with new services for each of its writes, and once more without a fault. */
+async function runWithEachFault({ createServices, runOperation, isFaulty, verifyStoredData }) {
   for (let faultIndex = 0; ; faultIndex += 1) {
-    const services = await createPhone();
+    const services = await createServices();
     const store = await loadStore(services);
     const { status, writeCount } = await runWithFaults(
       services,
@@ -80,7 +80,7 @@ async function runWithEachFault({ createPhone, runOperation, isFaulty, verifyPho
     );
     const isCompleted = faultIndex >= writeCount;
     expect(status).toBe(isCompleted ? 'completed' : 'failed');
-    await verifyPhone(services, isCompleted);
+    await verifyStoredData(services, isCompleted);
     if (isCompleted) return expect(faultIndex).toBeGreaterThan(5);
   }
 }
@@ -94,35 +94,35 @@ describe.each(FAULT_MODES)('when %s', (_description, isFaulty) => {
   it('a restore leaves the whole old or the whole new wardrobe', () =>
     runWithEachFault({
       isFaulty,
-      createPhone: createOldPhone,
+      createServices: createServicesWithOldData,
       runOperation: (store) => restoreBytes(store, backupBytes),
-      verifyPhone: (services, isCompleted) =>
+      verifyStoredData: (services, isCompleted) =>
         expectDataAfterRestart(services, isCompleted ? NEW_DATA : OLD_DATA),
     }));
 
   it('a revert leaves the whole old or the whole new wardrobe', () =>
     runWithEachFault({
       isFaulty,
-      async createPhone() {
-        const services = await createOldPhone();
+      async createServices() {
+        const services = await createServicesWithOldData();
         await restoreBytes(await loadStore(services), backupBytes);
         return services;
       },
       runOperation: revertRestore,
-      verifyPhone: (services, isCompleted) =>
+      verifyStoredData: (services, isCompleted) =>
         expectDataAfterRestart(services, isCompleted ? OLD_DATA : NEW_DATA),
     }));
 
   it('a restore over a newer schemaVersion leaves the new wardrobe or one that an update opens', () =>
     runWithEachFault({
       isFaulty,
-      async createPhone() {
-        const services = await createOldPhone();
+      async createServices() {
+        const services = await createServicesWithOldData();
         await setSchemaVersion(services, 99);
         return services;
       },
       runOperation: (store) => restoreBytes(store, backupBytes),
-      async verifyPhone(services, isCompleted) {
+      async verifyStoredData(services, isCompleted) {
         if (isCompleted) return expectDataAfterRestart(services, NEW_DATA);
         expect((await loadStore(services)).get(loadStateAtom).cause).toBe('newerSchemaVersion');
         await setSchemaVersion(services, SCHEMA_VERSION);
@@ -132,7 +132,7 @@ describe.each(FAULT_MODES)('when %s', (_description, isFaulty) => {
 });
 
 it('keeps the old wardrobe when the disk is full', async () => {
-  const services = await createOldPhone();
+  const services = await createServicesWithOldData();
   const store = await loadStore(services);
   services.database.setDiskFull(true);
   expect((await restoreBytes(store, backupBytes)).status).toBe('failed');
@@ -144,7 +144,7 @@ describe('with a corrupt database file', () => {
   let store;
 
   beforeEach(async () => {
-    services = await createOldPhone();
+    services = await createServicesWithOldData();
     services.database.corruptFile();
     store = await loadStore(services);
   });

@@ -1,4 +1,4 @@
-export type RefusalCause =
+export type BackupRefusalCause =
   | 'emptyFile'
   | 'notZip'
   | 'truncated'
@@ -18,14 +18,17 @@ export type RefusalCause =
 
 /** A backup that must not be read or written, as opposed to an I/O failure. */
 export class BackupRefusalError extends Error {
-  readonly refusalCause: RefusalCause;
+  readonly refusalCause: BackupRefusalCause;
 
-  constructor(refusalCause: RefusalCause) {
+  constructor(refusalCause: BackupRefusalCause) {
     super(`Backup refused with refusalCause "${refusalCause}"`);
     this.refusalCause = refusalCause;
   }
 }
 
-export function assertBackup(condition: unknown, refusalCause: RefusalCause): asserts condition {
+export function assertBackup(
+  condition: unknown,
+  refusalCause: BackupRefusalCause,
+): asserts condition {
   if (!condition) throw new BackupRefusalError(refusalCause);
 }

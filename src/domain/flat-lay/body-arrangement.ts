@@ -24,7 +24,7 @@ const SLEEVE_OVERLAP = 10;
 const LAYER_OVERLAP_FRACTION = 0.55;
 const ACCESSORY_GAP = 14;
 /** How much wider than the layers the row under them can be. */
-const FLOOR_ROW_OVERHANG = 32;
+const BOTTOM_ROW_EXTRA_WIDTH = 32;
 /** A column can grow to this height beside a shorter body. */
 const MIN_COLUMN_CAPACITY = 220;
 
@@ -67,7 +67,7 @@ function splitAtLength(
 }
 
 /** Places `boxes` side by side on one baseline. */
-function createFloorRow(boxes: BoxGroup): BoxGroup {
+function createBaselineRow(boxes: BoxGroup): BoxGroup {
   const rowHeight = getGroupHeight(boxes);
   return createRow(
     boxes.map((box) => ({ ...box, y: rowHeight - box.height })),
@@ -93,7 +93,7 @@ function createRightColumn(boxes: BoxGroup, waistY: number, height: number): Box
 }
 
 function createOverflowRows(boxes: BoxGroup): BoxGroup[] {
-  return splitIntoChunks(boxes, MAX_ROW_LENGTH).map(createFloorRow);
+  return splitIntoChunks(boxes, MAX_ROW_LENGTH).map(createBaselineRow);
 }
 
 /** Returns the one-piece, or the innermost top and the first bottom. */
@@ -109,19 +109,19 @@ function createLeftColumn(
   smallBoxes: BoxGroup,
   bodyHeight: number,
 ): [column: BoxGroup, remaining: BoxGroup] {
-  const floorWidth = layers.length > 0 ? getGroupWidth(layers) + FLOOR_ROW_OVERHANG : 0;
-  const [fittingBoxes] = splitAtLength(smallBoxes, 'width', floorWidth);
-  const floorCount = Math.max(fittingBoxes.length, smallBoxes[0]?.slot === 'shoes' ? 1 : 0);
-  const floorRow = createFloorRow(smallBoxes.slice(0, floorCount).reverse());
+  const maxBottomRowWidth = layers.length > 0 ? getGroupWidth(layers) + BOTTOM_ROW_EXTRA_WIDTH : 0;
+  const [fittingBoxes] = splitAtLength(smallBoxes, 'width', maxBottomRowWidth);
+  const bottomRowLength = Math.max(fittingBoxes.length, smallBoxes[0]?.slot === 'shoes' ? 1 : 0);
+  const bottomRow = createBaselineRow(smallBoxes.slice(0, bottomRowLength).reverse());
 
   const capacity = Math.max(bodyHeight, MIN_COLUMN_CAPACITY);
-  const freeHeight = capacity - getGroupHeight(createColumn(layers, [], floorRow, 0)) - BOX_GAP;
+  const freeHeight = capacity - getGroupHeight(createColumn(layers, [], bottomRow, 0)) - BOX_GAP;
   const [middleBoxes, remainingBoxes] = splitAtLength(
-    smallBoxes.slice(floorCount),
+    smallBoxes.slice(bottomRowLength),
     'height',
     freeHeight,
   );
-  return [createColumn(layers, middleBoxes, floorRow, bodyHeight), remainingBoxes];
+  return [createColumn(layers, middleBoxes, bottomRow, bodyHeight), remainingBoxes];
 }
 
 /**

@@ -18,10 +18,10 @@ import { DRYING_GUIDE } from './content/laundry/drying';
 import { STAINS_GUIDE } from './content/laundry/stains';
 import { WASH_FREQUENCY_GUIDE } from './content/laundry/wash-frequency';
 import { WASH_TEMPERATURES_GUIDE } from './content/laundry/wash-temperatures';
-import { BEACH_TRIP_GUIDE } from './content/packing/beach-trip';
-import { BUSINESS_TRIP_GUIDE } from './content/packing/business-trip';
+import { BEACH_PACKING_GUIDE } from './content/packing/beach-trip';
+import { BUSINESS_PACKING_GUIDE } from './content/packing/business-trip';
 import { CARRY_ON_WEEK_GUIDE } from './content/packing/carry-on-week';
-import { MOUNTAIN_TRIP_GUIDE } from './content/packing/mountain-trip';
+import { MOUNTAIN_PACKING_GUIDE } from './content/packing/mountain-trip';
 import { ROLL_OR_FOLD_GUIDE } from './content/packing/roll-or-fold';
 import { BETWEEN_SEASONS_GUIDE } from './content/seasons/between-seasons';
 import { COLD_LAYERS_GUIDE } from './content/seasons/cold-layers';
@@ -79,7 +79,7 @@ export const GUIDE_CONTENTS: Record<GuideId, GuideContent> = {
   'between-seasons': BETWEEN_SEASONS_GUIDE,
   'carry-on-week': CARRY_ON_WEEK_GUIDE,
   'roll-or-fold': ROLL_OR_FOLD_GUIDE,
-  'business-trip': BUSINESS_TRIP_GUIDE,
-  'beach-trip': BEACH_TRIP_GUIDE,
-  'mountain-trip': MOUNTAIN_TRIP_GUIDE,
+  'business-trip': BUSINESS_PACKING_GUIDE,
+  'beach-trip': BEACH_PACKING_GUIDE,
+  'mountain-trip': MOUNTAIN_PACKING_GUIDE,
 };

@@ -9,7 +9,7 @@ describe('compileLayers', () => {
     expect(compileLayers({ layers })).toEqual([{ role: 'seam', path: 'M0 0H10M0 5H10', width: 1 }]);
   });
 
-  it('keeps lines of different widths apart', () => {
+  it('does not merge lines of different widths', () => {
     const layers = [
       ['strap', 'single', 'M0 0H10', 2],
       ['strap', 'single', 'M0 5H10', 3],
@@ -17,7 +17,7 @@ describe('compileLayers', () => {
     expect(compileLayers({ layers })).toHaveLength(2);
   });
 
-  it('keeps adjacent pieces apart', () => {
+  it('does not merge adjacent outlined areas', () => {
     const layers = [
       ['fabric', 'single', 'M0 0H10V10Z'],
       ['fabric', 'single', 'M5 0H15V10Z'],

@@ -21,7 +21,9 @@ function compileLayer([role, symmetry, sourcePath, widthOverride]: Layer): Compi
   return { role, path: applySymmetry(path, symmetry), width };
 }
 
-/** Pieces are never merged: each one must cover the outline of the piece below it. */
+/**
+ * Layers of kind `outlinedArea` are never merged: each must cover the outline of the one below it.
+ */
 function canMergeLayers(first: CompiledLayer, second: CompiledLayer): boolean {
   return (
     first.role === second.role &&

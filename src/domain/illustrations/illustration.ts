@@ -16,7 +16,7 @@ type AreaRole =
   | 'lens'
   | 'glass'
   | 'corkSole' // Also jute, wood and fur trim.
-  | 'lightSole' // Also any other piece that is always off-white.
+  | 'lightSole' // Also any other area that is always off-white.
   | 'darkSole';
 
 /** Roles whose path is a center line. `width` is the line width. */

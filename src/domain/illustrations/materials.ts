@@ -21,7 +21,7 @@ type GradientColors = readonly [top: string, middle: string, bottom: string];
 const convertToRgb = registerMode(modeRgb);
 
 const WHITE = '#ffffff';
-const INK = '#0d0a0c';
+const NEAR_BLACK = '#0d0a0c';
 const NEUTRAL_COLOR = '#ddd6c8';
 const COPPER_THREAD_COLOR = '#c9a067';
 const DENIM_COLOR_KEYS: readonly ColorKey[] = ['lightBlue', 'blue', 'navy'];
@@ -82,7 +82,9 @@ function isDark(color: string): boolean {
 }
 
 function createMaterial(color: string): Material {
-  const outlineColor = isDark(color) ? mixColors(color, WHITE, 0.42) : mixColors(color, INK, 0.33);
+  const outlineColor = isDark(color)
+    ? mixColors(color, WHITE, 0.42)
+    : mixColors(color, NEAR_BLACK, 0.33);
   return { color, outlineColor };
 }
 
@@ -96,8 +98,8 @@ function createColorScheme(colorKeys: readonly ColorKey[], isSolid: boolean): Co
   const [mainColor = NEUTRAL_COLOR, secondColor, thirdColor] = colorKeys.map(
     (key) => PALETTE[key].hex,
   );
-  const plain = createMaterial(mainColor);
-  const fabric = { ...plain, usesFabricPaint: true };
+  const baseMaterial = createMaterial(mainColor);
+  const fabric = { ...baseMaterial, usesFabricPaint: true };
   const panel = isSolid && secondColor ? createMaterial(secondColor) : fabric;
   const contrastColor = secondColor ?? deriveContrastColor(mainColor);
   const isDenim = DENIM_COLOR_KEYS.some((key) => key === colorKeys[0]);
@@ -106,15 +108,25 @@ function createColorScheme(colorKeys: readonly ColorKey[], isSolid: boolean): Co
       ...FIXED_MATERIALS,
       fabric,
       panel,
-      trim: isSolid ? panel : plain,
+      trim: isSolid ? panel : baseMaterial,
       contrast: createMaterial(contrastColor),
-      inner: { ...plain, color: mixColors(mainColor, INK, isDark(mainColor) ? 0.42 : 0.25) },
-      shadow: { ...plain, color: isDark(mainColor) ? '#000000' : mixColors(mainColor, INK, 0.6) },
-      thread: { ...plain, color: fabric.outlineColor },
-      denimThread: isDenim ? { ...plain, outlineColor: COPPER_THREAD_COLOR } : plain,
-      button: { ...plain, color: mixColors(mainColor, fabric.outlineColor, 0.7) },
+      inner: {
+        ...baseMaterial,
+        color: mixColors(mainColor, NEAR_BLACK, isDark(mainColor) ? 0.42 : 0.25),
+      },
+      shadow: {
+        ...baseMaterial,
+        color: isDark(mainColor) ? '#000000' : mixColors(mainColor, NEAR_BLACK, 0.6),
+      },
+      thread: { ...baseMaterial, color: fabric.outlineColor },
+      denimThread: isDenim ? { ...baseMaterial, outlineColor: COPPER_THREAD_COLOR } : baseMaterial,
+      button: { ...baseMaterial, color: mixColors(mainColor, fabric.outlineColor, 0.7) },
     },
-    fabricGradient: [mixColors(mainColor, WHITE, 0.06), mainColor, mixColors(mainColor, INK, 0.07)],
+    fabricGradient: [
+      mixColors(mainColor, WHITE, 0.06),
+      mainColor,
+      mixColors(mainColor, NEAR_BLACK, 0.07),
+    ],
     patternColors: {
       background: mainColor,
       motif: contrastColor,

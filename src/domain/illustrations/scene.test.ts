@@ -80,7 +80,7 @@ describe('buildScene colors', () => {
 });
 
 describe('buildScene level of detail', () => {
-  it('draws only the pieces below 40 points', () => {
+  it('draws only the outlined areas below 40 points', () => {
     const { shapes } = buildTestScene({ size: 39 });
     expect(shapes.map((shape) => shape.d)).toEqual([BODY_PATH, COLLAR_PATH]);
   });

@@ -60,8 +60,8 @@ function getOutlineWidth(size: number): number {
   return Math.max(0.85, 100 / Math.max(size, 28));
 }
 
-function isPiece(layer: CompiledLayer): boolean {
-  return LAYER_STYLES[layer.role].kind === 'piece';
+function isOutlinedArea(layer: CompiledLayer): boolean {
+  return LAYER_STYLES[layer.role].kind === 'outlinedArea';
 }
 
 function createShadowShape(path: string, attributes: Partial<Shape>): Shape {
@@ -81,7 +81,7 @@ function createLayerShapes({ role, path, width }: CompiledLayer, context: PaintC
     ...(dashArray && { strokeDasharray: dashArray, strokeLinecap: 'butt' }),
   };
   switch (kind) {
-    case 'piece': {
+    case 'outlinedArea': {
       const fill = usesFabricPaint && paintId !== null ? `url(#${paintId})` : color;
       return [{ d: path, fill, stroke: outlineColor, strokeWidth: outlineWidth }];
     }
@@ -138,13 +138,13 @@ export function buildScene(illustration: Illustration, options: SceneOptions): S
   const shapes: Shape[] = [];
   if (size >= MEDIUM_DETAIL_SIZE) {
     const silhouettePath = layers
-      .filter(isPiece)
+      .filter(isOutlinedArea)
       .map((layer) => layer.path)
       .join('');
     shapes.push(...DROP_SHADOW_STEPS.map((step) => createShadowShape(silhouettePath, step)));
   }
   for (const layer of layers) {
-    if (size >= FULL_DETAIL_SIZE && isPiece(layer)) {
+    if (size >= FULL_DETAIL_SIZE && isOutlinedArea(layer)) {
       shapes.push(createShadowShape(layer.path, CONTACT_SHADOW));
     }
     shapes.push(...createLayerShapes(layer, context));

@@ -13,8 +13,8 @@ import {
 } from './distributions';
 import {
   calculateItemUsages,
-  countRecentlyWorn,
-  selectMostWorn,
+  countRecentlyWornItems,
+  selectMostWornUsages,
   type ItemUsage,
 } from './item-usage';
 import { selectNextStep, type NextStep } from './next-step';
@@ -72,10 +72,10 @@ export function calculateInsights({
     styleScore: calculateStyleScore(scoreCounts),
     nextStep: selectNextStep(usages, scoreCounts, season),
     underusedGroups: groupUnderusedItems(usages, season),
-    mostWornUsages: selectMostWorn(usages, MOST_WORN_ITEM_COUNT),
+    mostWornUsages: selectMostWornUsages(usages, MOST_WORN_ITEM_COUNT),
     wearPeriods: WEAR_PERIOD_DAY_COUNTS.map((dayCount) => ({
       dayCount,
-      wornItemCount: countRecentlyWorn(usages, dayCount),
+      wornItemCount: countRecentlyWornItems(usages, dayCount),
     })),
     categoryCounts: countItemsByCategory(usages),
     colorCounts: countItemsByColor(items),

@@ -6,7 +6,7 @@ import { compareByNewest } from '../items/sort-items';
 import { getItemLastWornOn, getItemWearCount, type WearStatistics } from '../wear/wear-statistics';
 import { selectFirstValues } from './select-first-values';
 
-/** Main garments come first. The last categories are rarely logged, so they often only look unworn. */
+/** Lower ranks sort first. Rank 2 is rarely logged, so its wear data is unreliable. */
 const CATEGORY_RANKS: Record<Category, number> = {
   tops: 0,
   bottoms: 0,
@@ -66,7 +66,7 @@ export function formatLastWear(usage: ItemUsage): string {
 }
 
 /** Returns up to `maxCount` worn items, by descending `wearCount`. */
-export function selectMostWorn(usages: readonly ItemUsage[], maxCount: number): ItemUsage[] {
+export function selectMostWornUsages(usages: readonly ItemUsage[], maxCount: number): ItemUsage[] {
   return selectFirstValues(
     usages.filter(({ wearCount }) => wearCount > 0),
     maxCount,
@@ -76,7 +76,7 @@ export function selectMostWorn(usages: readonly ItemUsage[], maxCount: number): 
 }
 
 /** Counts the items worn in the `dayCount` days that end today. */
-export function countRecentlyWorn(usages: readonly ItemUsage[], dayCount: number): number {
+export function countRecentlyWornItems(usages: readonly ItemUsage[], dayCount: number): number {
   return usages.filter((usage) => usage.lastWornOn !== null && usage.unwornDayCount < dayCount)
     .length;
 }

@@ -4,7 +4,7 @@ import {
   buildPastWearEntries,
 } from '../../../tests/support/build-insights';
 import { formatLastWear } from './item-usage';
-import { selectFirstUnderused, sortUnderusedGroups } from './underused-items';
+import { selectFirstUnderusedItems, sortUnderusedGroups } from './underused-items';
 
 function listCaptions(items, wearEntries = []) {
   return buildInsights({ items, wearEntries }).underusedGroups.inSeason.map(formatLastWear);
@@ -73,6 +73,6 @@ it('selects the first items in season before those out of season', () => {
     buildAgedItem(20, { id: 'shirt' }),
     buildAgedItem(200, { id: 'sweater' }),
   ];
-  const usages = selectFirstUnderused(buildInsights({ items }).underusedGroups, 3);
+  const usages = selectFirstUnderusedItems(buildInsights({ items }).underusedGroups, 3);
   expect(listIds(usages)).toEqual(['sweater', 'shirt', 'camisole']);
 });

@@ -33,7 +33,7 @@ export function sortUnderusedGroups({ inSeason, outOfSeason }: UnderusedGroups):
 }
 
 /** Returns the first `maxCount` usages of the sorted groups. */
-export function selectFirstUnderused(
+export function selectFirstUnderusedItems(
   { inSeason, outOfSeason }: UnderusedGroups,
   maxCount: number,
 ): ItemUsage[] {

@@ -4,7 +4,7 @@ import type { Template } from '../templates/template';
 import { BASIC_TEMPLATE_IDS, TEMPLATES } from '../templates/templates';
 import { selectRecords } from '../wardrobe/records';
 
-/** More would move the basics out of view. */
+/** A higher limit would move BASIC_TEMPLATE_IDS off the first screen. */
 const MAX_RECENT_TEMPLATE_COUNT = 8;
 
 /** Returns every template: those of the newest items, then the basics, then all others. */

@@ -35,7 +35,7 @@ export function formatLastWornOn(lastWornOn: LocalDate | null, today: LocalDate)
   return formatDate(lastWornOn, dayCount < 365 ? 'MMM d' : 'yyyy');
 }
 
-/** Returns undefined for `available`, which needs no mention. */
+/** Returns undefined for `available`, which has no label in lists. */
 export function formatAvailabilityHint(status: AvailabilityStatus): string | undefined {
   return status === 'available' ? undefined : AVAILABILITY_LABELS[status];
 }

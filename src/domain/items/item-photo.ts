@@ -38,7 +38,7 @@ export function setItemPhoto(
   );
 }
 
-/** The inverse of `setItemPhoto`: brings back the photo and cut-out of `previousItem`. */
+/** The inverse of `setItemPhoto`: restores the photo and cut-out of `previousItem`. */
 export function restoreItemPhoto(
   wardrobe: Wardrobe,
   previousItem: Item,

@@ -111,7 +111,7 @@ export function updateOutfit(
   const previousOutfit = indexRecords(wardrobe.outfits).get(outfitId);
   if (!previousOutfit) return OUTFIT_NOT_FOUND;
   const itemIds = filterExistingItemIds(wardrobe, changes.itemIds ?? previousOutfit.itemIds);
-  const rejection = changes.itemIds && validateItemCount(itemIds);
+  const rejection = changes.itemIds ? validateItemCount(itemIds) : null;
   if (rejection) return rejection;
 
   const outfit = { ...previousOutfit, ...changes, itemIds };

@@ -69,7 +69,7 @@ export function createGeneratedRow(
 }
 
 /**
- * Combines the trip type's rows, the climate's rows and `defaultRows`. A label that occurs more
+ * Combines the rows of `tripType`, of `climate` and of `defaultRows`. A label that occurs more
  * than once gives one row with the largest quantity.
  */
 export function generatePackingRows(

@@ -13,7 +13,7 @@ export interface RowPosition {
   index: number;
 }
 
-/** Two rows with equal keys name the same thing. */
+/** Two rows with equal keys are duplicates. */
 export function getLabelKey({ label }: { label: string }): string {
   return normalizeSearchText(label);
 }

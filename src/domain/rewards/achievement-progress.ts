@@ -4,7 +4,7 @@ import type { Wardrobe } from '../wardrobe/wardrobe';
 import { ACHIEVEMENT_RULES, type AchievementRuleKey } from './achievement-rules';
 import { ACHIEVEMENTS, type Achievement } from './achievements';
 
-/** A high `fraction` of these implies no early unlock: a streak can end, and a season takes months. */
+/** For these rules, `fraction` does not predict the unlock date, so they are not ranked. */
 const UNRANKED_RULE_KEYS: readonly AchievementRuleKey[] = [
   'longestStreakLength',
   'loggedSeasonCount',

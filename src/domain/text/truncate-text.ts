@@ -1,4 +1,4 @@
-/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+/** Truncates `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return text

@@ -18,7 +18,7 @@ export interface AcceptedTransition<Value> {
 
 export interface RejectedTransition {
   status: 'rejected';
-  /** Machine-readable cause, such as `alreadyWornToday`. */
+  /** Machine-readable cause, such as `alreadyWorn`. */
   reason: string;
   /** User text, which `commitTransition` shows in a toast. */
   message: string;

@@ -13,7 +13,7 @@ import { applyCalendarChange, type CalendarChange } from './calendar-change';
 import { formatDayInline } from './format-day';
 import { isPlannedOutfit, type PlannedOutfit } from './planned-outfit';
 import type { WearEntry } from './wear-entry';
-import { isDuplicate } from './wear-selection';
+import { isDuplicateRecord } from './wear-selection';
 
 export type CalendarRecord = WearEntry | PlannedOutfit;
 
@@ -44,17 +44,17 @@ export function validateCalendarRecord(
   if (record.itemIds.length === 0) return ITEM_NOT_FOUND;
   const day = formatDayInline(record.date, today);
   if (isPlannedOutfit(record)) {
-    return isDuplicate(wardrobe.plannedOutfits, record)
+    return isDuplicateRecord(wardrobe.plannedOutfits, record)
       ? rejectTransition('alreadyPlanned', `Already planned for ${day}`)
       : null;
   }
   if (record.date > today) return FUTURE_DATE;
-  return isDuplicate(wardrobe.wearEntries, record)
+  return isDuplicateRecord(wardrobe.wearEntries, record)
     ? rejectTransition('alreadyWorn', `Already logged for ${day}`)
     : null;
 }
 
-function toChangeSide(record: CalendarRecord): CalendarChange['before'] {
+function createChangeRecords(record: CalendarRecord): CalendarChange['before'] {
   return isPlannedOutfit(record) ? { plannedOutfit: record } : { wearEntry: record };
 }
 
@@ -74,7 +74,7 @@ export function updateCalendarRecord(
   const previousItemIds = new Set(record.itemIds);
   const outfitId = itemIds.some((itemId) => previousItemIds.has(itemId)) ? record.outfitId : null;
   const updatedRecord = { ...record, date: edit.date, itemIds, outfitId };
-  const change = { before: toChangeSide(record), after: toChangeSide(updatedRecord) };
+  const change = { before: createChangeRecords(record), after: createChangeRecords(updatedRecord) };
   return (
     validateCalendarRecord(wardrobe, updatedRecord, context.today) ??
     applyCalendarChange(wardrobe, change)
@@ -87,5 +87,5 @@ export function removeCalendarRecord(
 ): TransitionResult<CalendarChange> {
   const record = findCalendarRecord(wardrobe, id);
   if (!record) return RECORD_NOT_FOUND;
-  return applyCalendarChange(wardrobe, { before: toChangeSide(record), after: {} });
+  return applyCalendarChange(wardrobe, { before: createChangeRecords(record), after: {} });
 }

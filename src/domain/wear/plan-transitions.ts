@@ -9,7 +9,7 @@ import {
   RECORD_NOT_FOUND,
   validateCalendarRecord,
 } from './calendar-record';
-import { createWearEntry, isDuplicate, type WearSelection } from './wear-selection';
+import { createWearEntry, isDuplicateRecord, type WearSelection } from './wear-selection';
 
 /** Plans `selection` for today or a later `date`. */
 export function planWear(
@@ -41,6 +41,6 @@ export function confirmPlannedOutfit(
   if (date > context.today) return FUTURE_DATE;
 
   const wearEntry = { id: context.generateId(), date, itemIds, outfitId, createdAt: context.now };
-  const after = isDuplicate(wardrobe.wearEntries, wearEntry) ? {} : { wearEntry };
+  const after = isDuplicateRecord(wardrobe.wearEntries, wearEntry) ? {} : { wearEntry };
   return applyCalendarChange(wardrobe, { before: { plannedOutfit }, after });
 }

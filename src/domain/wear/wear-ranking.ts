@@ -35,7 +35,7 @@ function addWearScores(
 }
 
 /** Sorts by descending score. Records without a score follow in their original order. */
-function sortByScore<Entry extends IdentifiedRecord>(
+function sortRecordsByScore<Entry extends IdentifiedRecord>(
   records: readonly Entry[],
   scores: Scores,
 ): Entry[] {
@@ -49,7 +49,7 @@ function sortByScore<Entry extends IdentifiedRecord>(
 export function rankItemsByRecentWear(items: readonly Item[], statistics: WearStatistics): Item[] {
   const scores: Scores = new Map();
   addWearScores(scores, statistics, statistics.loggedDates, (entry) => entry.itemIds);
-  return sortByScore(sortItems(items, 'mostWorn', statistics), scores);
+  return sortRecordsByScore(sortItems(items, 'mostWorn', statistics), scores);
 }
 
 export function rankOutfitsByRecentWear(
@@ -60,7 +60,7 @@ export function rankOutfitsByRecentWear(
   addWearScores(scores, statistics, statistics.loggedDates, ({ outfitId }) =>
     outfitId === null ? [] : [outfitId],
   );
-  return sortByScore(outfits, scores);
+  return sortRecordsByScore(outfits, scores);
 }
 
 /**
@@ -85,7 +85,7 @@ export function rankItemsWornTogether(wardrobe: Wardrobe, selectedItems: readonl
   );
   const filledSlots = new Set(selectedItems.map(getBodySlot));
   filledSlots.delete('accessory');
-  const rankedItems = sortByScore(candidates, scores);
+  const rankedItems = sortRecordsByScore(candidates, scores);
   return [
     ...rankedItems.filter((item) => !filledSlots.has(getBodySlot(item))),
     ...rankedItems.filter((item) => filledSlots.has(getBodySlot(item))),

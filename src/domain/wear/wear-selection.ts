@@ -40,7 +40,7 @@ export function createWearEntry(
 }
 
 /** True when other `records` of the same date have the candidate's outfit, or all of its loose items. */
-export function isDuplicate(records: readonly WearEntry[], candidate: WearEntry): boolean {
+export function isDuplicateRecord(records: readonly WearEntry[], candidate: WearEntry): boolean {
   const sameDayRecords = records.filter(
     (record) => record.date === candidate.date && record.id !== candidate.id,
   );

@@ -3,7 +3,7 @@ import type { TransitionContext, TransitionResult } from '../wardrobe/transition
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { applyCalendarChange, type CalendarChange } from './calendar-change';
 import { validateCalendarRecord } from './calendar-record';
-import { createWearEntry, isDuplicate, type WearSelection } from './wear-selection';
+import { createWearEntry, isDuplicateRecord, type WearSelection } from './wear-selection';
 
 /** Logs `selection` for `date`. A plan for the same clothes on that date is replaced by the entry. */
 export function logWear(
@@ -15,7 +15,9 @@ export function logWear(
   const wearEntry = createWearEntry(wardrobe, selection, date, context);
   if ('status' in wearEntry) return wearEntry;
 
-  const plannedOutfit = wardrobe.plannedOutfits.find((plan) => isDuplicate([wearEntry], plan));
+  const plannedOutfit = wardrobe.plannedOutfits.find((plan) =>
+    isDuplicateRecord([wearEntry], plan),
+  );
   return (
     validateCalendarRecord(wardrobe, wearEntry, context.today) ??
     applyCalendarChange(wardrobe, { before: { plannedOutfit }, after: { wearEntry } })

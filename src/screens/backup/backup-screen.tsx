@@ -1,7 +1,7 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
-import type { RefusalCause } from '../../domain/backup/refusal';
+import type { BackupRefusalCause } from '../../domain/backup/refusal';
 import { hasRecords } from '../../domain/backup/wardrobe-summary';
 import { loadStateAtom } from '../../state/app-store';
 import type { BackupTaskResult } from '../../state/backup-task';
@@ -16,7 +16,7 @@ import { SaveStep } from './save-step';
 import { useCancellableTask } from './use-cancellable-task';
 import { WardrobeStatistics } from './wardrobe-statistics';
 
-function formatFailureMessage(refusalCause: RefusalCause | null): string {
+function formatFailureMessage(refusalCause: BackupRefusalCause | null): string {
   const recoveryHint =
     refusalCause === null
       ? 'Free up some space on this phone and try again.'

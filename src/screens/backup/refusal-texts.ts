@@ -5,14 +5,14 @@ import {
   MAX_RECORD_COUNT,
   MAX_RECORDS_BYTE_COUNT,
 } from '../../domain/backup/limits';
-import type { RefusalCause } from '../../domain/backup/refusal';
+import type { BackupRefusalCause } from '../../domain/backup/refusal';
 import { formatByteCount } from '../../domain/text/format-byte-count';
 import { formatCount } from '../../domain/text/format-count';
 
 const FILE_NAME_HINT = 'Look for a file whose name starts with "wardrobe-backup".';
 const OTHER_COPY_HINT = 'Try another copy of it, or an earlier backup.';
 
-export const REFUSAL_TEXTS: Record<RefusalCause, { title: string; message: string }> = {
+export const REFUSAL_TEXTS: Record<BackupRefusalCause, { title: string; message: string }> = {
   emptyFile: {
     title: 'This file is empty',
     message: "If it's in a cloud folder, download it to this phone first, then choose it again.",

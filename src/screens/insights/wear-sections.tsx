@@ -7,7 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/layout/banner';
 import { SectionHeader } from '../../components/layout/headers';
 import { formatLastWear, type ItemUsage } from '../../domain/insights/item-usage';
-import { selectFirstUnderused, type UnderusedGroups } from '../../domain/insights/underused-items';
+import {
+  selectFirstUnderusedItems,
+  type UnderusedGroups,
+} from '../../domain/insights/underused-items';
 import { formatWearCount } from '../../domain/items/format-item';
 import { formatNumber } from '../../domain/text/format-count';
 import { ItemCarousel } from './item-carousel';
@@ -16,7 +19,7 @@ const MAX_PREVIEW_ITEM_COUNT = 10;
 
 export function UnderusedSection({ groups }: { groups: UnderusedGroups }): ReactNode {
   const router = useRouter();
-  const usages = selectFirstUnderused(groups, MAX_PREVIEW_ITEM_COUNT);
+  const usages = selectFirstUnderusedItems(groups, MAX_PREVIEW_ITEM_COUNT);
   const listLabel = `All ${formatNumber(groups.inSeason.length + groups.outOfSeason.length)}`;
   const listAction = {
     label: listLabel,

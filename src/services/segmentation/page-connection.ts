@@ -36,19 +36,20 @@ let lastPageId = 0;
 export function createPageConnection(html: string): PageConnection {
   let sendMessage: ((message: string) => void) | undefined;
   let expectedId = READY_RESPONSE_ID;
-  let pending: { resolve: (result: unknown) => void; reject: (error: Error) => void } | undefined;
+  let pendingRequest:
+    { resolve: (result: unknown) => void; reject: (error: Error) => void } | undefined;
   let closeError: SessionError | undefined;
 
   function close(cause: SessionFailureCause): void {
     closeError ??= new SessionError(cause);
-    pending?.reject(closeError);
+    pendingRequest?.reject(closeError);
   }
 
   async function waitForResponse(requestMessage?: string): Promise<unknown> {
     if (closeError) throw closeError;
     const timer = setTimeout(() => close('timeout'), RESPONSE_TIMEOUT_MILLISECONDS);
     return new Promise((resolve, reject) => {
-      pending = { resolve, reject };
+      pendingRequest = { resolve, reject };
       if (requestMessage !== undefined) sendMessage?.(requestMessage);
     }).finally(() => clearTimeout(timer));
   }
@@ -63,8 +64,8 @@ export function createPageConnection(html: string): PageConnection {
     receiveMessage(message) {
       const response = JSON.parse(message) as PageResponse;
       if (response.id !== expectedId) return;
-      if ('error' in response) pending?.reject(new Error(response.error));
-      else pending?.resolve(response.result);
+      if ('error' in response) pendingRequest?.reject(new Error(response.error));
+      else pendingRequest?.resolve(response.result);
     },
     reportTermination: () => close('rendererTerminated'),
     waitUntilReady: () => waitForResponse(),

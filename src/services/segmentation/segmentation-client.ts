@@ -25,7 +25,7 @@ export interface SegmentationClient extends Pick<
   subscribeToPage: (listener: () => void) => () => void;
 }
 
-/** The app's side of the protocol. A WebView, an iframe or a browser tab hosts its page. */
+/** The client of the page protocol. A WebView, an iframe or a browser tab hosts the page. */
 export function createSegmentationClient(files: SegmentationFiles): SegmentationClient {
   const listeners = new Set<() => void>();
   let activeConnection: PageConnection | null = null;

@@ -7,7 +7,7 @@ import {
 } from './cutout-atoms';
 import { runCutoutJobs } from './run-cutout-jobs';
 
-/** Keeps the model's startup out of the launch and out of the navigation that follows a save. */
+/** Delays the model's startup until after the launch, or the navigation that follows a save. */
 const START_DELAY_MILLISECONDS = 1500;
 
 /** Runs the pending jobs after the start delay. Returns the function that ends the run. */

@@ -99,7 +99,9 @@ function parseDirectoryHeader(header: Uint8Array): { entry: ZipEntry; headerByte
     const value = readInteger(header, offset, 4);
     if (value !== ZIP64_SENTINEL) return value;
     const zip64Field = findZip64Field(header.subarray(nameEndOffset, extraEndOffset));
-    return readInteger(zip64Field, 8 * zip64ValueCount++, 8);
+    const wideValue = readInteger(zip64Field, 8 * zip64ValueCount, 8);
+    zip64ValueCount += 1;
+    return wideValue;
   }
 
   const entry = {

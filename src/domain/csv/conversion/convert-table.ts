@@ -34,7 +34,7 @@ export interface ImportPreview {
 }
 
 const ROWS_PER_STEP = 200;
-/** A row with none of these holds only leftovers, such as units or the results of formulas. */
+/** A row with none of these fields is not an item. It contains only units or formula results. */
 const IDENTIFYING_FIELDS: readonly ImportField[] = [
   'name',
   'category',

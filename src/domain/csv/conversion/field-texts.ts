@@ -36,8 +36,8 @@ export function createFieldTextReader(
   mapping: ColumnMapping,
 ): (row: SourceRow) => FieldTexts {
   const sources = columns
-    .map((column, position) => {
-      const field = mapping[position] ?? 'notes';
+    .map((column, mappingIndex) => {
+      const field = mapping[mappingIndex] ?? 'notes';
       return {
         column,
         field,
@@ -46,7 +46,7 @@ export function createFieldTextReader(
         isSingleLine: SINGLE_LINE_FIELDS.includes(field) && !isItemExport,
       };
     })
-    // The user's own notes have no prefix, so they sort first and are the last to be cut.
+    // The user's own notes have no prefix, so they sort first and are truncated last.
     .sort(
       (first, second) =>
         compareCodeUnits(createSortKey(first.prefix), createSortKey(second.prefix)) ||
@@ -61,7 +61,7 @@ export function createFieldTextReader(
       if (text === '' || (!isItemExport && isPlaceholder(text))) continue;
       if (prefix !== '' && isFormulaError(text)) continue;
 
-      const isFlagSet = flagTexts && parseFlag(text);
+      const isFlagSet = flagTexts === null ? null : parseFlag(text);
       if (flagTexts === null || isFlagSet === null) {
         appendText(texts, field, prefix + (isSingleLine ? text.replace(/\s+/g, ' ') : text));
         continue;

@@ -18,8 +18,8 @@ function quoteColumnName(column: Column): string {
 
 function describeIgnoredColumns({ columns }: Table, mapping: ColumnMapping): string[] {
   const sideTableColumns = findSideTableColumns(columns);
-  return columns.flatMap((column, position) => {
-    if (mapping[position] !== 'ignored') return [];
+  return columns.flatMap((column, mappingIndex) => {
+    if (mapping[mappingIndex] !== 'ignored') return [];
     const name = quoteColumnName(column);
     if (sideTableColumns.includes(column)) {
       return [`The column ${name} on the right looks like a separate table, so it's left out.`];
@@ -32,7 +32,7 @@ function describeIgnoredColumns({ columns }: Table, mapping: ColumnMapping): str
 
 function describeWearColumns({ columns }: Table, mapping: ColumnMapping): string[] {
   const names = columns
-    .filter((_column, position) => mapping[position] === 'wearCount')
+    .filter((_column, mappingIndex) => mapping[mappingIndex] === 'wearCount')
     .map(quoteColumnName);
   if (names.length < 2) return [];
   return [

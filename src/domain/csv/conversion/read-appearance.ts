@@ -29,14 +29,14 @@ function readColors(reader: RowReader): readonly ColorKey[] {
 function readPattern(reader: RowReader): Pattern | null {
   const text = reader.getText('pattern');
   const pattern = findPattern(text);
-  // "Leopard" says more than the pattern `print` does.
+  // Text such as "Leopard" is more specific than the pattern `print`.
   if (pattern === null || (pattern === 'print' && !/^print(?:ed)?$/i.test(text))) {
     reader.copyToNotes('pattern');
   }
   return pattern;
 }
 
-/** Reads the colors and pattern of a row. `description` supplies what their own cells leave open. */
+/** Reads the colors and pattern of a row. `description` is the fallback for each. */
 export function readAppearance(
   reader: RowReader,
   description: string,

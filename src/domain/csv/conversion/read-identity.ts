@@ -44,7 +44,7 @@ function readGarment(reader: RowReader, sectionTitle: string): Garment | null {
   const garment = resolveGarment(texts);
   if (texts.categoryText !== '' || sectionTitle === '') return garment;
 
-  // Nothing marks the end of a section, so its title yields to a garment that cannot belong to it.
+  // A section has no end marker, so `sectionTitle` is ignored for a garment of another category.
   const sectionGarment = resolveGarment({ ...texts, categoryText: sectionTitle });
   const belongsToSection =
     ![texts.name, texts.typeText].some(hasGarmentWord) ||

@@ -64,7 +64,7 @@ describe('price', () => {
     expect(listValues('price', text)).toEqual([90]);
   });
 
-  it('is not read from an amount that counts pieces', () => {
+  it('is not read from an "Amount" column of quantities', () => {
     expect(listValues('price', 'Item,Amount\nSocks,6')).toEqual([null]);
   });
 

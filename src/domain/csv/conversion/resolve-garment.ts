@@ -15,7 +15,7 @@ export interface Garment {
   template: Template | null;
 }
 
-/** The categories that a sheet with fewer categories files under each key. */
+/** The categories that each key includes in a sheet with fewer categories. */
 const NARROWER_CATEGORIES: Partial<Record<Category, readonly Category[]>> = {
   tops: ['activewear', 'sleepwear', 'swimwear', 'outerwear', 'dresses'],
   bottoms: ['activewear', 'sleepwear', 'swimwear', 'dresses'],
@@ -45,7 +45,7 @@ function resolveCategory({ name, categoryText, typeText }: GarmentTexts): Catego
   if (!statedTerm)
     return nameCategory ?? [...terms, ...findCategoryTerms(name)][0]?.category ?? null;
 
-  // "Shoes & bags" leaves the choice to the name.
+  // For a list of categories such as "Shoes & bags", `name` selects one.
   if (
     nameCategory &&
     LIST_SEPARATOR.test(categoryText) &&
@@ -83,7 +83,7 @@ function findSubstituteTemplate(texts: readonly string[], category: Category): T
 export function resolveGarment(texts: GarmentTexts): Garment | null {
   const category = resolveCategory(texts);
   if (category === null) return null;
-  // "Shoes" as a category does not say that the item is the template with that synonym.
+  // A category name such as "Shoes" must not match the template that has it as a synonym.
   const categoryText = isCategoryName(texts.categoryText) ? '' : texts.categoryText;
   const garmentTexts = [texts.name, texts.typeText, categoryText];
   const template =

@@ -37,7 +37,7 @@ const HEADER_PHRASES: Record<ImportField, string> = {
 };
 
 /** Words that make a header mean something other than the field that it resembles: "Cost per wear". */
-const DECOY_KEYS = createPhraseKeys(`per, cpw, today, created, edited, modified,
+const UNRELATED_HEADER_KEYS = createPhraseKeys(`per, cpw, today, created, edited, modified,
   updated, added, timestamp, sold, resale, resell, selling, current, estimated, replacement, shipping, tax,
   goal, target, days since, ago, age, id, sku, code, hex, url, link, quantity, qty, rating, store, shop,
   retailer, where, from, location, owner, first, washed, cleaned, care, condition, savings, saved,
@@ -67,7 +67,7 @@ export function isKnownHeader(header: string): boolean {
   return KNOWN_HEADER_KEYS.has(createHeaderKey(header));
 }
 
-export function isDecoyHeader(header: string): boolean {
+export function isUnrelatedHeader(header: string): boolean {
   const headerKey = createHeaderKey(
     header
       .replace(/[([]/g, ' ')
@@ -75,7 +75,7 @@ export function isDecoyHeader(header: string): boolean {
       .replace(/ per (?:unit|item|piece)/i, ''),
   );
   if (KNOWN_HEADER_KEYS.has(headerKey)) return false;
-  return DECOY_KEYS.some((key) => containsKey(headerKey, key));
+  return UNRELATED_HEADER_KEYS.some((key) => containsKey(headerKey, key));
 }
 
 export function isListPriceHeader(header: string): boolean {

@@ -42,14 +42,14 @@ export function acceptsMultipleColumns(field: ImportField): boolean {
   return MULTI_COLUMN_FIELDS.includes(field);
 }
 
-/** Maps the column at `position` to `field`. A column that it displaces is mapped to notes. */
+/** Maps the column at `mappingIndex` to `field`. A column that it displaces is mapped to notes. */
 export function assignField(
   mapping: ColumnMapping,
-  position: number,
+  mappingIndex: number,
   field: ImportField,
 ): ColumnMapping {
-  return mapping.map((currentField, currentPosition) => {
-    if (currentPosition === position) return field;
+  return mapping.map((currentField, currentIndex) => {
+    if (currentIndex === mappingIndex) return field;
     return currentField === field && !acceptsMultipleColumns(field) ? 'notes' : currentField;
   });
 }

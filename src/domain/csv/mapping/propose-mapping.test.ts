@@ -14,7 +14,7 @@ describe('proposeMapping', () => {
       ['name', 'notes', 'price'],
     ],
     [
-      'rejects decoy amounts and dates',
+      'rejects unrelated amounts and dates',
       'Item,Cost per wear,Resale value,Today\nShirt,$4.00,$9.00,1/5/2026',
       ['name', 'notes', 'notes', 'notes'],
     ],
@@ -29,7 +29,7 @@ describe('proposeMapping', () => {
       ['name', 'notes', 'price'],
     ],
     [
-      'tells category from garment type by value',
+      'distinguishes category from garment type by value',
       'Item,Category,Type\nPopover,shirt,Tops',
       ['name', 'garmentType', 'category'],
     ],
@@ -44,7 +44,7 @@ describe('proposeMapping', () => {
       ['brand', 'colors', 'garmentType'],
     ],
     [
-      'tells the two dates apart',
+      'distinguishes lastWornOn from purchasedOn',
       'Item,Last worn date,Order date\nShirt,2026-01-05,2024-01-05',
       ['name', 'lastWornOn', 'purchasedOn'],
     ],

@@ -5,7 +5,7 @@ import { findColors } from '../values/colors';
 import { parseCount } from '../values/numbers';
 import { isSeasonName } from '../values/seasons';
 import { findFlagTexts } from './flag-columns';
-import { isDecoyHeader, isKnownHeader, isListPriceHeader, scoreHeader } from './headers';
+import { isKnownHeader, isListPriceHeader, isUnrelatedHeader, scoreHeader } from './headers';
 import {
   acceptsMultipleColumns,
   assignField,
@@ -39,14 +39,14 @@ function isRowNumberColumn({ header, sampleValues }: Column): boolean {
   return header === '' && sampleValues.every((value, index) => value === String(index + 1));
 }
 
-/** Returns the field of a column that competes with no other column. */
+/** Returns the field of a column that is mapped without scoring, else null. */
 function findFixedField(column: Column): ImportField | null {
   if (isRowNumberColumn(column) || scoreHeader(column.header, 'ignored') > 0) return 'ignored';
   if (isSeasonName(column.header) && isCheckboxColumn(column)) return 'seasons';
   return null;
 }
 
-/** True for an "Amount" that counts pieces. */
+/** True for an "Amount" column that contains quantities instead of prices. */
 function isQuantityColumn({ header, sampleValues }: Column): boolean {
   return /^(?:amount|amt)$/i.test(header) && sampleValues.every((value) => /^1?\d$/.test(value));
 }
@@ -77,7 +77,7 @@ function calculateTieBreaker(column: Column, field: ImportField): number {
 
 function scoreValues(column: Column, field: ImportField): number {
   if (field === 'price' && hasCurrency(column)) return calculateCompatibleShare(column, field);
-  // An English header that names neither a price nor a purchase is above other numbers or dates.
+  // Under an English header that matches neither field, numbers and dates have another meaning.
   if ((field === 'price' || field === 'purchasedOn') && /[a-z]/i.test(column.header)) return 0;
   return calculateDistinctiveShare(column, field);
 }
@@ -86,7 +86,8 @@ function scoreValues(column: Column, field: ImportField): number {
 function scoreField(column: Column, field: ImportField): number {
   const { header } = column;
   if (field === 'availabilityStatus' && findFlagTexts(column, field)) return 1;
-  if (isDecoyHeader(header) || isQuantityColumn(column) || hasOtherScale(column, field)) return 0;
+  if (isUnrelatedHeader(header) || isQuantityColumn(column) || hasOtherScale(column, field))
+    return 0;
 
   const headerScore = scoreHeader(header, field);
   if (headerScore > 0) {
@@ -106,9 +107,9 @@ function canShareField(header: string, field: ImportField): boolean {
   return /^(?:secondary|accent)?$/i.test(header) || scoreHeader(header, field) > 0;
 }
 
-function canHoldNames(column: Column): boolean {
+function isPossibleNameColumn(column: Column): boolean {
   return (
-    !isDecoyHeader(column.header) &&
+    !isUnrelatedHeader(column.header) &&
     !isKnownHeader(column.header) &&
     !isCheckboxColumn(column) &&
     calculateCompatibleShare(column, 'name') >= MIN_DISTINCTIVE_SHARE
@@ -123,18 +124,18 @@ function mapItemExportColumn({ header }: Column): ImportField {
 function preferDescriptiveNames(columns: readonly Column[], mapping: ColumnMapping): ColumnMapping {
   const nameColumn = columns[mapping.indexOf('name')];
   if (!nameColumn || mapping.includes('colors') || mapping.includes('garmentType')) return mapping;
-  const descriptionPosition = columns.findIndex(
-    (column, position) =>
-      mapping[position] === 'notes' &&
+  const descriptionIndex = columns.findIndex(
+    (column, mappingIndex) =>
+      mapping[mappingIndex] === 'notes' &&
       scoreHeader(column.header, 'name') > 0 &&
       column.sampleValues.every((value) => value.length <= MAX_NAME_LENGTH) &&
       calculateShare(column, (value) => findColors(value).length > 0) > MIN_DISTINCTIVE_SHARE,
   );
   const hasTypeNames = calculateDistinctiveShare(nameColumn, 'garmentType') > MIN_DISTINCTIVE_SHARE;
-  if (descriptionPosition === -1 || !hasTypeNames) return mapping;
+  if (descriptionIndex === -1 || !hasTypeNames) return mapping;
   return assignField(
     assignField(mapping, mapping.indexOf('name'), 'garmentType'),
-    descriptionPosition,
+    descriptionIndex,
     'name',
   );
 }
@@ -149,16 +150,18 @@ export function proposeMapping({ columns, isItemExport }: Table): ColumnMapping 
     sideTableColumns.includes(column) ? 'ignored' : findFixedField(column),
   );
   const candidates = columns
-    .flatMap((column, position) =>
+    .flatMap((column, mappingIndex) =>
       periodColumns.includes(column)
         ? []
-        : IMPORT_FIELDS.map((field) => ({ position, field, score: scoreField(column, field) })),
+        : IMPORT_FIELDS.map((field) => ({ mappingIndex, field, score: scoreField(column, field) })),
     )
     .filter(({ field, score }) => field !== 'notes' && score > 0)
-    .sort((first, second) => second.score - first.score || first.position - second.position);
-  for (const { position, field } of candidates) {
-    if (!mapping.includes(field) || canShareField(columns[position]?.header ?? '', field))
-      mapping[position] ??= field;
+    .sort(
+      (first, second) => second.score - first.score || first.mappingIndex - second.mappingIndex,
+    );
+  for (const { mappingIndex, field } of candidates) {
+    if (!mapping.includes(field) || canShareField(columns[mappingIndex]?.header ?? '', field))
+      mapping[mappingIndex] ??= field;
   }
 
   if (!mapping.includes('wearCount')) {
@@ -166,10 +169,12 @@ export function proposeMapping({ columns, isItemExport }: Table): ColumnMapping 
   }
 
   if (!mapping.includes('name')) {
-    const position = columns.findIndex((column, index) => !mapping[index] && canHoldNames(column));
+    const mappingIndex = columns.findIndex(
+      (column, index) => !mapping[index] && isPossibleNameColumn(column),
+    );
     // Beside a garment type, which can name the items, only a first column is likely to be names.
-    if (position === 0 || (position > 0 && !mapping.includes('garmentType')))
-      mapping[position] = 'name';
+    if (mappingIndex === 0 || (mappingIndex > 0 && !mapping.includes('garmentType')))
+      mapping[mappingIndex] = 'name';
   }
   return preferDescriptiveNames(
     columns,

@@ -6,11 +6,11 @@ import type { Column } from '../table/table';
  */
 export function findSideTableColumns(columns: readonly Column[]): readonly Column[] {
   const headers = columns.map(({ header }) => header.toLowerCase());
-  const startPosition = columns.findIndex(
-    ({ header, index }, position) =>
+  const startIndex = columns.findIndex(
+    ({ header, index }, mappingIndex) =>
       header !== '' &&
-      columns[position - 1]?.index !== index - 1 &&
-      headers.indexOf(header.toLowerCase()) < position,
+      columns[mappingIndex - 1]?.index !== index - 1 &&
+      headers.indexOf(header.toLowerCase()) < mappingIndex,
   );
-  return startPosition === -1 ? [] : columns.slice(startPosition);
+  return startIndex === -1 ? [] : columns.slice(startIndex);
 }

@@ -24,7 +24,7 @@ function listDistinctValues(
   fields: readonly ImportField[],
 ): string[] {
   const values = table.columns
-    .filter((_column, position) => fields.some((field) => field === mapping[position]))
+    .filter((_column, mappingIndex) => fields.some((field) => field === mapping[mappingIndex]))
     .flatMap(({ index }) => table.rows.map((row) => row.cells[index] ?? ''));
   return [...new Set(values)];
 }

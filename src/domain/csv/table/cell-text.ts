@@ -23,7 +23,7 @@ export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
 }
 
-/** Removes what copying and exporting leave in a cell. */
+/** Removes Notion links and invisible characters, and normalizes Unicode and whitespace. */
 export function cleanCellText(cell: string): string {
   const text = cell.replace(NOTION_LINK, '');
   if (!NON_PRINTABLE_ASCII.test(text)) return text;

@@ -7,12 +7,12 @@ import {
   MAX_FILE_BYTE_COUNT,
   MAX_FILLED_CELL_COUNT,
   MAX_ROW_COUNT,
-  type RefusalCause,
+  type CsvRefusalCause,
 } from './refusals';
 import type { Table } from './table';
 
 export type TableResult =
-  { status: 'read'; table: Table } | { status: 'refused'; cause: RefusalCause };
+  { status: 'read'; table: Table } | { status: 'refused'; cause: CsvRefusalCause };
 
 /** ZIP (.xlsx, .ods, .numbers) and OLE2 (.xls). */
 const WORKBOOK_SIGNATURES = [
@@ -23,7 +23,7 @@ const WORKBOOK_SIGNATURES = [
 const OTHER_FORMAT_PATTERN = /^\s*(?:(?:\[\s*)?\{\s*["\\]|<[!?]|<html|<table|%PDF)/i;
 /** Excel's delimiter declaration, which it does not count as a row. */
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t ]*\n/i;
-/** Leaves room for the rows that are not items, such as headings and totals. */
+/** Exceeds MAX_ROW_COUNT to allow rows that are not items, such as headings and totals. */
 const MAX_SOURCE_ROW_COUNT = MAX_ROW_COUNT * 1.5;
 
 /** Returns null when `bytes` is not valid UTF-8. Hermes implements `TextDecoder` natively. */
@@ -35,7 +35,7 @@ function decodeUtf8(bytes: Uint8Array): string | null {
   }
 }
 
-function refuseFile(cause: RefusalCause): TableResult {
+function refuseFile(cause: CsvRefusalCause): TableResult {
   return { status: 'refused', cause };
 }
 

@@ -45,4 +45,4 @@ export const REFUSALS = {
   },
 };
 
-export type RefusalCause = keyof typeof REFUSALS;
+export type CsvRefusalCause = keyof typeof REFUSALS;

@@ -34,7 +34,7 @@ function isFootnoteRow(row: SourceRow): boolean {
 }
 
 /** True for a header row without a known name, or with a garment first: "Blouse, Print, Occasion". */
-function couldBeItemRow(headerRow: SourceRow): boolean {
+function isPossibleItemRow(headerRow: SourceRow): boolean {
   const title = findHeaderTitle(headerRow.cells);
   return !headerRow.cells.some(isKnownHeader) || (title !== undefined && !isCategoryName(title));
 }
@@ -58,7 +58,8 @@ function mergeHeaders(headers: string[], { cells }: SourceRow): number[] {
       const replacedHeader = unmatchedHeaders[cellIndex];
       const isRenamed =
         typeof replacedHeader === 'string' && !lowercaseCells.includes(replacedHeader);
-      columnIndex = isRenamed ? cellIndex : headers.push(cell) - 1;
+      columnIndex = isRenamed ? cellIndex : headers.length;
+      if (!isRenamed) headers.push(cell);
     }
     unmatchedHeaders[columnIndex] = null;
     return columnIndex;
@@ -88,7 +89,7 @@ export function selectDataRows({ titleRows, headerRow, bodyRows }: SplitRows): {
   const sectionTitles = findSectionTitles(bodyRows);
   const rows: DataRow[] = [];
   const warnings = titleRows.map((row) => createSkipWarning(row, 'is above the table'));
-  if (headerRow && couldBeItemRow(headerRow)) {
+  if (headerRow && isPossibleItemRow(headerRow)) {
     warnings.push(createSkipWarning(headerRow, 'looks like column names'));
   }
   const [titleAboveHeader = ''] = findSectionTitles(titleRows.slice(-1)).values();

@@ -114,7 +114,10 @@ function mergeListHeaders(headers: string[], listHeaders: readonly string[]): nu
   const unmatchedHeaders: (string | null)[] = headers.map((header) => header.toLowerCase());
   return listHeaders.map((header) => {
     const index = unmatchedHeaders.indexOf(header.toLowerCase());
-    if (index === -1) return headers.push(header) - 1;
+    if (index === -1) {
+      headers.push(header);
+      return headers.length - 1;
+    }
     unmatchedHeaders[index] = null;
     return index;
   });

@@ -56,7 +56,7 @@ function createDate(year: string, month: string, day: string): LocalDate | null 
 }
 
 /** Returns the date that three `parts` denote in each order; null where that date does not exist. */
-function createReadings(parts: readonly string[]): Record<DateOrder, LocalDate | null> {
+function createCandidateDates(parts: readonly string[]): Record<DateOrder, LocalDate | null> {
   const [first = '', second = '', third = ''] = parts;
   if (/^\d{4}$/.test(first)) {
     const date = createDate(first, second, third);
@@ -85,7 +85,7 @@ export function isPeriodName(text: string): boolean {
 export function detectDateOrder(text: string): DateOrder | 'ambiguous' | null {
   const parts = splitDateParts(text);
   if (parts.length !== 3 || parts.some(isMonthName)) return null;
-  const { dayFirst, monthFirst } = createReadings(parts);
+  const { dayFirst, monthFirst } = createCandidateDates(parts);
   if (dayFirst === monthFirst) return null;
   if (dayFirst && monthFirst) return 'ambiguous';
   return dayFirst ? 'dayFirst' : 'monthFirst';
@@ -106,15 +106,15 @@ export function parseDate(text: string, defaultOrder: DateOrder | null): ParsedD
   const isPartial = parts.length < 3;
   const date = isPartial
     ? createPartialDate(parts)
-    : selectReading(createReadings(parts), defaultOrder);
+    : selectCandidateDate(createCandidateDates(parts), defaultOrder);
   return date === null ? null : { date, isPartial };
 }
 
-function selectReading(
-  readings: Record<DateOrder, LocalDate | null>,
+function selectCandidateDate(
+  candidateDates: Record<DateOrder, LocalDate | null>,
   defaultOrder: DateOrder | null,
 ): LocalDate | null {
-  const { dayFirst, monthFirst } = readings;
+  const { dayFirst, monthFirst } = candidateDates;
   if (!dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
-  return defaultOrder && readings[defaultOrder];
+  return defaultOrder === null ? null : candidateDates[defaultOrder];
 }

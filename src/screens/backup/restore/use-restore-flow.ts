@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import type { RefusalCause } from '../../../domain/backup/refusal';
+import type { BackupRefusalCause } from '../../../domain/backup/refusal';
 import type { PickedFile } from '../../../services/file-transfer';
 import { useServices } from '../../../services/services';
 import { checkBackup, type CheckedBackup } from '../../../state/check-backup';
@@ -12,7 +12,7 @@ import { useCancellableTask } from '../use-cancellable-task';
 type RestoreStep =
   | { name: 'start' | 'checking' | 'restored' }
   /** `refusalCause` is null when the file could not be read. */
-  | { name: 'refused'; refusalCause: RefusalCause | null }
+  | { name: 'refused'; refusalCause: BackupRefusalCause | null }
   | { name: 'preview' | 'restoring' | 'failed'; backup: CheckedBackup };
 
 interface RestoreFlow {

@@ -1,6 +1,6 @@
 import type { GuideContent } from '../../guide';
 
-export const BEACH_TRIP_GUIDE: GuideContent = {
+export const BEACH_PACKING_GUIDE: GuideContent = {
   title: 'Pack for the beach',
   summary: 'Light clothes that handle sun, salt and dinner afterward.',
   coverGarment: ['strawBag', 'beige'],

@@ -1,6 +1,6 @@
 import type { GuideContent } from '../../guide';
 
-export const BUSINESS_TRIP_GUIDE: GuideContent = {
+export const BUSINESS_PACKING_GUIDE: GuideContent = {
   title: 'Three days on business',
   summary: 'One suit, one small bag and no hotel iron.',
   coverGarment: ['briefcase', 'brown'],

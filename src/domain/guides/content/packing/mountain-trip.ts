@@ -1,6 +1,6 @@
 import type { GuideContent } from '../../guide';
 
-export const MOUNTAIN_TRIP_GUIDE: GuideContent = {
+export const MOUNTAIN_PACKING_GUIDE: GuideContent = {
   title: 'Pack for the mountains',
   summary: 'Be ready for three seasons in a single day.',
   coverGarment: ['hikingBoot', 'brown'],
