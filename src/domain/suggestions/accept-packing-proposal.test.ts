@@ -60,7 +60,7 @@ it('only reduces the generic tops when a day has no outfit', () => {
   expect(listRowLabels(acceptProposal({ coversEveryDay: false }))).toContain('Tops ×4');
 });
 
-it('removes the row of an item that was swapped out', () => {
+it('removes the row of an item in removedItemIds', () => {
   const result = acceptProposal(
     { itemIds: ['t-shirt', 'jeans'], removedItemIds: ['shirt'] },
     acceptProposal().wardrobe,

@@ -21,7 +21,7 @@ import { applyCalendarChange } from '../wear/calendar-change';
 import type { PlannedOutfit } from '../wear/planned-outfit';
 import type { ScheduledOutfit } from './packing-outfits';
 
-/** Generic rows with a purpose of their own. Only an item of that very kind replaces one. */
+/** Generic rows that only an item of a matching template replaces. */
 const SPECIAL_PURPOSE_LABELS = [
   'Coat',
   'Rain jacket',
@@ -33,7 +33,7 @@ const SPECIAL_PURPOSE_LABELS = [
 export interface PackingProposal {
   packingListId: string;
   itemIds: readonly string[];
-  /** Linked items that the user swapped out. */
+  /** Linked items that the user replaced. */
   removedItemIds: readonly string[];
   /** When false, the generic tops and bottoms are only reduced. */
   coversEveryDay: boolean;
@@ -100,11 +100,10 @@ export function acceptPackingProposal(
   if (!previousList) return PACKING_LIST_NOT_FOUND;
   if (selectRecords(wardrobe.items, itemIds).length === 0) return ITEM_NOT_FOUND;
 
-  // The addition is rejected when every item is already linked, which is no error here.
+  // `addItemsToPackingList` rejects when every item is already linked, which is valid here.
   const addition = addItemsToPackingList(wardrobe, packingListId, itemIds, context);
-  const linkedList =
-    (addition.status === 'accepted' && findPackingList(addition.wardrobe, packingListId)) ||
-    previousList;
+  const linkedWardrobe = addition.status === 'accepted' ? addition.wardrobe : wardrobe;
+  const linkedList = findPackingList(linkedWardrobe, packingListId) ?? previousList;
   const rows = renumberRows(sortRows(linkedList.rows).filter(createRowFilter(wardrobe, proposal)));
 
   const isUpcoming = ({ date }: ScheduledOutfit): boolean => date >= context.today;

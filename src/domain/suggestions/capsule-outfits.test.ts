@@ -12,7 +12,7 @@ import { combineCapsuleItems, hasCapsuleCandidates, proposeCapsuleItems } from '
 import { formatCombinationSummary } from './format-outfit-count';
 import { getItemProfile } from './item-profile';
 import { combineItems, getCombinationItems } from './outfit-combinations';
-import { canJoinOutfit } from './search-outfits';
+import { isCompatibleWithOutfit } from './search-outfits';
 
 function countOutfits(items, options = {}) {
   const capsule = buildCapsule({ itemIds: getSortedIds(items) });
@@ -28,8 +28,8 @@ describe('combineCapsuleItems', () => {
   it.each([
     ['each top with each bottom, and each dress', 't-shirt, shirt, jeans, chinos, midi-dress', 5],
     ['no extra outfit for other shoes or a layer', 'shirt, jeans, sneakers, loafers, blazer', 1],
-    ['no clashing pair', 'red t-shirt, white shirt, green chinos', 1],
-    ['no outfit that none of the shoes go with', 'cocktail-dress, t-shirt, jeans, sneakers', 1],
+    ['no pair with a color conflict', 'red t-shirt, white shirt, green chinos', 1],
+    ['no outfit that matches none of the shoes', 'cocktail-dress, t-shirt, jeans, sneakers', 1],
     ['nothing without a bottom', 't-shirt, pajama-pants', 0],
   ])('counts %s', (_rule, descriptions, expectedCount) => {
     expect(countOutfits(createDescribedItems(descriptions))).toBe(expectedCount);
@@ -59,7 +59,7 @@ describe('combineCapsuleItems', () => {
           .map(getItemProfile)
           .some(
             (profile, index, profiles) =>
-              !canJoinOutfit(profile, profiles.slice(0, index), context.isAllowedPair),
+              !isCompatibleWithOutfit(profile, profiles.slice(0, index), context.isAllowedPair),
           );
       expect(outfits.filter(hasForbiddenPair)).toEqual([]);
       expect(new Set(outfits.map((outfit) => getSortedIds(outfit).join())).size).toBe(
@@ -101,7 +101,7 @@ describe('proposeCapsuleItems', () => {
     ).toBe(15);
   });
 
-  it('picks the item that adds the most outfits', () => {
+  it('selects the item that adds the most outfits', () => {
     const capsule = {
       targetCount: 5,
       categoryTargets: { tops: 20, bottoms: 80 },

@@ -24,7 +24,7 @@ export function combineCapsuleItems(
   return combineItems(selectRecords(context.items, itemIds), climate, context);
 }
 
-/** Lowers the largest counts until their sum is at most `maxTotalCount`. */
+/** Decrements the largest counts until their sum is at most `maxTotalCount`. */
 function limitGroupCounts(
   groups: readonly SelectionGroup[],
   maxTotalCount: number,
@@ -70,8 +70,8 @@ export function proposeCapsuleItems(
   seed: number,
 ): Item[] {
   const capsuleItems = selectRecords(context.items, capsule.itemIds);
-  const freeCount = capsule.targetCount - capsuleItems.length;
-  if (freeCount <= 0) return [];
+  const remainingCount = capsule.targetCount - capsuleItems.length;
+  if (remainingCount <= 0) return [];
 
   const eligibleItems = listEligibleItems(capsule, context);
   const getRandomScore = createRandomScorer(seed);
@@ -96,7 +96,7 @@ export function proposeCapsuleItems(
   return getProfileItems(
     selectVersatileItems(
       capsuleItems.map(getItemProfile),
-      limitGroupCounts(groups, freeCount),
+      limitGroupCounts(groups, remainingCount),
       context.isMatchingPair,
     ),
   );

@@ -56,7 +56,7 @@ export function scoreForClimate(
   climate: Climate,
 ): number {
   const { level, weight } = WARMTH_TARGETS[climate];
-  // In the cold, the garment on the torso matters most.
+  // In a cold climate, the garment on the torso has a higher weight.
   const coverage = climate === 'cold' && (slot === 'top' || slot === 'onePiece') ? 1.6 : 1;
   return -weight * coverage * Math.abs(warmthLevel + (tags.longSleeves ? 1 : 0) - level);
 }

@@ -1,7 +1,7 @@
 import type { ColorKey } from '../colors/palette';
 
-/** Each accent color, with the other accent colors that it goes with. Absent colors are neutrals. */
-const ACCENT_PARTNERS: Partial<Record<ColorKey, readonly ColorKey[]>> = {
+/** The compatible accent colors of each accent color. Absent colors are neutrals. */
+const COMPATIBLE_ACCENT_COLORS: Partial<Record<ColorKey, readonly ColorKey[]>> = {
   burgundy: ['lightBlue', 'olive', 'pink', 'blue'],
   red: ['lightBlue', 'blue'],
   pink: ['lightBlue', 'olive', 'burgundy', 'blue', 'purple'],
@@ -15,8 +15,8 @@ const ACCENT_PARTNERS: Partial<Record<ColorKey, readonly ColorKey[]>> = {
   purple: ['pink'],
 };
 
-/** Neutrals that are too close to contrast and too different to match. */
-const NEAR_MISS_PARTNERS: Partial<Record<ColorKey, readonly ColorKey[]>> = {
+/** Neutrals that differ, but with too little contrast to be combined. */
+const LOW_CONTRAST_COLORS: Partial<Record<ColorKey, readonly ColorKey[]>> = {
   black: ['navy', 'brown'],
   navy: ['black', 'charcoal'],
   brown: ['black', 'charcoal'],
@@ -32,15 +32,19 @@ export function findAccentColor(
 ): ColorKey | undefined {
   return colors.find(
     (color) =>
-      color in ACCENT_PARTNERS && !(isDenim && (color === 'blue' || color === 'lightBlue')),
+      color in COMPATIBLE_ACCENT_COLORS &&
+      !(isDenim && (color === 'blue' || color === 'lightBlue')),
   );
 }
 
-export function haveColorClash(first: ColorKey | undefined, second: ColorKey | undefined): boolean {
+export function haveColorConflict(
+  first: ColorKey | undefined,
+  second: ColorKey | undefined,
+): boolean {
   if (first === undefined || second === undefined || first === second) return false;
-  return !ACCENT_PARTNERS[first]?.includes(second);
+  return !COMPATIBLE_ACCENT_COLORS[first]?.includes(second);
 }
 
-export function isColorNearMiss(first: ColorKey, second: ColorKey): boolean {
-  return NEAR_MISS_PARTNERS[first]?.includes(second) ?? false;
+export function isLowContrastPair(first: ColorKey, second: ColorKey): boolean {
+  return LOW_CONTRAST_COLORS[first]?.includes(second) ?? false;
 }

@@ -13,7 +13,7 @@ export function formatCombinationSummary(itemCount: number, outfitCount: number)
   return `${formatCount(itemCount, 'piece')}, ${formatOutfitCount(outfitCount)}`;
 }
 
-/** Says how many days of `packingList` get an outfit from `dailyOutfitCount` different ones. */
+/** Formats the number of days of `packingList` that `dailyOutfitCount` outfits cover. */
 export function formatDayCoverage(
   dailyOutfitCount: number,
   packingList: PackingParameters,

@@ -5,7 +5,7 @@ import { isAvailable } from '../items/item';
 import type { Pattern } from '../items/item-attributes';
 import { findItemTemplate } from '../templates/item-traits';
 import { suitsClimate } from './climate-rules';
-import { isColorNearMiss } from './color-rules';
+import { isLowContrastPair } from './color-rules';
 import {
   getItemProfile,
   isBagOrAccessory,
@@ -63,7 +63,7 @@ function formatColor(color: ColorKey): string {
   return PALETTE[color].label.toLowerCase();
 }
 
-function describeCompromise(
+function describeInexactMatch(
   outfit: Outfit,
   { candidates }: SuggestionContext,
   { occasion, climate }: Conditions,
@@ -95,7 +95,7 @@ function describeCompromise(
   return `The closest match for ${OCCASION_PHRASES[occasion]} in ${climate} weather.`;
 }
 
-/** With several unlogged garments the user may simply not log, so the fact says nothing. */
+/** Returns undefined for several unlogged garments, which indicate an incomplete wear log. */
 function describeUnloggedItem(
   garments: Outfit,
   { idleDayCounts }: SuggestionContext,
@@ -148,7 +148,7 @@ function describeColors(outfit: Outfit): string | undefined {
   if (otherColors.length === 0 && outfit.every(({ item }) => item.colors.length === 1)) {
     return `All ${formatColor(firstColor)} keeps it simple.`;
   }
-  const secondColor = otherColors.find((color) => !isColorNearMiss(firstColor, color));
+  const secondColor = otherColors.find((color) => !isLowContrastPair(firstColor, color));
   return (
     secondColor &&
     `${PALETTE[firstColor].label} and ${formatColor(secondColor)} are easy to wear together.`
@@ -171,7 +171,7 @@ export function formatReason(
   conditions: Conditions,
 ): string {
   const outfit = suggestion.items.map(getItemProfile);
-  if (!suggestion.isExactMatch) return describeCompromise(outfit, context, conditions);
+  if (!suggestion.isExactMatch) return describeInexactMatch(outfit, context, conditions);
   const garments = outfit.filter((profile) => !isBagOrAccessory(profile));
   return (
     describeUnloggedItem(garments, context) ??

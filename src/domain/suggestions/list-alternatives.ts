@@ -2,7 +2,7 @@ import type { Item } from '../items/item';
 import { getItemProfile } from './item-profile';
 import { MISMATCH_WEIGHTS, rankForOutfit, rankItems, type Conditions } from './rank-items';
 import { createRotation } from './rotation';
-import { createShortlist } from './search-outfits';
+import { selectSearchCandidates } from './search-outfits';
 import type { SuggestionContext } from './suggestion-context';
 
 /** Returns the items that can replace `replacedItem` in `outfitItems`, best first. */
@@ -24,7 +24,7 @@ export function listAlternatives(
   )[slot];
 
   const climatePool = pool.filter(({ mismatch }) => mismatch < MISMATCH_WEIGHTS.climate);
-  const matchingItems = createShortlist(
+  const matchingItems = selectSearchCandidates(
     climatePool,
     keptItems,
     context.isMatchingPair,
@@ -33,6 +33,6 @@ export function listAlternatives(
   const alternatives =
     matchingItems.length > 0
       ? matchingItems
-      : createShortlist(pool, keptItems, context.isAllowedPair, context.excludedPairs);
+      : selectSearchCandidates(pool, keptItems, context.isAllowedPair, context.excludedPairs);
   return rankForOutfit(alternatives, keptItems).map(({ profile }) => profile.item);
 }

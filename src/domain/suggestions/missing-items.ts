@@ -14,14 +14,14 @@ export interface MissingItems {
   message: string;
 }
 
-interface Shortage {
+interface MissingSlotRule {
   slots: BodySlot[];
   pluralNoun: string;
   title: string;
   message: string;
 }
 
-const SHORTAGES: Record<Exclude<MissingItems['cause'], 'combination'>, Shortage> = {
+const MISSING_SLOT_RULES: Record<Exclude<MissingItems['cause'], 'combination'>, MissingSlotRule> = {
   base: {
     slots: ['top', 'bottom', 'onePiece'],
     pluralNoun: 'main items',
@@ -81,7 +81,7 @@ export function describeMissingItems(
   const cause = findCause(context, climate, pinnedItemIds);
   if (cause === 'combination') return NO_COMBINATION;
 
-  const { slots, pluralNoun, title, message } = SHORTAGES[cause];
+  const { slots, pluralNoun, title, message } = MISSING_SLOT_RULES[cause];
   const isUnavailable = context.items
     .filter((item) => !isAvailable(item) && !isArchived(item))
     .map(getItemProfile)

@@ -109,7 +109,7 @@ export function suitsDressCode(profile: ItemProfile, dressCode: DressCode): bool
   if (rule.isExcluded(profile)) return false;
   if (!profile.isFormalityKnown) return true;
   if (!isBaseItem(profile)) return isInRange(profile.formalityLevel, rule.otherFormality);
-  // A top can dress a bottom up or down by one level, and the reverse.
+  // `baseFormality` applies to the mean of a top and a bottom, so each has a tolerance of 1.
   const tolerance = profile.slot === 'onePiece' ? 0 : 1;
   return isInRange(profile.formalityLevel, rule.baseFormality, tolerance);
 }
@@ -129,7 +129,7 @@ export function suitsDressCodeAsPair(
 export function scoreForDressCode(profile: ItemProfile, dressCode: DressCode): number {
   const rule = DRESS_CODE_RULES[dressCode];
   if (rule.isPreferred?.(profile)) return 1.5;
-  // Rain and trail gear, black tie, and activewear outside sport are rarely what the day calls for.
+  // Penalizes specialized items unless `dressCode` prefers them.
   const isSpecialized =
     profile.tags.weatherproof || profile.tags.blackTie || profile.item.category === 'activewear';
   return (isSpecialized ? -2.5 : 0) - 0.5 * Math.abs(profile.formalityLevel - rule.targetFormality);

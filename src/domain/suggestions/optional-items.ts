@@ -8,7 +8,7 @@ import {
   type Pools,
   type RankedItem,
 } from './rank-items';
-import { canJoinOutfit } from './search-outfits';
+import { isCompatibleWithOutfit } from './search-outfits';
 
 const MAX_CANDIDATE_COUNT = 30;
 /** The most that the warmth levels of a top and a jacket add up to in mild weather. */
@@ -45,7 +45,7 @@ export function addOptionalItems(
   const needsWarmth = climate === 'cold' || torsoWarmthLevel === 1;
   const isEssential = (profile: ItemProfile): boolean =>
     profile.tags.headCovering === true || (needsWarmth && isLayer(profile));
-  // In the cold, a warm layer matters more than the occasion.
+  // In a cold climate, a layer is accepted despite an occasion mismatch.
   const isSuitable = (profile: ItemProfile, mismatch: number): boolean =>
     mismatch === 0 ||
     (climate === 'cold' && isLayer(profile) && mismatch === MISMATCH_WEIGHTS.occasion);
@@ -55,7 +55,7 @@ export function addOptionalItems(
       .flatMap((pool) => pool.slice(0, MAX_CANDIDATE_COUNT))
       .filter(
         ({ profile, mismatch }) =>
-          isSuitable(profile, mismatch) && canJoinOutfit(profile, outfit, isMatchingPair),
+          isSuitable(profile, mismatch) && isCompatibleWithOutfit(profile, outfit, isMatchingPair),
       );
     const bestItem = rankForOutfit(candidates, outfit).find(
       ({ profile }) => isEssential(profile) || scoreWithOutfit(profile, outfit) >= MIN_OUTFIT_SCORE,
@@ -78,7 +78,7 @@ export function addOptionalItems(
   );
   const maxItemCount =
     FULL_OUTFIT_ITEM_COUNT - (outfit.some(({ slot }) => slot === 'onePiece') ? 1 : 0);
-  // A scarf matters more than a bag in the cold.
+  // In a cold climate, accessories have priority over bags.
   for (const pool of climate === 'cold' ? [accessories, pools.bag] : [pools.bag, accessories]) {
     if (outfit.length < maxItemCount) addBestItem(pool);
   }

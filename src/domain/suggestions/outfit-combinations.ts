@@ -4,7 +4,7 @@ import { getItemProfile, getProfileItems, type ItemProfile } from './item-profil
 import { addOptionalItems } from './optional-items';
 import type { PairRule, PairRules } from './pair-rules';
 import { createRandomScorer, groupIntoPools, type Pools, type RankedItem } from './rank-items';
-import { canJoinOutfit, searchOutfits } from './search-outfits';
+import { isCompatibleWithOutfit, searchOutfits } from './search-outfits';
 
 /** Counting stops here. A capsule of 60 items has at most 900. */
 export const MAX_COMBINATION_COUNT = 1000;
@@ -19,7 +19,10 @@ export interface OutfitCombinations {
   completeBase: (base: OutfitBase, getScore: (profile: ItemProfile) => number) => Item[];
 }
 
-/** A capsule or a packing list is a plan, so its items count while in the laundry or in storage. */
+/**
+ * Includes items in the laundry or in storage, because capsules and packing lists are for later
+ * use.
+ */
 export function isCombinable(item: Item): boolean {
   return getItemProfile(item).isDaywear && !isArchived(item);
 }
@@ -42,21 +45,21 @@ function getRequiredPools(pools: Pools, climate: Climate): RankedItem[][] {
   return [pools.shoes, climate === 'cold' ? layers : []].filter((pool) => pool.length > 0);
 }
 
-function canComplete(
+function canCompleteOutfit(
   outfit: readonly ItemProfile[],
   pools: readonly RankedItem[][],
   pairRule: PairRule,
 ): boolean {
-  return (
-    pools[0]?.some(
-      ({ profile }) =>
-        canJoinOutfit(profile, outfit, pairRule) &&
-        canComplete([...outfit, profile], pools.slice(1), pairRule),
-    ) ?? true
+  const [pool, ...laterPools] = pools;
+  if (!pool) return true;
+  return pool.some(
+    ({ profile }) =>
+      isCompatibleWithOutfit(profile, outfit, pairRule) &&
+      canCompleteOutfit([...outfit, profile], laterPools, pairRule),
   );
 }
 
-/** Consecutive bases differ in both top and bottom where possible, so any few of them look varied. */
+/** Consecutive bases differ in both top and bottom where possible. */
 function listBases(pools: Pools, climate: Climate, pairRule: PairRule): OutfitBase[] {
   const requiredPools = getRequiredPools(pools, climate);
   const bases: OutfitBase[] = [];
@@ -69,7 +72,7 @@ function listBases(pools: Pools, climate: Climate, pairRule: PairRule): OutfitBa
     });
     const onePiece = pools.onePiece[round]?.profile;
     if (onePiece) candidates.push([onePiece]);
-    bases.push(...candidates.filter((base) => canComplete(base, requiredPools, pairRule)));
+    bases.push(...candidates.filter((base) => canCompleteOutfit(base, requiredPools, pairRule)));
   }
   return bases.slice(0, MAX_COMBINATION_COUNT);
 }
@@ -94,7 +97,7 @@ export function combineItems(
     completeBase(base, getScore) {
       const pools = createPools(getScore);
       const requiredPools = getRequiredPools(pools, climate).map((pool) =>
-        pool.filter(({ profile }) => canJoinOutfit(profile, base, pairRule)),
+        pool.filter(({ profile }) => isCompatibleWithOutfit(profile, base, pairRule)),
       );
       const outfit = searchOutfits(base, requiredPools, pairRule).next().value ?? base;
       return getProfileItems(addOptionalItems(outfit, pools, climate, isMatchingPair));

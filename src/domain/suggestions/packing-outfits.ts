@@ -13,7 +13,8 @@ import {
   type OutfitBase,
   type OutfitCombinations,
 } from './outfit-combinations';
-import { scorePair, type PairRules } from './pair-rules';
+import type { PairRules } from './pair-rules';
+import { scorePair } from './pair-score';
 import { sortByScore, type Conditions } from './rank-items';
 
 /** A packing list with more days repeats its outfits. */

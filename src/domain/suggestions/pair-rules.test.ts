@@ -1,7 +1,7 @@
 import { createDescribedItems } from '../../../dev/fixtures/described-items';
 import { COLOR_KEYS } from '../colors/palette';
 import { findTemplate } from '../templates/templates';
-import { findAccentColor, haveColorClash } from './color-rules';
+import { findAccentColor, haveColorConflict } from './color-rules';
 import { getItemProfile } from './item-profile';
 import { createPairRules } from './pair-rules';
 import { TEMPLATE_IDS_BY_STYLE_TAG } from './style-tags';
@@ -13,7 +13,7 @@ function createProfiles(descriptions) {
 }
 
 it.each([
-  ['two accent colors that clash', 'red t-shirt, green chinos'],
+  ['two conflicting accent colors', 'red t-shirt, green chinos'],
   ['one accent color twice', 'red t-shirt, red chinos'],
   ['one shade of denim twice', 'blue denim-jacket, blue jeans'],
   ['sportswear with tailoring', 'sweatpants, blazer'],
@@ -51,10 +51,12 @@ it('tags only templates that exist', () => {
   expect(templateIds.filter((id) => !findTemplate(id))).toEqual([]);
 });
 
-it('detects a color clash in either order', () => {
+it('detects a color conflict in either order', () => {
   const asymmetricColors = COLOR_KEYS.filter((first) => findAccentColor([first], false)).filter(
     (first, _index, accents) =>
-      accents.some((second) => haveColorClash(first, second) !== haveColorClash(second, first)),
+      accents.some(
+        (second) => haveColorConflict(first, second) !== haveColorConflict(second, first),
+      ),
   );
   expect(asymmetricColors).toEqual([]);
 });

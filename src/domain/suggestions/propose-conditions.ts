@@ -6,7 +6,9 @@ import { getClothingSeason, SEASON_CLIMATES, suitsClimate } from './climate-rule
 import { getItemProfile } from './item-profile';
 import { suitsDressCode } from './occasion-rules';
 
-/** Returns casual and the climate of `season`, unless `pinnedItems` call for others. */
+/**
+ * Returns `casual` and the climate of `season`, unless `pinnedItems` suit only other conditions.
+ */
 export function proposeConditions(
   pinnedItems: readonly Item[],
   season: Season,

@@ -92,14 +92,14 @@ describe.each(['tiny', 'mixed', 'dresses only', 'blank items'])('in a closet: %s
   });
 });
 
-it('packs one dress a day from a closet of dresses', () => {
+it('proposes one dress for each day when all items are dresses', () => {
   const closet = createDescribedItems(
     'red sundress, navy sundress, midi-dress, maxi-dress, wrap-dress, shirt-dress',
   );
   expect(createProposal(closet, buildPackingList()).items).toHaveLength(5);
 });
 
-it('packs hiking boots for the mountains', () => {
+it('proposes hiking boots for tripType mountains', () => {
   const { items } = createProposal(
     MENSWEAR_ITEMS,
     buildPackingList({ tripType: 'mountains', climate: 'mild' }),

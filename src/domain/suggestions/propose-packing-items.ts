@@ -96,7 +96,7 @@ function selectCoreItems(
 
   const { dailyOutfits } = createPackingOutfits(packedItems, packingList, context);
   const slotCounts = calculateSlotCounts(packingList, dailyOutfits.length);
-  // Layers are chosen last, to go with the clothes under them.
+  // Layers are selected last, so that they are scored against the other selected items.
   const isLayerSlot = ([slot]: [BodySlot, number]): boolean =>
     slot === 'outerwear' || slot === 'midLayer';
   for (const stage of [
@@ -109,7 +109,7 @@ function selectCoreItems(
 }
 
 /** Adds tops, bottoms and one-pieces that suit the climate until each day has an outfit. */
-function addItemsForOpenDays(
+function addItemsForUncoveredDays(
   context: SuggestionContext,
   packingList: PackingParameters,
   initialItems: readonly Item[],
@@ -137,8 +137,8 @@ function addItemsForOpenDays(
 }
 
 /**
- * Returns `packedItems` and the few available items that give each day of `packingList` an outfit. It adds
- * nothing when the closet cannot make an outfit.
+ * Returns `packedItems` and the available items that give each day of `packingList` an outfit. Adds
+ * nothing when no outfit is possible.
  */
 export function proposePackingItems(
   context: SuggestionContext,
@@ -149,7 +149,7 @@ export function proposePackingItems(
   const pools = rankUnpackedItems(context, packingList, packedItems, seed);
   let items = selectCoreItems(context, packingList, packedItems, pools);
   if (createPackingOutfits(items, packingList, context).dailyOutfits.length === 0) {
-    // Too little suits the packingList, so the closest outfit is the starting point.
+    // The selected items form no outfit, so the result of `suggestOutfit` replaces them.
     const request = {
       ...getPackingConditions(packingList),
       seed,
@@ -158,7 +158,7 @@ export function proposePackingItems(
     };
     items = [...new Set([...packedItems, ...(suggestOutfit(context, request)?.items ?? [])])];
   }
-  items = addItemsForOpenDays(context, packingList, items, pools);
+  items = addItemsForUncoveredDays(context, packingList, items, pools);
 
   const wornItems = createPackingOutfits(items, packingList, context).dailyOutfits.flat();
   return [...new Set([...packedItems, ...wornItems])];

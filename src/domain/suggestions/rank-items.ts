@@ -8,7 +8,7 @@ import { getClothingSeason, scoreForClimate, suitsClimate } from './climate-rule
 import { suitsDate } from './holiday-rules';
 import type { ItemProfile } from './item-profile';
 import { scoreForDressCode, suitsDressCode, type DressCode } from './occasion-rules';
-import { scorePair } from './pair-rules';
+import { scorePair } from './pair-score';
 import type { SuggestionContext } from './suggestion-context';
 
 export interface Conditions {

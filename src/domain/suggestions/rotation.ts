@@ -3,11 +3,11 @@ import { getItemProfile, isBaseItem, type ItemProfile } from './item-profile';
 import { createPairIndex, hasPair } from './pair-index';
 import type { SuggestionContext } from './suggestion-context';
 
-/** An item is due again after this many days. */
+/** The idle score reaches MAX_IDLE_SCORE at this day count. */
 const MAX_IDLE_DAY_COUNT = 60;
 const MAX_IDLE_SCORE = 4;
-const JUST_WORN_DAY_COUNT = 2;
-const JUST_WORN_PENALTY = 2;
+const RECENTLY_WORN_DAY_COUNT = 2;
+const RECENTLY_WORN_PENALTY = 2;
 const SHOWN_ITEM_PENALTY = 3;
 /** The share of a shown item's penalty that remains after each further suggestion. */
 const SHOWN_PENALTY_DECAY = 0.85;
@@ -15,12 +15,12 @@ const REPEATED_BASE_PENALTY = 3;
 /** Between that of a new outfit, 0, and that of the oldest known one, 1. */
 const REPEATED_BASE_RECENCY = 0.5;
 const FAVORITE_BONUS = 0.2;
-/** Shoes, layers and bags are chosen more for the outfit than for rotation. */
+/** Scales the rotation score of items outside the base, so that compatibility outweighs it. */
 const SUPPORTING_ITEM_WEIGHT = 0.4;
 /** Bounds the pairs that one wear entry adds to the index. */
 const MAX_INDEXED_BASE_ITEM_COUNT = 6;
 
-/** Steers suggestions away from what was worn or shown lately. */
+/** Penalizes the items and outfits that were recently worn or shown. */
 export interface Rotation {
   /** `idleWeight` scales the bonus for idle days. */
   scoreItem: (profile: ItemProfile, idleWeight?: number) => number;
@@ -76,7 +76,7 @@ export function createRotation(
       const { item } = profile;
       const idleDayCount = Math.max(idleDayCounts.get(item.id) ?? MAX_IDLE_DAY_COUNT, 0);
       const idleScore = MAX_IDLE_SCORE * Math.sqrt(Math.min(idleDayCount / MAX_IDLE_DAY_COUNT, 1));
-      const wornPenalty = idleDayCount <= JUST_WORN_DAY_COUNT ? JUST_WORN_PENALTY : 0;
+      const wornPenalty = idleDayCount <= RECENTLY_WORN_DAY_COUNT ? RECENTLY_WORN_PENALTY : 0;
       const penalty = wornPenalty + (shownPenalties.get(item.id) ?? 0);
       const score = idleScore * idleWeight + (item.favorite ? FAVORITE_BONUS : 0) - penalty;
       return isBaseItem(profile) ? score : score * SUPPORTING_ITEM_WEIGHT;

@@ -3,11 +3,11 @@ import type { PairIndex } from './pair-index';
 import { getOnlySeason, type PairRule } from './pair-rules';
 import { rankForOutfit, type RankedItem, type scoreWithOutfit } from './rank-items';
 
-const SHORTLIST_LENGTH = 30;
+const MAX_SEARCH_CANDIDATE_COUNT = 30;
 
 type Pool = readonly RankedItem[];
 
-export function canJoinOutfit(
+export function isCompatibleWithOutfit(
   profile: ItemProfile,
   outfit: readonly ItemProfile[],
   pairRule: PairRule,
@@ -23,26 +23,27 @@ function getEquivalenceKey(profile: ItemProfile, excludedPairs: PairIndex): stri
 }
 
 /**
- * Bounds the search: returns the first items of `pool` that can join `outfit`, and one more for each
- * equivalence key that those lack. No outfit that `isAllowedPair` permits becomes impossible.
+ * Bounds the search: returns the first items of `pool` that are compatible with `outfit`, and one
+ * more for each equivalence key that those lack. No outfit that `isAllowedPair` permits becomes
+ * impossible.
  */
-export function createShortlist(
+export function selectSearchCandidates(
   pool: Pool,
   outfit: readonly ItemProfile[],
   pairRule: PairRule,
   excludedPairs: PairIndex,
 ): RankedItem[] {
-  const shortlist: RankedItem[] = [];
+  const candidates: RankedItem[] = [];
   const keys = new Set<string>();
   for (const entry of pool) {
     const key = getEquivalenceKey(entry.profile, excludedPairs);
-    const hasCapacity = shortlist.length < SHORTLIST_LENGTH || !keys.has(key);
-    if (hasCapacity && canJoinOutfit(entry.profile, outfit, pairRule)) {
-      shortlist.push(entry);
+    const hasCapacity = candidates.length < MAX_SEARCH_CANDIDATE_COUNT || !keys.has(key);
+    if (hasCapacity && isCompatibleWithOutfit(entry.profile, outfit, pairRule)) {
+      candidates.push(entry);
       keys.add(key);
     }
   }
-  return shortlist;
+  return candidates;
 }
 
 /** True when two of `pools` have no pair that passes `pairRule`, so that a search must fail. */

@@ -2,10 +2,10 @@ import { isBaseItem, type ItemProfile } from './item-profile';
 import { memoizePairRule } from './outfit-combinations';
 import type { PairRule } from './pair-rules';
 import { sortByScore, type RankedItem } from './rank-items';
-import { canJoinOutfit } from './search-outfits';
+import { isCompatibleWithOutfit } from './search-outfits';
 
 /** Each group compares this many candidates more than it needs, which bounds the cost. */
-const SPARE_CANDIDATE_COUNT = 20;
+const EXTRA_CANDIDATE_COUNT = 20;
 const SAMPLE_ITEMS_PER_GROUP = 5;
 const MATCH_SHARE_WEIGHT = 3;
 
@@ -15,10 +15,10 @@ export interface SelectionGroup {
   count: number;
 }
 
-/** Estimates, from the item alone, how many others it goes with. */
+/** Estimates from `profile` alone how many items are compatible with it. */
 export function scoreVersatility(profile: ItemProfile): number {
   if (!profile.isDaywear) return -10;
-  // A cardigan competes with the other tops, but makes no outfit of its own.
+  // A `midLayer` counts toward the tops target, but adds no outfit.
   if (profile.slot === 'midLayer') return -3;
   const penalty =
     (profile.accentColor ? 0.3 : 0) +
@@ -32,19 +32,19 @@ export function createGainCounter(
   selectedItems: readonly ItemProfile[],
   pairRule: PairRule,
 ): (profile: ItemProfile) => number {
-  const filterSlot = (slot: ItemProfile['slot']): ItemProfile[] =>
+  const filterBySlot = (slot: ItemProfile['slot']): ItemProfile[] =>
     selectedItems.filter((profile) => profile.slot === slot);
-  const tops = filterSlot('top');
-  const bottoms = filterSlot('bottom');
-  const shoes = filterSlot('shoes');
+  const tops = filterBySlot('top');
+  const bottoms = filterBySlot('bottom');
+  const shoes = filterBySlot('shoes');
   const hasShoes = (base: ItemProfile[]): boolean =>
-    shoes.some((pair) => canJoinOutfit(pair, base, pairRule));
+    shoes.some((pair) => isCompatibleWithOutfit(pair, base, pairRule));
   const listBases = (profile: ItemProfile): ItemProfile[][] =>
     profile.slot === 'onePiece'
       ? [[profile]]
       : (profile.slot === 'top' ? bottoms : tops)
-          .filter((partner) => pairRule(profile, partner))
-          .map((partner) => [profile, partner]);
+          .filter((otherItem) => pairRule(profile, otherItem))
+          .map((otherItem) => [profile, otherItem]);
 
   let basesWithoutShoes: ItemProfile[][] | undefined;
   return (profile) => {
@@ -52,22 +52,24 @@ export function createGainCounter(
       return listBases(profile).filter((base) => shoes.length === 0 || hasShoes(base)).length;
     }
     if (profile.slot !== 'shoes') return 0;
-    basesWithoutShoes ??= [...tops, ...filterSlot('onePiece')]
+    basesWithoutShoes ??= [...tops, ...filterBySlot('onePiece')]
       .flatMap(listBases)
       .filter((base) => !hasShoes(base));
-    return basesWithoutShoes.filter((base) => canJoinOutfit(profile, base, pairRule)).length;
+    return basesWithoutShoes.filter((base) => isCompatibleWithOutfit(profile, base, pairRule))
+      .length;
   };
 }
 
-/** Returns the share of `sampleItems` in other slots that go with `profile`. */
+/** Returns the share of `sampleItems` in other slots that pass `pairRule` with `profile`. */
 function calculateMatchShare(
   profile: ItemProfile,
   sampleItems: readonly ItemProfile[],
   pairRule: PairRule,
 ): number {
-  const partners = sampleItems.filter(({ slot }) => slot !== profile.slot);
+  const otherItems = sampleItems.filter(({ slot }) => slot !== profile.slot);
   return (
-    partners.filter((partner) => pairRule(profile, partner)).length / Math.max(partners.length, 1)
+    otherItems.filter((otherItem) => pairRule(profile, otherItem)).length /
+    Math.max(otherItems.length, 1)
   );
 }
 
@@ -92,25 +94,25 @@ export function selectVersatileItems(
   uncachedPairRule: PairRule,
 ): ItemProfile[] {
   const pairRule = memoizePairRule(uncachedPairRule);
-  const openGroups = groups.filter(({ count }) => count > 0);
+  const nonEmptyGroups = groups.filter(({ count }) => count > 0);
   const sampleItems = [
     ...initialItems,
-    ...openGroups.flatMap(({ candidates }) =>
+    ...nonEmptyGroups.flatMap(({ candidates }) =>
       candidates.slice(0, SAMPLE_ITEMS_PER_GROUP).map(({ profile }) => profile),
     ),
   ].filter(isBaseItem);
-  const shortlists = openGroups.map(({ candidates, count }) => ({
+  const candidatePools = nonEmptyGroups.map(({ candidates, count }) => ({
     count,
-    candidates: candidates.slice(0, count + SPARE_CANDIDATE_COUNT).map(({ profile, score }) => ({
+    candidates: candidates.slice(0, count + EXTRA_CANDIDATE_COUNT).map(({ profile, score }) => ({
       profile,
       score: score + MATCH_SHARE_WEIGHT * calculateMatchShare(profile, sampleItems, pairRule),
     })),
   }));
 
   const selectedItems = [...initialItems];
-  const roundCount = Math.max(0, ...shortlists.map(({ count }) => count));
+  const roundCount = Math.max(0, ...candidatePools.map(({ count }) => count));
   for (let round = 0; round < roundCount; round += 1) {
-    for (const { candidates } of shortlists.filter(({ count }) => round < count)) {
+    for (const { candidates } of candidatePools.filter(({ count }) => round < count)) {
       const countGain = createGainCounter(
         selectedItems.filter(({ isDaywear }) => isDaywear),
         pairRule,

@@ -23,7 +23,7 @@ function getReason(items, overrides = {}, options = {}) {
 describe('suggestOutfit', () => {
   const ALL_YEAR_CLOSET = 'tank-top, sweater, shorts, corduroy-pants, sandals, ankle-boots, parka';
 
-  it('dresses for heat', () => {
+  it('selects light items for a hot climate', () => {
     expect(suggestIds(ALL_YEAR_CLOSET, { climate: 'hot' })).toEqual([
       'sandals',
       'shorts',
@@ -31,7 +31,7 @@ describe('suggestOutfit', () => {
     ]);
   });
 
-  it('dresses for cold', () => {
+  it('selects warm items for a cold climate', () => {
     expect(suggestIds(ALL_YEAR_CLOSET, { climate: 'cold' })).toEqual([
       'ankle-boots',
       'corduroy-pants',
@@ -40,7 +40,7 @@ describe('suggestOutfit', () => {
     ]);
   });
 
-  it('dresses for work', () => {
+  it('selects formal items for the work occasion', () => {
     const closet = 'hoodie, shirt, sweatpants, trousers, sneakers, loafers';
     expect(suggestIds(closet, { occasion: 'work' })).toEqual(['loafers', 'shirt', 'trousers']);
   });
@@ -156,12 +156,12 @@ describe('describeMissingItems', () => {
     expect(describeMissingItems(context, climate).cause).toBe(expectedCause);
   });
 
-  it('asks for a bottom when a top is pinned in a closet of dresses', () => {
+  it('returns the cause bottom when a top is pinned in a closet of dresses', () => {
     const context = buildSuggestionContext(createDescribedItems('shirt, midi-dress'));
     expect(describeMissingItems(context, 'mild', ['shirt']).cause).toBe('bottom');
   });
 
-  it('says so when the missing items are only unavailable', () => {
+  it('reports unavailable items instead of missing ones', () => {
     const items = [
       createDescribedItem('shirt'),
       createDescribedItem('jeans', { availabilityStatus: 'laundry' }),

@@ -24,7 +24,7 @@ import {
   type Pools,
 } from './rank-items';
 import { createRotation, type Rotation } from './rotation';
-import { createShortlist, hasIncompatiblePools, searchOutfits } from './search-outfits';
+import { hasIncompatiblePools, searchOutfits, selectSearchCandidates } from './search-outfits';
 import type { SuggestionContext } from './suggestion-context';
 
 /** The search for an outfit that was not worn or shown lately stops after this many. */
@@ -41,7 +41,7 @@ export interface SuggestionRequest extends Conditions {
 
 export interface Suggestion {
   items: Item[];
-  /** False when a condition or a style rule had to yield. */
+  /** False when a condition or a style rule was relaxed. */
   isExactMatch: boolean;
 }
 
@@ -74,7 +74,7 @@ function listSlotPlans(
   const baseOptions: BodySlot[][] = [['top', 'bottom'], ['onePiece']];
   const shoeSlots: BodySlot[] = pools.shoes.length > 0 ? ['shoes'] : [];
   const needsLayer = climate === 'cold' && !pinnedItems.some(isLayer);
-  // A cardigan stands in for a coat only in the last pass, or in a closet without outerwear.
+  // A `midLayer` substitutes for outerwear only in the last pass, or when there is no outerwear.
   const layerOptions: BodySlot[][] = needsLayer ? [['outerwear'], ['midLayer']] : [[]];
   const getMismatch = (slot: BodySlot): number => {
     if (slot === 'midLayer' && pools.outerwear.length > 0) return Infinity;
@@ -105,7 +105,7 @@ function listSlotPlans(
   );
 }
 
-/** Each pass gives up more than the one before. The last one finds an outfit if any is allowed. */
+/** Each pass relaxes more constraints. The last one finds an outfit if any is allowed. */
 function listSearchPasses(
   context: SuggestionContext,
   conditions: Conditions,
@@ -150,7 +150,7 @@ export function suggestOutfit(
   const getRandomScore = createRandomScorer(request.seed);
   const pools = rankItems(context, request, (profile) => {
     const randomScore = getRandomScore();
-    // With a constant weight, one neglected item would be in the first suggestion of every day.
+    // With a constant `idleWeight`, the longest idle item would be in every day's first suggestion.
     return rotation.scoreItem(profile, MIN_IDLE_WEIGHT + randomScore / 2) + randomScore;
   });
 
@@ -160,14 +160,14 @@ export function suggestOutfit(
     usesEveryItem,
   }: SearchPass): Generator<readonly ItemProfile[]> {
     for (const { slots } of plans) {
-      const shortlists = slots.map((slot) => {
+      const candidatePools = slots.map((slot) => {
         const pool = usesEveryItem ? pools[slot] : filterClosestItems(pools[slot]);
-        return createShortlist(pool, pinnedItems, pairRule, context.excludedPairs);
+        return selectSearchCandidates(pool, pinnedItems, pairRule, context.excludedPairs);
       });
-      if (hasIncompatiblePools(shortlists, pairRule)) continue;
+      if (hasIncompatiblePools(candidatePools, pairRule)) continue;
       yield* searchOutfits(
         pinnedItems,
-        shortlists,
+        candidatePools,
         pairRule,
         (profile, outfit) => scoreWithOutfit(profile, outfit) + rotation.scoreBase(profile, outfit),
       );

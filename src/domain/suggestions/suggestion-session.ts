@@ -5,12 +5,12 @@ import { selectRecords } from '../wardrobe/records';
 import { isCompleteOutfit } from './is-complete-outfit';
 import { getItemProfile } from './item-profile';
 import { proposeConditions } from './propose-conditions';
-import { canJoinOutfit } from './search-outfits';
+import { isCompatibleWithOutfit } from './search-outfits';
 import { suggestOutfit, type SuggestionRequest } from './suggest-outfit';
 import { isAvailableDaywear, type SuggestionContext } from './suggestion-context';
 
 const MAX_SHOWN_OUTFIT_COUNT = 60;
-/** Keeps the seeds of one day's shuffles apart from those of the next day. */
+/** Prevents the seeds of one day's shuffles from overlapping those of the next day. */
 const SEEDS_PER_DAY = 1000;
 
 /** The state of one SuggestionView or mixer: a request and its current suggestion. */
@@ -56,7 +56,7 @@ export function startSession(
   });
 }
 
-/** Applies `changes` and moves on to the next suggestion. */
+/** Applies `changes` and returns the next suggestion. */
 export function shuffleSession(
   context: SuggestionContext,
   session: SuggestionSession,
@@ -70,7 +70,9 @@ export function shuffleSession(
   });
 }
 
-/** Replaces an item, which passes on its pin, or removes it when `replacementId` is null. */
+/**
+ * Replaces `itemId` in `itemIds` and `pinnedItemIds`, or removes it when `replacementId` is null.
+ */
 export function replaceSessionItem(
   session: SuggestionSession,
   itemId: string,
@@ -86,9 +88,9 @@ export function replaceSessionItem(
 }
 
 /**
- * Brings `session` in line with a changed wardrobe. The suggestion stays, except for items that are
- * now deleted, unavailable or in an excluded pair. Of such a pair, a pinned item is the one kept. An inexact
- * match is replaced once an exact one exists.
+ * Updates `session` after a wardrobe change. Only items that are now deleted, unavailable or in an
+ * excluded pair are replaced; of such a pair, a pinned item is kept. An inexact match is replaced
+ * once an exact one exists.
  */
 export function refreshSession(
   context: SuggestionContext,
@@ -98,13 +100,19 @@ export function refreshSession(
   const availableItems = selectRecords(context.items, session.itemIds).filter(isAvailableDaywear);
   const keptItems: Item[] = [];
   for (const item of new Set([...pinnedItems, ...availableItems])) {
-    if (canJoinOutfit(getItemProfile(item), keptItems.map(getItemProfile), context.isAllowedPair)) {
+    if (
+      isCompatibleWithOutfit(
+        getItemProfile(item),
+        keptItems.map(getItemProfile),
+        context.isAllowedPair,
+      )
+    ) {
       keptItems.push(item);
     }
   }
   const keptItemIds = getItemIds(keptItems);
-  const isIntact = keptItemIds.length === session.itemIds.length;
-  if (isIntact && isCompleteOutfit(keptItems, context, session.climate)) {
+  const hasAllItems = keptItemIds.length === session.itemIds.length;
+  if (hasAllItems && isCompleteOutfit(keptItems, context, session.climate)) {
     if (session.isExactMatch) return session;
     const newSession = runRequest(context, session);
     return newSession.isExactMatch ? newSession : session;
