@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { clampNumber } from '../domain/numbers/clamp-number';
 import { GarmentIllustration } from './garment-illustration';
 import { createThemedStyles } from './theme/theme';
 import { RADII } from './theme/tokens';
@@ -19,7 +20,7 @@ interface GarmentArtworkProps {
 export function GarmentArtwork({ left, center, right, size }: GarmentArtworkProps): ReactNode {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const diameter = size ?? Math.min(250, Math.max(120, (height - 300 * fontScale) * 0.45));
+  const diameter = size ?? clampNumber((height - 300 * fontScale) * 0.45, 120, 250);
   const sideOffset = -diameter * 0.22;
   return (
     <View aria-hidden style={[styles.circle, { width: diameter, height: diameter }]}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 
+import { clampNumber } from '../domain/numbers/clamp-number';
 import { createThemedStyles, useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
 
@@ -16,7 +17,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const { animationDuration } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
       accessible

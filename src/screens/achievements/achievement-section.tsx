@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import { GRID_GAP } from '../../components/theme/tokens';
+import { clampNumber } from '../../domain/numbers/clamp-number';
 import {
   countUnlockedAchievements,
   type AchievementProgress,
@@ -27,7 +28,7 @@ export function AchievementSection({
 }: AchievementSectionProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const fittingColumnCount = Math.floor(width / (MIN_WIDTH_PER_COLUMN * fontScale));
-  const tileWidth = useColumnWidth(Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount)));
+  const tileWidth = useColumnWidth(clampNumber(fittingColumnCount, 1, MAX_COLUMN_COUNT));
   return (
     <View style={styles.section}>
       <View style={styles.header}>

@@ -4,6 +4,7 @@ import type { RoundedCorners } from 'victory-native';
 
 import { FONT_ASSETS } from '../../components/theme/font-assets';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../components/theme/tokens';
+import { clampNumber } from '../../domain/numbers/clamp-number';
 
 /** Chart labels have fixed positions, so they scale less than body text. */
 export const MAX_CHART_FONT_SCALE = 1.4;
@@ -16,7 +17,7 @@ export function createRoundedCorners(radius: number): RoundedCorners {
 }
 
 export function useChartFontScale(): number {
-  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_CHART_FONT_SCALE);
+  return clampNumber(useWindowDimensions().fontScale, 1, MAX_CHART_FONT_SCALE);
 }
 
 /** Returns null until the bundled font has loaded. */

@@ -5,6 +5,7 @@ import { Area, CartesianChart, Line, Scatter } from 'victory-native';
 
 import { useCardContentWidth } from '../../components/layout/card';
 import { useTheme } from '../../components/theme/theme';
+import { sumValues } from '../../domain/collections/sum-values';
 import { formatDate } from '../../domain/dates/format-date';
 import type { MonthCount } from '../../domain/insights/distributions';
 import { formatCount } from '../../domain/text/format-count';
@@ -17,7 +18,7 @@ const LABELED_MONTH_INTERVAL = 3;
 const Y_TICK_COUNT = 4;
 
 export function GrowthChart({ monthCounts }: { monthCounts: readonly MonthCount[] }): ReactNode {
-  const totalItemCount = monthCounts.reduce((sum, { itemCount }) => sum + itemCount, 0);
+  const totalItemCount = sumValues(monthCounts.map(({ itemCount }) => itemCount));
   const monthDescriptions = monthCounts.map(
     ({ firstDate, itemCount }) => `${formatDate(firstDate, 'MMMM yyyy')}: ${itemCount}`,
   );

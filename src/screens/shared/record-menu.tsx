@@ -19,7 +19,7 @@ interface RecordMenuProps {
   onDelete: () => Promise<unknown>;
 }
 
-/** The header menu of an outfit, a capsule or a packing list. A confirmed deletion leaves the screen. */
+/** The header menu of a record's screen. A confirmed deletion leaves the screen. */
 export function RecordMenu({
   subject,
   buttonLabel = `${subject} options`,

@@ -12,6 +12,7 @@ import { GRID_GAP, RADII } from '../../../components/theme/tokens';
 import { useHasLargeText } from '../../../components/use-has-large-text';
 import { COLOR_KEYS, type ColorKey } from '../../../domain/colors/palette';
 import { BLANK_ITEM_FIELDS } from '../../../domain/items/item';
+import { clampNumber } from '../../../domain/numbers/clamp-number';
 import type { BatchPhoto } from '../../../state/photo-batch';
 
 const CHIP_COLUMN_WIDTH = 124;
@@ -32,7 +33,7 @@ export function PhotoColorCard({ photo, colorKey, onColorChange }: PhotoColorCar
   const hasLargeText = useHasLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const frameWidth = useColumnWidth(1) - (hasLargeText ? 0 : CHIP_COLUMN_WIDTH + GRID_GAP);
-  const frameHeight = Math.min(MAX_FRAME_HEIGHT, Math.max(MIN_FRAME_HEIGHT, frameWidth));
+  const frameHeight = clampNumber(frameWidth, MIN_FRAME_HEIGHT, MAX_FRAME_HEIGHT);
   const { fileName, detectedColors } = photo;
   const offeredColors =
     colorKey === null || detectedColors.includes(colorKey)

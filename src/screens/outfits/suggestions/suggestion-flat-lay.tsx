@@ -13,6 +13,7 @@ import { useLayoutAnimation } from '../../../components/use-layout-animation';
 import type { FlatLayPlacement } from '../../../domain/flat-lay/flat-lay-layout';
 import type { BoundingBox } from '../../../domain/illustrations/illustration';
 import type { Item } from '../../../domain/items/item';
+import { clampNumber } from '../../../domain/numbers/clamp-number';
 
 const PIN_LABEL_WIDTH = 132;
 const PIN_LABEL_HEIGHT = 26;
@@ -78,7 +79,7 @@ function ItemControls({
       left:
         pinnedPlacements.length > 1
           ? centeredLeft
-          : Math.min(Math.max(centeredLeft, EDGE_PADDING), width - PIN_LABEL_WIDTH - EDGE_PADDING),
+          : clampNumber(centeredLeft, EDGE_PADDING, width - PIN_LABEL_WIDTH - EDGE_PADDING),
       top: Math.min(frame.y + frame.height - EDGE_PADDING, height - PIN_LABEL_HEIGHT),
     };
   }

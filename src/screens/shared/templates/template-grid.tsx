@@ -5,6 +5,8 @@ import { SectionHeader } from '../../../components/layout/headers';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { GRID_GAP } from '../../../components/theme/tokens';
+import { groupValues } from '../../../domain/collections/group-values';
+import { splitIntoChunks } from '../../../domain/collections/split-into-chunks';
 import { CATEGORY_LABELS } from '../../../domain/items/category';
 import type { Template } from '../../../domain/templates/template';
 
@@ -20,15 +22,14 @@ interface TemplateRow {
 
 /** Groups by category in order of first appearance, so the best search match stays first. */
 function createTemplateRows(templates: readonly Template[]): TemplateRow[] {
-  const categories = new Set(templates.map((template) => template.category));
-  return [...categories].flatMap((category) => {
-    const group = templates.filter((template) => template.category === category);
-    return Array.from({ length: Math.ceil(group.length / COLUMN_COUNT) }, (_, rowIndex) => ({
+  const groups = groupValues(templates, (template) => template.category);
+  return [...groups].flatMap(([category, group]) =>
+    splitIntoChunks(group, COLUMN_COUNT).map((rowTemplates, rowIndex) => ({
       id: `${category}-${rowIndex}`,
       heading: rowIndex === 0 ? CATEGORY_LABELS[category] : null,
-      templates: group.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
-    }));
-  });
+      templates: rowTemplates,
+    })),
+  );
 }
 
 interface TemplateGridProps {

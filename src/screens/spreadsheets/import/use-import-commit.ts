@@ -10,7 +10,7 @@ import { formatCount } from '../../../domain/text/format-count';
 import { closetFilterAtom } from '../../../state/closet-filter';
 import { useAppActions } from '../../../state/use-app-actions';
 
-/** Below this count there is no Cancel button, which only the second tap of a double tap would hit. */
+/** A smaller import shows no Cancel button: only a double tap is fast enough to press it. */
 const MIN_PROGRESS_ITEM_COUNT = 1000;
 
 interface ImportCommit {
