@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { BLANK_ITEM_FIELDS } from '../../../domain/items/item';
 import { replacePhoto } from '../../../domain/items/item-photo';
 import { ItemPreview } from '../item-preview';
 import { PhotoActions } from '../photo-actions';
+import { useIllustrationFields } from './use-illustration-fields';
 import type { ItemEditor } from './use-item-editor';
 import { usePhotoFields } from './use-photo-fields';
 
@@ -14,18 +13,7 @@ const PREVIEW_HEIGHT = 200;
 /** The live preview of the item, with the photo buttons below it. */
 export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
   const photoFields = usePhotoFields(editor.control);
-  const [templateId, category, colors, pattern] = useWatch({
-    control: editor.control,
-    name: ['templateId', 'category', 'colors', 'pattern'],
-  });
-  const previewItem = {
-    ...BLANK_ITEM_FIELDS,
-    ...photoFields,
-    templateId,
-    category,
-    colors,
-    pattern,
-  };
+  const previewItem = { ...useIllustrationFields(editor.control), ...photoFields };
 
   function handlePhotoChange(fileName: string | null): void {
     editor.updateValues((values) => ({ ...values, ...replacePhoto(values, fileName) }));
