@@ -3,7 +3,7 @@ import { CATEGORIES, type Category } from '../items/category';
 import type { Item } from '../items/item';
 import type { Capsule } from './capsule';
 
-const TOLERANCE_PERCENT = 10;
+export const TOLERANCE_PERCENT = 10;
 
 export type BalanceStatus = 'over' | 'under' | 'balanced';
 

@@ -11,7 +11,11 @@ import { ListCard } from '../../../components/layout/card';
 import { SectionHeader } from '../../../components/layout/headers';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
-import type { BalanceStatus, CategoryBalance } from '../../../domain/capsules/capsule-balance';
+import {
+  TOLERANCE_PERCENT,
+  type BalanceStatus,
+  type CategoryBalance,
+} from '../../../domain/capsules/capsule-balance';
 import { formatCategoryBalance } from '../../../domain/capsules/format-capsule';
 import type { Category } from '../../../domain/items/category';
 import { CategoryIllustration } from './category-illustration';
@@ -49,7 +53,8 @@ export function BalancePanel({ balances, onCategoryPress }: BalancePanelProps): 
         ))}
       </ListCard>
       <AppText variant="caption" color="textSecondary" style={styles.legend}>
-        Each bar is a share of the pieces so far, and the mark is its target. More than 10
+        Each bar is a share of the pieces so far, and the mark is its target. More than{' '}
+        {TOLERANCE_PERCENT}
         percentage points away counts as over or under.
       </AppText>
     </View>

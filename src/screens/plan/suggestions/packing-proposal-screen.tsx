@@ -22,19 +22,14 @@ import { getLinkedItemIds } from '../../../domain/packing/packing-rows';
 import {
   acceptPackingProposal,
   revertPackingProposal,
-  type PackingProposal,
 } from '../../../domain/suggestions/accept-packing-proposal';
+import { createPackingProposal } from '../../../domain/suggestions/create-packing-proposal';
 import {
   formatCombinationSummary,
   formatDayCoverage,
 } from '../../../domain/suggestions/format-outfit-count';
 import { describeMissingItems } from '../../../domain/suggestions/missing-items';
-import {
-  countRequiredOutfits,
-  createPackingOutfits,
-  scheduleOutfits,
-  selectDaywear,
-} from '../../../domain/suggestions/packing-outfits';
+import { createPackingOutfits, selectDaywear } from '../../../domain/suggestions/packing-outfits';
 import {
   listPackingAlternatives,
   proposePackingItems,
@@ -77,7 +72,7 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
     proposePackingItems(context, packingList, packedItems, seed),
   );
   const [swappedItem, setSwappedItem] = useState<Item | null>(null);
-  const [plansDays, setPlansDays] = useState(true);
+  const [shouldPlanDays, setShouldPlanDays] = useState(true);
   const { combinations, dailyOutfits } = createPackingOutfits(items, packingList, context);
 
   function handleSwap(replacement: Item): void {
@@ -86,13 +81,12 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
   }
 
   async function handleAcceptPress(): Promise<void> {
-    const proposal: PackingProposal = {
-      packingListId: packingList.id,
-      itemIds: sortItemsByCategory(items).map((item) => item.id),
-      removedItemIds: packedItems.filter((item) => !items.includes(item)).map((item) => item.id),
-      coversEveryDay: dailyOutfits.length === countRequiredOutfits(packingList),
-      schedule: plansDays ? scheduleOutfits(dailyOutfits, packingList) : null,
-    };
+    const proposal = createPackingProposal(packingList, {
+      items,
+      packedItems,
+      dailyOutfits,
+      shouldPlanDays,
+    });
     const result = await commitWithUndo(
       (wardrobe, transitionContext) => acceptPackingProposal(wardrobe, proposal, transitionContext),
       { message: 'Your clothes are on the list', undo: revertPackingProposal },
@@ -132,8 +126,8 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
             <SwitchRow
               icon={CalendarPlus}
               label="Put the days on my calendar"
-              value={plansDays}
-              onChange={setPlansDays}
+              value={shouldPlanDays}
+              onChange={setShouldPlanDays}
             />
           </ListCard>
         )}
