@@ -24,7 +24,7 @@ export function OutfitTile({ items, title, width, onPress }: OutfitTileProps): R
       style={[styles.tile, { width }]}
     >
       <FlatLay items={items} width={width} height={Math.round(width * HEIGHT_TO_WIDTH_RATIO)} />
-      <AppText variant="smallMedium" numberOfLines={2}>
+      <AppText variant="smallMedium" numberOfLines={3} maxFontSizeMultiplier={1.5}>
         {title}
       </AppText>
     </Touchable>
