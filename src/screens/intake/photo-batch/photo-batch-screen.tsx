@@ -1,27 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
-import { IconButton } from '../../../components/controls/icon-button';
 import { TextButton } from '../../../components/controls/text-button';
-import { Screen } from '../../../components/layout/screen';
-import { useTheme } from '../../../components/theme/theme';
 import { selectRecords } from '../../../domain/wardrobe/records';
 import { batchPhotosAtom, queuedSourceUrisAtom } from '../../../state/photo-batch';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
-import { PhotoStackArtwork } from '../photo-stack-artwork';
 import { PhotoSummary } from '../photo-summary';
-import { StepHeader } from '../step-header';
 import { BatchMenu } from './batch-menu';
 import { BatchStart } from './batch-start';
 import { ImportFailureBanner } from './import-failure-banner';
-import { PhotoReviewForm } from './photo-review-form';
-import { ReviewFooter } from './review-footer';
+import { PhotoSpinner } from './photo-spinner';
+import { ReviewStep } from './review-step';
 import { useBatchPicker } from './use-batch-picker';
-import { useBatchReview, type BatchReview } from './use-batch-review';
+import { useBatchReview } from './use-batch-review';
 
 /** The route parameter `source`, `camera` or `library`, opens that picker at once. */
 export function PhotoBatchScreen(): ReactNode {
@@ -55,13 +47,15 @@ export function PhotoBatchScreen(): ReactNode {
       <TextButton label="Undo last" onPress={batchReview.undoLastReview} />
     );
     if (savedItems.length === 0) {
-      return <BatchStart headerButton={isPicking ? <Spinner /> : undoButton} onPick={pickPhotos} />;
+      return (
+        <BatchStart headerButton={isPicking ? <PhotoSpinner /> : undoButton} onPick={pickPhotos} />
+      );
     }
     return (
       <PhotoSummary
         items={savedItems}
         banner={<ImportFailureBanner />}
-        headerButton={isPicking ? <Spinner /> : undoButton}
+        headerButton={isPicking ? <PhotoSpinner /> : undoButton}
         secondaryAction={{ label: 'Add more', onPress: openMenu }}
       />
     );
@@ -81,45 +75,3 @@ export function PhotoBatchScreen(): ReactNode {
     </>
   );
 }
-
-interface ReviewStepProps {
-  batchReview: BatchReview;
-  remainingCount: number;
-  onMenuPress: () => void;
-}
-
-function ReviewStep({ batchReview, remainingCount, onMenuPress }: ReviewStepProps): ReactNode {
-  const [photo] = useAtomValue(batchPhotosAtom);
-  const reviewCount = batchReview.reviews.length;
-  return (
-    <Screen>
-      <StepHeader
-        noun="Photo"
-        completedCount={reviewCount}
-        totalCount={reviewCount + remainingCount}
-      >
-        <IconButton icon={Ellipsis} label="More options" onPress={onMenuPress} />
-      </StepHeader>
-      {photo ? (
-        <PhotoReviewForm key={photo.fileName} photo={photo} onSave={batchReview.savePhoto} />
-      ) : (
-        <View style={styles.loading}>
-          <PhotoStackArtwork />
-          <AppText variant="heading" align="center">
-            Preparing your photos
-          </AppText>
-          <Spinner />
-        </View>
-      )}
-      <ReviewFooter batchReview={batchReview} currentPhoto={photo} />
-    </Screen>
-  );
-}
-
-function Spinner(): ReactNode {
-  return <ActivityIndicator aria-label="Loading photos" color={useTheme().colors.accent} />;
-}
-
-const styles = StyleSheet.create({
-  loading: { flex: 1, justifyContent: 'center', gap: 16 },
-});
