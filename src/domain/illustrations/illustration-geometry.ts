@@ -28,7 +28,7 @@ function canMergeLayers(first: CompiledLayer, second: CompiledLayer): boolean {
   return (
     first.role === second.role &&
     first.width === second.width &&
-    LAYER_STYLES[first.role].kind !== 'piece'
+    LAYER_STYLES[first.role].kind !== 'outlinedArea'
   );
 }
 
