@@ -67,11 +67,20 @@ it('keeps every quarantined file with its journal', async () => {
   ]);
 });
 
-it('reports quarantined files until they are deleted', async () => {
+it('reports a quarantined file', async () => {
+  const database = await createDatabaseWithNote();
+
+  await database.quarantineFile();
+
+  expect(await database.hasQuarantinedFiles()).toBe(true);
+});
+
+it('leaves no quarantined file after deleteQuarantinedFiles', async () => {
   const database = await createDatabaseWithNote();
   await database.quarantineFile();
-  expect(await database.hasQuarantinedFiles()).toBe(true);
+
   await database.deleteQuarantinedFiles();
+
   expect(await database.hasQuarantinedFiles()).toBe(false);
   expect(listFileNames(Paths.document)).toEqual([]);
 });

@@ -18,8 +18,12 @@ beforeEach(() => {
   captureRef.mockResolvedValue(captureLocation);
 });
 
-it('returns the bytes of the PNG capture', async () => {
+it('returns the bytes of the capture', async () => {
   expect([...(await deviceViewCapture.capturePng(view))]).toEqual([1, 2, 3]);
+});
+
+it('captures the view as a temporary PNG file', async () => {
+  await deviceViewCapture.capturePng(view);
   expect(captureRef).toHaveBeenCalledWith(view, { format: 'png', result: 'tmpfile' });
 });
 

@@ -60,7 +60,7 @@ describe('commitTransition', () => {
 
   it('shows the message of a rejected transition', async () => {
     const { store } = await launchApp();
-    await commitTransition(store, () => rejectTransition('alreadyWornToday', 'Already logged'));
+    await commitTransition(store, () => rejectTransition('alreadyWorn', 'Already logged'));
     expect(getToastMessages(store)).toEqual(['Already logged']);
   });
 

@@ -68,13 +68,31 @@ it('leaves no text of a current, deleted, invalid, previous or draft record in t
   expect(isMarkerInDatabaseFile()).toBe(false);
 });
 
-it('deletes photos, exported files, image caches and quarantined databases', async () => {
-  await services.fileTransfer.createExportFile('items.csv', 'text/csv');
-  const clearCaches = jest.spyOn(services.photoStore, 'clearCaches');
+it('deletes photos', async () => {
   await eraseAllData(store);
+
   expect(await services.photoStore.listFileNames()).toEqual([]);
+});
+
+it('deletes exported files', async () => {
+  await services.fileTransfer.createExportFile('items.csv', 'text/csv');
+
+  await eraseAllData(store);
+
   expect(services.fileTransfer.listCachedFileNames()).toEqual([]);
+});
+
+it('clears the image caches', async () => {
+  const clearCaches = jest.spyOn(services.photoStore, 'clearCaches');
+
+  await eraseAllData(store);
+
   expect(clearCaches).toHaveBeenCalledTimes(1);
+});
+
+it('deletes quarantined databases', async () => {
+  await eraseAllData(store);
+
   expect(await services.database.hasQuarantinedFiles()).toBe(false);
 });
 
@@ -90,11 +108,19 @@ it('deletes the view preferences', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('clears the filter and the recovered draft from memory', async () => {
+it('resets closetFilterAtom', async () => {
   store.set(closetFilterAtom, { ...EMPTY_ITEM_FILTER, query: MARKER });
-  store.set(recoveredFormValuesAtom, { name: MARKER });
+
   await eraseAllData(store);
+
   expect(store.get(closetFilterAtom).query).toBe('');
+});
+
+it('resets recoveredFormValuesAtom', async () => {
+  store.set(recoveredFormValuesAtom, { name: MARKER });
+
+  await eraseAllData(store);
+
   expect(store.get(recoveredFormValuesAtom)).toEqual({});
 });
 

@@ -51,10 +51,15 @@ it('keeps the order of two overlapping imports', async () => {
   expect(getBestColors()).toEqual(['navy', 'navy', 'red']);
 });
 
-it('keeps an unreviewed photo and its file through a restart', async () => {
+it('keeps an unreviewed photo in the batch after a restart', async () => {
   await importBatchPhotos(store, [navyUri]);
   store = await loadStore(services);
   expect(getBestColors()).toEqual(['navy']);
+});
+
+it('keeps the file of an unreviewed photo after a restart', async () => {
+  await importBatchPhotos(store, [navyUri]);
+  store = await loadStore(services);
   expect(await services.photoStore.listFileNames()).toHaveLength(1);
 });
 

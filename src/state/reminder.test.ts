@@ -26,14 +26,28 @@ it('cancels a scheduled reminder while notificationsOn is false', async () => {
   expect(scheduler.getScheduledTime()).toBeNull();
 });
 
-it('turns the setting off and cancels when the permission has been revoked', async () => {
-  const { store, scheduler } = await loadReminderStore({ notificationsOn: true });
-  await synchronizeReminder(store);
-  scheduler.setPermissionStatus('denied');
-  await synchronizeReminder(store);
-  expect(store.get(settingsAtom).notificationsOn).toBe(false);
-  expect(store.get(isReminderDeniedAtom)).toBe(true);
-  expect(scheduler.getScheduledTime()).toBeNull();
+describe('after the permission is revoked', () => {
+  let store;
+  let scheduler;
+
+  beforeEach(async () => {
+    ({ store, scheduler } = await loadReminderStore({ notificationsOn: true }));
+    await synchronizeReminder(store);
+    scheduler.setPermissionStatus('denied');
+    await synchronizeReminder(store);
+  });
+
+  it('sets notificationsOn to false', () => {
+    expect(store.get(settingsAtom).notificationsOn).toBe(false);
+  });
+
+  it('reports the denial', () => {
+    expect(store.get(isReminderDeniedAtom)).toBe(true);
+  });
+
+  it('cancels the reminder', () => {
+    expect(scheduler.getScheduledTime()).toBeNull();
+  });
 });
 
 it('reports no denial to a user who never enabled the reminder', async () => {

@@ -23,6 +23,10 @@ export function buildItem(overrides = {}) {
   };
 }
 
+export function buildItems(itemCount, overrides = {}) {
+  return Array.from({ length: itemCount }, () => buildItem(overrides));
+}
+
 export function buildOutfit(overrides = {}) {
   return {
     id: generateRecordId('outfit'),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildCapsule, buildItem } from '../../../tests/support/builders';
+import { buildCapsule, buildItems } from '../../../tests/support/builders';
 import {
   calculateCapsuleBalance,
   calculateCapsuleProgress,
@@ -8,9 +8,9 @@ import {
 } from './capsule-balance';
 import { formatCategoryBalance } from './format-capsule';
 
-function buildItems(countsByCategory) {
+function buildCategoryItems(countsByCategory) {
   return Object.entries(countsByCategory).flatMap(([category, count]) =>
-    Array.from({ length: count }, () => buildItem({ category })),
+    buildItems(count, { category }),
   );
 }
 
@@ -25,7 +25,7 @@ describe('calculateCapsuleBalance', () => {
       categoryTargets: { tops: targetPercent, shoes: 100 - targetPercent },
     });
 
-    const [tops] = calculateCapsuleBalance(capsule, buildItems({ tops: 5, shoes: 5 }));
+    const [tops] = calculateCapsuleBalance(capsule, buildCategoryItems({ tops: 5, shoes: 5 }));
 
     expect(tops.status).toBe(expectedStatus);
   });
@@ -33,7 +33,7 @@ describe('calculateCapsuleBalance', () => {
   it('flags a share that is more than 10 points off before rounding', () => {
     const capsule = buildCapsule({ categoryTargets: { tops: 23, shoes: 77 } });
 
-    const [tops] = calculateCapsuleBalance(capsule, buildItems({ tops: 1, shoes: 2 }));
+    const [tops] = calculateCapsuleBalance(capsule, buildCategoryItems({ tops: 1, shoes: 2 }));
 
     expect(tops).toMatchObject({ actualPercent: 33, status: 'over' });
   });
@@ -51,7 +51,7 @@ describe('calculateCapsuleBalance', () => {
   it('includes a category that has items and no target', () => {
     const capsule = buildCapsule({ categoryTargets: { tops: 100 } });
 
-    expect(calculateCapsuleBalance(capsule, buildItems({ bags: 1 }))[1]).toEqual({
+    expect(calculateCapsuleBalance(capsule, buildCategoryItems({ bags: 1 }))[1]).toEqual({
       category: 'bags',
       itemCount: 1,
       targetItemCount: 0,
@@ -95,7 +95,7 @@ describe('calculateCapsuleProgress', () => {
     [4, 0.4],
     [12, 1],
   ])('returns the fraction for %i of 10 items: %d', (itemCount, expectedFraction) => {
-    const itemIds = buildItems({ tops: itemCount }).map((item) => item.id);
+    const itemIds = buildCategoryItems({ tops: itemCount }).map((item) => item.id);
 
     expect(calculateCapsuleProgress(buildCapsule({ itemIds }))).toBe(expectedFraction);
   });

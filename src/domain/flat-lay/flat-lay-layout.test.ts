@@ -65,7 +65,7 @@ describe('calculateFlatLayLayout', () => {
     expect(top.x + top.width / 2).toBeCloseTo(bottom.x + bottom.width / 2);
   });
 
-  it('puts the coat left of the top and the shoes level with the hem', () => {
+  describe('with outerwear, a top, a bottom and shoes', () => {
     const [coat, top, bottom, shoes] = calculateFrames([
       'trench-coat',
       'sweater',
@@ -73,9 +73,17 @@ describe('calculateFlatLayLayout', () => {
       'sneakers',
     ]);
 
-    expect(coat.x).toBeLessThan(top.x);
-    expect(shoes.x + shoes.width).toBeLessThan(bottom.x);
-    expect(shoes.y + shoes.height).toBeCloseTo(bottom.y + bottom.height);
+    it('positions the outerwear left of the top', () => {
+      expect(coat.x).toBeLessThan(top.x);
+    });
+
+    it('positions the shoes left of the bottom', () => {
+      expect(shoes.x + shoes.width).toBeLessThan(bottom.x);
+    });
+
+    it('aligns the lower edges of the shoes and the bottom', () => {
+      expect(shoes.y + shoes.height).toBeCloseTo(bottom.y + bottom.height);
+    });
   });
 
   it('gives a landscape photo the transposed size of a portrait photo', () => {

@@ -73,12 +73,16 @@ describe('closetValue', () => {
     return [lowestCosts, highestCosts].map((costs) => costs.map(({ costPerWear }) => costPerWear));
   }
 
-  it('excludes and counts the items without a price, and treats 0 as a price', () => {
+  describe('with the prices 40, 0, 12.5 and null', () => {
     const items = [40, 0, 12.5, null].map((price) => buildItem({ price }));
-    expect(buildInsights({ items }).closetValue).toMatchObject({
-      totalPrice: 52.5,
-      pricedItemCount: 3,
-      unpricedItemCount: 1,
+    const { closetValue } = buildInsights({ items });
+
+    it('sums the prices', () => {
+      expect(closetValue.totalPrice).toBe(52.5);
+    });
+
+    it('counts only null as unpriced', () => {
+      expect(closetValue).toMatchObject({ pricedItemCount: 3, unpricedItemCount: 1 });
     });
   });
 

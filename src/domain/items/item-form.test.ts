@@ -12,10 +12,15 @@ function parseForm(changes) {
 }
 
 describe('createItemFormSchema', () => {
-  it('trims text and converts blank optional fields to null', () => {
-    expect(parseForm({ name: ' Tee ', brand: ' Arket ', size: '  ' }).output).toMatchObject({
+  it('trims text', () => {
+    expect(parseForm({ name: ' Tee ', brand: ' Arket ' }).output).toMatchObject({
       name: 'Tee',
       brand: 'Arket',
+    });
+  });
+
+  it('converts blank optional fields to null', () => {
+    expect(parseForm({ size: '  ' }).output).toMatchObject({
       size: null,
       material: null,
       price: null,

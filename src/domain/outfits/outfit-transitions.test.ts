@@ -1,6 +1,6 @@
 import {
   buildContext,
-  buildItem,
+  buildItems,
   buildOutfit,
   buildPlannedOutfit,
   buildWearEntry,
@@ -40,7 +40,7 @@ describe('createOutfit', () => {
     [12, 'accepted'],
     [13, 'rejected'],
   ])('with %i items is %s', (itemCount, expectedStatus) => {
-    const items = Array.from({ length: itemCount }, () => buildItem());
+    const items = buildItems(itemCount);
 
     const result = createOutfit(
       { ...original, items },
@@ -103,10 +103,15 @@ describe('createOutfitFromRecord', () => {
 describe('updateOutfit', () => {
   const changes = { itemIds: ['dress'] };
 
-  it('leaves the entries of a worn outfit unchanged', () => {
+  it('replaces itemIds', () => {
     const { wardrobe } = updateOutfit(original, 'office', changes, context);
 
     expect(wardrobe.outfits[0].itemIds).toEqual(['dress']);
+  });
+
+  it('leaves the entries of a worn outfit unchanged', () => {
+    const { wardrobe } = updateOutfit(original, 'office', changes, context);
+
     expect(wardrobe.wearEntries).toBe(original.wearEntries);
   });
 

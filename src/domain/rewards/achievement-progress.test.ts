@@ -1,5 +1,5 @@
 import {
-  buildItem,
+  buildItems,
   buildWardrobe,
   buildWearEntry,
   TEST_NOW,
@@ -12,7 +12,7 @@ import {
 import { ACHIEVEMENTS } from './achievements';
 
 function buildProgressList({ itemCount = 0, unlockedIds = [], wearEntries = [] }) {
-  const items = Array.from({ length: itemCount }, () => buildItem());
+  const items = buildItems(itemCount);
   const unlocks = unlockedIds.map((id) => ({ id, achievementId: id, unlockedAt: TEST_NOW }));
   return listAchievementProgress(buildWardrobe({ items, unlocks, wearEntries }));
 }

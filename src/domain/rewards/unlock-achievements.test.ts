@@ -2,6 +2,7 @@ import {
   buildCapsule,
   buildContext,
   buildItem,
+  buildItems,
   buildOutfit,
   buildPackingList,
   buildPlannedOutfit,
@@ -27,7 +28,7 @@ const buildMatches = (count, buildRecord, overrides) => [
   buildRecord(),
 ];
 
-const buildItems = (count) => ({ items: buildList(count, () => buildItem()) });
+const buildDefaultItems = (count) => ({ items: buildItems(count) });
 const buildPhotoItems = (count) => ({
   items: buildMatches(count, buildItem, { photoFileName: 'photo.jpg' }),
 });
@@ -82,9 +83,9 @@ const buildReadGuides = (count) => ({
 const buildReadTopics = (count) => buildReadGuides(5 * (count - 1) + 1);
 
 const THRESHOLD_CASES = [
-  ['first-item', 1, buildItems],
-  ['ten-items', 10, buildItems],
-  ['thirty-items', 30, buildItems],
+  ['first-item', 1, buildDefaultItems],
+  ['ten-items', 10, buildDefaultItems],
+  ['thirty-items', 30, buildDefaultItems],
   ['five-photos', 5, buildPhotoItems],
   ['fifteen-colored-items', 15, buildColoredItems],
   ['three-favorites', 3, buildFavorites],
@@ -138,28 +139,28 @@ describe('unlockAchievements', () => {
   });
 
   it('records context.now as unlockedAt', () => {
-    expect(applyUnlocks(buildItems(1)).unlocks).toMatchObject([
+    expect(applyUnlocks(buildDefaultItems(1)).unlocks).toMatchObject([
       { achievementId: 'first-item', unlockedAt: '2027-01-22T12:00:00.000Z' },
     ]);
   });
 
   it('awards no points for the first item', () => {
-    expect(applyUnlocks(buildItems(1)).settings.points).toBe(0);
+    expect(applyUnlocks(buildDefaultItems(1)).settings.points).toBe(0);
   });
 
   it('adds the points of all simultaneous unlocks', () => {
-    expect(applyUnlocks({ ...buildItems(30), settings: { points: 150 } }).settings.points).toBe(
-      180,
-    );
+    expect(
+      applyUnlocks({ ...buildDefaultItems(30), settings: { points: 150 } }).settings.points,
+    ).toBe(180);
   });
 
   it('returns the same wardrobe when every met achievement is already unlocked', () => {
-    const wardrobe = applyUnlocks(buildItems(10));
+    const wardrobe = applyUnlocks(buildDefaultItems(10));
     expect(unlockAchievements(wardrobe, buildContext()).wardrobe).toBe(wardrobe);
   });
 
   it('keeps unlocks after their records are deleted', () => {
-    const wardrobe = applyUnlocks(buildItems(10));
+    const wardrobe = applyUnlocks(buildDefaultItems(10));
     expect(listUnlockedIds({ ...wardrobe, items: [] })).toEqual(['first-item', 'ten-items']);
   });
 

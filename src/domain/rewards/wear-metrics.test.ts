@@ -1,4 +1,4 @@
-import { array, assert, boolean, property } from 'fast-check';
+import fc from 'fast-check';
 
 import { buildWearEntry } from '../../../tests/support/builders';
 import { addDays } from '../dates/local-date';
@@ -7,8 +7,8 @@ import { calculateLongestStreak } from './wear-metrics';
 
 describe('calculateLongestStreak', () => {
   it('equals the longest run of logged days, across a year end and a leap day', () => {
-    assert(
-      property(array(boolean(), { maxLength: 90, size: 'max' }), (loggedFlags) => {
+    fc.assert(
+      fc.property(fc.array(fc.boolean(), { maxLength: 90, size: 'max' }), (loggedFlags) => {
         const wearEntries = loggedFlags.flatMap((isLogged, dayIndex) =>
           isLogged ? [buildWearEntry({ date: addDays('2027-12-25', dayIndex) })] : [],
         );

@@ -4,11 +4,15 @@ import { clearExcludedPairs, restoreExcludedPairs } from './clear-excluded-pairs
 const items = [buildItem({ id: 'shirt' }), buildItem({ id: 'skirt' })];
 const pair = { id: 'pair', itemIds: ['shirt', 'skirt'] };
 
+it('clears every pair', () => {
+  const { wardrobe } = clearExcludedPairs(buildWardrobe({ items, excludedItemPairs: [pair] }));
+  expect(wardrobe.excludedItemPairs).toEqual([]);
+});
+
 it('restores the pairs that were cleared', () => {
   const { wardrobe, value } = clearExcludedPairs(
     buildWardrobe({ items, excludedItemPairs: [pair] }),
   );
-  expect(wardrobe.excludedItemPairs).toEqual([]);
   expect(restoreExcludedPairs(wardrobe, value).wardrobe.excludedItemPairs).toEqual([pair]);
 });
 

@@ -1,5 +1,5 @@
 import { createDescribedItem, createDescribedItems } from '../../../dev/fixtures/described-items';
-import { buildItem, buildWearEntry } from '../../../tests/support/builders';
+import { buildItems, buildWearEntry } from '../../../tests/support/builders';
 import {
   buildSuggestionContext,
   buildSuggestionRequest,
@@ -94,7 +94,7 @@ describe('suggestOutfit', () => {
   });
 
   it('finds the only plain top behind 200 patterned ones', () => {
-    const patternedTops = Array.from({ length: 200 }, () => buildItem({ pattern: 'floral' }));
+    const patternedTops = buildItems(200, { pattern: 'floral' });
     const items = [
       ...patternedTops,
       createDescribedItem('cable-knit-sweater'),

@@ -37,11 +37,17 @@ describe('logWear', () => {
     expect(wardrobe.wearEntries).toMatchObject([{ outfitId: null, itemIds: ['shirt'] }]);
   });
 
-  it('logs two outfits on one day and counts their shared shoes once', () => {
+  it('logs two outfits on one day', () => {
     const { wardrobe } = logWear(wornWardrobe, { outfitId: 'dinner' }, TEST_TODAY, context);
 
     const statistics = getWearStatistics(wardrobe.wearEntries);
     expect(statistics.entriesByDate.get(TEST_TODAY)).toHaveLength(2);
+  });
+
+  it('counts one date for an item in two outfits of the same day', () => {
+    const { wardrobe } = logWear(wornWardrobe, { outfitId: 'dinner' }, TEST_TODAY, context);
+
+    const statistics = getWearStatistics(wardrobe.wearEntries);
     expect(statistics.datesByItemId.get('boots')).toEqual(['2027-01-04', '2027-01-22']);
   });
 

@@ -228,6 +228,12 @@ describe('the crash marker', () => {
     await launchApp();
     await launchApp();
     expect(store.get(settingsAtom).removeBackgroundsAutomatically).toBe(false);
+  });
+
+  it('sets hasCutoutCrashNoticeAtom after two crashes', async () => {
+    await launchWithPendingItems(1);
+    await launchApp();
+    await launchApp();
     expect(store.get(hasCutoutCrashNoticeAtom)).toBe(true);
   });
 

@@ -163,7 +163,9 @@ describe('refusals', () => {
   ])('refuses a file with cause %s', (cause, bytes) => {
     expect(readTable(bytes)).toEqual({ status: 'refused', cause });
   });
+});
 
+describe('limits', () => {
   it('accepts a sheet that ends with a million empty rows', () => {
     const text = `Name,Color,Size\nShirt,,\n${',,\n'.repeat(1_048_574)}`;
     expect(importSheet(text).listValues('name')).toEqual(['Shirt']);
@@ -174,7 +176,7 @@ describe('refusals', () => {
     expect(importSheet(text).listValues('notes')).toEqual([`x${'\u0301'.repeat(30)}`]);
   });
 
-  it('cuts a long column name, so that the notes keep room for the value', () => {
+  it('truncates a header to 200 characters in the notes', () => {
     const text = `Name,Color,${'X'.repeat(48_000)}\nShirt,Red,Gift`;
     expect(importSheet(text).listValues('notes')).toEqual([`X${'x'.repeat(199)}: Gift`]);
   });
