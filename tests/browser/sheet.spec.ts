@@ -3,14 +3,22 @@ import { expect } from '@playwright/test';
 import { openPreview } from '../../scripts/browser/open-preview';
 import { test } from './support/fixtures';
 
-test('closes a sheet that is dragged down by its title', async ({ page }) => {
-  await openPreview(page, { path: '/', fixture: 'sample' });
-  await page.getByRole('button', { name: /^Filter/ }).click();
+const SHEET_TITLE = 'Sort and view';
 
-  await page.getByRole('dialog').getByRole('heading').first().hover();
+test.beforeEach(async ({ page }) => {
+  await openPreview(page, { fixture: 'sample' });
+  await page.getByRole('button', { name: SHEET_TITLE }).click();
+});
+
+test('a downward drag of the header closes the sheet', async ({ page }) => {
+  await page.getByRole('heading', { name: SHEET_TITLE }).hover();
   await page.mouse.down();
-  await page.mouse.move(150, page.viewportSize().height - 10, { steps: 12 });
+  await page.mouse.move(150, 800, { steps: 10 });
   await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
 
+test('a press on the backdrop closes the sheet', async ({ page }) => {
+  await page.getByRole('button', { name: 'Dismiss sheet' }).click({ position: { x: 20, y: 20 } });
   await expect(page.getByRole('dialog')).toBeHidden();
 });

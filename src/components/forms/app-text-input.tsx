@@ -1,8 +1,6 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useIsInsideSheet } from '../overlays/sheet-context';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { TEXT_VARIANTS } from '../theme/tokens';
 
@@ -11,20 +9,20 @@ export interface AppTextInputProps extends TextInputProps {
   ref?: (input: unknown) => void;
 }
 
-/** An unframed, themed input. Inside a sheet it keeps the sheet above the keyboard. */
+/** An unframed, themed input. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const isInsideSheet = useIsInsideSheet();
-  const themedProps: AppTextInputProps = {
-    placeholderTextColor: colors.textSecondary,
-    cursorColor: colors.accent,
-    keyboardAppearance: isDark ? 'dark' : 'light',
-    maxFontSizeMultiplier: 2,
-    style: [styles.input, style],
-    ...inputProps,
-  };
-  return isInsideSheet ? <BottomSheetTextInput {...themedProps} /> : <TextInput {...themedProps} />;
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={2}
+      {...inputProps}
+      style={[styles.input, style]}
+    />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,32 +1,33 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetFooter,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
-} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  SlideInDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../app-text';
 import { IconButton } from '../controls/icon-button';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { RADII, SCREEN_MARGIN } from '../theme/tokens';
 import { ModalPortal } from './modal-portal';
-import { SheetContext } from './sheet-context';
-import { useOpeningRetry } from './use-opening-retry';
 
 const EDGE_PADDING = 12;
-/** By default a drag in any direction moves the sheet, which on Android cancels a horizontal scroll. */
-const DRAG_ACTIVATION_RANGE: [number, number] = [-8, 8];
+/** A downward drag closes the sheet past this distance in points, or this speed in points a second. */
+const CLOSING_DISTANCE = 96;
+const CLOSING_VELOCITY = 800;
 
 export interface SheetProps {
   title: string;
-  /** Must unmount the sheet. */
+  /** Unmounts the sheet, or asks for confirmation first. */
   onClose: () => void;
   children: ReactNode;
   /** Stays visible while the content scrolls. */
@@ -39,99 +40,98 @@ export interface SheetProps {
  * input's state belongs in a component inside `children`.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { animationDuration } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAnimated = animationDuration > 0;
   return (
     <ModalPortal title={props.title} onClose={props.onClose}>
-      <SheetOverlay {...props} />
+      <Animated.View
+        entering={isAnimated ? FadeIn.duration(animationDuration) : undefined}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          role="button"
+          aria-label="Dismiss sheet"
+          onPress={() => props.onClose()}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={[styles.container, { paddingTop: insets.top + EDGE_PADDING }]}
+      >
+        <Animated.View
+          entering={isAnimated ? SlideInDown.duration(animationDuration) : undefined}
+          style={styles.shrinkable}
+        >
+          <SheetPanel {...props} />
+        </Animated.View>
+      </KeyboardAvoidingView>
     </ModalPortal>
   );
 }
 
-function SheetOverlay({ title, onClose, children, footer }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, children, footer }: SheetProps): ReactNode {
   const styles = useStyles();
   const { animationDuration } = useTheme();
-  const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const openingProps = useOpeningRetry();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + 4, EDGE_PADDING);
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      dragOffset.set(Math.max(0, translationY));
+    },
+    onDeactivate: ({ translationY, velocityY }) => {
+      'worklet';
+      const isClosing = translationY > CLOSING_DISTANCE || velocityY > CLOSING_VELOCITY;
+      if (isClosing) scheduleOnRN(onClose);
+      // `onClose` may ask for confirmation and leave the sheet mounted, so the offset always resets.
+      const resetDelay = isClosing ? animationDuration : 0;
+      dragOffset.set(withDelay(resetDelay, withTiming(0, { duration: animationDuration })));
+    },
+  });
 
   return (
-    <SheetContext value={{ footer, onFooterLayout: setFooterHeight }}>
-      <BottomSheet
-        {...openingProps}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        activeOffsetY={DRAG_ACTIVATION_RANGE}
-        onClose={onClose}
-        topInset={insets.top + EDGE_PADDING}
-        animationConfigs={{ duration: animationDuration, easing: Easing.out(Easing.cubic) }}
-        keyboardBlurBehavior="restore"
-        backdropComponent={SheetBackdrop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        footerComponent={footer ? SheetFooter : undefined}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            style={[
-              styles.content,
-              { paddingBottom: (footer ? footerHeight : insets.bottom) + EDGE_PADDING },
-            ]}
-          >
-            <View style={styles.header}>
-              <AppText role="heading" variant="title" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon={X} label="Close" onPress={onClose} />
-            </View>
-            {children}
+    <Animated.View style={[styles.panel, styles.shrinkable, dragStyle]}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.2}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </SheetContext>
-  );
-}
-
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.5}
-      accessibilityLabel="Dismiss sheet"
-      accessibilityHint=""
-    />
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function SheetHandle(): ReactNode {
-  return <View style={useStyles().handle} />;
-}
-
-function SheetFooter(props: BottomSheetFooterProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const sheet = use(SheetContext);
-  return (
-    <BottomSheetFooter {...props}>
-      <View
-        onLayout={(event) => sheet?.onFooterLayout(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: Math.max(insets.bottom + 4, EDGE_PADDING) }]}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
       >
-        {sheet?.footer}
-      </View>
-    </BottomSheetFooter>
+        {children}
+      </ScrollView>
+      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: {
-    pointerEvents: 'none',
+  backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  shrinkable: { flexShrink: 1 },
+  panel: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
@@ -145,13 +145,19 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.border,
   },
-  content: { paddingHorizontal: SCREEN_MARGIN, gap: 16 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flex: 1 },
-  footer: {
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: EDGE_PADDING,
-    gap: 8,
-    backgroundColor: colors.background,
+    paddingBottom: 8,
   },
+  title: { flex: 1 },
+  content: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+    paddingBottom: EDGE_PADDING,
+    gap: 16,
+  },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: EDGE_PADDING, gap: 8 },
 }));
