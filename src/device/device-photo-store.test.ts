@@ -101,10 +101,18 @@ describe('importPhoto', () => {
     expect(retainedObjects.size).toBe(0);
   });
 
-  it('rejects a file that is not an image and retains nothing', async () => {
-    await expect(photoStore.importPhoto(writePickedFile('text'))).rejects.toThrow('unsupported');
-    expect([...listFileNames(Paths.document), ...listFileNames(Paths.cache)]).toEqual([]);
-    expect(retainedObjects.size).toBe(0);
+  describe('after rejecting a file that is not an image', () => {
+    beforeEach(async () => {
+      await expect(photoStore.importPhoto(writePickedFile('text'))).rejects.toThrow('unsupported');
+    });
+
+    it('leaves no file', () => {
+      expect([...listFileNames(Paths.document), ...listFileNames(Paths.cache)]).toEqual([]);
+    });
+
+    it('releases every native object', () => {
+      expect(retainedObjects.size).toBe(0);
+    });
   });
 });
 
