@@ -123,7 +123,7 @@ function describeIdleItem(
 function describePattern(outfit: Outfit): string | undefined {
   const [patternedItem, ...otherPatternedItems] = outfit.filter((profile) => profile.hasPattern);
   return patternedItem && otherPatternedItems.length === 0 && outfit.length > 2
-    ? `Plain pieces let the ${PATTERN_NOUNS[patternedItem.item.pattern]} stand out.`
+    ? `Plain items let the ${PATTERN_NOUNS[patternedItem.item.pattern]} stand out.`
     : undefined;
 }
 

@@ -117,7 +117,7 @@ describe('formatReason', () => {
   });
 
   it.each([
-    ['breton-top, jeans, sneakers', 'Plain pieces let the stripes stand out.'],
+    ['breton-top, jeans, sneakers', 'Plain items let the stripes stand out.'],
     ['green sweater, blue jeans', 'Neutrals let the green stand out.'],
     ['navy sweater, beige chinos', 'Navy and beige are easy to wear together.'],
     ['black sweater, black chinos', 'All black keeps it simple.'],
