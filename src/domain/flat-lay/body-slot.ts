@@ -1,6 +1,7 @@
 import type { Item } from '../items/item';
 import { getItemTraits } from '../templates/item-traits';
 import type { OutfitSlot } from '../templates/template';
+import { findTemplate } from '../templates/templates';
 
 /** Where an item is worn. Unlike `OutfitSlot`, it is also defined for items that are not daywear. */
 export type BodySlot = Exclude<OutfitSlot, 'none'>;
@@ -39,7 +40,7 @@ export function getBodySlot(item: SlottedItem): BodySlot {
   if (item.category === 'accessories') return 'accessory';
   if (item.category === 'shoes') return 'shoes';
   if (item.category === 'bags') return 'bag';
-  return TEMPLATE_SLOTS[item.templateId ?? ''] ?? 'top';
+  return TEMPLATE_SLOTS[findTemplate(item.templateId)?.id ?? ''] ?? 'top';
 }
 
 /** Returns the `maxCount` most important items. Every slot is used once before any is used twice. */

@@ -46,6 +46,11 @@ describe('calculateFlatLayLayout', () => {
     expect(calculateFlatLayLayout([], SIZE)).toEqual([]);
   });
 
+  it('accepts an unknown templateId that is a property of Object.prototype', () => {
+    const item = buildItem({ category: 'sleepwear', templateId: 'constructor' });
+    expect(calculateFlatLayLayout([item], SIZE)).toMatchObject([{ slot: 'top' }]);
+  });
+
   it('centers a single item', () => {
     const [frame] = calculateFrames(['sneakers']);
 
