@@ -10,19 +10,21 @@ import {
 } from './calendar-month';
 
 describe('listMonthWeeks', () => {
-  it.each([
+  describe.each([
     [0, 5, 6],
     [1, 4, 5],
     [6, 6, 6],
-  ])(
-    'with firstWeekday %i starts January 2027 at index %i of %i weeks',
-    (firstWeekday, expectedIndex, expectedWeekCount) => {
-      const weeks = listMonthWeeks('2027-01-01', firstWeekday);
+  ])('for January 2027 with firstWeekday %i', (firstWeekday, expectedIndex, expectedWeekCount) => {
+    const weeks = listMonthWeeks('2027-01-01', firstWeekday);
 
+    it(`has the first day at index ${expectedIndex}`, () => {
       expect(weeks[0].indexOf('2027-01-01')).toBe(expectedIndex);
+    });
+
+    it(`returns ${expectedWeekCount} weeks`, () => {
       expect(weeks).toHaveLength(expectedWeekCount);
-    },
-  );
+    });
+  });
 
   it('includes the leap day', () => {
     expect(listMonthWeeks('2028-02-01', 1).flat().findLast(Boolean)).toBe('2028-02-29');

@@ -19,7 +19,7 @@ import {
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { applyCalendarChange } from '../wear/calendar-change';
 import type { PlannedOutfit } from '../wear/planned-outfit';
-import type { ScheduledOutfit } from './packing-outfits';
+import type { ScheduledOutfit } from './outfit-schedule';
 
 /** Generic rows that only an item of a matching template replaces. */
 const SPECIAL_PURPOSE_LABELS = [

@@ -47,26 +47,39 @@ describe('combineCapsuleItems', () => {
     expect(formatCombinationSummary(100, countOutfits(items))).toBe('100 pieces, 1,000+ outfits');
   });
 
-  it('completes each counted outfit to a distinct set of allowed pairs', () => {
-    const property = fc.property(CLOSET_ARBITRARIES.mixed, (items) => {
-      const context = buildSuggestionContext(items);
-      const combinations = combineItems(items, 'cold', context);
-      const outfits = combinations.bases.map((_base, index) =>
-        getCombinationItems(combinations, index),
-      );
-      const hasForbiddenPair = (outfit) =>
-        outfit
-          .map(getItemProfile)
-          .some(
-            (profile, index, profiles) =>
-              !isCompatibleWithOutfit(profile, profiles.slice(0, index), context.isAllowedPair),
-          );
-      expect(outfits.filter(hasForbiddenPair)).toEqual([]);
-      expect(new Set(outfits.map((outfit) => getSortedIds(outfit).join())).size).toBe(
-        outfits.length,
-      );
+  describe('the completed outfits', () => {
+    function assertForAllOutfits(assertOutfits) {
+      const property = fc.property(CLOSET_ARBITRARIES.mixed, (items) => {
+        const context = buildSuggestionContext(items);
+        const combinations = combineItems(items, 'cold', context);
+        const outfits = combinations.bases.map((_base, index) =>
+          getCombinationItems(combinations, index),
+        );
+        assertOutfits(outfits, context);
+      });
+      fc.assert(property, { seed: 8, numRuns: 40 });
+    }
+
+    it('contain only allowed pairs', () => {
+      assertForAllOutfits((outfits, { isAllowedPair }) => {
+        const hasForbiddenPair = (outfit) =>
+          outfit
+            .map(getItemProfile)
+            .some(
+              (profile, index, profiles) =>
+                !isCompatibleWithOutfit(profile, profiles.slice(0, index), isAllowedPair),
+            );
+        expect(outfits.filter(hasForbiddenPair)).toEqual([]);
+      });
     });
-    fc.assert(property, { seed: 8, numRuns: 40 });
+
+    it('are distinct', () => {
+      assertForAllOutfits((outfits) => {
+        expect(new Set(outfits.map((outfit) => getSortedIds(outfit).join())).size).toBe(
+          outfits.length,
+        );
+      });
+    });
   });
 });
 

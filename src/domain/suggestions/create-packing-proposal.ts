@@ -2,7 +2,8 @@ import type { Item } from '../items/item';
 import { sortItemsByCategory } from '../items/sort-items-by-category';
 import type { PackingList } from '../packing/packing-list';
 import type { PackingProposal } from './accept-packing-proposal';
-import { countRequiredOutfits, scheduleOutfits } from './packing-outfits';
+import { scheduleOutfits } from './outfit-schedule';
+import { countRequiredOutfits } from './packing-outfits';
 
 interface ProposalInput {
   items: readonly Item[];

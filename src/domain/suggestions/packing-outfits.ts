@@ -1,10 +1,8 @@
-import { addDays, countDaysBetween, type LocalDate } from '../dates/local-date';
+import { countDaysBetween } from '../dates/local-date';
 import type { Item } from '../items/item';
 import type { PackingList, TripType } from '../packing/packing-list';
-import { formatPlannedDays } from '../packing/planned-days';
 import { compareCodeUnits } from '../text/compare-text';
 import { selectRecords } from '../wardrobe/records';
-import type { PlannedOutfit } from '../wear/planned-outfit';
 import type { ItemProfile } from './item-profile';
 import { suitsDressCodeAsPair, type DressCode } from './occasion-rules';
 import {
@@ -18,9 +16,8 @@ import { scorePair } from './pair-score';
 import { sortByScore, type Conditions } from './rank-items';
 
 /** A packing list with more days repeats its outfits. */
-const LAUNDRY_CYCLE_DAY_COUNT = 7;
+export const LAUNDRY_CYCLE_DAY_COUNT = 7;
 const MAX_TOP_WEAR_COUNT = 2;
-const MAX_SCHEDULED_DAY_COUNT = 90;
 
 const DRESS_CODES_BY_TRIP_TYPE: Record<TripType, DressCode> = {
   business: 'work',
@@ -39,11 +36,6 @@ export interface PackingOutfits {
   combinations: OutfitCombinations;
   /** A different outfit for each day before laundry. Shorter when the items make too few. */
   dailyOutfits: Item[][];
-}
-
-export interface ScheduledOutfit {
-  date: LocalDate;
-  itemIds: string[];
 }
 
 export function getPackingConditions({ tripType, climate }: PackingParameters): Conditions {
@@ -96,36 +88,4 @@ export function createPackingOutfits(
     );
   }
   return { combinations, dailyOutfits };
-}
-
-/** Assigns `dailyOutfits` to the dates of each laundry cycle. A day without an outfit is absent. */
-export function scheduleOutfits(
-  dailyOutfits: readonly Item[][],
-  packingList: PackingParameters,
-): ScheduledOutfit[] {
-  const dayCount = Math.min(countPackingDays(packingList), MAX_SCHEDULED_DAY_COUNT);
-  return Array.from({ length: dayCount }, (_value, dayIndex) => ({
-    date: addDays(packingList.startDate, dayIndex),
-    itemIds: dailyOutfits[dayIndex % LAUNDRY_CYCLE_DAY_COUNT]?.map((item) => item.id) ?? [],
-  })).filter(({ itemIds }) => itemIds.length > 0);
-}
-
-/**
- * Returns the checklist's day captions: those of the list's planned outfits or, before `startDate`
- * and without any, those of `dailyOutfits` once they cover every day.
- */
-export function formatDayCaptions(
-  packingList: PackingParameters & Pick<PackingList, 'id'>,
-  plannedOutfits: readonly PlannedOutfit[],
-  dailyOutfits: readonly Item[][],
-  today: LocalDate,
-): ReadonlyMap<string, string> {
-  const captions = formatPlannedDays(packingList, plannedOutfits);
-  const coversEveryDay = dailyOutfits.length === countRequiredOutfits(packingList);
-  if (captions.size > 0 || !coversEveryDay || packingList.startDate < today) return captions;
-  const schedule = scheduleOutfits(dailyOutfits, packingList);
-  return formatPlannedDays(
-    packingList,
-    schedule.map((day) => ({ ...day, packingListId: packingList.id })),
-  );
 }

@@ -13,7 +13,8 @@ import {
 import { addDays } from '../dates/local-date';
 import { CLIMATES, TRIP_TYPES } from '../packing/packing-list';
 import { getItemTraits } from '../templates/item-traits';
-import { countPackingDays, createPackingOutfits, scheduleOutfits } from './packing-outfits';
+import { scheduleOutfits } from './outfit-schedule';
+import { countPackingDays, createPackingOutfits } from './packing-outfits';
 import { proposePackingItems } from './propose-packing-items';
 import { suggestOutfit } from './suggest-outfit';
 import { createContextForDate } from './suggestion-context';

@@ -8,7 +8,7 @@ import { formatPackingProgress } from '../../../domain/packing/format-packing-li
 import type { PackingList, PackingRow } from '../../../domain/packing/packing-list';
 import { isFullyChecked } from '../../../domain/packing/packing-rows';
 import { ACTION_POINTS } from '../../../domain/rewards/points';
-import { formatDayCaptions } from '../../../domain/suggestions/packing-outfits';
+import { formatDayCaptions } from '../../../domain/suggestions/outfit-schedule';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
