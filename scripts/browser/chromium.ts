@@ -1,7 +1,13 @@
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is first because it renders no browser UI, and so uses less CPU. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const PHONE_VIEWPORTS = {
   '390x844': { width: 390, height: 844 },

@@ -51,6 +51,8 @@ test('the page reports an undecodable image', async ({ page }) => {
 
 for (const corruptAssetName of ['model', 'runtime']) {
   test(`a corrupt ${corruptAssetName} fails the session`, async ({ page }) => {
+    // ONNX Runtime logs its load errors.
+    page.removeAllListeners('console');
     const segmenter = await createSegmenter(page, {
       async readAssetBase64(assetName) {
         const base64 = await LOCAL_SEGMENTATION_FILES.readAssetBase64(assetName);
@@ -68,5 +70,5 @@ test('a saved photo gets its cut-out, also across a restart', async ({ page }) =
   await pickFiles(libraryButton, await createGarmentPhoto('navy'));
   await page.getByText('Photo saved').waitFor();
   await reloadPreview(page);
-  await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeChecked({ timeout: 60_000 });
+  await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeChecked();
 });

@@ -76,7 +76,8 @@ test('a photo batch takes at most 45 taps and scrolls for 20 picked photos', asy
   countTaps,
 }) => {
   const files = await Promise.all(PHOTOS.map(([colorKey]) => createGarmentPhoto(colorKey)));
-  await openPreview(page, { fixture: 'empty' });
+  // A supported device would also run the cut-out model on each photo.
+  await openPreview(page, { fixture: 'empty', fault: 'unsupported-device' });
   const { tapControl, getScrollCount } = createScrollingTapper(page);
 
   const tapCount = await countTaps(async () => {

@@ -26,7 +26,7 @@ test('shows the app at phone size in a wide window', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/?fixture=empty');
   const phone = page.getByTitle('Phone');
-  await expect(phone.contentFrame().getByText(EMPTY_CLOSET_TEXT)).toBeVisible({ timeout: 60_000 });
+  await expect(phone.contentFrame().getByText(EMPTY_CLOSET_TEXT)).toBeVisible();
   expect(await phone.boundingBox()).toMatchObject({ width: 390, height: 844 });
 });
 

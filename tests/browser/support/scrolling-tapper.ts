@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { scrollDown } from '../../../scripts/browser/page-actions';
+import { waitUntilSettled } from '../../../scripts/browser/wait-until-settled';
 import { getCenter, isUnobscured } from './hit-testing';
 
 /** One scroll gesture without momentum. */
 const SCROLL_DISTANCE_PIXELS = 280;
 const MAX_SCROLL_COUNT_PER_TAP = 6;
-const RENDER_TIMEOUT_MILLISECONDS = 5000;
 
 /** Runs in the page. Scrolls once toward `element` if its center is clipped, and returns whether it did. */
 function scrollTowardElement(element, distance) {
@@ -29,11 +29,10 @@ export function createScrollingTapper(page) {
   let scrollCount = 0;
 
   async function scrollTowardControl(control) {
-    const isRendered = await control.waitFor({ timeout: RENDER_TIMEOUT_MILLISECONDS }).then(
-      () => true,
-      () => false,
-    );
-    if (isRendered) return control.evaluate(scrollTowardElement, SCROLL_DISTANCE_PIXELS);
+    if (!(await control.isVisible())) await waitUntilSettled(page);
+    if (await control.isVisible()) {
+      return control.evaluate(scrollTowardElement, SCROLL_DISTANCE_PIXELS);
+    }
     // A virtualized list renders a row only when it is near the viewport.
     await scrollDown(page, SCROLL_DISTANCE_PIXELS);
     return true;
