@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
   { name: 'selection-add-menu', steps: createSelectionSteps('Add to') },
   { name: 'selection-outfits', steps: createSelectionSteps('Add to', 'A saved outfit') },
   { name: 'selection-capsules', steps: createSelectionSteps('Add to', 'A capsule') },
-  { name: 'selection-trips', steps: createSelectionSteps('Add to', 'A trip') },
+  { name: 'selection-packing-lists', steps: createSelectionSteps('Add to', 'A trip') },
   { name: 'selection-delete', steps: createSelectionSteps('Select all', 'Delete') },
   {
     name: 'selection-no-capsules',

@@ -72,5 +72,5 @@ export function PhotoSummary({
 const styles = StyleSheet.create({
   heading: { paddingTop: 4, paddingBottom: 20 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: 120 },
+  button: { flexGrow: 1, minWidth: 136 },
 });

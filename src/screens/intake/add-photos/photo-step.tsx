@@ -18,7 +18,8 @@ import type { Item } from '../../../domain/items/item';
 import { usePhotoPicker, type PhotoSource } from '../../shared/photos/use-photo-picker';
 import { useSaveItemPhoto } from '../../shared/photos/use-save-item-photo';
 
-const IMAGE_HEIGHT_FRACTIONS = { regularText: 0.42, largeText: 0.26 };
+/** Each keeps the library button above the toast of the previous photo, and so clear of its Undo. */
+const IMAGE_HEIGHT_FRACTIONS = { regular: 0.42, compact: 0.36, largeText: 0.26 };
 
 interface PhotoStepProps {
   header: ReactNode;
@@ -30,7 +31,8 @@ interface PhotoStepProps {
 
 export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStepProps): ReactNode {
   const hasCompactHeight = useHasCompactHeight();
-  const heightFraction = IMAGE_HEIGHT_FRACTIONS[useHasLargeText() ? 'largeText' : 'regularText'];
+  const heightClass = hasCompactHeight ? 'compact' : 'regular';
+  const heightFraction = IMAGE_HEIGHT_FRACTIONS[useHasLargeText() ? 'largeText' : heightClass];
   const imageSize = Math.min(useColumnWidth(1), useWindowDimensions().height * heightFraction);
   const saveItemPhoto = useSaveItemPhoto();
   const { pickPhoto, isWritingPhoto, permissionSheet } = usePhotoPicker(() => ({

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/icon';
 import { ItemImage } from '../../../components/item-image';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { Item } from '../../../domain/items/item';
 import {
   findRowItem,
@@ -22,6 +23,8 @@ import type { MixerState } from './use-mixer';
 /** The distance of the highlighted middle column from each side of the screen. */
 export const OUTFIT_COLUMN_INSET = '32%';
 const VISIBLE_CELL_COUNT = 3;
+/** Keeps the rows down to the shoes visible in a compact window. */
+const COMPACT_IMAGE_SCALE = 0.8;
 const IMAGE_SIZES: Record<MixerSlot, number> = {
   outerwear: 104,
   midLayer: 76,
@@ -43,7 +46,8 @@ export function MixerCarousel({
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const cellWidth = Math.round(windowWidth / VISIBLE_CELL_COUNT);
-  const imageSize = Math.min(IMAGE_SIZES[slot], cellWidth);
+  const imageScale = useHasCompactHeight() ? COMPACT_IMAGE_SCALE : 1;
+  const imageSize = Math.min(Math.round(IMAGE_SIZES[slot] * imageScale), cellWidth);
   const cells = [null, ...items];
   const selectedItem = findRowItem(mixer.outfitItems, slot) ?? null;
   const selectedIndex = Math.max(cells.indexOf(selectedItem), 0);

@@ -109,6 +109,12 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
 
 function NoCapsuleCandidates({ capsule }: { capsule: Capsule }): ReactNode {
   const router = useRouter();
+  const isFull = isCapsuleFull(capsule);
+  const addAction = { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
+  const editAction = {
+    label: 'Change the targets',
+    onPress: () => router.replace(`/capsules/${capsule.id}/edit`),
+  };
   return (
     <Screen>
       <NavigationHeader title={TITLE} backButton="close" />
@@ -117,15 +123,12 @@ function NoCapsuleCandidates({ capsule }: { capsule: Capsule }): ReactNode {
           artwork={<CapsuleArtwork />}
           title="Nothing to add"
           message={
-            isCapsuleFull(capsule)
+            isFull
               ? 'This capsule already has all its pieces.'
               : "No other available piece fits this capsule's season and targets."
           }
-          action={{ label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') }}
-          secondaryAction={{
-            label: 'Change the targets',
-            onPress: () => router.replace(`/capsules/${capsule.id}/edit`),
-          }}
+          action={isFull ? editAction : addAction}
+          secondaryAction={isFull ? undefined : editAction}
         />
       </ScreenScrollView>
     </Screen>

@@ -5,6 +5,7 @@ import type { ButtonProps } from '../../../components/controls/button';
 import { GarmentArtwork, type ArtworkGarment } from '../../../components/garment-artwork';
 import { EmptyState } from '../../../components/layout/empty-state';
 import { ScreenScrollView } from '../../../components/layout/screen';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { MissingItems } from '../../../domain/suggestions/missing-items';
 import { useFilteredClosetLink } from '../use-filtered-closet-link';
 
@@ -45,6 +46,7 @@ export function MissingItemsState({
 }: MissingItemsStateProps): ReactNode {
   const router = useRouter();
   const { cause, isUnavailable, title, message } = missingItems;
+  const artworkSize = useHasCompactHeight() ? 120 : 180;
   const openFilteredCloset = useFilteredClosetLink();
   const action = isUnavailable
     ? {
@@ -55,7 +57,7 @@ export function MissingItemsState({
   return (
     <ScreenScrollView>
       <EmptyState
-        artwork={<GarmentArtwork {...ARTWORKS[cause]} size={180} />}
+        artwork={<GarmentArtwork {...ARTWORKS[cause]} size={artworkSize} />}
         title={title}
         message={message}
         action={action}

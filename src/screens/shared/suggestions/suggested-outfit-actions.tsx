@@ -93,7 +93,7 @@ export function PlanAndShareButtons({ outfit }: { outfit: SuggestedOutfit }): Re
       />
       {openSheet === 'plan' && (
         <DatePickerSheet
-          title="When will you wear it?"
+          title="Plan it for"
           today={today}
           value={null}
           minDate={today}
