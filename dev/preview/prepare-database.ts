@@ -1,34 +1,24 @@
 import { INITIAL_BACKUP_STATUS } from '../../src/domain/backup/backup-status';
 import { addDays, toLocalDate, type LocalDate } from '../../src/domain/dates/local-date';
-import { createDefaultSettings } from '../../src/domain/settings/settings';
-import { createEmptyWardrobe, type Wardrobe } from '../../src/domain/wardrobe/wardrobe';
+import type { Wardrobe } from '../../src/domain/wardrobe/wardrobe';
 import { BACKUP_STATUS_FIELD } from '../../src/storage/backup/device-state-fields';
 import { writeDeviceStateRow } from '../../src/storage/device-state';
 import { migrateDatabase, SCHEMA_VERSION } from '../../src/storage/migrations';
 import { upsertRecordRows } from '../../src/storage/record-rows';
 import type { FakeDatabase } from '../fakes/fake-database';
 import { createTimestamp } from '../fixtures/fixture-records';
-import {
-  createLargeWardrobe,
-  createMediumWardrobe,
-  LARGE_SIZE,
-  TYPICAL_SIZE,
-} from '../fixtures/large-wardrobe';
+import { createFixtureWardrobe } from '../fixtures/fixture-wardrobe';
+import { generateWardrobe, LARGE_SIZE, TYPICAL_SIZE } from '../fixtures/generated-wardrobe';
 import { createLongTextWardrobe } from '../fixtures/long-text-wardrobe';
 import { createSampleWardrobe } from '../fixtures/sample-wardrobe';
 import { saveWardrobe } from '../fixtures/save-wardrobe';
 import type { Fault, FixtureName, PreviewOptions } from './preview-options';
 
 const FIXTURE_FACTORIES: Record<FixtureName, (today: LocalDate) => Wardrobe> = {
-  empty: () =>
-    createEmptyWardrobe({
-      ...createDefaultSettings('settings', { regionCode: 'US', currencyCode: 'USD' }),
-      tutorialDone: true,
-    }),
+  empty: (today) => createFixtureWardrobe(today, {}),
   sample: createSampleWardrobe,
-  medium: createMediumWardrobe,
-  typical: (today) => createLargeWardrobe(today, TYPICAL_SIZE),
-  large: (today) => createLargeWardrobe(today, LARGE_SIZE),
+  typical: (today) => generateWardrobe(today, TYPICAL_SIZE),
+  large: (today) => generateWardrobe(today, LARGE_SIZE),
   'long-text': createLongTextWardrobe,
 };
 

@@ -12,7 +12,7 @@ const FAULTS = [
 const SESSION_STORAGE_KEY = 'previewParameters';
 
 const previewOptionsSchema = v.object({
-  fixture: v.optional(v.picklist(['empty', 'sample', 'medium', 'typical', 'large', 'long-text'])),
+  fixture: v.optional(v.picklist(['empty', 'sample', 'typical', 'large', 'long-text'])),
   now: v.optional(
     v.pipe(
       v.string(),

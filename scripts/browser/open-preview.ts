@@ -2,7 +2,8 @@ import type { Page, Response } from '@playwright/test';
 
 import type { Fault, FixtureName } from '../../dev/preview/preview-options';
 
-const DEFAULT_NOW = '2027-01-22T09:41:00Z';
+export const PREVIEW_TODAY = '2027-01-22';
+const DEFAULT_NOW = `${PREVIEW_TODAY}T09:41:00Z`;
 /** A development server compiles the bundle during the first page load. */
 const LOAD_TIMEOUT_MILLISECONDS = 90_000;
 

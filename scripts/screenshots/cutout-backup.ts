@@ -4,6 +4,7 @@ import { createBackupBytes } from '../../dev/fixtures/backup-file';
 import { createSampleWardrobe } from '../../dev/fixtures/sample-wardrobe';
 import type { Item } from '../../src/domain/items/item';
 import { getItemTraits } from '../../src/domain/templates/item-traits';
+import { PREVIEW_TODAY } from '../browser/open-preview';
 import { formatIllustration } from '../illustration-svg';
 
 export type CutoutStatusesById = Record<string, Item['cutoutStatus']>;
@@ -12,7 +13,7 @@ const GARMENT_EDGE_PIXELS = 720;
 const FLOOR_COLOR = '#9C8F80';
 const STATUSES_WITH_CUTOUT = ['applied', 'declined', 'needsReview'];
 /** Sorts the photographed items first in the Closet. */
-const NEWEST_TIMESTAMP = '2027-01-22T09:00:00.000Z';
+const NEWEST_TIMESTAMP = `${PREVIEW_TODAY}T09:00:00.000Z`;
 
 /** Draws the item's illustration as a portrait photo on a floor, and as a trimmed cut-out. */
 async function renderPictures(item: Item): Promise<{ photo: Buffer; cutout: Buffer }> {
@@ -28,7 +29,7 @@ async function renderPictures(item: Item): Promise<{ photo: Buffer; cutout: Buff
 
 /** Returns a backup of the sample wardrobe in which each item in `statuses` has a photo. */
 export async function createCutoutBackup(statuses: CutoutStatusesById): Promise<Buffer> {
-  const wardrobe = createSampleWardrobe('2027-01-22');
+  const wardrobe = createSampleWardrobe(PREVIEW_TODAY);
   const files: Record<string, Buffer> = {};
 
   async function addPictures(item: Item): Promise<Item> {

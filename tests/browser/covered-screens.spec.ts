@@ -5,7 +5,7 @@ import { pressButtons, scrollDown } from '../../scripts/browser/page-actions';
 import { waitUntilSettled } from '../../scripts/browser/wait-until-settled';
 import { test } from './support/fixtures';
 
-/** Three times the drawings of one screenful; the medium fixture has 300 items. */
+/** Three times the illustrations in one viewport; the typical fixture has 300 items. */
 const MAX_ILLUSTRATION_COUNT = 60;
 
 async function countIllustrations(page) {
@@ -14,7 +14,7 @@ async function countIllustrations(page) {
 }
 
 test('keeps the Closet virtualized when a wear is logged above it', async ({ page }) => {
-  await openPreview(page, { fixture: 'medium' });
+  await openPreview(page, { fixture: 'typical' });
 
   await pressButtons(page, 'Log what you wore');
   await page.getByRole('checkbox').first().click();
@@ -24,7 +24,7 @@ test('keeps the Closet virtualized when a wear is logged above it', async ({ pag
 });
 
 test('keeps the underused list virtualized when a wear is logged above it', async ({ page }) => {
-  await openPreview(page, { fixture: 'medium', path: '/insights/underused' });
+  await openPreview(page, { fixture: 'typical', path: '/insights/underused' });
 
   await page.getByText('Never worn').first().click();
   await pressButtons(page, 'Mark worn today', 'Back');
@@ -33,7 +33,7 @@ test('keeps the underused list virtualized when a wear is logged above it', asyn
 });
 
 test('keeps the scroll offset of the Closet across a tab switch', async ({ page }) => {
-  await openPreview(page, { fixture: 'medium' });
+  await openPreview(page, { fixture: 'typical' });
   await waitUntilSettled(page);
   await scrollDown(page, 900);
   await waitUntilSettled(page);

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { createMediumWardrobe } from '../../dev/fixtures/large-wardrobe';
+import { generateWardrobe, TYPICAL_SIZE } from '../../dev/fixtures/generated-wardrobe';
 import { createLabelPattern } from '../../scripts/browser/label-pattern';
-import { openPreview } from '../../scripts/browser/open-preview';
+import { openPreview, PREVIEW_TODAY } from '../../scripts/browser/open-preview';
 import { pressButtons, waitUntilIdle } from '../../scripts/browser/page-actions';
 import { CATEGORY_LABELS } from '../../src/domain/items/category';
 import { isArchived } from '../../src/domain/items/item';
@@ -10,9 +10,9 @@ import { selectRecords } from '../../src/domain/wardrobe/records';
 import { test } from './support/fixtures';
 import { isUnobscured } from './support/hit-testing';
 
-/** Returns the items of the medium fixture's most worn four-item outfit. */
-function getUsualItems() {
-  const { items, outfits, wearEntries } = createMediumWardrobe('2027-01-22');
+/** Returns the items of the typical fixture's most worn four-item outfit. */
+function getMostWornOutfitItems() {
+  const { items, outfits, wearEntries } = generateWardrobe(PREVIEW_TODAY, TYPICAL_SIZE);
   const countWears = ({ id }) => wearEntries.filter((entry) => entry.outfitId === id).length;
   return [...outfits]
     .sort((first, second) => countWears(second) - countWears(first))
@@ -88,12 +88,12 @@ test('logs a saved outfit for yesterday in at most 5 taps from launch', async ({
   );
 });
 
-test('logs four usual items out of 300 in at most 8 taps, without typing or scrolling', async ({
+test('logs four frequently worn items out of 300 in at most 8 taps, without typing or scrolling', async ({
   page,
   countTaps,
 }) => {
-  const items = getUsualItems();
-  await openPreview(page, { fixture: 'medium' });
+  const items = getMostWornOutfitItems();
+  await openPreview(page, { fixture: 'typical' });
 
   const tapCount = await countTaps(async () => {
     await pressButtons(page, 'Log what you wore');

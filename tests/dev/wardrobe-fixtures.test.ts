@@ -1,18 +1,16 @@
 import * as v from 'valibot';
 
-import { createLargeWardrobe } from '../../dev/fixtures/large-wardrobe';
+import { generateWardrobe, TYPICAL_SIZE } from '../../dev/fixtures/generated-wardrobe';
 import { createSampleWardrobe } from '../../dev/fixtures/sample-wardrobe';
 import { unlockAchievements } from '../../src/domain/rewards/unlock-achievements';
 import { selectRecords } from '../../src/domain/wardrobe/records';
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS } from '../../src/domain/wardrobe/wardrobe';
 import { buildContext, TEST_TODAY } from '../support/builders';
 
-const LARGE_SIZE = { itemCount: 300, outfitCount: 100, wearDayCount: 400 };
-
 describe.each([
   ['sample wardrobe in winter', createSampleWardrobe(TEST_TODAY)],
   ['sample wardrobe in summer', createSampleWardrobe('2027-07-10')],
-  ['large wardrobe', createLargeWardrobe(TEST_TODAY, LARGE_SIZE)],
+  ['generated wardrobe', generateWardrobe(TEST_TODAY, TYPICAL_SIZE)],
 ])('%s', (_name, wardrobe) => {
   const { items, outfits, wearEntries, plannedOutfits, capsules, packingLists } = wardrobe;
 
@@ -60,16 +58,16 @@ describe('createSampleWardrobe', () => {
   });
 });
 
-describe('createLargeWardrobe', () => {
+describe('generateWardrobe', () => {
   it('creates the requested number of records', () => {
-    const { items, outfits, wearEntries } = createLargeWardrobe(TEST_TODAY, LARGE_SIZE);
+    const { items, outfits, wearEntries } = generateWardrobe(TEST_TODAY, TYPICAL_SIZE);
 
-    expect([items.length, outfits.length, wearEntries.length]).toEqual([300, 100, 400]);
+    expect([items.length, outfits.length, wearEntries.length]).toEqual([300, 100, 365]);
   });
 
   it('is deterministic', () => {
-    expect(createLargeWardrobe(TEST_TODAY, LARGE_SIZE)).toEqual(
-      createLargeWardrobe(TEST_TODAY, LARGE_SIZE),
+    expect(generateWardrobe(TEST_TODAY, TYPICAL_SIZE)).toEqual(
+      generateWardrobe(TEST_TODAY, TYPICAL_SIZE),
     );
   });
 });

@@ -5,6 +5,7 @@ import { createBackupBytes } from '../../../dev/fixtures/backup-file';
 import { createSampleWardrobe } from '../../../dev/fixtures/sample-wardrobe';
 import type { Wardrobe } from '../../../src/domain/wardrobe/wardrobe';
 import { createGarmentPhoto } from '../../browser/garment-photo';
+import { PREVIEW_TODAY } from '../../browser/open-preview';
 import { pickFiles, pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
@@ -14,7 +15,7 @@ const PHOTO_FILE_NAMES: Record<string, string> = {
 };
 
 function createEarlierWardrobe(): Wardrobe {
-  const wardrobe = createSampleWardrobe('2027-01-22');
+  const wardrobe = createSampleWardrobe(PREVIEW_TODAY);
   return {
     ...wardrobe,
     items: wardrobe.items
@@ -80,8 +81,8 @@ function createRestoredScenario(name: string, steps: (page: Page) => Promise<voi
 export const scenarios: Scenario[] = [
   createScenario('backup-full'),
   { ...createScenario('backup-empty'), fixture: 'empty' },
-  { ...createScenario('backup-never'), fixture: 'medium' },
-  { name: 'closet-backup-prompt', fixture: 'medium' },
+  { ...createScenario('backup-never'), fixture: 'typical' },
+  { name: 'closet-backup-prompt', fixture: 'typical' },
   createScenario('backup-unsaved', async (page) => {
     await pressButtons(page, 'Back up now');
     await waitForHeading(page, 'Now choose');

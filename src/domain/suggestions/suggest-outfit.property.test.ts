@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createLargeWardrobe } from '../../../dev/fixtures/large-wardrobe';
+import { generateWardrobe } from '../../../dev/fixtures/generated-wardrobe';
 import { TEST_TODAY } from '../../../tests/support/builders';
 import {
   buildSuggestionContext,
@@ -102,7 +102,7 @@ it.each(Object.entries(CLOSET_ARBITRARIES))(
 );
 
 it('finds an outfit that breaks no guarantee among 3,000 items', () => {
-  const { items } = createLargeWardrobe(TEST_TODAY, {
+  const { items } = generateWardrobe(TEST_TODAY, {
     itemCount: 3000,
     outfitCount: 1,
     wearDayCount: 1,
