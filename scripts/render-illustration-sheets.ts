@@ -1,19 +1,17 @@
 /**
  * Writes contact sheets of the garment illustrations.
  *
- * Usage: tsx scripts/render-illustration-sheets.ts [--sheet overview|themes|patterns]
- *          [--output DIRECTORY] [ID_REGEX]
+ * Usage: npm run illustrations -- [--sheet overview|themes|patterns] [--output DIRECTORY] [ID_REGEX]
  */
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import sharp from 'sharp';
-
+import { DARK_COLORS, LIGHT_COLORS } from '../src/components/theme/tokens';
 import type { ColorKey } from '../src/domain/colors/palette';
 import { VIEW_BOX_SIZE } from '../src/domain/illustrations/illustration';
 import { ILLUSTRATIONS, type IllustrationId } from '../src/domain/illustrations/illustrations';
 import { PATTERNS } from '../src/domain/items/item-attributes';
+import { writeContactSheets } from './contact-sheets';
 import { formatIllustration, type Garment } from './illustration-svg';
 
 interface Cell extends Garment {
@@ -27,10 +25,7 @@ interface SheetLayout {
   createCells: (illustrationId: IllustrationId, index: number) => Cell[];
 }
 
-const THEME_COLORS = {
-  light: { imageBackground: '#F0EDE6', textSecondary: '#69655D' },
-  dark: { imageBackground: '#3A3835', textSecondary: '#ADA89E' },
-};
+const THEME_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 const SAMPLE_COLORS: ColorKey[] = [
   'olive',
   'lightBlue',
@@ -82,24 +77,14 @@ const SHEET_LAYOUTS: Record<string, SheetLayout> = {
   },
 };
 
-function formatCell(cell: Cell, index: number, { cellSize, columnCount }: SheetLayout): string {
+function formatCell(cell: Cell, index: number, cellSize: number): string {
   const { imageBackground, textSecondary } = THEME_COLORS[cell.theme];
-  const x = (index % columnCount) * cellSize;
-  const y = Math.floor(index / columnCount) * cellSize;
   const hasThumbnail = cellSize > VIEW_BOX_SIZE;
-  return `<g transform="translate(${x} ${y})">
-    <rect width="${cellSize}" height="${cellSize}" fill="${imageBackground}"/>
+  return `<rect width="${cellSize}" height="${cellSize}" fill="${imageBackground}"/>
     <g transform="translate(7 2)">${formatIllustration(cell, cellSize - 14, `paint${index}`)}</g>
     ${hasThumbnail ? formatIllustration(cell, THUMBNAIL_SIZE, `thumbnail${index}`) : ''}
-    <text x="${cellSize / 2}" y="${cellSize - 3}" text-anchor="middle" font-family="sans-serif"
-      font-size="10" fill="${textSecondary}">${cell.illustrationId}</text></g>`;
-}
-
-function formatSheet(cells: Cell[], layout: SheetLayout): string {
-  const width = layout.columnCount * layout.cellSize;
-  const height = Math.ceil(cells.length / layout.columnCount) * layout.cellSize;
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    ${cells.map((cell, index) => formatCell(cell, index, layout)).join('')}</svg>`;
+    <text x="${cellSize / 2}" y="${cellSize - 3}" text-anchor="middle"
+      font-size="10" fill="${textSecondary}">${cell.illustrationId}</text>`;
 }
 
 async function renderSheets(): Promise<void> {
@@ -114,17 +99,15 @@ async function renderSheets(): Promise<void> {
   const illustrationIds = (Object.keys(ILLUSTRATIONS) as IllustrationId[]).filter((id) =>
     idPattern.test(id),
   );
-  await mkdir(values.output, { recursive: true });
 
   for (const [sheetName, layout] of Object.entries(SHEET_LAYOUTS)) {
     if (values.sheet && values.sheet !== sheetName) continue;
-    const remainingCells = illustrationIds.flatMap(layout.createCells);
-    for (let pageNumber = 1; remainingCells.length > 0; pageNumber++) {
-      const cells = remainingCells.splice(0, layout.columnCount * layout.rowCount);
-      const filePath = path.join(values.output, `${sheetName}-${pageNumber}.png`);
-      await sharp(Buffer.from(formatSheet(cells, layout))).toFile(filePath);
-      console.log(filePath);
-    }
+    const { cellSize, columnCount, rowCount, createCells } = layout;
+    await writeContactSheets(
+      illustrationIds.flatMap(createCells).map((cell, index) => formatCell(cell, index, cellSize)),
+      { cellWidth: cellSize, cellHeight: cellSize, columnCount, rowCount },
+      path.join(values.output, sheetName),
+    );
   }
 }
 

@@ -1,16 +1,14 @@
 /**
  * Writes a contact sheet of 30 suggestions for a womenswear closet and one for a menswear closet.
  *
- * Usage: tsx scripts/render-suggestion-sheets.ts [--seed INTEGER] [--output DIRECTORY]
+ * Usage: npm run suggestions -- [--seed INTEGER] [--output DIRECTORY]
  */
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import sharp from 'sharp';
-
 import { MENSWEAR_ITEMS } from '../dev/fixtures/menswear-items';
 import { createSampleWardrobe } from '../dev/fixtures/sample-wardrobe';
+import { LIGHT_COLORS } from '../src/components/theme/tokens';
 import { calculateFlatLayLayout } from '../src/domain/flat-lay/flat-lay-layout';
 import type { Item } from '../src/domain/items/item';
 import type { Occasion } from '../src/domain/outfits/outfit';
@@ -22,11 +20,12 @@ import {
 import { shuffleSession, startSession } from '../src/domain/suggestions/suggestion-session';
 import { getItemTraits } from '../src/domain/templates/item-traits';
 import { selectRecords } from '../src/domain/wardrobe/records';
+import { writeContactSheets } from './contact-sheets';
 import { formatIllustration } from './illustration-svg';
 
 const TODAY = '2027-04-15';
 const CELL_SIZE = 300;
-const COLUMN_COUNT = 6;
+const SHEET_LAYOUT = { cellWidth: CELL_SIZE, cellHeight: CELL_SIZE, columnCount: 6, rowCount: 5 };
 /** Each is shown in all three climates. */
 // prettier-ignore
 const SHEET_OCCASIONS: Occasion[] = ['casual', 'casual', 'work', 'work', 'evening', 'evening', 'travel', 'party', 'sport', 'seasonal'];
@@ -39,15 +38,13 @@ function formatCell(items: Item[], caption: string, cellIndex: number): string {
         ${formatIllustration(garment, imageFrame.width, `paint${cellIndex}-${itemIndex}`)}</g>`;
     },
   );
-  const x = (cellIndex % COLUMN_COUNT) * CELL_SIZE;
-  const y = Math.floor(cellIndex / COLUMN_COUNT) * CELL_SIZE;
-  return `<g transform="translate(${x} ${y})">
-    <rect width="${CELL_SIZE}" height="${CELL_SIZE}" fill="#F0EDE6" stroke="#FFFFFF" stroke-width="4"/>
+  return `<rect width="${CELL_SIZE}" height="${CELL_SIZE}" fill="${LIGHT_COLORS.imageBackground}"
+      stroke="#FFFFFF" stroke-width="4"/>
     ${garments.join('')}
-    <text x="8" y="18" font-family="sans-serif" font-size="14">${cellIndex + 1}. ${caption}</text></g>`;
+    <text x="8" y="18" font-size="14">${cellIndex + 1}. ${caption}</text>`;
 }
 
-function formatSheet(context: SuggestionContext, seed: number): string {
+function formatCells(context: SuggestionContext, seed: number): string[] {
   const cells: string[] = [];
   let session = { ...startSession(context, TODAY), seed };
   for (const occasion of SHEET_OCCASIONS) {
@@ -57,8 +54,7 @@ function formatSheet(context: SuggestionContext, seed: number): string {
       cells.push(formatCell(items, `${occasion}, ${climate}`, cells.length));
     }
   }
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${COLUMN_COUNT * CELL_SIZE}"
-    height="${(cells.length / COLUMN_COUNT) * CELL_SIZE}">${cells.join('')}</svg>`;
+  return cells;
 }
 
 async function renderSheets(): Promise<void> {
@@ -72,15 +68,10 @@ async function renderSheets(): Promise<void> {
     womenswear: createSampleWardrobe(TODAY),
     menswear: { items: MENSWEAR_ITEMS, wearEntries: [], excludedItemPairs: [] },
   };
-  await mkdir(values.output, { recursive: true });
   for (const [name, wardrobe] of Object.entries(wardrobes)) {
-    const svg = formatSheet(
-      createSuggestionContext(wardrobe, TODAY, 'spring'),
-      Number(values.seed),
-    );
-    const filePath = path.join(values.output, `${name}.png`);
-    await sharp(Buffer.from(svg)).toFile(filePath);
-    console.log(filePath);
+    const context = createSuggestionContext(wardrobe, TODAY, 'spring');
+    const cells = formatCells(context, Number(values.seed));
+    await writeContactSheets(cells, SHEET_LAYOUT, path.join(values.output, name));
   }
 }
 

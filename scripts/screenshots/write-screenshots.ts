@@ -12,8 +12,8 @@ import {
 } from '../browser/chromium';
 import { resolvePreviewUrl } from '../browser/preview-server';
 import { captureScenario, THEMES } from './capture-scenario';
-import { writeContactSheets } from './contact-sheet';
 import { loadScenarios, type AreaScenario } from './scenario';
+import { writeScreenshotSheets } from './screenshot-sheets';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const PHONE_SIZES = Object.keys(PHONE_VIEWPORTS) as PhoneSize[];
@@ -82,12 +82,11 @@ async function writeScreenshots(): Promise<void> {
   try {
     for (const [area, areaScenarios] of Map.groupBy(scenarios, (scenario) => scenario.area)) {
       for (const size of sizes) {
-        const sheetPaths = await writeContactSheets(
+        await writeScreenshotSheets(
           await captureScenarios(browser, baseURL, areaScenarios, size),
           PHONE_VIEWPORTS[size],
           path.join(getOutputDirectory(size), 'contact-sheets', area),
         );
-        console.log(sheetPaths.join('\n'));
       }
     }
   } finally {
