@@ -10,17 +10,18 @@ import { NavigationHeader } from '../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { hasOriginalPhoto, needsCutoutReview } from '../../domain/cutouts/cutout-status';
 import type { Item } from '../../domain/items/item';
+import { itemsAtom } from '../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../shared/not-found-screen';
 import { usePhotoPicker } from '../shared/photos/use-photo-picker';
+import { useRouteRecord } from '../shared/use-route-record';
 import { CutoutControls } from './cutouts/cutout-controls';
 import { CutoutReview } from './cutouts/cutout-review';
 import { ItemPreview } from './item-preview';
 import { PhotoActions } from './photo-actions';
 import { useItemPhotoActions } from './use-item-photo-actions';
-import { useRouteItem } from './use-route-item';
 
 export function ItemPhotoScreen(): ReactNode {
-  const item = useRouteItem();
+  const item = useRouteRecord(itemsAtom);
   return item ? <ItemPhoto item={item} /> : <NotFoundScreen subject="Item" />;
 }
 

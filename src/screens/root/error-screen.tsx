@@ -1,4 +1,4 @@
-import { useRouter, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/layout/empty-state';
 import { Screen } from '../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useServices } from '../../services/services';
+import { useOpenCloset } from '../shared/use-open-closet';
 
 /** The fallback of a layout. It uses no provider of the root layout, which may have failed. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
@@ -30,16 +31,15 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
 
 /** The fallback of one screen. The navigators stay mounted, so the other tabs remain usable. */
 export function ScreenErrorFallback({ error, retry }: ErrorBoundaryProps): ReactNode {
-  const router = useRouter();
+  const openCloset = useOpenCloset();
 
-  function openCloset(): Promise<void> {
-    if (router.canDismiss()) router.dismissTo('/');
-    else router.navigate('/');
+  function handleRetry(): Promise<void> {
+    openCloset();
     // A tab stays mounted, and would otherwise keep this fallback.
     return retry();
   }
 
-  return <ErrorScreen error={error} retry={openCloset} />;
+  return <ErrorScreen error={error} retry={handleRetry} />;
 }
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SCREEN_MARGIN } });

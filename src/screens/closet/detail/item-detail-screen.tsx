@@ -9,11 +9,12 @@ import { ListRow } from '../../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Item } from '../../../domain/items/item';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { ItemOutfitsSection } from '../../shared/outfits/item-outfits-section';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { ItemWearSection } from '../../shared/wear/item-wear-section';
 import { DeleteItemsSheet } from '../delete-items-sheet';
-import { useRouteItem } from '../use-route-item';
 import { ItemDetailHeader } from './item-detail-header';
 import { ItemDetailImage } from './item-detail-image';
 import { ItemDetailsSection } from './item-details-section';
@@ -29,7 +30,7 @@ export function ItemDetailScreen(): ReactNode {
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const [itemToDelete, setItemToDelete] = useState<Item | null>(null);
   // A deleted item stays on screen until the closing transition ends.
-  const item = useRouteItem() ?? itemToDelete;
+  const item = useRouteRecord(itemsAtom) ?? itemToDelete;
   if (!item) return <NotFoundScreen subject="Item" />;
 
   return (

@@ -8,9 +8,10 @@ import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import type { Item } from '../../../domain/items/item';
 import { saveEditedItem } from '../../../domain/items/save-item';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { DeleteItemsSheet } from '../delete-items-sheet';
-import { useRouteItem } from '../use-route-item';
 import { ItemFormFields } from './item-form-fields';
 import { useItemEditor } from './use-item-editor';
 
@@ -19,7 +20,7 @@ const ITEM_SCREEN_COUNT = 2;
 
 export function EditItemScreen(): ReactNode {
   // The form is compared with the item as it was when the editor opened.
-  const [originalItem] = useState(useRouteItem());
+  const [originalItem] = useState(useRouteRecord(itemsAtom));
   return originalItem ? (
     <EditItemForm originalItem={originalItem} />
   ) : (

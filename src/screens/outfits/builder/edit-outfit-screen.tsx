@@ -4,12 +4,13 @@ import { useGoBack } from '../../../components/use-go-back';
 import { isIncomplete } from '../../../domain/outfits/outfit';
 import { updateOutfit } from '../../../domain/outfits/outfit-transitions';
 import { useAppActions } from '../../../state/use-app-actions';
+import { outfitsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
-import { useRouteOutfit } from '../use-route-outfit';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { OutfitBuilder } from './outfit-builder';
 
 export function EditOutfitScreen(): ReactNode {
-  const outfit = useRouteOutfit();
+  const outfit = useRouteRecord(outfitsAtom);
   const goBack = useGoBack();
   const { commitTransition } = useAppActions();
   if (!outfit) return <NotFoundScreen subject="Outfit" />;

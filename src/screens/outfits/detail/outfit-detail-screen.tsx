@@ -12,14 +12,15 @@ import { useGoBack } from '../../../components/use-go-back';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { updateOutfit } from '../../../domain/outfits/outfit-transitions';
 import { useAppActions } from '../../../state/use-app-actions';
+import { outfitsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
-import { useRouteOutfit } from '../use-route-outfit';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { OutfitMenu } from './outfit-menu';
 import { OutfitOverview } from './outfit-overview';
 import { OutfitWearButtons } from './outfit-wear-buttons';
 
 export function OutfitDetailScreen(): ReactNode {
-  const outfit = useRouteOutfit();
+  const outfit = useRouteRecord(outfitsAtom);
   return outfit ? <OutfitDetail outfit={outfit} /> : <NotFoundScreen subject="Outfit" />;
 }
 

@@ -25,13 +25,13 @@ import { createCapsule, updateCapsule } from '../../../domain/capsules/capsule-t
 import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
 import { MAX_NAME_LENGTH } from '../../../domain/wardrobe/field-schemas';
 import { useAppActions } from '../../../state/use-app-actions';
-import { activeItemsAtom } from '../../../state/wardrobe-atoms';
+import { activeItemsAtom, capsulesAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { CategoryTargetsField } from './category-targets-field';
 import { PresetField } from './preset-field';
 import { TargetRemainder } from './target-remainder';
-import { useRouteCapsule } from './use-route-capsule';
 
 const DEFAULT_TARGET_COUNT = 20;
 const COMMON_TARGET_COUNTS = [10, 20, 30];
@@ -47,7 +47,7 @@ export function NewCapsuleScreen(): ReactNode {
 }
 
 export function EditCapsuleScreen(): ReactNode {
-  const capsule = useRouteCapsule();
+  const capsule = useRouteRecord(capsulesAtom);
   if (!capsule) return <NotFoundScreen subject="Capsule" />;
   return <CapsuleEditor capsuleId={capsule.id} defaultValues={capsule} />;
 }

@@ -22,9 +22,10 @@ import {
 import type { ItemFilter } from '../../../domain/items/item-filter';
 import { ACTION_POINTS } from '../../../domain/rewards/points';
 import { useAppActions } from '../../../state/use-app-actions';
-import { itemsAtom } from '../../../state/wardrobe-atoms';
+import { capsulesAtom, itemsAtom } from '../../../state/wardrobe-atoms';
 import { ItemPickerSheet } from '../../shared/item-picker/item-picker-sheet';
 import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { CompletionFeedback } from '../completion-feedback';
 import { ProgressHeader } from '../progress-header';
 import { CapsuleSuggestions } from '../suggestions/capsule-suggestions';
@@ -32,10 +33,9 @@ import { BalancePanel } from './balance-panel';
 import { CapsuleArtwork } from './capsule-artwork';
 import { CapsuleItemGrid } from './capsule-item-grid';
 import { CapsuleMenu } from './capsule-menu';
-import { useRouteCapsule } from './use-route-capsule';
 
 export function CapsuleScreen(): ReactNode {
-  const capsule = useRouteCapsule();
+  const capsule = useRouteRecord(capsulesAtom);
   return capsule ? (
     <CapsuleDetail key={capsule.id} capsule={capsule} />
   ) : (

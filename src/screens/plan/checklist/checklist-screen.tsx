@@ -10,10 +10,10 @@ import { isFullyChecked } from '../../../domain/packing/packing-rows';
 import { ACTION_POINTS } from '../../../domain/rewards/points';
 import { formatDayCaptions } from '../../../domain/suggestions/outfit-schedule';
 import { todayAtom } from '../../../state/app-store';
-import { plannedOutfitsAtom } from '../../../state/wardrobe-atoms';
+import { packingListsAtom, plannedOutfitsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { CompletionFeedback } from '../completion-feedback';
-import { useRoutePackingList } from '../packing/use-route-packing-list';
 import { PackingSuggestions } from '../suggestions/packing-suggestions';
 import { usePackedOutfits } from '../suggestions/use-packed-outfits';
 import { AddRowsButton } from './add-rows-button';
@@ -25,7 +25,7 @@ import { useOptimisticRows } from './use-optimistic-rows';
 import { useRowActions } from './use-row-actions';
 
 export function ChecklistScreen(): ReactNode {
-  const packingList = useRoutePackingList();
+  const packingList = useRouteRecord(packingListsAtom);
   if (!packingList) return <NotFoundScreen subject="Trip" />;
   return <PackingListDetail key={packingList.id} packingList={packingList} />;
 }

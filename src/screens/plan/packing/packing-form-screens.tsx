@@ -11,10 +11,11 @@ import {
   duplicatePackingList,
   updatePackingList,
 } from '../../../domain/packing/packing-list-transitions';
+import { packingListsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { PackingListForm } from './packing-list-form';
 import { RegenerateSheet } from './regenerate-sheet';
-import { useRoutePackingList } from './use-route-packing-list';
 
 const BLANK_INPUT: PackingListInput = {
   name: '',
@@ -41,7 +42,7 @@ export function NewPackingListScreen(): ReactNode {
 
 export function DuplicatePackingListScreen(): ReactNode {
   const router = useRouter();
-  const source = useRoutePackingList();
+  const source = useRouteRecord(packingListsAtom);
   if (!source) return <NotFoundScreen subject="Trip" />;
 
   const { name, tripType, climate } = source;
@@ -66,7 +67,7 @@ export function DuplicatePackingListScreen(): ReactNode {
 
 export function EditPackingListScreen(): ReactNode {
   const goBack = useGoBack();
-  const packingList = useRoutePackingList();
+  const packingList = useRouteRecord(packingListsAtom);
   const [isRegenerateSheetOpen, setIsRegenerateSheetOpen] = useState(false);
   if (!packingList) return <NotFoundScreen subject="Trip" />;
 

@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 
 import { addDefaultRow, editDefaultRow } from '../../../domain/packing/default-row-transitions';
 import { addPackingRow, editPackingRow } from '../../../domain/packing/row-transitions';
-import { defaultPackingRowsAtom } from '../../../state/wardrobe-atoms';
+import { defaultPackingRowsAtom, packingListsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { PackingRowForm } from './packing-row-form';
-import { useRoutePackingList } from './use-route-packing-list';
 
 /** Edits the row in the search parameter `rowId`, or adds a row when that is absent. */
 export function PackingRowEditorScreen(): ReactNode {
   const { rowId } = useLocalSearchParams<{ rowId?: string }>();
-  const packingList = useRoutePackingList();
+  const packingList = useRouteRecord(packingListsAtom);
   if (!packingList) return <NotFoundScreen subject="Trip" />;
   const row = packingList.rows.find(({ id }) => id === rowId);
   if (rowId !== undefined && !row) return <NotFoundScreen subject="Row" />;

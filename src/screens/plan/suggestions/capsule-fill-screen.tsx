@@ -22,9 +22,10 @@ import { formatCount } from '../../../domain/text/format-count';
 import { toggleValue } from '../../../domain/wardrobe/toggle-value';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 import { useAppActions } from '../../../state/use-app-actions';
+import { capsulesAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { CapsuleArtwork } from '../capsules/capsule-artwork';
-import { useRouteCapsule } from '../capsules/use-route-capsule';
 import { CombinationsCard } from './combinations-card';
 import { ProposalFooter } from './proposal-footer';
 import { useProposal } from './use-proposal';
@@ -32,7 +33,7 @@ import { useProposal } from './use-proposal';
 const TITLE = 'Fill from my closet';
 
 export function CapsuleFillScreen(): ReactNode {
-  const capsule = useRouteCapsule();
+  const capsule = useRouteRecord(capsulesAtom);
   return capsule ? (
     <CapsuleFill key={capsule.id} capsule={capsule} />
   ) : (

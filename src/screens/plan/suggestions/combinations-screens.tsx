@@ -7,14 +7,14 @@ import { Button } from '../../../components/controls/button';
 import type { PackingList } from '../../../domain/packing/packing-list';
 import { combineCapsuleItems } from '../../../domain/suggestions/capsule-outfits';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
+import { capsulesAtom, packingListsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
-import { useRouteCapsule } from '../capsules/use-route-capsule';
-import { useRoutePackingList } from '../packing/use-route-packing-list';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { CombinationsBrowser } from './combinations-browser';
 import { usePackedOutfits } from './use-packed-outfits';
 
 export function CapsuleOutfitsScreen(): ReactNode {
-  const capsule = useRouteCapsule();
+  const capsule = useRouteRecord(capsulesAtom);
   const context = useAtomValue(suggestionContextAtom);
   if (!capsule) return <NotFoundScreen subject="Capsule" />;
   return (
@@ -27,7 +27,7 @@ export function CapsuleOutfitsScreen(): ReactNode {
 }
 
 export function PackingOutfitsScreen(): ReactNode {
-  const packingList = useRoutePackingList();
+  const packingList = useRouteRecord(packingListsAtom);
   return packingList ? (
     <PackingOutfitsBrowser packingList={packingList} />
   ) : (

@@ -39,11 +39,11 @@ import { formatCount } from '../../../domain/text/format-count';
 import { todayAtom } from '../../../state/app-store';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 import { useAppActions } from '../../../state/use-app-actions';
-import { settingsAtom } from '../../../state/wardrobe-atoms';
+import { packingListsAtom, settingsAtom } from '../../../state/wardrobe-atoms';
 import { SingleItemPickerSheet } from '../../shared/item-picker/item-picker-sheet';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { MissingItemsState } from '../../shared/suggestions/missing-items-state';
-import { useRoutePackingList } from '../packing/use-route-packing-list';
+import { useRouteRecord } from '../../shared/use-route-record';
 import { DailyOutfits } from './daily-outfits';
 import { ProposalFooter } from './proposal-footer';
 import { useProposal } from './use-proposal';
@@ -51,7 +51,7 @@ import { useProposal } from './use-proposal';
 const TITLE = 'Pack from my closet';
 
 export function PackingProposalScreen(): ReactNode {
-  const packingList = useRoutePackingList();
+  const packingList = useRouteRecord(packingListsAtom);
   if (!packingList) return <NotFoundScreen subject="Trip" />;
   return <PackingProposalEditor key={packingList.id} packingList={packingList} />;
 }
