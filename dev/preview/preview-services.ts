@@ -11,8 +11,9 @@ import {
 } from '../fakes/fake-reminder-scheduler';
 import { createFakeHaptics, createFakeOperatingSystem } from '../fakes/fake-system';
 import { browserClipboard } from './browser-clipboard';
-import { createBrowserFileTransfer, createBrowserPhotoPicker } from './browser-files';
+import { createBrowserFileTransfer } from './browser-file-transfer';
 import { createBrowserImageSegmenter } from './browser-image-segmenter';
+import { createBrowserPhotoPicker } from './browser-photo-picker';
 import { createBrowserPhotoStore } from './browser-photo-store';
 import { browserViewCapture } from './browser-view-capture';
 import type { PreviewOptions } from './preview-options';

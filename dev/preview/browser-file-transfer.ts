@@ -1,21 +1,5 @@
 import type { FileTransfer } from '../../src/services/file-transfer';
-import type { PhotoPicker, PhotoPickResult } from '../../src/services/photo-picker';
-
-/** Opens the browser's file dialog. Resolves to an empty array when the user cancels it. */
-function selectFiles(accept: string, multiple: boolean): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), {
-    type: 'file',
-    hidden: true,
-    accept,
-    multiple,
-  });
-  document.body.append(input);
-  return new Promise<File[]>((resolve) => {
-    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  }).finally(() => input.remove());
-}
+import { selectFiles } from './select-files';
 
 function downloadFile(file: File): void {
   const link = document.createElement('a');
@@ -23,22 +7,6 @@ function downloadFile(file: File): void {
   link.download = file.name;
   link.click();
   URL.revokeObjectURL(link.href);
-}
-
-async function pickPhotos(maxPhotoCount: number): Promise<PhotoPickResult> {
-  const files = await selectFiles('image/*', maxPhotoCount > 1);
-  if (files.length === 0) return { status: 'cancelled' };
-  const sourceUris = files.slice(0, maxPhotoCount).map((file) => URL.createObjectURL(file));
-  return { status: 'picked', sourceUris };
-}
-
-/** The camera and the library both open the file dialog. */
-export function createBrowserPhotoPicker(isCameraDenied: boolean): PhotoPicker {
-  return {
-    takePhoto: async () => (isCameraDenied ? { status: 'denied' } : pickPhotos(1)),
-    pickLibraryPhotos: pickPhotos,
-    getPendingResult: async () => ({ status: 'cancelled' }),
-  };
 }
 
 /** Saving and sharing both download the file. */
