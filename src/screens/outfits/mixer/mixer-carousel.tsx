@@ -35,7 +35,7 @@ const IMAGE_SIZES: Record<MixerSlot, number> = {
   accessory: 56,
 };
 
-/** The items of one slot. The centered one is in the outfit; the first cell stands for none. */
+/** The items of one slot. The centered one is in the outfit; the first cell selects null. */
 export function MixerCarousel({
   row: { slot, items },
   mixer,

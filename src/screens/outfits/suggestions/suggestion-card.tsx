@@ -11,7 +11,7 @@ import type { SuggestedOutfit } from '../../shared/suggestions/use-suggested-out
 import { SuggestionFlatLay } from './suggestion-flat-lay';
 
 const MIN_FLAT_LAY_HEIGHT = 152;
-/** In a lower viewport, the description is beside the flat lay instead of below it. */
+/** Below this viewport height, the description is beside the flat lay instead of below it. */
 const MIN_STACKED_HEIGHT = 300;
 const SIDE_DESCRIPTION_WIDTH = 116;
 

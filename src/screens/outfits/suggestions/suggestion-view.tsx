@@ -51,9 +51,9 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
     setSession(nextSession);
     playHaptic('selection');
     if (haveSameIds(nextSession.itemIds, session.itemIds)) {
-      const advice =
+      const hint =
         session.pinnedItemIds.length > 0 ? 'Unpin a piece' : 'Change the occasion or add clothes';
-      showToast({ message: `That's the best match. ${advice} for more.` });
+      showToast({ message: `That's the best match. ${hint} for more.` });
     }
   }
 

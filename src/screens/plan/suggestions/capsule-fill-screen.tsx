@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { ItemTile } from '../../../components/item-tile';
-import { EmptyState } from '../../../components/layout/empty-state';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Capsule } from '../../../domain/capsules/capsule';
@@ -64,7 +64,7 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
 
   if (items.length === 0) return <NoCapsuleCandidates capsule={capsule} />;
 
-  const isShort =
+  const isBelowTargetCount =
     new Set([...capsule.itemIds, ...items.map((item) => item.id)]).size < capsule.targetCount;
   const header = (
     <View style={styles.header}>
@@ -73,7 +73,7 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
         combinations={combineCapsuleItems(filledCapsule, context)}
       />
       <AppText variant="small" color="textSecondary">
-        {isShort
+        {isBelowTargetCount
           ? 'Your available pieces for this season meet only some of the targets. Tap one to leave it out.'
           : 'Chosen to meet your targets and add the most outfits. Tap a piece to leave it out.'}
       </AppText>
@@ -119,19 +119,17 @@ function NoCapsuleCandidates({ capsule }: { capsule: Capsule }): ReactNode {
   return (
     <Screen>
       <NavigationHeader title={TITLE} backButton="close" />
-      <ScreenScrollView>
-        <EmptyState
-          artwork={<CapsuleArtwork />}
-          title="Nothing to add"
-          message={
-            isFull
-              ? 'This capsule already has all its pieces.'
-              : "No other available piece fits this capsule's season and targets."
-          }
-          action={isFull ? editAction : addAction}
-          secondaryAction={isFull ? undefined : editAction}
-        />
-      </ScreenScrollView>
+      <ScrollingEmptyState
+        artwork={<CapsuleArtwork />}
+        title="Nothing to add"
+        message={
+          isFull
+            ? 'This capsule already has all its pieces.'
+            : "No other available piece fits this capsule's season and targets."
+        }
+        action={isFull ? editAction : addAction}
+        secondaryAction={isFull ? undefined : editAction}
+      />
     </Screen>
   );
 }

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ButtonProps } from '../../../components/controls/button';
 import { GarmentArtwork, type ArtworkGarment } from '../../../components/garment-artwork';
-import { EmptyState } from '../../../components/layout/empty-state';
-import { ScreenScrollView } from '../../../components/layout/screen';
+import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { MissingItems } from '../../../domain/suggestions/missing-items';
 import { useFilteredClosetLink } from '../use-filtered-closet-link';
@@ -39,7 +38,7 @@ interface MissingItemsStateProps {
   secondaryAction?: ButtonProps;
 }
 
-/** Says what keeps the closet from making an outfit, and links to where that is fixed. */
+/** Shows `missingItems`, with a link to the unavailable items or to Quick add. */
 export function MissingItemsState({
   missingItems,
   secondaryAction,
@@ -55,14 +54,12 @@ export function MissingItemsState({
       }
     : { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
   return (
-    <ScreenScrollView>
-      <EmptyState
-        artwork={<GarmentArtwork {...ARTWORKS[cause]} size={artworkSize} />}
-        title={title}
-        message={message}
-        action={action}
-        secondaryAction={secondaryAction}
-      />
-    </ScreenScrollView>
+    <ScrollingEmptyState
+      artwork={<GarmentArtwork {...ARTWORKS[cause]} size={artworkSize} />}
+      title={title}
+      message={message}
+      action={action}
+      secondaryAction={secondaryAction}
+    />
   );
 }

@@ -75,23 +75,23 @@ export function SaveAndWearButtons({ outfit, occasion }: SaveAndWearButtonsProps
 export function PlanAndShareButtons({ outfit }: { outfit: SuggestedOutfit }): ReactNode {
   const today = useAtomValue(todayAtom);
   const { planWear } = useWearActions();
-  const [openSheet, setOpenSheet] = useState<'plan' | 'share' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [openSheetName, setOpenSheetName] = useState<'plan' | 'share' | null>(null);
+  const closeSheet = (): void => setOpenSheetName(null);
   return (
     <View style={styles.cornerButtons}>
       <IconButton
         icon={CalendarPlus}
         label="Plan it"
         variant="plain"
-        onPress={() => setOpenSheet('plan')}
+        onPress={() => setOpenSheetName('plan')}
       />
       <IconButton
         icon={Share}
         label="Share as image"
         variant="plain"
-        onPress={() => setOpenSheet('share')}
+        onPress={() => setOpenSheetName('share')}
       />
-      {openSheet === 'plan' && (
+      {openSheetName === 'plan' && (
         <DatePickerSheet
           title="Plan it for"
           today={today}
@@ -101,7 +101,7 @@ export function PlanAndShareButtons({ outfit }: { outfit: SuggestedOutfit }): Re
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'share' && (
+      {openSheetName === 'share' && (
         <ShareOutfitSheet name={outfit.name} items={outfit.items} onClose={closeSheet} />
       )}
     </View>
