@@ -3,11 +3,8 @@ import fc from 'fast-check';
 import { createDescribedItems } from '../../../dev/fixtures/described-items';
 import { MENSWEAR_ITEMS } from '../../../dev/fixtures/menswear-items';
 import { buildCapsule, buildItem } from '../../../tests/support/builders';
-import {
-  buildSuggestionContext,
-  CLOSET_ARBITRARIES,
-  getSortedIds,
-} from '../../../tests/support/suggestions';
+import { CLOSET_ARBITRARIES } from '../../../tests/support/closet-arbitraries';
+import { buildSuggestionContext, getSortedIds } from '../../../tests/support/suggestions';
 import { combineCapsuleItems, hasCapsuleCandidates, proposeCapsuleItems } from './capsule-outfits';
 import { formatCombinationSummary } from './format-outfit-count';
 import { getItemProfile } from './item-profile';

@@ -4,10 +4,10 @@ import { createDescribedItems } from '../../../dev/fixtures/described-items';
 import { MENSWEAR_ITEMS } from '../../../dev/fixtures/menswear-items';
 import { createSampleItems } from '../../../dev/fixtures/sample-items';
 import { buildPackingList, TEST_TODAY } from '../../../tests/support/builders';
+import { CLOSET_ARBITRARIES } from '../../../tests/support/closet-arbitraries';
 import {
   buildSuggestionContext,
   buildSuggestionRequest,
-  CLOSET_ARBITRARIES,
   getSortedIds,
 } from '../../../tests/support/suggestions';
 import { addDays } from '../dates/local-date';

@@ -2,11 +2,8 @@ import fc from 'fast-check';
 
 import { generateWardrobe } from '../../../dev/fixtures/generated-wardrobe';
 import { TEST_TODAY } from '../../../tests/support/builders';
-import {
-  buildSuggestionContext,
-  buildSuggestionRequest,
-  CLOSET_ARBITRARIES,
-} from '../../../tests/support/suggestions';
+import { CLOSET_ARBITRARIES } from '../../../tests/support/closet-arbitraries';
+import { buildSuggestionContext, buildSuggestionRequest } from '../../../tests/support/suggestions';
 import { SEASONS } from '../dates/season';
 import { OCCASIONS } from '../outfits/outfit';
 import { CLIMATES } from '../packing/packing-list';
