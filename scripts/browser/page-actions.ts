@@ -1,9 +1,16 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
+import type { ColorKey } from '../../src/domain/colors/palette';
+import { createGarmentPhoto } from './garment-photo';
 import { createLabelPattern } from './label-pattern';
+import { waitUntilSettled } from './wait-until-settled';
 
-const IDLE_MILLISECONDS = 300;
-const IDLE_TIMEOUT_MILLISECONDS = 2_000;
+const END_SCROLL_DISTANCE_PIXELS = 20_000;
+
+/** Returns the button whose label starts with the part `name`. */
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name: createLabelPattern(name) });
+}
 
 /** Clicks `button`, which opens the photo picker or the file picker, and picks `files`. */
 export async function pickFiles(
@@ -17,6 +24,21 @@ export async function pickFiles(
   await fileChooser.setFiles(files);
 }
 
+/** Clicks "Choose from library" and picks one generated photo for each of `colorKeys`. */
+export async function pickLibraryPhotos(page: Page, ...colorKeys: ColorKey[]): Promise<void> {
+  const files = await Promise.all(colorKeys.map(createGarmentPhoto));
+  await pickFiles(getButton(page, 'Choose from library'), files);
+}
+
+/** Picks a backup file with the content `bytes` on the restore screen. */
+export async function pickBackupFile(page: Page, bytes: Uint8Array): Promise<void> {
+  await pickFiles(getButton(page, 'Choose a backup file'), {
+    name: 'wardrobe-backup-2027-01-03.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(bytes),
+  });
+}
+
 /** Scrolls the list or sheet that lies just below the center of the screen. */
 export async function scrollDown(page: Page, distancePixels: number): Promise<void> {
   const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
@@ -24,11 +46,17 @@ export async function scrollDown(page: Page, distancePixels: number): Promise<vo
   await page.mouse.wheel(0, distancePixels);
 }
 
+export async function scrollToEnd(page: Page): Promise<void> {
+  await scrollDown(page, END_SCROLL_DISTANCE_PIXELS);
+}
+
+export async function pressTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
 /** Clicks the button whose label starts with each part in `names`, in order. */
 export async function pressButtons(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name: createLabelPattern(name) }).click();
-  }
+  for (const name of names) await getButton(page, name).click();
 }
 
 /** Clicks each day of the open date picker. `days` have the form "June 1". */
@@ -36,18 +64,7 @@ export async function pressDays(page: Page, ...days: string[]): Promise<void> {
   for (const day of days) await page.getByRole('checkbox', { name: `, ${day},` }).click();
 }
 
-/** Waits until the DOM has not changed for IDLE_MILLISECONDS, or for the timeout. */
+/** `waitUntilSettled` for a screen with animations, which can pause or repeat indefinitely. */
 export async function waitUntilIdle(page: Page): Promise<void> {
-  await page.evaluate(
-    ([idleMilliseconds, timeoutMilliseconds]) =>
-      new Promise((resolve) => {
-        let idleTimer = setTimeout(resolve, idleMilliseconds);
-        setTimeout(resolve, timeoutMilliseconds);
-        new MutationObserver(() => {
-          clearTimeout(idleTimer);
-          idleTimer = setTimeout(resolve, idleMilliseconds);
-        }).observe(document.body, { attributes: true, childList: true, subtree: true });
-      }),
-    [IDLE_MILLISECONDS, IDLE_TIMEOUT_MILLISECONDS],
-  );
+  await waitUntilSettled(page, { intervalMilliseconds: 300, timeoutMilliseconds: 2_000 });
 }

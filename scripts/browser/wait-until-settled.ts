@@ -1,10 +1,15 @@
 import type { Page } from '@playwright/test';
 
-const QUIET_PERIOD_MILLISECONDS = 120;
-
-/** Resolves when the main thread is idle and the DOM has not changed for QUIET_PERIOD_MILLISECONDS. */
-export async function waitUntilSettled(page: Page): Promise<void> {
-  await page.evaluate(async (quietPeriod) => {
+/**
+ * Resolves when the main thread is idle, and either the DOM has not changed for
+ * `intervalMilliseconds` or `timeoutMilliseconds` have elapsed.
+ */
+export async function waitUntilSettled(
+  page: Page,
+  options = { intervalMilliseconds: 120, timeoutMilliseconds: Infinity },
+): Promise<void> {
+  await page.evaluate(async ({ intervalMilliseconds, timeoutMilliseconds }) => {
+    const deadline = performance.now() + timeoutMilliseconds;
     let hasChanged = true;
     const observer = new MutationObserver(() => (hasChanged = true));
     observer.observe(document, {
@@ -13,10 +18,13 @@ export async function waitUntilSettled(page: Page): Promise<void> {
       attributes: true,
       characterData: true,
     });
-    while (hasChanged) {
+    while (hasChanged && performance.now() < deadline) {
       hasChanged = false;
-      await scheduler.postTask(() => undefined, { priority: 'background', delay: quietPeriod });
+      await scheduler.postTask(() => undefined, {
+        priority: 'background',
+        delay: intervalMilliseconds,
+      });
     }
     observer.disconnect();
-  }, QUIET_PERIOD_MILLISECONDS);
+  }, options);
 }
