@@ -1,15 +1,17 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect } from '@playwright/test';
 
 import { createBackupBytes } from '../../dev/fixtures/backup-file';
 import { createGarmentPhoto } from '../../scripts/browser/garment-photo';
 import { openPreview, reloadPreview } from '../../scripts/browser/open-preview';
-import { pickFiles, pressButtons } from '../../scripts/browser/page-actions';
+import { pickBackupFile, pressButtons, pressTab } from '../../scripts/browser/page-actions';
 import { buildItem, buildWardrobe } from '../support/builders';
 import { test } from './support/fixtures';
 
-async function restoreFile(page, file) {
+async function restoreBackup(page, bytes) {
   await page.getByRole('button', { name: 'Restore a backup' }).click();
-  await pickFiles(page.getByRole('button', { name: 'Choose a backup file' }), file);
+  await pickBackupFile(page, bytes);
   await pressButtons(page, 'Restore this backup', 'Open my closet');
 }
 
@@ -18,9 +20,9 @@ test('a saved backup moves a photo to a fresh install', async ({ page }) => {
   const photo = await createGarmentPhoto('navy');
   const buffer = await createBackupBytes(wardrobe, { 'shirt.jpg': photo.buffer });
   await openPreview(page, { path: '/backup', fixture: 'empty' });
-  await restoreFile(page, { name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await restoreBackup(page, buffer);
 
-  await page.getByRole('tab', { name: 'More' }).click();
+  await pressTab(page, 'More');
   await page.getByRole('button', { name: /^Backup/ }).click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -28,7 +30,7 @@ test('a saved backup moves a photo to a fresh install', async ({ page }) => {
   ]);
 
   await openPreview(page, { fixture: null });
-  await restoreFile(page, await download.path());
+  await restoreBackup(page, await readFile(await download.path()));
   await expect(page.getByRole('heading', { name: 'Closet' })).toBeVisible();
   await reloadPreview(page);
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { openPreview } from '../../scripts/browser/open-preview';
-import { pressButtons, scrollDown } from '../../scripts/browser/page-actions';
+import { pressButtons, pressTab, scrollDown } from '../../scripts/browser/page-actions';
 import { waitUntilSettled } from '../../scripts/browser/wait-until-settled';
 import { test } from './support/fixtures';
 
@@ -40,8 +40,8 @@ test('keeps the scroll offset of the Closet across a tab switch', async ({ page 
   const favoriteButton = page.getByRole('checkbox').first();
   const expectedBox = await favoriteButton.boundingBox();
 
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('tab', { name: 'Closet' }).click();
+  await pressTab(page, 'More');
+  await pressTab(page, 'Closet');
   await waitUntilSettled(page);
 
   expect(await favoriteButton.boundingBox()).toEqual(expectedBox);
@@ -52,7 +52,7 @@ test('keeps the charts when Insights is opened a second time', async ({ page }) 
 
   for (const name of ['More', 'Insights']) {
     await waitUntilSettled(page);
-    await page.getByRole('tab', { name }).click();
+    await pressTab(page, name);
   }
   await waitUntilSettled(page);
 

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { generateWardrobe, TYPICAL_SIZE } from '../../dev/fixtures/generated-wardrobe';
 import { createLabelPattern } from '../../scripts/browser/label-pattern';
 import { openPreview, PREVIEW_TODAY } from '../../scripts/browser/open-preview';
-import { pressButtons, waitUntilIdle } from '../../scripts/browser/page-actions';
+import { pressButtons, pressTab, waitUntilIdle } from '../../scripts/browser/page-actions';
 import { CATEGORY_LABELS } from '../../src/domain/items/category';
 import { isArchived } from '../../src/domain/items/item';
 import { selectRecords } from '../../src/domain/wardrobe/records';
@@ -47,13 +47,13 @@ async function selectOneItem(page, items) {
 
 async function openDaySheet(page, dayLabel) {
   await page.getByRole('tab', { name: 'Outfits', exact: true }).click();
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await pressTab(page, 'Calendar');
   await pressButtons(page, dayLabel);
   return page.getByRole('dialog');
 }
 
 async function logSavedOutfit(page, name) {
-  await page.getByRole('tab', { name: 'Saved outfits' }).click();
+  await pressTab(page, 'Saved outfits');
   await page.getByRole('button', { name }).click();
 }
 

@@ -6,7 +6,7 @@ import { createSampleWardrobe } from '../../../dev/fixtures/sample-wardrobe';
 import type { Wardrobe } from '../../../src/domain/wardrobe/wardrobe';
 import { createGarmentPhoto } from '../../browser/garment-photo';
 import { PREVIEW_TODAY } from '../../browser/open-preview';
-import { pickFiles, pressButtons, scrollDown } from '../../browser/page-actions';
+import { pickBackupFile, pressButtons, pressTab, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const PHOTO_FILE_NAMES: Record<string, string> = {
@@ -31,12 +31,8 @@ async function createEarlierBackup(): Promise<Buffer> {
   return createBackupBytes(createEarlierWardrobe(), { 'sweater.jpg': buffer });
 }
 
-async function pickBackup(page: Page, bytes?: Uint8Array): Promise<void> {
-  await pickFiles(page.getByRole('button', { name: 'Choose a backup file' }), {
-    name: 'wardrobe-backup-2027-01-03.zip',
-    mimeType: 'application/zip',
-    buffer: Buffer.from(bytes ?? (await createEarlierBackup())),
-  });
+async function pickEarlierBackup(page: Page): Promise<void> {
+  await pickBackupFile(page, await createEarlierBackup());
 }
 
 function waitForHeading(page: Page, name: string): Promise<void> {
@@ -44,7 +40,7 @@ function waitForHeading(page: Page, name: string): Promise<void> {
 }
 
 async function openReplaceSheet(page: Page): Promise<void> {
-  await pickBackup(page);
+  await pickEarlierBackup(page);
   await pressButtons(page, 'Restore this backup');
 }
 
@@ -53,7 +49,7 @@ async function replaceWardrobe(page: Page): Promise<void> {
   await pressButtons(page, 'Replace wardrobe');
 }
 
-/** Makes every later file read wait forever, which keeps a progress step on screen. */
+/** Leaves every later file read pending, which keeps a progress step on screen. */
 function suspendFileReads(page: Page): Promise<unknown> {
   return page.evaluate('void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))');
 }
@@ -70,7 +66,7 @@ function createRestoredScenario(name: string, steps: (page: Page) => Promise<voi
     async steps(page) {
       await replaceWardrobe(page);
       await pressButtons(page, 'Open my closet');
-      await page.getByRole('tab', { name: 'More' }).click();
+      await pressTab(page, 'More');
       await page.getByRole('button', { name: /^Backup/ }).click();
       await waitForHeading(page, 'Your previous wardrobe');
       await steps(page);
@@ -114,11 +110,11 @@ export const scenarios: Scenario[] = [
   createScenario('restore-start'),
   createScenario('restore-checking', async (page) => {
     await suspendFileReads(page);
-    await pickBackup(page);
+    await pickEarlierBackup(page);
   }),
   ...(['sample', null] as const).map((fixture) => ({
     ...createScenario(fixture ? 'restore-preview' : 'restore-new-phone', async (page) => {
-      await pickBackup(page);
+      await pickEarlierBackup(page);
       await waitForHeading(page, 'Backup from');
     }),
     fixture,
@@ -140,9 +136,9 @@ export const scenarios: Scenario[] = [
   }),
   { ...createScenario('restore-failed', replaceWardrobe), fault: 'failed-write' },
   createScenario('restore-truncated', async (page) =>
-    pickBackup(page, (await createEarlierBackup()).subarray(0, 5000)),
+    pickBackupFile(page, (await createEarlierBackup()).subarray(0, 5000)),
   ),
   createScenario('restore-foreign-archive', (page) =>
-    pickBackup(page, zipSync({ 'notes.txt': strToU8('Notes') })),
+    pickBackupFile(page, zipSync({ 'notes.txt': strToU8('Notes') })),
   ),
 ];

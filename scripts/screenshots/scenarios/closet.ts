@@ -1,8 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { createGarmentPhoto } from '../../browser/garment-photo';
-import { createLabelPattern } from '../../browser/label-pattern';
-import { pickFiles, pressButtons, scrollDown } from '../../browser/page-actions';
+import { getButton, pickLibraryPhotos, pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const DETAIL_PATH = '/items/item-trench-coat';
@@ -11,10 +9,6 @@ const PHOTO_PATH = `${DETAIL_PATH}/photo`;
 const TEMPLATES_PATH = '/items/templates';
 const NEW_ITEM = { path: '/items/new?templateId=shirt', fixture: 'empty' } as const;
 
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name: createLabelPattern(name) });
-}
-
 async function selectFilters(page: Page): Promise<void> {
   await pressButtons(page, 'Filters');
   for (const name of ['Navy', 'Black', 'Winter']) {
@@ -22,14 +16,14 @@ async function selectFilters(page: Page): Promise<void> {
   }
 }
 
-async function pickLibraryPhoto(page: Page): Promise<void> {
-  await pickFiles(getButton(page, 'Choose from library'), await createGarmentPhoto('teal'));
+async function pickItemPhoto(page: Page): Promise<void> {
+  await pickLibraryPhotos(page, 'teal');
   await getButton(page, 'Rotate photo').waitFor();
 }
 
 async function addPhoto(page: Page): Promise<void> {
   await pressButtons(page, 'Add photo');
-  await pickLibraryPhoto(page);
+  await pickItemPhoto(page);
 }
 
 const gridScenarios: Scenario[] = [
@@ -147,7 +141,7 @@ const detailScenarios: Scenario[] = [
   },
   { name: 'item-detail-not-found', path: '/items/deleted', fixture: 'empty' },
   { name: 'item-photo-empty', path: PHOTO_PATH },
-  { name: 'item-photo-full', path: PHOTO_PATH, steps: pickLibraryPhoto },
+  { name: 'item-photo-full', path: PHOTO_PATH, steps: pickItemPhoto },
 ];
 
 export const scenarios: Scenario[] = [...gridScenarios, ...editorScenarios, ...detailScenarios];

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pickFiles, pressButtons } from '../../browser/page-actions';
+import { pickBackupFile, pressButtons } from '../../browser/page-actions';
 import { createCutoutBackup, type CutoutStatusesById } from '../cutout-backup';
 import type { Scenario } from '../scenario';
 
@@ -22,7 +22,8 @@ const SUSPEND_MODEL_SCRIPT =
   'void (previewServices.imageSegmenter.segmentImage = () => new Promise(() => {}))';
 const FAIL_MODEL_SCRIPT =
   "void (previewServices.imageSegmenter.segmentImage = async () => ({ status: 'sessionFailed', cause: 'timeout' }))";
-const BREAK_PHOTOS_SCRIPT = "void (previewServices.photoStore.getPhotoUri = () => 'data:,')";
+const INVALIDATE_PHOTO_URIS_SCRIPT =
+  "void (previewServices.photoStore.getPhotoUri = () => 'data:,')";
 const RECORD_CRASHES_SCRIPT = `previewServices.database.getConnection().then((connection) =>
   connection.executeScript("INSERT INTO device_state (key, json) VALUES ('segmentationCrashMarker', '2')"))`;
 
@@ -38,9 +39,7 @@ function createScenario(
     path: '/restore',
     async steps(page) {
       await page.evaluate(setupScript);
-      const buffer = await createCutoutBackup(statuses);
-      const file = { name: 'backup.zip', mimeType: 'application/zip', buffer };
-      await pickFiles(page.getByRole('button', { name: 'Choose a backup file' }), file);
+      await pickBackupFile(page, await createCutoutBackup(statuses));
       await pressButtons(page, 'Restore this backup', 'Replace wardrobe', 'Open my closet');
       await steps?.(page);
     },
@@ -88,7 +87,12 @@ export const scenarios: Scenario[] = [
   createPhotoScenario('cutout', 'applied'),
   createPhotoScenario('declined', 'declined'),
   createPhotoScenario('cutout-error', 'failed'),
-  createScenario('item-photo-missing', { [COAT_ID]: 'none' }, openCoatPhoto, BREAK_PHOTOS_SCRIPT),
+  createScenario(
+    'item-photo-missing',
+    { [COAT_ID]: 'none' },
+    openCoatPhoto,
+    INVALIDATE_PHOTO_URIS_SCRIPT,
+  ),
   createPhotoScenario('paste-help', 'none', 'Paste cut-out'),
   { ...createPhotoScenario('unsupported', 'pending'), fault: 'unsupported-device' },
   {

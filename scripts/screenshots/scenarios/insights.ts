@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, scrollDown } from '../../browser/page-actions';
+import { pressButtons, scrollToEnd } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
-const END_OFFSET = 20_000;
-const path = '/insights';
-const underusedPath = '/insights/underused';
+const INSIGHTS_PATH = '/insights';
+const UNDERUSED_PATH = '/insights/underused';
 
 function scrollToSection(page: Page, title: string): Promise<void> {
   return page.getByRole('heading', { name: title }).evaluate((heading) => heading.scrollIntoView());
@@ -18,36 +17,57 @@ async function addItems(page: Page, itemCount: number): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'insights-full', path },
-  { name: 'insights-categories', path, steps: (page) => scrollToSection(page, 'Category balance') },
-  { name: 'insights-wear', path, steps: (page) => scrollToSection(page, 'Most worn') },
-  { name: 'insights-growth', path, steps: (page) => scrollToSection(page, 'Closet growth') },
-  { name: 'insights-value', path, steps: (page) => scrollToSection(page, 'Closet value') },
+  { name: 'insights-full', path: INSIGHTS_PATH },
+  {
+    name: 'insights-categories',
+    path: INSIGHTS_PATH,
+    steps: (page) => scrollToSection(page, 'Category balance'),
+  },
+  {
+    name: 'insights-wear',
+    path: INSIGHTS_PATH,
+    steps: (page) => scrollToSection(page, 'Most worn'),
+  },
+  {
+    name: 'insights-growth',
+    path: INSIGHTS_PATH,
+    steps: (page) => scrollToSection(page, 'Closet growth'),
+  },
+  {
+    name: 'insights-value',
+    path: INSIGHTS_PATH,
+    steps: (page) => scrollToSection(page, 'Closet value'),
+  },
   {
     name: 'insights-score-sheet',
-    path,
+    path: INSIGHTS_PATH,
     steps: (page) => page.getByRole('button', { name: /style score/ }).click(),
   },
-  { name: 'insights-empty', path, fixture: 'empty' },
-  { name: 'insights-one-item', path, fixture: 'empty', steps: (page) => addItems(page, 1) },
+  { name: 'insights-empty', path: INSIGHTS_PATH, fixture: 'empty' },
+  {
+    name: 'insights-one-item',
+    path: INSIGHTS_PATH,
+    fixture: 'empty',
+    steps: (page) => addItems(page, 1),
+  },
   {
     name: 'insights-three-items',
-    path,
+    path: INSIGHTS_PATH,
     fixture: 'empty',
     steps: async (page: Page): Promise<void> => {
       await addItems(page, 3);
       await scrollToSection(page, 'Your colors');
     },
   },
-  { name: 'insights-large', path, fixture: 'large' },
+  { name: 'insights-large', path: INSIGHTS_PATH, fixture: 'large' },
   {
     name: 'insights-long-text',
-    path,
+    path: INSIGHTS_PATH,
     fixture: 'long-text',
     steps: (page) => scrollToSection(page, 'Closet value'),
   },
-  { name: 'underused-full', path: underusedPath },
-  { name: 'underused-end', path: underusedPath, steps: (page) => scrollDown(page, END_OFFSET) },
-  { name: 'underused-long-text', path: underusedPath, fixture: 'long-text' },
-  { name: 'underused-empty', path: underusedPath, fixture: 'empty' },
+  { name: 'underused-full', path: UNDERUSED_PATH },
+  { name: 'underused-end', path: UNDERUSED_PATH, steps: scrollToEnd },
+  { name: 'underused-long-text', path: UNDERUSED_PATH, fixture: 'long-text' },
+  { name: 'underused-empty', path: UNDERUSED_PATH, fixture: 'empty' },
 ];

@@ -1,36 +1,32 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { ColorKey } from '../../../src/domain/colors/palette';
 import { createGarmentPhoto } from '../../browser/garment-photo';
-import { pickFiles, pressButtons } from '../../browser/page-actions';
+import { getButton, pickFiles, pickLibraryPhotos, pressButtons } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const QUICK_ADD = { path: '/items/quick-add', fixture: 'empty' } as const;
 const BATCH = { path: '/items/photo-batch', fixture: 'empty' } as const;
 const ADD_PHOTOS_PATH = '/items/add-photos';
 const UNREADABLE_PHOTO = {
-  name: 'broken.jpg',
+  name: 'corrupt.jpg',
   mimeType: 'image/jpeg',
   buffer: Buffer.from('not an image'),
 };
 
-function getLibraryButton(page: Page): Locator {
-  return page.getByRole('button', { name: 'Choose from library' });
-}
-
 async function addEntries(page: Page): Promise<void> {
-  const colorsByGarment = {
+  const colorsByTemplateName = {
     Shirt: ['Light blue'],
     Jeans: ['Black', 'Blue'],
     'T-shirt': ['Black', 'Black', 'Black', 'White', 'Olive'],
   };
-  for (const [name, colors] of Object.entries(colorsByGarment)) {
+  for (const [name, colors] of Object.entries(colorsByTemplateName)) {
     await page.getByRole('radio', { name, exact: true }).click();
     await pressButtons(page, ...colors);
   }
 }
 
-async function searchGarments(page: Page, query: string): Promise<void> {
+async function searchTemplates(page: Page, query: string): Promise<void> {
   await pressButtons(page, 'Search garments');
   await page.getByRole('searchbox').fill(query);
 }
@@ -38,22 +34,19 @@ async function searchGarments(page: Page, query: string): Promise<void> {
 /** Returns steps that pick one photo in each of `colorKeys`, then press `buttonNames`. */
 function createPhotoSteps(colorKeys: ColorKey[], ...buttonNames: string[]): Scenario['steps'] {
   return async (page) => {
-    await pickFiles(
-      getLibraryButton(page),
-      await Promise.all(colorKeys.map((colorKey) => createGarmentPhoto(colorKey))),
-    );
+    await pickLibraryPhotos(page, ...colorKeys);
     await page.getByRole('button', { name: /^(Other color|Undo)$/ }).waitFor();
     await pressButtons(page, ...buttonNames);
   };
 }
 
-const COLOR_KEYS: ColorKey[] = ['olive', 'navy', 'red', 'white', 'teal'];
+const PHOTO_COLOR_KEYS: ColorKey[] = ['olive', 'navy', 'red', 'white', 'teal'];
 
 export const scenarios: Scenario[] = [
   { name: 'quick-add-empty', ...QUICK_ADD },
   { name: 'quick-add-full', ...QUICK_ADD, steps: addEntries },
-  { name: 'quick-add-search', ...QUICK_ADD, steps: (page) => searchGarments(page, 'boots') },
-  { name: 'quick-add-no-results', ...QUICK_ADD, steps: (page) => searchGarments(page, 'zzz') },
+  { name: 'quick-add-search', ...QUICK_ADD, steps: (page) => searchTemplates(page, 'boots') },
+  { name: 'quick-add-no-results', ...QUICK_ADD, steps: (page) => searchTemplates(page, 'zzz') },
   {
     name: 'quick-add-discard',
     ...QUICK_ADD,
@@ -72,25 +65,33 @@ export const scenarios: Scenario[] = [
     fault: 'denied',
     steps: (page) => pressButtons(page, 'Take photos'),
   },
-  { name: 'photo-batch-first', ...BATCH, steps: createPhotoSteps(COLOR_KEYS) },
+  { name: 'photo-batch-first', ...BATCH, steps: createPhotoSteps(PHOTO_COLOR_KEYS) },
   {
     name: 'photo-batch-candidates',
     path: BATCH.path,
-    steps: createPhotoSteps(COLOR_KEYS, 'T-shirt'),
+    steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'T-shirt'),
   },
-  { name: 'photo-batch-color-sheet', ...BATCH, steps: createPhotoSteps(COLOR_KEYS, 'Other color') },
-  { name: 'photo-batch-search', ...BATCH, steps: createPhotoSteps(COLOR_KEYS, 'Search garments') },
-  { name: 'photo-batch-menu', ...BATCH, steps: createPhotoSteps(COLOR_KEYS, 'More options') },
+  {
+    name: 'photo-batch-color-sheet',
+    ...BATCH,
+    steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'Other color'),
+  },
+  {
+    name: 'photo-batch-search',
+    ...BATCH,
+    steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'Search garments'),
+  },
+  { name: 'photo-batch-menu', ...BATCH, steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'More options') },
   {
     name: 'photo-batch-discard',
     ...BATCH,
-    steps: createPhotoSteps(COLOR_KEYS, 'More options', 'Discard 5 remaining photos'),
+    steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'More options', 'Discard 5 remaining photos'),
   },
   {
     name: 'photo-batch-unreadable',
     ...BATCH,
     steps: async (page: Page): Promise<void> => {
-      await pickFiles(getLibraryButton(page), [
+      await pickFiles(getButton(page, 'Choose from library'), [
         UNREADABLE_PHOTO,
         await createGarmentPhoto('lightBlue'),
       ]);
@@ -100,12 +101,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'photo-batch-summary',
     ...BATCH,
-    steps: createPhotoSteps(COLOR_KEYS, ...COLOR_KEYS.map(() => 'T-shirt')),
+    steps: createPhotoSteps(PHOTO_COLOR_KEYS, ...PHOTO_COLOR_KEYS.map(() => 'T-shirt')),
   },
   {
     name: 'closet-unreviewed-photos',
     ...BATCH,
-    steps: createPhotoSteps(COLOR_KEYS, 'T-shirt', 'Close'),
+    steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'T-shirt', 'Close'),
   },
   { name: 'add-photos-full', path: ADD_PHOTOS_PATH },
   { name: 'add-photos-long-text', path: ADD_PHOTOS_PATH, fixture: 'long-text' },
@@ -122,7 +123,7 @@ export const scenarios: Scenario[] = [
     fixture: 'empty',
     steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Add photo');
-      await pickFiles(getLibraryButton(page), await createGarmentPhoto('navy'));
+      await pickLibraryPhotos(page, 'navy');
       await page.getByRole('radio', { name: 'Navy' }).waitFor();
     },
   },

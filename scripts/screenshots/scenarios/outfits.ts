@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { parseItemIds } from '../../../dev/fixtures/sample-items';
 import { pressButtons, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
@@ -9,13 +10,10 @@ const TWELVE_ITEM_KEYS =
   'wool-scarf beanie belt watch sunglasses hoop-earrings';
 
 function getBuilderPath(itemKeys: string): string {
-  return `/outfits/new?itemIds=${itemKeys
-    .split(' ')
-    .map((key) => `item-${key}`)
-    .join()}`;
+  return `/outfits/new?itemIds=${parseItemIds(itemKeys).join()}`;
 }
 
-function searchOutfits(query: string): (page: Page) => Promise<void> {
+function createSearchSteps(query: string): (page: Page) => Promise<void> {
   return (page) => page.getByRole('searchbox', { name: 'Search outfits' }).fill(query);
 }
 
@@ -43,8 +41,8 @@ export const scenarios: Scenario[] = [
     path: '/outfits',
     steps: (page) => pressButtons(page, 'See all 7, Casual'),
   },
-  { name: 'outfits-search', path: '/outfits', steps: searchOutfits('dress') },
-  { name: 'outfits-no-results', path: '/outfits', steps: searchOutfits('tuxedo') },
+  { name: 'outfits-search', path: '/outfits', steps: createSearchSteps('dress') },
+  { name: 'outfits-no-results', path: '/outfits', steps: createSearchSteps('tuxedo') },
   { name: 'outfit-detail-full', path: DETAIL_PATH },
   { name: 'outfit-detail-history', path: DETAIL_PATH, steps: (page) => scrollDown(page, 900) },
   {

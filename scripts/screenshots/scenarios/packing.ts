@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, pressDays, scrollDown } from '../../browser/page-actions';
+import { pressButtons, pressDays, pressTab, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const CHECKLIST_PATH = '/packing/packing-list-lisbon';
 const NEW_PATH = '/packing/new';
-/** Longer than a double tap, whose second deletion the checklist ignores. */
+/** Exceeds the double-tap timeout, during which a control ignores presses. */
 const DELETION_INTERVAL_MILLISECONDS = 320;
 
 async function openPackingSegment(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Packing' }).click();
+  await pressTab(page, 'Packing');
 }
 
 export async function fillBeachForm(page: Page): Promise<void> {

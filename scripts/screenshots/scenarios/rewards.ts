@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { scrollDown } from '../../browser/page-actions';
+import { scrollDown, scrollToEnd } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
-
-const END_OFFSET = 20_000;
 
 function createScrolledScenario(name: string, path: string, distancePixels: number): Scenario {
   return { name, path, steps: (page) => scrollDown(page, distancePixels) };
@@ -34,7 +32,7 @@ function createTopicScenario(chipLabel: string): Scenario {
 }
 
 async function finishGuide(page: Page, expectedText: string): Promise<void> {
-  await scrollDown(page, END_OFFSET);
+  await scrollToEnd(page);
   await page.getByText(expectedText).waitFor();
 }
 
@@ -43,7 +41,7 @@ export const scenarios: Scenario[] = [
   { name: 'achievements-full', path: '/achievements' },
   createScrolledScenario('achievements-wear', '/achievements', 850),
   createScrolledScenario('achievements-repeat-wear', '/achievements', 1550),
-  createScrolledScenario('achievements-end', '/achievements', END_OFFSET),
+  { name: 'achievements-end', path: '/achievements', steps: scrollToEnd },
   createSheetScenario('achievements-unlocked-sheet', /^Old friend/),
   createSheetScenario('achievements-locked-sheet', /^Frequent flyer/),
   createSheetScenario('achievements-levels-sheet', /^Level/),

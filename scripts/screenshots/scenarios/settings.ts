@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, scrollDown } from '../../browser/page-actions';
+import { pressButtons, scrollDown, scrollToEnd } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
-
-const END_OFFSET = 20_000;
 
 export const scenarios: Scenario[] = [
   { name: 'more-full', path: '/more' },
   { name: 'more-empty', path: '/more', fixture: 'empty' },
   { name: 'more-long-text', path: '/more', fixture: 'long-text' },
   { name: 'settings-start', path: '/settings' },
-  { name: 'settings-end', path: '/settings', steps: (page) => scrollDown(page, END_OFFSET) },
+  { name: 'settings-end', path: '/settings', steps: scrollToEnd },
   {
     name: 'settings-reminder-denied',
     path: '/settings',

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { openPreview } from '../../browser/open-preview';
-import { pickFiles, scrollDown } from '../../browser/page-actions';
+import { pickFiles, pressTab, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
-const CLOSET_SHEET = `My closet,,,,,,,
+const CLOSET_CSV = `My closet,,,,,,,
 Item,Type,Colour,Brand,Price,Bought,Wears,Store
 Breton top,Tops,Cream and navy,Marlowe,$45,3/14/2024,31,Online
 Mac,Trench coat,Stone,Northfield,$220,10/2/2023,18,Outlet
@@ -20,32 +20,32 @@ Trainers,Footwear,White,Ardent,$85,4/6/2025,70,Online
 Flannel,Tops,Red,Marlowe,$12,10/19/2024,12,Thrifted
 Total,,,,"$1,110",,360,`;
 
-const AMBIGUOUS_SHEET = `Name,Color,Purchased
+const AMBIGUOUS_DATES_CSV = `Name,Color,Purchased
 Wrap dress,Teal,03/04/2025
 Loafers,Burgundy,11/02/2024
 Cardigan,Oatmeal,05/06/2024`;
 
-const LONG_TEXT_SHEET = `Name,Color,Where I found it and what I was thinking when I did
+const LONG_TEXT_CSV = `Name,Color,Where I found it and what I was thinking when I did
 "Hand-embroidered midnight blue velvet evening coat with the mother-of-pearl buttons",Midnight,"${'A tiny shop behind the cathedral. '.repeat(20)}"`;
 
-async function pickSheet(page: Page, content: string, name = 'My closet.csv'): Promise<void> {
+async function pickCsvFile(page: Page, content: string, name = 'My closet.csv'): Promise<void> {
   const file = { name, mimeType: 'text/csv', buffer: Buffer.from(content) };
   await pickFiles(page.getByRole('button', { name: 'Import a spreadsheet' }), file);
 }
 
 async function openSegment(page: Page, content: string, segment: string): Promise<void> {
-  await pickSheet(page, content);
-  await page.getByRole('tab', { name: segment }).click();
+  await pickCsvFile(page, content);
+  await pressTab(page, segment);
 }
 
-async function importClosetSheet(page: Page): Promise<void> {
-  await pickSheet(page, CLOSET_SHEET);
+async function importClosetCsv(page: Page): Promise<void> {
+  await pickCsvFile(page, CLOSET_CSV);
   await page.getByRole('button', { name: 'Import 12 items' }).click();
   await page.getByText('Imported 12 items').waitFor();
 }
 
-async function returnAfterImport(page: Page): Promise<void> {
-  await importClosetSheet(page);
+async function openPastImports(page: Page): Promise<void> {
+  await importClosetCsv(page);
   await openPreview(page, { path: '/spreadsheets', fixture: null });
   await page.getByRole('heading', { name: 'Past imports' }).waitFor();
 }
@@ -63,53 +63,53 @@ export const scenarios: Scenario[] = [
     page.getByRole('button', { name: 'Export items' }).click(),
   ),
   createScenario('spreadsheets-past-imports', async (page) => {
-    await returnAfterImport(page);
+    await openPastImports(page);
     await scrollDown(page, 1000);
   }),
   createScenario('spreadsheets-undo-import', async (page) => {
-    await returnAfterImport(page);
+    await openPastImports(page);
     await scrollDown(page, 1000);
     await page.getByRole('button', { name: 'Undo import of My closet.csv' }).click();
   }),
   { name: 'import-no-file', path: '/spreadsheets/import' },
-  createScenario('import-items', (page) => openSegment(page, CLOSET_SHEET, 'Items')),
+  createScenario('import-items', (page) => openSegment(page, CLOSET_CSV, 'Items')),
   createScenario('import-item-details', async (page) => {
-    await pickSheet(page, CLOSET_SHEET);
+    await pickCsvFile(page, CLOSET_CSV);
     await page.getByRole('button', { name: 'Tea dress' }).click();
   }),
   createScenario('import-item-excluded', async (page) => {
-    await pickSheet(page, CLOSET_SHEET);
+    await pickCsvFile(page, CLOSET_CSV);
     await page.getByRole('button', { name: 'Mom jeans' }).click();
     await page.getByRole('switch', { name: 'Import this item' }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   }),
-  createScenario('import-columns', (page) => openSegment(page, CLOSET_SHEET, 'Columns')),
+  createScenario('import-columns', (page) => openSegment(page, CLOSET_CSV, 'Columns')),
   createScenario('import-column-field', async (page) => {
-    await openSegment(page, CLOSET_SHEET, 'Columns');
+    await openSegment(page, CLOSET_CSV, 'Columns');
     await page.getByRole('button', { name: 'Colour: Colors' }).click();
   }),
-  createScenario('import-warnings', (page) => openSegment(page, CLOSET_SHEET, 'Warnings')),
+  createScenario('import-warnings', (page) => openSegment(page, CLOSET_CSV, 'Warnings')),
   createScenario('import-no-warnings', (page) => openSegment(page, 'Name\nRed scarf', 'Warnings')),
-  createScenario('import-date-question', (page) => openSegment(page, AMBIGUOUS_SHEET, 'Items')),
+  createScenario('import-date-question', (page) => openSegment(page, AMBIGUOUS_DATES_CSV, 'Items')),
   createScenario('import-price-question', (page) =>
     openSegment(page, 'Name;Price\nCamel coat;1.250\nBlack boots;300', 'Items'),
   ),
   createScenario('import-repeated', async (page) => {
-    await returnAfterImport(page);
-    await pickSheet(page, CLOSET_SHEET);
+    await openPastImports(page);
+    await pickCsvFile(page, CLOSET_CSV);
     await page.getByRole('button', { name: 'Import 12 items' }).click();
   }),
   createScenario('import-long-text', async (page) => {
-    await pickSheet(
+    await pickCsvFile(
       page,
-      LONG_TEXT_SHEET,
+      LONG_TEXT_CSV,
       'Everything in the spare room wardrobe (final copy).csv',
     );
     await page.getByRole('button', { name: 'Hand-embroidered' }).click();
   }),
   createScenario('import-workbook', async (page) => {
-    await pickSheet(page, 'PK\u0003\u0004', 'My closet.xlsx');
+    await pickCsvFile(page, 'PK\u0003\u0004', 'My closet.xlsx');
     await page.getByRole('button', { name: 'Choose another file' }).waitFor();
   }),
-  { ...createScenario('import-done', importClosetSheet), fixture: 'empty' },
+  { ...createScenario('import-done', importClosetCsv), fixture: 'empty' },
 ];

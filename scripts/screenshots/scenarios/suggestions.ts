@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, scrollDown } from '../../browser/page-actions';
+import { pressButtons, pressTab, scrollDown } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 import { fillBeachForm } from './packing';
 
@@ -8,7 +8,7 @@ const PINNED_PATH = '/items/item-trench-coat/suggestions';
 const PROPOSAL_PATH = '/packing/packing-list-lisbon/proposal';
 
 async function openSuggestions(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Ideas' }).click();
+  await pressTab(page, 'Ideas');
 }
 
 async function createBeachPackingList(page: Page): Promise<void> {

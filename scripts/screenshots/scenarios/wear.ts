@@ -1,18 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, pressDays } from '../../browser/page-actions';
+import { pressButtons, pressDays, pressTab } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 /** Opens the calendar, then presses the buttons whose names contain `names`. */
-function openCalendar(...names: string[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    await page.getByRole('tab', { name: 'Calendar' }).click();
-    for (const name of names) await page.getByRole('button', { name }).click();
-  };
+async function openCalendar(page: Page, ...names: string[]): Promise<void> {
+  await pressTab(page, 'Calendar');
+  for (const name of names) await page.getByRole('button', { name }).click();
 }
 
 async function showSavedOutfits(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Saved outfits' }).click();
+  await pressTab(page, 'Saved outfits');
 }
 
 async function selectFirstItem(page: Page): Promise<void> {
@@ -27,15 +25,15 @@ async function planOutfitForToday(page: Page): Promise<void> {
 }
 
 async function logOutfitForToday(page: Page): Promise<void> {
-  await openCalendar("Log today's outfit")(page);
+  await openCalendar(page, "Log today's outfit");
   await showSavedOutfits(page);
   await page.getByRole('button', { name: 'Market run' }).click();
 }
 
 async function showDuePlanInCalendar(page: Page): Promise<void> {
   await planOutfitForToday(page);
-  await page.getByRole('tab', { name: 'Outfits' }).click();
-  await openCalendar()(page);
+  await pressTab(page, 'Outfits');
+  await openCalendar(page);
 }
 
 async function showDuePlanInWearLog(page: Page): Promise<void> {
@@ -44,22 +42,34 @@ async function showDuePlanInWearLog(page: Page): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'calendar-full', path: '/outfits', steps: openCalendar() },
-  { name: 'calendar-empty', path: '/outfits', fixture: 'empty', steps: openCalendar() },
-  { name: 'calendar-past-month', path: '/outfits', steps: openCalendar('Previous month') },
-  { name: 'calendar-month-picker', path: '/outfits', steps: openCalendar('choose a month') },
+  { name: 'calendar-full', path: '/outfits', steps: openCalendar },
+  { name: 'calendar-empty', path: '/outfits', fixture: 'empty', steps: openCalendar },
+  {
+    name: 'calendar-past-month',
+    path: '/outfits',
+    steps: (page) => openCalendar(page, 'Previous month'),
+  },
+  {
+    name: 'calendar-month-picker',
+    path: '/outfits',
+    steps: (page) => openCalendar(page, 'choose a month'),
+  },
   {
     name: 'calendar-logged-today',
     path: '/outfits',
     steps: logOutfitForToday,
   },
-  { name: 'calendar-day', path: '/outfits', steps: openCalendar('January 21') },
-  { name: 'calendar-day-removed', path: '/outfits', steps: openCalendar('January 25', 'Remove') },
+  { name: 'calendar-day', path: '/outfits', steps: (page) => openCalendar(page, 'January 21') },
+  {
+    name: 'calendar-day-removed',
+    path: '/outfits',
+    steps: (page) => openCalendar(page, 'January 25', 'Remove'),
+  },
   {
     name: 'calendar-day-long-text',
     path: '/outfits',
     fixture: 'long-text',
-    steps: openCalendar('January 25'),
+    steps: (page) => openCalendar(page, 'January 25'),
   },
   {
     name: 'calendar-due-plan',
@@ -75,6 +85,10 @@ export const scenarios: Scenario[] = [
     path: '/outfits/outfit-client-day',
     steps: showDuePlanInWearLog,
   },
-  { name: 'wear-edit-entry', path: '/outfits', steps: openCalendar('January 21', 'Edit') },
+  {
+    name: 'wear-edit-entry',
+    path: '/outfits',
+    steps: (page) => openCalendar(page, 'January 21', 'Edit'),
+  },
   { name: 'wear-edit-not-found', path: '/wear/deleted/edit', fixture: 'empty' },
 ];
