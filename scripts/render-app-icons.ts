@@ -21,10 +21,10 @@ const GRAYSCALE = { hanger: '#BBB', fabric: '#FFF', stripe: '#444', shade: '#BBB
 const MASK = { hanger: '#FFF', fabric: '#FFF', stripe: '#000', shade: '#000' };
 
 const GREEN_BACKGROUND = `
-  <linearGradient id="ground" x2="0" y2="1">
+  <linearGradient id="background" x2="0" y2="1">
     <stop stop-color="#316D56" /><stop offset="1" stop-color="#1A4132" />
   </linearGradient>
-  <rect width="100%" height="100%" fill="url(#ground)" />`;
+  <rect width="100%" height="100%" fill="url(#background)" />`;
 
 /* Paths are centered on the origin. A half path is drawn a second time, mirrored. */
 const BODY_PATH = `M-74-172Q0-104 74-172L178-136Q168-60 170 0Q174 150 168 262L162 312Q161 322 150 323

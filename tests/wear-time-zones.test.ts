@@ -17,7 +17,7 @@ afterEach(() => {
 });
 
 /** Logs one outfit for "today" at each of `instants`, and returns the stored dates. */
-async function logOutfitAt(...instants) {
+async function logOutfitAtInstants(...instants) {
   const services = await createSeededServices(buildOutfitWardrobe());
   const store = await loadStore(services);
   for (const instant of instants) {
@@ -43,20 +43,19 @@ describe.each([
   });
 
   it.each(['00:30', '23:30'])('stores a wear at %s under the local date', async (time) => {
-    expect(await logOutfitAt(`2027-01-22T${time}${offset}`)).toEqual(['2027-01-22']);
+    expect(await logOutfitAtInstants(`2027-01-22T${time}${offset}`)).toEqual(['2027-01-22']);
   });
 
   it('treats wears at 00:30 and 23:30 as one day', async () => {
-    expect(await logOutfitAt(`2027-01-22T00:30${offset}`, `2027-01-22T23:30${offset}`)).toEqual([
-      '2027-01-22',
-    ]);
+    expect(
+      await logOutfitAtInstants(`2027-01-22T00:30${offset}`, `2027-01-22T23:30${offset}`),
+    ).toEqual(['2027-01-22']);
   });
 
   it('accepts the same outfit again after midnight', async () => {
-    expect(await logOutfitAt(`2027-01-22T23:30${offset}`, `2027-01-23T00:30${offset}`)).toEqual([
-      '2027-01-22',
-      '2027-01-23',
-    ]);
+    expect(
+      await logOutfitAtInstants(`2027-01-22T23:30${offset}`, `2027-01-23T00:30${offset}`),
+    ).toEqual(['2027-01-22', '2027-01-23']);
   });
 
   it('displays a stored date without converting it', () => {
@@ -83,10 +82,9 @@ describe.each([
     });
 
     it('stores one wear for that day and one for the next', async () => {
-      expect(await logOutfitAt(`${date}T01:00`, `${date}T23:59`, `${nextDate}T00:00`)).toEqual([
-        date,
-        nextDate,
-      ]);
+      expect(
+        await logOutfitAtInstants(`${date}T01:00`, `${date}T23:59`, `${nextDate}T00:00`),
+      ).toEqual([date, nextDate]);
     });
 
     it('describes that day as yesterday on the next day', () => {

@@ -27,7 +27,7 @@ export interface FakeDatabase extends Database {
   corruptFile: () => void;
   /** Reopens the file, so call it outside a transaction. */
   exportFiles: () => DatabaseFiles;
-  /** Ends the use of the database. sql.js holds at most 4,096 open files in one process. */
+  /** Releases the file descriptor: sql.js allows at most 4,096 open files in one process. */
   closeFile: () => void;
 }
 

@@ -27,7 +27,7 @@ export function createPixels(
   return { width, height, data };
 }
 
-/** Returns a 48×64 image of a rectangle in `hexColor` (`#RRGGBB`) on a light or transparent ground. */
+/** Returns 48×64 pixels: a rectangle in `hexColor` on a light or transparent background. */
 export function createGarmentPixels(
   hexColor = '#222F4F',
   { isTransparent = false } = {},

@@ -35,7 +35,7 @@ function getPixels(context: CanvasContext): ImageData {
 
 function trimTransparentMargins(context: CanvasContext): CanvasContext {
   const bounds = findVisibleBounds(getPixels(context));
-  if (!bounds) throw new Error('The image has no visible pixel');
+  if (!bounds) throw new Error('Every pixel of context.canvas is transparent');
   const trimmedContext = createCanvasContext(bounds.width, bounds.height);
   trimmedContext.drawImage(context.canvas, -bounds.x, -bounds.y);
   return trimmedContext;

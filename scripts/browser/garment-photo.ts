@@ -5,7 +5,7 @@ import { PALETTE, type ColorKey } from '../../src/domain/colors/palette';
 const SHIRT_OUTLINE =
   'M230 170Q300 230 370 170L470 210L550 340L470 385L435 335L445 640H155L165 335L130 385L50 340L130 210Z';
 
-/** Returns a portrait JPEG of a T-shirt on a floor, in the form that `pickFiles` takes. */
+/** Returns a portrait JPEG of a T-shirt in `colorKey`, as a file payload for `pickFiles`. */
 export async function createGarmentPhoto(
   colorKey: ColorKey,
 ): Promise<{ name: string; mimeType: string; buffer: Buffer }> {

@@ -10,19 +10,19 @@ import { formatIllustration } from '../illustration-svg';
 export type CutoutStatusesById = Record<string, Item['cutoutStatus']>;
 
 const GARMENT_EDGE_PIXELS = 720;
-const FLOOR_COLOR = '#9C8F80';
+const BACKGROUND_COLOR = '#9C8F80';
 const STATUSES_WITH_CUTOUT = ['applied', 'declined', 'needsReview'];
 /** Sorts the photographed items first in the Closet. */
 const NEWEST_TIMESTAMP = `${PREVIEW_TODAY}T09:00:00.000Z`;
 
-/** Draws the item's illustration as a portrait photo on a floor, and as a trimmed cut-out. */
-async function renderPictures(item: Item): Promise<{ photo: Buffer; cutout: Buffer }> {
+/** Draws the item's illustration as an opaque portrait photo, and as a trimmed cut-out. */
+async function renderImages(item: Item): Promise<{ photo: Buffer; cutout: Buffer }> {
   const garment = { ...item, illustrationId: getItemTraits(item).illustrationId };
   const svg = Buffer.from(
     `<svg xmlns="http://www.w3.org/2000/svg" width="${GARMENT_EDGE_PIXELS}" height="${GARMENT_EDGE_PIXELS}">
       ${formatIllustration(garment, GARMENT_EDGE_PIXELS, 'fabric')}</svg>`,
   );
-  const background = FLOOR_COLOR;
+  const background = BACKGROUND_COLOR;
   const photo = sharp(svg).flatten({ background }).extend({ top: 120, bottom: 120, background });
   return { photo: await photo.jpeg().toBuffer(), cutout: await sharp(svg).trim().png().toBuffer() };
 }
@@ -32,10 +32,10 @@ export async function createCutoutBackup(statuses: CutoutStatusesById): Promise<
   const wardrobe = createSampleWardrobe(PREVIEW_TODAY);
   const files: Record<string, Buffer> = {};
 
-  async function addPictures(item: Item): Promise<Item> {
+  async function addImages(item: Item): Promise<Item> {
     const cutoutStatus = statuses[item.id];
     if (!cutoutStatus) return item;
-    const { photo, cutout } = await renderPictures(item);
+    const { photo, cutout } = await renderImages(item);
     const photoFileName = `${item.id}.jpg`;
     const cutoutFileName = STATUSES_WITH_CUTOUT.includes(cutoutStatus) ? `${item.id}.png` : null;
     files[photoFileName] = photo;
@@ -43,6 +43,6 @@ export async function createCutoutBackup(statuses: CutoutStatusesById): Promise<
     return { ...item, photoFileName, cutoutFileName, cutoutStatus, createdAt: NEWEST_TIMESTAMP };
   }
 
-  const items = await Promise.all(wardrobe.items.map(addPictures));
+  const items = await Promise.all(wardrobe.items.map(addImages));
   return createBackupBytes({ ...wardrobe, items }, files);
 }

@@ -6,7 +6,7 @@ import { test } from './support/fixtures';
 const SHEET_TITLE = 'Sort and view';
 
 test.beforeEach(async ({ page }) => {
-  await openPreview(page, { fixture: 'sample' });
+  await openPreview(page);
   await page.getByRole('button', { name: SHEET_TITLE }).click();
 });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 
 import fc from 'fast-check';
 
+import { countValues } from '../../src/domain/collections/count-values';
 import { assertInvariants } from './invariants';
 import { createRandomInput } from './random-input';
 import { ACTIONS, sequenceArbitrary } from './sequences';
@@ -55,7 +56,7 @@ async function runStep(app, { actionName, inputSeed, fault }) {
   return { actionName, status, faultKind };
 }
 
-/** An action that never succeeds keeps every invariant without testing any. */
+/** An action that never succeeds satisfies every invariant vacuously. */
 function listUntestedActions(outcomes) {
   const successes = outcomes.filter(({ status }) => SUCCESS_STATUSES.includes(status));
   const testedNames = new Set(successes.map(({ actionName }) => actionName));
@@ -65,12 +66,6 @@ function listUntestedActions(outcomes) {
 function isRunComplete(outcomes) {
   const extraStepCount = listUntestedActions(outcomes).length > 0 ? MAX_EXTRA_STEP_COUNT : 0;
   return outcomes.length >= MIN_STEP_COUNT + extraStepCount;
-}
-
-function countValues(values) {
-  const counts = {};
-  for (const value of values) counts[value] = (counts[value] ?? 0) + 1;
-  return counts;
 }
 
 it(

@@ -75,17 +75,17 @@ function assertRewardsAccumulate({ store, model, getWardrobe }) {
   const { settings, unlocks } = getWardrobe();
   assert.ok(
     settings.points >= model.minPoints,
-    `points fell from ${model.minPoints} to ${settings.points}`,
+    `settings.points decreased from ${model.minPoints} to ${settings.points}`,
   );
   model.minPoints = settings.points;
 
   for (const { id } of store.get(unlockToastAtom)) {
-    assert.ok(!model.firedAchievementIds.includes(id), `Achievement ${id} fired twice`);
-    model.firedAchievementIds.push(id);
+    assert.ok(!model.announcedAchievementIds.includes(id), `Achievement ${id} was unlocked twice`);
+    model.announcedAchievementIds.push(id);
   }
   store.set(unlockToastAtom, []);
   const unlockedIds = unlocks.map((unlock) => unlock.achievementId);
-  assert.deepEqual(unlockedIds, model.firedAchievementIds);
+  assert.deepEqual(unlockedIds, model.announcedAchievementIds);
 }
 
 export async function assertInvariants(app) {

@@ -10,7 +10,7 @@ const MAX_RESIDENT_MEGABYTES = 768;
 const FILE_TIMEOUT_MILLISECONDS = 30_000;
 const TEST_TIMEOUT_MILLISECONDS = 120_000 + 100 * FILE_COUNT;
 
-/** Uses a child process, because only that can be stopped in an endless loop or at a memory limit. */
+/** A child process can be terminated in an infinite loop, and has its own heap limit. */
 async function runFuzzProcess(targetName) {
   const child = fork(
     require.resolve('./fuzzing/fuzz-process'),

@@ -25,7 +25,7 @@ export const ACTIONS = {
 const MAX_GROUP_COUNT = 200;
 /** These delete records that other records reference. */
 const DELETION_NAMES = ['deleteItems', 'deleteOutfit', 'deletePackingList'];
-/** The undo of each of these brings back references to other records. */
+/** The undo of each of these restores references to other records. */
 const REMOVAL_NAMES = [
   ...DELETION_NAMES,
   'deleteImport',
@@ -61,7 +61,7 @@ function createStepGroup(weight, steps) {
   return { weight, arbitrary: fc.tuple(...steps.map(createStepArbitrary)) };
 }
 
-// Independent steps would seldom form the longer groups, in which most defects appear.
+// Independent steps would rarely form the longer groups, in which most defects appear.
 const groupArbitrary = fc.oneof(
   createStepGroup(90, [Object.keys(ACTIONS)]),
   createStepGroup(8, [['restartApp', 'changeClock']]),
@@ -77,7 +77,7 @@ const groupArbitrary = fc.oneof(
   createStepGroup(4, ['saveBackup', 'eraseAllData', 'restoreBackup', 'restoreBackup']),
 );
 
-/** Gives a list of step groups. Shrinking only removes groups. */
+/** Generates a list of step groups. Shrinking only removes groups. */
 export const sequenceArbitrary = fc.array(fc.noShrink(groupArbitrary), {
   maxLength: MAX_GROUP_COUNT,
   size: 'max',

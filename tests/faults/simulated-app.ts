@@ -15,10 +15,10 @@ export async function createSimulatedApp() {
     store: await loadStore(services),
     model: {
       minPoints: 0,
-      firedAchievementIds: [],
+      announcedAchievementIds: [],
       /** `{ bytes, wardrobe }` for each saved backup. */
       backups: [],
-      /** The wardrobe that a revert must bring back. */
+      /** The wardrobe that is expected after a revert. */
       replacedWardrobe: null,
       /** `{ runUndo, wardrobeBefore, wardrobeAfter }` for each undo that has not run, oldest first. */
       pendingUndos: [],

@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
     name: 'settings-failed-write',
     path: '/settings',
     fault: 'failed-write',
-    steps: (page) => page.getByLabel('Your name').fill('Robin'),
+    steps: (page) => page.getByLabel('Your name').fill('Test user'),
   },
   { name: 'currency-full', path: '/settings/currency', fixture: 'empty' },
   {

@@ -11,6 +11,6 @@ it.each([
 });
 
 it('trims displayName', () => {
-  const { wardrobe } = updateSettings(buildWardrobe(), { displayName: ' Robin ' });
-  expect(wardrobe.settings.displayName).toBe('Robin');
+  const { wardrobe } = updateSettings(buildWardrobe(), { displayName: ' Test user ' });
+  expect(wardrobe.settings.displayName).toBe('Test user');
 });

@@ -11,13 +11,13 @@ function renderSettings(wardrobeFields) {
 
 it('stores each setting without a save button', async () => {
   const app = await renderSettings();
-  await enterText('Your name', 'Robin');
+  await enterText('Your name', 'Test user');
   await pressControl('radio', 'Fast');
   await pressControl('switch', 'Haptics');
   await pressControl('radio', 'Southern');
   await screen.findByText("Sets the season. It's summer now.");
   expect((await app.readWardrobe()).settings).toMatchObject({
-    displayName: 'Robin',
+    displayName: 'Test user',
     animationSpeed: 'fast',
     haptics: false,
     hemisphere: 'southern',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { sumValues } from '../../../src/domain/collections/sum-values';
 import { GUIDE_IDS } from '../../../src/domain/guides/guide-topics';
 import { markGuideRead } from '../../../src/domain/guides/mark-guide-read';
 import { updateSettings } from '../../../src/domain/settings/update-settings';
@@ -25,7 +26,7 @@ export const APP_ACTIONS = {
   markGuideRead: (app, input) => app.commit(markGuideRead, [input.pickValue(GUIDE_IDS)]),
   updateSettings(app, input) {
     const changes = {
-      displayName: input.pickValue(['', ' Zoë ']),
+      displayName: input.pickValue(['', ' Tëst user ']),
       hemisphere: input.pickValue(['northern', 'southern']),
       notificationsOn: input.pickBoolean(),
       tutorialDone: true,
@@ -45,7 +46,7 @@ export const APP_ACTIONS = {
   },
   openInsights({ store }) {
     const { items, categoryCounts } = store.get(insightsAtom);
-    const chartedItemCount = categoryCounts.reduce((sum, { itemCount }) => sum + itemCount, 0);
+    const chartedItemCount = sumValues(categoryCounts.map(({ itemCount }) => itemCount));
     assert.equal(chartedItemCount, items.length);
     return { status: 'completed' };
   },

@@ -27,7 +27,7 @@ function pickTaskOptions(input) {
 /** Restore, revert and erase are the only actions after which points and unlocks can be lower. */
 function resetModel({ model }, { wardrobe, replacedWardrobe }) {
   model.minPoints = wardrobe.settings.points;
-  model.firedAchievementIds = wardrobe.unlocks.map((unlock) => unlock.achievementId);
+  model.announcedAchievementIds = wardrobe.unlocks.map((unlock) => unlock.achievementId);
   model.replacedWardrobe = replacedWardrobe;
   model.pendingUndos = [];
 }

@@ -46,7 +46,7 @@ const fileArbitrary = fc
   .tuple(fc.constantFrom(...ORIGINAL_FILES), createMutationsArbitrary(TOKENS))
   .map(([text, mutations]) => applyMutations(text, mutations, MAX_FILE_BYTE_COUNT));
 
-/** A file is refused with a message, or gives items that the database stores and loads unchanged. */
+/** A file is refused with a message, or converts to items that survive a JSON round trip. */
 function checkFile(bytes) {
   const result = readTable(bytes);
   if (result.status === 'refused') {
@@ -56,7 +56,10 @@ function checkFile(bytes) {
   const { items } = convertTable(result.table, proposeOptions(result.table), TEST_TODAY);
   for (const item of items.map(({ fields }) => buildItem(fields))) {
     assert.deepEqual(v.parse(itemSchema, JSON.parse(JSON.stringify(item))), item);
-    assert.ok(Object.values(item).join().isWellFormed(), 'A text was cut inside a character');
+    assert.ok(
+      Object.values(item).join().isWellFormed(),
+      `A field of item "${item.name}" contains a lone surrogate`,
+    );
   }
   return 'accepted';
 }

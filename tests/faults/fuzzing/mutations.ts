@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 const MAX_MUTATION_COUNT = 5;
 
-/** Returns an arbitrary that gives the mutations of one file. `tokens` are its format's special byte sequences. */
+/** Generates the mutations of one file. `tokens` are byte sequences with a meaning in its format. */
 export function createMutationsArbitrary(tokens) {
   const mutationArbitrary = fc.record({
     offset: fc.nat(),

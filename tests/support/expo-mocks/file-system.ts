@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Helpers for the in-memory file system that expo-file-system ships for Jest.
+// Operations on the in-memory file system that expo-file-system ships for Jest.
 
 export function resetFileSystem() {
   [...Paths.document.list(), ...Paths.cache.list()].forEach((entry) => entry.delete());
@@ -14,7 +14,7 @@ export function writeFile(directory, relativePath, content) {
 }
 
 /**
- * Lets each write store only its first byte, as on an Android disk that fills up: `File.write`
+ * Lets each write store only its first byte, as on Android with a full disk: `File.write`
  * then resolves, and a file handle rejects.
  */
 export function fillDiskDuringWrites() {
