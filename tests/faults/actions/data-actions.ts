@@ -11,7 +11,7 @@ import { createBackup } from '../../../src/state/create-backup';
 import { eraseAllData } from '../../../src/state/erase-all-data';
 import { readPreviousWardrobe, revertRestore } from '../../../src/state/restore-backup';
 import { readRows, restoreBytes } from '../../support/backup';
-import { importSheet } from '../../support/import-sheet';
+import { convertCsv } from '../../support/convert-csv';
 import { assertEqualWardrobes } from '../invariants';
 
 const CSV_TEXT =
@@ -47,7 +47,7 @@ export const DATA_ACTIONS = {
     const wardrobe = app.getWardrobe();
     const exportText = formatItemsCsv({ ...wardrobe, items: wardrobe.items.slice(-4) });
     const isExport = wardrobe.items.length > 0 && input.pickBoolean();
-    const { table, items } = importSheet(isExport ? exportText : CSV_TEXT);
+    const { table, items } = convertCsv(isExport ? exportText : CSV_TEXT);
     const source = { fileName: 'closet.csv', contentHash: table.contentHash };
     const undo = (currentWardrobe, batch) => deleteImport(currentWardrobe, batch.id);
     return app.commit(importItems, [source, items], undo, pickTaskOptions(input));

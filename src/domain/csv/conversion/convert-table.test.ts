@@ -3,45 +3,45 @@ import Papa from 'papaparse';
 import * as v from 'valibot';
 
 import { buildItem } from '../../../../tests/support/builders';
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 import { itemSchema } from '../../items/item';
 import { IMPORT_FIELDS } from '../mapping/import-field';
 
 function listMessages(text) {
-  return importSheet(text).warnings.map((warning) => warning.message);
+  return convertCsv(text).warnings.map((warning) => warning.message);
 }
 
 describe('item fields', () => {
   it('keeps identical rows as separate items', () => {
-    expect(importSheet('Name\nChinos\nChinos').listValues('name')).toEqual(['Chinos', 'Chinos']);
+    expect(convertCsv('Name\nChinos\nChinos').listValues('name')).toEqual(['Chinos', 'Chinos']);
   });
 
   it('reads colors and pattern from the name when they have no column', () => {
-    expect(importSheet('Name\nNavy and white striped tee').items).toMatchObject([
+    expect(convertCsv('Name\nNavy and white striped tee').items).toMatchObject([
       { colors: ['navy', 'white'], pattern: 'striped' },
     ]);
   });
 
   it('reads category and season from tags', () => {
-    expect(importSheet('Name,Tags\nCampo,work|shoes|fall').items).toMatchObject([
+    expect(convertCsv('Name,Tags\nCampo,work|shoes|fall').items).toMatchObject([
       { category: 'shoes', seasons: ['autumn'] },
     ]);
   });
 
   it('reads seasons from checkbox columns', () => {
     expect(
-      importSheet('Name,Summer,Fall,Winter\nShirt,FALSE,x,checked').listValues('seasons'),
+      convertCsv('Name,Summer,Fall,Winter\nShirt,FALSE,x,checked').listValues('seasons'),
     ).toEqual([['autumn', 'winter']]);
   });
 
   it('reads spellings of yes and no', () => {
     const text = 'Name,Favourite\nShirt,Y\nShirt,TRUE\nShirt,❤️\nShirt,0\nShirt,no';
-    expect(importSheet(text).listValues('favorite')).toEqual([true, true, true, false, false]);
+    expect(convertCsv(text).listValues('favorite')).toEqual([true, true, true, false, false]);
   });
 
   it('treats placeholders as empty cells', () => {
     const text = 'Name,Brand\nShirt,n/a\nShirt,-\nShirt,None\nShirt,Ardent';
-    expect(importSheet(text).listValues('brand')).toEqual([null, null, null, 'Ardent']);
+    expect(convertCsv(text).listValues('brand')).toEqual([null, null, null, 'Ardent']);
   });
 
   it('warns when no cell names a category', () => {
@@ -53,20 +53,20 @@ describe('item fields', () => {
 
 describe('text that fits no field', () => {
   it("follows the user's notes, labeled with its header", () => {
-    expect(importSheet('Name,STORE,Notes\nShirt,Outlet,Runs small').listValues('notes')).toEqual([
+    expect(convertCsv('Name,STORE,Notes\nShirt,Outlet,Runs small').listValues('notes')).toEqual([
       'Runs small\nStore: Outlet',
     ]);
   });
 
   it('is reported and kept when its field cannot read it', () => {
-    const { items, warnings } = importSheet('Name,Wears\nShirt,3\nSkirt,lots');
+    const { items, warnings } = convertCsv('Name,Wears\nShirt,3\nSkirt,lots');
     expect(items[1]).toMatchObject({ importedWearCount: 0, notes: 'Times worn: lots' });
     expect(warnings).toEqual([{ rowNumber: 3, message: expect.stringContaining('"lots"') }]);
   });
 
   it('keeps a name over the limit whole in the notes', () => {
     const name = `Shirt ${'a'.repeat(60)}`;
-    expect(importSheet(`Name\n${name}`).items).toMatchObject([
+    expect(convertCsv(`Name\n${name}`).items).toMatchObject([
       { name: `Shirt ${'a'.repeat(54)}`, notes: `Name: ${name}` },
     ]);
   });
@@ -82,31 +82,31 @@ describe('ambiguous values', () => {
   const AMBIGUOUS_DATE_SHEET = 'Name,Purchased\nShirt,03/04/2025';
 
   it('takes the date order from another row', () => {
-    expect(importSheet(`${AMBIGUOUS_DATE_SHEET}\nSkirt,23/04/2025`).items[0].purchasedOn).toBe(
+    expect(convertCsv(`${AMBIGUOUS_DATE_SHEET}\nSkirt,23/04/2025`).items[0].purchasedOn).toBe(
       '2025-04-03',
     );
   });
 
   it('leaves the date empty and warns when no row shows the order', () => {
-    const { items, warnings } = importSheet(AMBIGUOUS_DATE_SHEET);
+    const { items, warnings } = convertCsv(AMBIGUOUS_DATE_SHEET);
     expect(items[0].purchasedOn).toBeNull();
     expect(warnings[0].message).toContain('day-first or month-first');
   });
 
   it('asks for the order when other rows contradict each other', () => {
-    const { formats } = importSheet(`${AMBIGUOUS_DATE_SHEET}\nSkirt,23/04/2025\nCoat,04/23/2025`);
+    const { formats } = convertCsv(`${AMBIGUOUS_DATE_SHEET}\nSkirt,23/04/2025\nCoat,04/23/2025`);
     expect(formats.ambiguousDate).toBe('03/04/2025');
   });
 
   it('uses the dateOrder option', () => {
-    expect(importSheet(AMBIGUOUS_DATE_SHEET, { dateOrder: 'monthFirst' })).toMatchObject({
+    expect(convertCsv(AMBIGUOUS_DATE_SHEET, { dateOrder: 'monthFirst' })).toMatchObject({
       items: [{ purchasedOn: '2025-03-04', notes: '' }],
       warnings: [],
     });
   });
 
   it('takes the decimal separator from another row', () => {
-    expect(importSheet('Name;Price\nCoat;1.250\nShirt;9,50')).toMatchObject({
+    expect(convertCsv('Name;Price\nCoat;1.250\nShirt;9,50')).toMatchObject({
       items: [{ price: 1250 }, { price: 9.5 }],
       warnings: [],
     });
@@ -145,7 +145,7 @@ describe('arbitrary cells under an arbitrary mapping', () => {
   const mappings = fc.array(fc.constantFrom(...IMPORT_FIELDS), { minLength: 3, maxLength: 3 });
 
   function importRows(rows, mapping) {
-    return importSheet(
+    return convertCsv(
       Papa.unparse([['Name', 'Color', 'Brand'], ['Shirt', 'Red', 'Ardent'], ...rows]),
       { mapping },
     );

@@ -1,4 +1,4 @@
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 
 describe('listFileWarnings', () => {
   it.each([
@@ -8,7 +8,7 @@ describe('listFileWarnings', () => {
     ['whatever its "Qty" says', 'Item,Qty\nSocks,6'],
     ['more than one currency', 'Item,Price,Currency\nKimono,12000,JPY\nJeans,80,USD'],
   ])('reports that %s', (expectedText, text) => {
-    expect(importSheet(text).warnings).toEqual([
+    expect(convertCsv(text).warnings).toEqual([
       { rowNumber: null, message: expect.stringContaining(expectedText) },
     ]);
   });

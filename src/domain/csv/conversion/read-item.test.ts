@@ -1,7 +1,7 @@
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 
 function listValues(field, text) {
-  return importSheet(text).listValues(field);
+  return convertCsv(text).listValues(field);
 }
 
 describe('name', () => {
@@ -69,7 +69,7 @@ describe('price', () => {
   });
 
   it('keeps its remark in the notes', () => {
-    expect(importSheet('Item,Price\nCoat,$6 (thrifted)').items).toMatchObject([
+    expect(convertCsv('Item,Price\nCoat,$6 (thrifted)').items).toMatchObject([
       { price: 6, notes: 'Price: $6 (thrifted)' },
     ]);
   });
@@ -91,7 +91,7 @@ describe('importedWearCount', () => {
 
 describe('availabilityStatus', () => {
   it('is archived beside a sale date, which stays in the notes', () => {
-    expect(importSheet('Item,Date sold\nCoat,2022-03-01\nTee,').items).toMatchObject([
+    expect(convertCsv('Item,Date sold\nCoat,2022-03-01\nTee,').items).toMatchObject([
       { availabilityStatus: 'archived', notes: 'Date sold: 2022-03-01' },
       { availabilityStatus: 'available', notes: '' },
     ]);
@@ -105,7 +105,7 @@ describe('availabilityStatus', () => {
   });
 
   it('keeps other text of a checkbox column in the notes', () => {
-    const { items } = importSheet(`Item,Sold\n${'Tee,no\n'.repeat(61)}Coat,listed`);
+    const { items } = convertCsv(`Item,Sold\n${'Tee,no\n'.repeat(61)}Coat,listed`);
     expect(items[61].notes).toBe('Availability: listed');
   });
 });
@@ -140,6 +140,6 @@ describe('other fields', () => {
 
   it('ignores a summary table beside the items', () => {
     const text = 'Item,Category,,Category,Count\nTee,Tops,,Dresses,0\n,,,Tops,1';
-    expect(importSheet(text).items).toMatchObject([{ category: 'tops', notes: '' }]);
+    expect(convertCsv(text).items).toMatchObject([{ category: 'tops', notes: '' }]);
   });
 });

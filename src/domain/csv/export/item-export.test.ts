@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { buildItem, buildWardrobe, buildWearEntry } from '../../../../tests/support/builders';
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 import { COLOR_KEYS } from '../../colors/palette';
 import { addDays } from '../../dates/local-date';
 import { SEASONS } from '../../dates/season';
@@ -78,7 +78,7 @@ describe('formatItemsCsv', () => {
     fc.assert(
       fc.property(fc.array(itemFields, { minLength: 1, maxLength: 6 }), (fieldSets) => {
         const text = formatItemsCsv(buildWardrobe({ items: fieldSets.map(buildItem) }));
-        expect(importSheet(text).items).toEqual(
+        expect(convertCsv(text).items).toEqual(
           fieldSets.map((fields) => ({ ...BLANK_ITEM_FIELDS, ...fields })),
         );
       }),

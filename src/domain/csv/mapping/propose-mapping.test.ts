@@ -1,4 +1,4 @@
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 import { assignField } from './import-field';
 
 describe('proposeMapping', () => {
@@ -69,7 +69,7 @@ describe('proposeMapping', () => {
       ['name', 'size', 'price', 'purchasedOn', 'material', 'seasons'],
     ],
   ])('%s', (_title, text, expectedMapping) => {
-    expect(importSheet(text).mapping).toEqual(expectedMapping);
+    expect(convertCsv(text).mapping).toEqual(expectedMapping);
   });
 });
 

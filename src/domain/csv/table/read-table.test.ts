@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 import { readTable } from './read-table';
 
 const ROWS = [
@@ -12,7 +12,7 @@ const ROWS = [
 const CLEAN_SHEET = Papa.unparse(ROWS);
 
 function listWarnedRows(text) {
-  return importSheet(text).warnings.map((warning) => warning.rowNumber);
+  return convertCsv(text).warnings.map((warning) => warning.rowNumber);
 }
 
 describe('file layout', () => {
@@ -25,7 +25,7 @@ describe('file layout', () => {
       leadingCells: fc.constantFrom([], ['', '']),
       titleRows: fc.subarray([['My closet'], ['Exported Jan 3, 2027'], ['']]),
     });
-    const expectedItems = importSheet(CLEAN_SHEET).items;
+    const expectedItems = convertCsv(CLEAN_SHEET).items;
     expect(expectedItems).toMatchObject([
       { name: 'Café shirt', price: 12.5 },
       { name: 'Chinos', price: 40 },
@@ -33,29 +33,28 @@ describe('file layout', () => {
     fc.assert(
       fc.property(layouts, ({ byteOrderMark, leadingCells, titleRows, ...config }) => {
         const rows = [...titleRows, ...ROWS.flatMap((row) => [[...leadingCells, ...row], ['']])];
-        expect(importSheet(byteOrderMark + Papa.unparse(rows, config)).items).toEqual(
-          expectedItems,
-        );
+        expect(convertCsv(byteOrderMark + Papa.unparse(rows, config)).items).toEqual(expectedItems);
       }),
       { seed: 1 },
     );
   });
 
   it('uses the delimiter of a sep= line', () => {
-    expect(importSheet('sep=;\nShirt, blue, linen\nJeans, black, slim').listValues('name')).toEqual(
-      ['Shirt, blue, linen', 'Jeans, black, slim'],
-    );
+    expect(convertCsv('sep=;\nShirt, blue, linen\nJeans, black, slim').listValues('name')).toEqual([
+      'Shirt, blue, linen',
+      'Jeans, black, slim',
+    ]);
   });
 
   it('keeps the first row of a sheet without a header', () => {
-    expect(importSheet('top,hoodie,sage\nshoes,loafers,brown').listValues('name')).toEqual([
+    expect(convertCsv('top,hoodie,sage\nshoes,loafers,brown').listValues('name')).toEqual([
       'Sage hoodie',
       'Brown loafers',
     ]);
   });
 
   it('reports a header whose names are all unknown', () => {
-    const { warnings } = importSheet(
+    const { warnings } = convertCsv(
       'Thing,Sort,Tone\nOld faithful,jacket,olive\nStompers,boots,black',
     );
     expect(warnings).toEqual([
@@ -64,7 +63,7 @@ describe('file layout', () => {
   });
 
   it('reads one item from each cell of a sheet with a column for each category', () => {
-    expect(importSheet('Tops,Bottoms,Shoes\nBoxy,Wedgie,Campo\nRibbed,,').items).toMatchObject([
+    expect(convertCsv('Tops,Bottoms,Shoes\nBoxy,Wedgie,Campo\nRibbed,,').items).toMatchObject([
       { name: 'Boxy', category: 'tops' },
       { name: 'Wedgie', category: 'bottoms' },
       { name: 'Campo', category: 'shoes' },
@@ -74,14 +73,14 @@ describe('file layout', () => {
 
   it('applies a merged category cell to the rows below it', () => {
     expect(
-      importSheet('Category,Item\nShoes,Campo\n,Arizona\nPants,Clyde\n,Florence').listValues(
+      convertCsv('Category,Item\nShoes,Campo\n,Arizona\nPants,Clyde\n,Florence').listValues(
         'category',
       ),
     ).toEqual(['shoes', 'shoes', 'bottoms', 'bottoms']);
   });
 
   it('realigns the rows below a repeated header that has another column order', () => {
-    const { items } = importSheet(
+    const { items } = convertCsv(
       'Item,Color,Price\nShirt,White,30\nItem,Size,Price,Color\nBoots,39,80,Tan',
     );
     expect(items[1]).toMatchObject({ name: 'Boots', size: '39', price: 80, colors: ['tan'] });
@@ -97,19 +96,20 @@ describe('rows that are not items', () => {
   });
 
   it('uses a section title as the category', () => {
-    expect(importSheet(SECTIONED_SHEET).listValues('category')).toEqual(['shoes', 'bags']);
+    expect(convertCsv(SECTIONED_SHEET).listValues('category')).toEqual(['shoes', 'bags']);
   });
 
   it('ignores a section title that contradicts the name', () => {
-    expect(importSheet('Item,Cost\nShoes\nCampo,90\nWool scarf,20').listValues('category')).toEqual(
-      ['shoes', 'accessories'],
-    );
+    expect(convertCsv('Item,Cost\nShoes\nCampo,90\nWool scarf,20').listValues('category')).toEqual([
+      'shoes',
+      'accessories',
+    ]);
   });
 
   it.each(['Total eclipse tee,25', 'Jeans', 'Dress', 'Running shoes'])(
     'imports the row %j',
     (row) => {
-      expect(importSheet(`Item,Cost\n${row}\nShirt,10`).items).toHaveLength(2);
+      expect(convertCsv(`Item,Cost\n${row}\nShirt,10`).items).toHaveLength(2);
     },
   );
 });
@@ -118,7 +118,7 @@ describe('malformed rows', () => {
   const UNCLOSED_QUOTE_SHEET = 'Name,Notes\nShirt,"soft\nJeans,"long, blue"\nCoat,warm';
 
   it('keeps the rows after an unclosed quote', () => {
-    expect(importSheet(UNCLOSED_QUOTE_SHEET).listValues('notes')).toEqual([
+    expect(convertCsv(UNCLOSED_QUOTE_SHEET).listValues('notes')).toEqual([
       '"soft',
       'long, blue',
       'warm',
@@ -140,7 +140,7 @@ describe('malformed rows', () => {
   });
 
   it('keeps a cell beyond the header in the notes', () => {
-    expect(importSheet('Name,Color\nShirt,red,needs a button').listValues('notes')).toEqual([
+    expect(convertCsv('Name,Color\nShirt,red,needs a button').listValues('notes')).toEqual([
       'needs a button',
     ]);
   });
@@ -168,21 +168,21 @@ describe('refusals', () => {
 describe('limits', () => {
   it('accepts a sheet that ends with a million empty rows', () => {
     const text = `Name,Color,Size\nShirt,,\n${',,\n'.repeat(1_048_574)}`;
-    expect(importSheet(text).listValues('name')).toEqual(['Shirt']);
+    expect(convertCsv(text).listValues('name')).toEqual(['Shirt']);
   });
 
   it('keeps 30 combining marks of a longer run', () => {
     const text = `Name,Notes\nShirt,x${'\u0301'.repeat(100)}`;
-    expect(importSheet(text).listValues('notes')).toEqual([`x${'\u0301'.repeat(30)}`]);
+    expect(convertCsv(text).listValues('notes')).toEqual([`x${'\u0301'.repeat(30)}`]);
   });
 
   it('truncates a header to 200 characters in the notes', () => {
     const text = `Name,Color,${'X'.repeat(48_000)}\nShirt,Red,Gift`;
-    expect(importSheet(text).listValues('notes')).toEqual([`X${'x'.repeat(199)}: Gift`]);
+    expect(convertCsv(text).listValues('notes')).toEqual([`X${'x'.repeat(199)}: Gift`]);
   });
 
   it('copies at most 1,000 characters for a ditto mark', () => {
-    const { table } = importSheet(`Name,Brand\nShirt,${'x'.repeat(48_000)}\nJeans,ditto`);
+    const { table } = convertCsv(`Name,Brand\nShirt,${'x'.repeat(48_000)}\nJeans,ditto`);
     expect(table.rows.map(({ cells }) => cells[1].length)).toEqual([48_000, 1000]);
   });
 
@@ -194,13 +194,13 @@ describe('limits', () => {
 });
 
 describe('contentHash', () => {
-  const cleanHash = importSheet(CLEAN_SHEET).table.contentHash;
+  const cleanHash = convertCsv(CLEAN_SHEET).table.contentHash;
 
   it('is the same for the same rows with another delimiter', () => {
-    expect(importSheet(Papa.unparse(ROWS, { delimiter: ';' })).table.contentHash).toBe(cleanHash);
+    expect(convertCsv(Papa.unparse(ROWS, { delimiter: ';' })).table.contentHash).toBe(cleanHash);
   });
 
   it('differs when one cell differs', () => {
-    expect(importSheet(CLEAN_SHEET.replace('Tan', 'Red')).table.contentHash).not.toBe(cleanHash);
+    expect(convertCsv(CLEAN_SHEET.replace('Tan', 'Red')).table.contentHash).not.toBe(cleanHash);
   });
 });

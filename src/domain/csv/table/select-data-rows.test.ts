@@ -1,4 +1,4 @@
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 
 const SHEET = 'Item,Brand,Price\nParka,Ardent,400\nBeanie,Juniper,20';
 
@@ -13,30 +13,30 @@ describe('selectDataRows', () => {
     '* prices include tax',
     'Last updated on Sunday',
   ])('skips and reports the row %j', (row) => {
-    expect(importSheet(`${SHEET}\n${row}`)).toMatchObject({
+    expect(convertCsv(`${SHEET}\n${row}`)).toMatchObject({
       items: [{ name: 'Parka' }, { name: 'Beanie' }],
       warnings: [{ rowNumber: 4, message: expect.stringMatching(/^Skipped/) }],
     });
   });
 
   it('reports a header row that starts with a garment', () => {
-    expect(importSheet('Jeans,Brand,Size\nWedgie,Ardent,27').warnings).toEqual([
+    expect(convertCsv('Jeans,Brand,Size\nWedgie,Ardent,27').warnings).toEqual([
       { rowNumber: 1, message: 'Skipped "Jeans, Brand, Size" because it looks like column names.' },
     ]);
   });
 
   it('skips the item counts of several categories', () => {
-    expect(importSheet(`${SHEET}\nOuterwear,1\nAccessories,1`).listValues('name')).toEqual([
+    expect(convertCsv(`${SHEET}\nOuterwear,1\nAccessories,1`).listValues('name')).toEqual([
       'Parka',
       'Beanie',
     ]);
   });
 
   it('keeps category names as items in a sheet of names and numbers', () => {
-    expect(importSheet('Item,Price\nTee,20\nShoes,90\nBags,40').items).toHaveLength(3);
+    expect(convertCsv('Item,Price\nTee,20\nShoes,90\nBags,40').items).toHaveLength(3);
   });
 
   it.each(['501', 'Old faithful', '* Silk scarf', 'May dress'])('keeps the row %j', (row) => {
-    expect(importSheet(`${SHEET}\n${row}`).items).toHaveLength(3);
+    expect(convertCsv(`${SHEET}\n${row}`).items).toHaveLength(3);
   });
 });

@@ -1,4 +1,4 @@
-import { importSheet } from '../../../../tests/support/import-sheet';
+import { convertCsv } from '../../../../tests/support/convert-csv';
 
 describe('lists side by side', () => {
   it.each([
@@ -9,7 +9,7 @@ describe('lists side by side', () => {
       'Tops,,,Bottoms\nItem,Size,,Item,Size\nBoxy,M,,Wedgie,28\nRibbed,S',
     ],
   ])('reads the lists under %s', (_layout, text) => {
-    expect(importSheet(text).items).toMatchObject([
+    expect(convertCsv(text).items).toMatchObject([
       { name: 'Boxy', category: 'tops' },
       { name: 'Wedgie', category: 'bottoms' },
       { name: 'Ribbed', category: 'tops' },
@@ -17,21 +17,21 @@ describe('lists side by side', () => {
   });
 
   it('assigns a column to the list on its left', () => {
-    expect(importSheet('Tops,Wears,Shoes,Size,Wears\nTee,14,Mules,39,8').items).toMatchObject([
+    expect(convertCsv('Tops,Wears,Shoes,Size,Wears\nTee,14,Mules,39,8').items).toMatchObject([
       { name: 'Tee', size: null, importedWearCount: 14 },
       { name: 'Mules', size: '39', importedWearCount: 8 },
     ]);
   });
 
   it('assigns a column before the first list to every item of its row', () => {
-    expect(importSheet('Season,Tops,Shoes\nWinter,Tee,Mules').listValues('seasons')).toEqual([
+    expect(convertCsv('Season,Tops,Shoes\nWinter,Tee,Mules').listValues('seasons')).toEqual([
       ['winter'],
       ['winter'],
     ]);
   });
 
   it('keeps a cell beyond the last title in the notes', () => {
-    expect(importSheet('Tops,Shoes\nTee,Mules,resole').listValues('notes')).toEqual(['', 'resole']);
+    expect(convertCsv('Tops,Shoes\nTee,Mules,resole').listValues('notes')).toEqual(['', 'resole']);
   });
 
   it.each([
@@ -40,6 +40,6 @@ describe('lists side by side', () => {
     'Sweaters,Jackets,Gray\nParka,Coat,Green',
     'Item,Size,Tops,Shoes\nBoxy,M,x,\nCampo,39,,x',
   ])('reads one item from each row of %j', (text) => {
-    expect(importSheet(text).items).toHaveLength(2);
+    expect(convertCsv(text).items).toHaveLength(2);
   });
 });

@@ -3,7 +3,7 @@ import { readTable } from '../../src/domain/csv/table/read-table';
 import { TEST_TODAY } from './builders';
 
 /** Converts CSV `text` with the proposed mapping. `options` overrides the proposed options. */
-export function importSheet(text, options = {}) {
+export function convertCsv(text, options = {}) {
   const result = readTable(new TextEncoder().encode(text));
   if (result.status === 'refused')
     throw new Error(`readTable refused text with cause ${result.cause}`);
