@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/render-app';
 import { enterText, pressButtons, pressControl } from '../support/user-actions';
 
-it('shows the five tutorial cards, then the empty Closet and the empty Insights', async () => {
+it('shows the five tutorial cards, then the empty Closet', async () => {
   await renderApp({ wardrobe: null });
   await pressButtons('Get started');
   for (const tabLabel of ['Closet', 'Outfits', 'Plan', 'Insights']) {
@@ -15,6 +15,11 @@ it('shows the five tutorial cards, then the empty Closet and the empty Insights'
   ).toBeOnTheScreen();
   await pressButtons('Open my closet');
   expect(await screen.findByText('Your closet is empty')).toBeOnTheScreen();
+});
+
+it('shows the empty Insights after the tutorial', async () => {
+  await renderApp({ wardrobe: null });
+  await pressButtons('Get started', 'Skip');
 
   await pressControl('tab', 'Insights');
   expect(await screen.findByText(/add 3 items/)).toBeOnTheScreen();

@@ -18,9 +18,16 @@ it('shows an item added from a template in the grid, under its new name', async 
   expect(await screen.findByRole('button', { name: 'Band tee, Never worn' })).toBeOnTheScreen();
 });
 
-it('unlocks "First item" and shows 5 points', async () => {
-  const app = await addRenamedItem();
+it('unlocks "First item"', async () => {
+  await addRenamedItem();
+
   expect(screen.getByText('First item')).toBeOnTheScreen();
+});
+
+it('shows 5 points after the first item', async () => {
+  const app = await addRenamedItem();
+
   await app.navigate('/achievements');
+
   expect(await screen.findByText('5 points')).toBeOnTheScreen();
 });

@@ -28,23 +28,21 @@ async function deleteLinkedItem() {
   return app;
 }
 
-describe('acceptance check 5: delete item', () => {
-  it('removes the item from its outfit', async () => {
-    const app = await deleteLinkedItem();
+it('removes the item from its outfit', async () => {
+  const app = await deleteLinkedItem();
 
-    await app.navigate('/outfits/outfit');
+  await app.navigate('/outfits/outfit');
 
-    expect(await screen.findByRole('heading', { name: 'Easy Friday' })).toBeOnTheScreen();
-    expect(screen.getByText('Blue jeans')).toBeOnTheScreen();
-    expect(screen.queryByText('Linen shirt')).not.toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('heading', { name: 'Easy Friday' })).toBeOnTheScreen();
+  expect(screen.getByText('Blue jeans')).toBeOnTheScreen();
+  expect(screen.queryByText('Linen shirt')).not.toBeOnTheScreen();
+});
 
-  it('keeps the label of its packing row without a link', async () => {
-    const app = await deleteLinkedItem();
+it('keeps the label of its packing row without a link', async () => {
+  const app = await deleteLinkedItem();
 
-    await app.navigate('/packing/list');
+  await app.navigate('/packing/list');
 
-    expect(await screen.findByRole('checkbox', { name: 'Dinner shirt' })).toBeOnTheScreen();
-    expect((await app.readWardrobe()).packingLists[0].rows).toMatchObject([{ itemId: null }]);
-  });
+  expect(await screen.findByRole('checkbox', { name: 'Dinner shirt' })).toBeOnTheScreen();
+  expect((await app.readWardrobe()).packingLists[0].rows).toMatchObject([{ itemId: null }]);
 });

@@ -13,29 +13,27 @@ async function submitTargetsThatSumTo90() {
   return app;
 }
 
-describe('acceptance check 6: capsule targets', () => {
-  it('blocks saving with a message when the targets sum to 90', async () => {
-    const app = await submitTargetsThatSumTo90();
+it('blocks saving with a message when the targets sum to 90', async () => {
+  const app = await submitTargetsThatSumTo90();
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(
-      'Targets must add up to 100%: 10% left to assign',
-    );
-    expect((await app.readWardrobe()).capsules).toEqual([]);
-  });
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Targets must add up to 100%: 10% left to assign',
+  );
+  expect((await app.readWardrobe()).capsules).toEqual([]);
+});
 
-  it('shows the balance flags after the targets are corrected to 100', async () => {
-    await submitTargetsThatSumTo90();
+it('shows the balance flags after the targets are corrected to 100', async () => {
+  await submitTargetsThatSumTo90();
 
-    await pressButtons(
-      'Increase shoes target',
-      'Increase shoes target',
-      'Save capsule',
-      'Add pieces',
-    );
-    await pressControl('checkbox', 'Linen shirt');
-    await pressButtons('Done · 1 item');
+  await pressButtons(
+    'Increase shoes target',
+    'Increase shoes target',
+    'Save capsule',
+    'Add pieces',
+  );
+  await pressControl('checkbox', 'Linen shirt');
+  await pressButtons('Done · 1 item');
 
-    expect(await screen.findByRole('button', { name: /^1 of 6 tops,.* Over$/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^0 of 5 shoes,.* Under$/ })).toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('button', { name: /^1 of 6 tops,.* Over$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^0 of 5 shoes,.* Under$/ })).toBeOnTheScreen();
 });

@@ -16,25 +16,23 @@ async function generateBeachList() {
   return app;
 }
 
-describe('acceptance check 7: packing generation', () => {
-  it('generates 5 tops and sunscreen for beach, hot, June 1 to 5', async () => {
-    const app = await generateBeachList();
+it('generates 5 tops and sunscreen for beach, hot, June 1 to 5', async () => {
+  const app = await generateBeachList();
 
-    const [{ rows }] = (await app.readWardrobe()).packingLists;
+  const [{ rows }] = (await app.readWardrobe()).packingLists;
 
-    expect(rows.filter(({ label }) => ['Tops', 'Sunscreen'].includes(label))).toMatchObject([
-      { label: 'Tops', qty: 5 },
-      { label: 'Sunscreen', qty: 1 },
-    ]);
-  });
+  expect(rows.filter(({ label }) => ['Tops', 'Sunscreen'].includes(label))).toMatchObject([
+    { label: 'Tops', qty: 5 },
+    { label: 'Sunscreen', qty: 1 },
+  ]);
+});
 
-  it('keeps a check after a restart', async () => {
-    const app = await generateBeachList();
-    await pressControl('checkbox', 'Tops, ×5');
-    await app.advanceTime(0);
+it('keeps a check after a restart', async () => {
+  const app = await generateBeachList();
+  await pressControl('checkbox', 'Tops, ×5');
+  await app.advanceTime(0);
 
-    await app.restart({ initialUrl: app.getPathname() });
+  await app.restart({ initialUrl: app.getPathname() });
 
-    expect(await screen.findByRole('checkbox', { name: 'Tops, ×5' })).toBeChecked();
-  });
+  expect(await screen.findByRole('checkbox', { name: 'Tops, ×5' })).toBeChecked();
 });

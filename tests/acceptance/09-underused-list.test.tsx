@@ -13,16 +13,26 @@ const wardrobe = buildWardrobe({
   wearEntries: [buildWearEntry({ itemIds: ['shirt', 'jeans'] })],
 });
 
-it('lists a never worn item 20 days after its creation, and opens its detail', async () => {
+/** Opens Insights on the creation date of the items, then advances the clock by 20 days. */
+async function openInsightsAfter20Days() {
   const app = await renderApp({ wardrobe, initialUrl: '/insights' });
-  expect(await screen.findByText(/Nothing is underused/)).toBeOnTheScreen();
-
+  await screen.findByText(/Nothing is underused/);
   app.services.clock.setCurrentTime('2027-02-11T12:00:00.000Z');
   await app.setAppState('active');
+}
+
+it('lists a never worn item 20 days after its creation', async () => {
+  await openInsightsAfter20Days();
+
   expect(await screen.findByRole('button', { name: /^Midi dress/ })).toHaveTextContent(
     /Never worn/,
   );
+});
+
+it('opens the detail screen of an underused item', async () => {
+  await openInsightsAfter20Days();
 
   await pressButtons('All 1 underused', /^Midi dress, Never worn/);
+
   expect(await screen.findByRole('heading', { name: 'Midi dress' })).toBeOnTheScreen();
 });

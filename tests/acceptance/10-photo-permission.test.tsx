@@ -10,10 +10,17 @@ async function requestDeniedPhoto() {
   return app;
 }
 
-it('explains the denied permission and links to the settings', async () => {
-  const app = await requestDeniedPhoto();
+it('explains the denied permission', async () => {
+  await requestDeniedPhoto();
+
   expect(await screen.findByRole('heading', { name: 'Camera access is off' })).toBeOnTheScreen();
+});
+
+it('opens the system settings from the explanation', async () => {
+  const app = await requestDeniedPhoto();
+
   await pressButtons('Open settings');
+
   expect(app.services.operatingSystem.getAppSettingsOpenCount()).toBe(1);
 });
 

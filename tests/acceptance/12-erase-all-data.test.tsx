@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSampleWardrobe } from '../../dev/fixtures/sample-wardrobe';
-import { readRecordRows } from '../../src/storage/record-rows';
+import { readRows } from '../support/backup';
 import { TEST_TODAY } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { enterText, pressButtons } from '../support/user-actions';
@@ -20,10 +20,16 @@ it('disables the button until the text is ERASE', async () => {
   expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
 });
 
-it('deletes every record and shows the tutorial again', async () => {
-  const app = await eraseSampleWardrobe();
+it('shows the tutorial again', async () => {
+  await eraseSampleWardrobe();
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
-  expect(await readRecordRows(await app.services.database.getConnection())).toEqual([]);
+});
+
+it('deletes every record', async () => {
+  const app = await eraseSampleWardrobe();
+  await screen.findByRole('button', { name: 'Get started' });
+
+  expect(await readRows(app.services)).toEqual([]);
 });
 
 it('keeps the bundled templates and guides', async () => {
