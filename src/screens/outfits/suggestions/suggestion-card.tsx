@@ -89,7 +89,7 @@ export function SuggestionCard({
             maxFontSizeMultiplier={1.2}
             style={styles.hint}
           >
-            Tap a piece to pin or swap it
+            Tap an item to pin or swap it
           </AppText>
         )}
       </View>

@@ -52,7 +52,7 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
     playHaptic('selection');
     if (haveSameIds(nextSession.itemIds, session.itemIds)) {
       const hint =
-        session.pinnedItemIds.length > 0 ? 'Unpin a piece' : 'Change the occasion or add clothes';
+        session.pinnedItemIds.length > 0 ? 'Unpin an item' : 'Change the occasion or add clothes';
       showToast({ message: `That's the best match. ${hint} for more.` });
     }
   }

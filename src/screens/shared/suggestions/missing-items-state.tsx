@@ -49,7 +49,7 @@ export function MissingItemsState({
   const openFilteredCloset = useFilteredClosetLink();
   const action = isUnavailable
     ? {
-        label: 'Show those pieces',
+        label: 'Show those items',
         onPress: () => openFilteredCloset({ availabilityStatuses: ['laundry', 'storage'] }),
       }
     : { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
