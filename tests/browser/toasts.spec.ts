@@ -10,10 +10,11 @@ test('keeps a toast off the buttons of a footer with several rows', async ({ pag
   await pressButtons(page, 'Quick add the basics', 'Black', 'Add 1 item');
   await pressButtons(page, 'Black T-shirt', 'Add a photo');
 
-  const button = page.getByRole('button', { name: 'Choose from library' });
-  const undoButton = page.getByRole('button', { name: 'Undo' });
+  const buttons = ['Undo', 'Take photo', 'Choose from library', 'Paste cut-out'].map((name) =>
+    page.getByRole('button', { name }),
+  );
 
   await expect
-    .poll(async () => [await button.evaluate(isUnobscured), await undoButton.isVisible()])
-    .toEqual([true, true]);
+    .poll(() => Promise.all(buttons.map((button) => button.evaluate(isUnobscured))))
+    .toEqual([true, true, true, true]);
 });
