@@ -48,14 +48,19 @@ export function DayRecordCard({ record, onRemove }: DayRecordCardProps): ReactNo
       <View style={styles.summary}>
         <FlatLay items={items} width={flatLayWidth} />
         <View style={styles.text}>
-          <AppText variant="captionMedium" color="accent">
+          <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.4}>
             {isPlannedOutfit(record) ? 'Planned' : 'Worn'}
           </AppText>
-          <AppText variant="heading" numberOfLines={3}>
+          <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           {items.length > 1 && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={4}
+              maxFontSizeMultiplier={1.4}
+            >
               {items.map((item) => item.name).join(', ')}
             </AppText>
           )}
