@@ -1,4 +1,4 @@
-process.env.TZ ??= 'UTC';
+process.env.TZ = 'UTC';
 
 const ESM_PACKAGES = [
   'react-native',
@@ -17,53 +17,63 @@ const ESM_PACKAGES = [
   'culori',
 ];
 
-const transformIgnorePatterns = [
-  `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
-  '/node_modules/react-native-reanimated/plugin/',
-  '/node_modules/@react-native/babel-preset/',
-];
+const sharedOptions = {
+  roots: ['<rootDir>/tests', '<rootDir>/src'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/fail-on-console.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // A global lookup is slow in Jest's sandbox, and React makes several for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+};
 
-function getBabelTransformer(platform) {
-  return require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+/** Returns the Babel transformer of the `platform` preset, with additional Babel options. */
+function createBabelTransformer(platform, { caller, plugins } = {}) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJestPath, options] = transform['\\.[jt]sx?$'];
+  // Metro also names the engine. Without it, Babel transforms syntax that Hermes supports.
+  return [
+    babelJestPath,
+    { ...options, plugins, caller: { ...options.caller, engine: 'hermes', ...caller } },
+  ];
 }
 
 /** Runs the tests that need React Native (`*.test.tsx` and src/device) under one platform preset. */
 function createPlatformProject(platform) {
-  const [babelJestPath, babelOptions] = getBabelTransformer(platform);
-  const transformer = [
-    babelJestPath,
-    {
-      ...babelOptions,
-      caller: { ...babelOptions.caller, supportsReactCompiler: true },
-      plugins: [require.resolve('./tests/support/require-context-plugin')],
-    },
-  ];
   return {
+    ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/tests', '<rootDir>/src'],
     testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
     // Metro resolves these to their source. In their CommonJS builds, worklets capture whole modules.
     moduleNameMapper: {
       '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
     },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-native.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setup-native.ts',
+      ...sharedOptions.setupFilesAfterEnv,
+    ],
     transform: {
-      '^(?!.*/node_modules/).*/src/.*\\.tsx?$': transformer,
-      '\\.mjs$': [babelJestPath, babelOptions],
+      '^(?!.*/node_modules/).*/src/.*\\.tsx?$': createBabelTransformer(platform, {
+        caller: { supportsReactCompiler: true },
+        plugins: [require.resolve('./tests/support/require-context-plugin')],
+      }),
+      '\\.m?[jt]sx?$': createBabelTransformer(platform),
     },
-    transformIgnorePatterns,
+    // The recorded calls of the preset's mocks would retain the component tree of every test.
+    clearMocks: true,
   };
 }
 
 /** Runs the platform-independent tests (`*.test.ts`) once, in Node. */
 const unitProject = {
+  ...sharedOptions,
   displayName: 'unit',
-  roots: ['<rootDir>/tests', '<rootDir>/src'],
   testMatch: ['**/*.test.ts', '!**/src/device/**'],
-  transform: { '\\.m?[jt]sx?$': getBabelTransformer('node') },
-  transformIgnorePatterns,
+  transform: { '\\.m?[jt]sx?$': createBabelTransformer('node') },
 };
 
 module.exports = {

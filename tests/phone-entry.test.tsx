@@ -15,6 +15,7 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@expo/metro-runtime', () => ({}));
 
 let PhoneApp;
+let preventAutoHideCallCount;
 
 beforeAll(async () => {
   const items = [buildItem({ name: 'Trench coat' })];
@@ -23,11 +24,12 @@ beforeAll(async () => {
     PhoneApp = getComponent();
   });
   jest.requireActual('../index');
+  preventAutoHideCallCount = SplashScreen.preventAutoHideAsync.mock.calls.length;
   jest.useFakeTimers();
 });
 
 it('holds the splash screen on import', () => {
-  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalledTimes(1);
+  expect(preventAutoHideCallCount).toBe(1);
 });
 
 it("hides the splash screen and shows the wardrobe in the device's database", async () => {

@@ -2,6 +2,8 @@ import { render, screen } from '@testing-library/react-native';
 
 import { GarmentIllustration } from './garment-illustration';
 
+jest.unmock('react-native-svg');
+
 function getPaintIds(hostType) {
   return screen.container.queryAll((node) => node.type === hostType).map((node) => node.props.name);
 }

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { createFakeServices } from '../../dev/fakes/fake-services';
 import { saveWardrobe } from '../../dev/fixtures/save-wardrobe';
@@ -10,9 +9,6 @@ import { ServicesContext } from '../../src/services/services';
 import { buildWardrobe, TEST_NOW } from './builders';
 import { readWardrobe } from './read-wardrobe';
 import { pressBackButton, setAppState } from './system-events';
-
-// Reanimated captures a stack trace for a warning about the sheet library on each of its hook calls.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Runs the fake timers. The fake clock does not move: use `services.clock.setCurrentTime`. */
 async function advanceTime(milliseconds) {

@@ -16,6 +16,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-svg'),
+  ...jest.requireActual('./svg-path-mock'),
+}));
 // Metro resolves these files to asset ids.
 jest.mock('../../assets/segmentation/model.onnx', () => 'model.onnx');
 jest.mock('../../assets/segmentation/page.html', () => 'page.html');
