@@ -28,7 +28,7 @@ beforeAll(async () => {
   jest.useFakeTimers();
 });
 
-it('holds the splash screen on import', () => {
+it('prevents the splash screen from hiding on import', () => {
   expect(preventAutoHideCallCount).toBe(1);
 });
 

@@ -7,7 +7,7 @@ import {
 } from '../../scripts/browser/chromium-segmenter';
 import { createGarmentPhoto } from '../../scripts/browser/garment-photo';
 import { openPreview, reloadPreview } from '../../scripts/browser/open-preview';
-import { pickFiles } from '../../scripts/browser/page-actions';
+import { pickLibraryPhotos } from '../../scripts/browser/page-actions';
 import { findVisibleBounds } from '../../src/services/visible-bounds';
 import { test } from './support/fixtures';
 
@@ -66,8 +66,7 @@ for (const corruptAssetName of ['model', 'runtime']) {
 
 test('a saved photo gets its cut-out, also across a restart', async ({ page }) => {
   await openPreview(page, { path: '/items/item-trench-coat/photo', persist: true });
-  const libraryButton = page.getByRole('button', { name: 'Choose from library' });
-  await pickFiles(libraryButton, await createGarmentPhoto('navy'));
+  await pickLibraryPhotos(page, 'navy');
   await page.getByText('Photo saved').waitFor();
   await reloadPreview(page);
   await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeChecked();

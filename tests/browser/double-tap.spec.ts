@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { createGarmentPhoto } from '../../scripts/browser/garment-photo';
-import { createLabelPattern } from '../../scripts/browser/label-pattern';
 import { openPreview } from '../../scripts/browser/open-preview';
 import {
-  pickFiles,
+  getButton,
+  pickLibraryPhotos,
   pressButtons,
   pressDays,
   waitUntilIdle,
@@ -30,13 +29,8 @@ async function enterPackingListFields(page) {
   await pressDays(page, 'January 25', 'January 27');
 }
 
-async function pickPhotos(page) {
-  const files = await Promise.all([createGarmentPhoto('navy'), createGarmentPhoto('navy')]);
-  await pickFiles(page.getByRole('button', { name: 'Choose from library' }), files);
-}
-
 /**
- * One session: each step starts where the previous one ended, or at `url`. `path`, `sheet` and
+ * Each step starts where the previous one ended, or at `url`. `path`, `sheet` and
  * `changes` (in record counts) are the expected result of a double tap on `button`.
  */
 // prettier-ignore
@@ -64,7 +58,7 @@ const STEPS = [
 
   { url: '/items/quick-add', button: 'Black', path: '/items/quick-add' },
   { button: 'Add 2 items', path: '/packing/packing-list-lisbon', changes: { items: 2 } },
-  { url: '/items/photo-batch', prepare: pickPhotos, button: 'T-shirt', path: '/items/photo-batch', changes: { items: 1 } },
+  { url: '/items/photo-batch', prepare: (page) => pickLibraryPhotos(page, 'navy', 'navy'), button: 'T-shirt', path: '/items/photo-batch', changes: { items: 1 } },
 ];
 
 async function readRecordCounts(page) {
@@ -90,7 +84,7 @@ async function readResult(page, previousCounts) {
 
 /** The page's clock is paused, so the interval does not depend on the speed of the machine. */
 async function doubleTapButton(page, name, intervalMilliseconds) {
-  const button = page.getByRole('button', { name: createLabelPattern(name) });
+  const button = getButton(page, name);
   await button.click({ trial: true });
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
   const { x, y } = await getCenter(button);

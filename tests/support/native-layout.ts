@@ -41,7 +41,7 @@ const layoutMethods = {
 };
 
 /**
- * Jest has no layout engine, and lists, sheets and charts render nothing until they are measured.
+ * Jest has no layout engine, and lists and charts render nothing until they are measured.
  * This gives the preset's View and ScrollView mocks a `measure` result and one `onLayout` event.
  */
 export function installNativeLayout() {

@@ -48,7 +48,6 @@ export async function renderApp({
     setAppState,
     pressBack: pressBackButton,
     getPathname: () => renderResult.getPathname(),
-    getSearchParams: () => renderResult.getSearchParams(),
     async navigate(url) {
       await act(() => router.navigate(url));
     },

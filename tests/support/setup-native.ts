@@ -7,7 +7,7 @@ import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import { installNativeLayout } from './native-layout';
 import { installSystemEvents } from './system-events';
 
-// expo-router's testing library installs this mock, which is too incomplete for sheets.
+// expo-router's testing library installs this mock, which omits part of the API.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
