@@ -8,7 +8,6 @@ import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/screen';
-import { useGoBack } from '../../../components/use-go-back';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { updateOutfit } from '../../../domain/outfits/outfit-transitions';
 import { useAppActions } from '../../../state/use-app-actions';
@@ -26,7 +25,6 @@ export function OutfitDetailScreen(): ReactNode {
 
 function OutfitDetail({ outfit }: { outfit: Outfit }): ReactNode {
   const router = useRouter();
-  const goBack = useGoBack();
   const { commitTransition, playHaptic } = useAppActions();
 
   function handleEditPress(): void {
