@@ -1,5 +1,6 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { formatDate } from '../../domain/dates/format-date';
 import type { LocalDate } from '../../domain/dates/local-date';
@@ -15,6 +16,8 @@ interface DateButtonProps {
   /** True while a date picker sets this value. */
   isActive: boolean;
   isInvalid?: boolean;
+  /** Shows `label` inside the frame, above the date. */
+  hasInlineLabel?: boolean;
   onPress: () => void;
 }
 
@@ -24,6 +27,7 @@ export function DateButton({
   value,
   isActive,
   isInvalid = false,
+  hasInlineLabel = false,
   onPress,
 }: DateButtonProps): ReactNode {
   const styles = useStyles();
@@ -35,9 +39,10 @@ export function DateButton({
       onPress={onPress}
       style={[styles.button, isActive && styles.active, isInvalid && styles.invalid]}
     >
-      <AppText color={value === null ? 'textSecondary' : 'textPrimary'} style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        {hasInlineLabel && <AppText variant="captionMedium">{label}</AppText>}
+        <AppText color={value === null ? 'textSecondary' : 'textPrimary'}>{text}</AppText>
+      </View>
       {value === null && <Icon icon={CalendarIcon} size={18} color="textSecondary" />}
     </Touchable>
   );
@@ -47,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   button: {
     minHeight: 52,
     paddingHorizontal: 14,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.field,

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '../../domain/dates/local-date';
-import { FieldError, FormField } from '../forms/form-field';
+import { FieldError } from '../forms/form-field';
 import { GRID_GAP } from '../theme/tokens';
 import { DateButton } from './date-button';
 import { DatePicker } from './date-picker';
@@ -58,15 +58,14 @@ export function DateRangeField({
       <View style={styles.bounds}>
         {BOUNDS.map((bound) => (
           <View key={bound} style={styles.bound}>
-            <FormField label={BOUND_LABELS[bound]}>
-              <DateButton
-                label={BOUND_LABELS[bound]}
-                value={value[bound]}
-                isActive={bound === activeBound}
-                isInvalid={bound === 'endDate' && errorMessage !== undefined}
-                onPress={() => handleBoundPress(bound)}
-              />
-            </FormField>
+            <DateButton
+              label={BOUND_LABELS[bound]}
+              hasInlineLabel
+              value={value[bound]}
+              isActive={bound === activeBound}
+              isInvalid={bound === 'endDate' && errorMessage !== undefined}
+              onPress={() => handleBoundPress(bound)}
+            />
           </View>
         ))}
       </View>

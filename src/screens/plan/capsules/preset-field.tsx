@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ArtworkOption } from '../../../components/controls/artwork-option';
 import { FormField } from '../../../components/forms/form-field';
 import { GarmentArtwork, type ArtworkGarment } from '../../../components/garment-artwork';
 import { SwitchRow } from '../../../components/layout/list-row';
@@ -16,7 +17,6 @@ import {
   setDressTarget,
   type CapsulePreset,
 } from '../../../domain/capsules/capsule-presets';
-import { ArtworkOption } from '../artwork/artwork-option';
 
 type PresetGarments = Record<'layer' | 'top' | 'bottom' | 'dress', ArtworkGarment>;
 

@@ -2,6 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import { useRef, type ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../../components/app-text';
@@ -13,6 +14,9 @@ import { ControlledTextField } from '../../../components/forms/text-field';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useTheme } from '../../../components/theme/theme';
+import { GRID_GAP } from '../../../components/theme/tokens';
+import { useHasLargeText } from '../../../components/use-has-large-text';
+import { useIsNarrowWindow } from '../../../components/use-is-narrow-window';
 import { formatDateRange, formatNightCount } from '../../../domain/packing/format-packing-list';
 import {
   DATE_ORDER_MESSAGE,
@@ -51,6 +55,8 @@ export function PackingListForm({
   children,
 }: PackingListFormProps): ReactNode {
   const { animationDuration } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const fieldStyle = useIsNarrowWindow() || hasLargeText ? styles.fullField : styles.halfField;
   const today = useAtomValue(todayAtom);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { commitTransition } = useAppActions();
@@ -92,32 +98,36 @@ export function PackingListForm({
   return (
     <Screen footer={footer}>
       <NavigationHeader title={title} backButton="close" />
-      <ScreenScrollView ref={scrollViewRef}>
+      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.fields}>
         {children}
-        <ControlledTextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="Where to?"
-          autoCapitalize="words"
-          maxLength={MAX_NAME_LENGTH}
-          enterKeyHint="done"
-        />
-        {hasTemplateFields && (
-          <>
-            <TripTypeField value={tripType.value} onChange={tripType.onChange} />
-            <FormField label="Climate">
-              <SegmentedControl
-                label="Climate"
-                optionRole="radio"
-                options={CLIMATES}
-                optionLabels={CLIMATE_LABELS}
-                value={climate.value}
-                onChange={climate.onChange}
-              />
-            </FormField>
-          </>
-        )}
+        {hasTemplateFields && <TripTypeField value={tripType.value} onChange={tripType.onChange} />}
+        <View style={styles.fieldRow}>
+          <View style={fieldStyle}>
+            <ControlledTextField
+              control={control}
+              name="name"
+              label="Name"
+              placeholder="Where to?"
+              autoCapitalize="words"
+              maxLength={MAX_NAME_LENGTH}
+              enterKeyHint="done"
+            />
+          </View>
+          {hasTemplateFields && (
+            <View style={fieldStyle}>
+              <FormField label="Climate">
+                <SegmentedControl
+                  label="Climate"
+                  optionRole="radio"
+                  options={CLIMATES}
+                  optionLabels={CLIMATE_LABELS}
+                  value={climate.value}
+                  onChange={climate.onChange}
+                />
+              </FormField>
+            </View>
+          )}
+        </View>
         <DateRangeField
           today={today}
           value={{ startDate: startDate.value, endDate: endDate.value }}
@@ -133,3 +143,11 @@ export function PackingListForm({
     </Screen>
   );
 }
+
+// Compact, so that a six-week month fits above the footer in a window of height 844.
+const styles = StyleSheet.create({
+  fields: { gap: GRID_GAP },
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: GRID_GAP },
+  halfField: { flex: 1 },
+  fullField: { width: '100%' },
+});

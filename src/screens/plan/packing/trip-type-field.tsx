@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ArtworkOption } from '../../../components/controls/artwork-option';
 import { FormField } from '../../../components/forms/form-field';
-import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { RADII } from '../../../components/theme/tokens';
 import { TRIP_TYPE_LABELS, TRIP_TYPES, type TripType } from '../../../domain/packing/packing-list';
-import { ArtworkOption } from '../artwork/artwork-option';
+import { OptionStrip, STRIP_OPTION_SIZE } from '../artwork/option-strip';
 import { TripTypeArtwork } from '../artwork/trip-type-artwork';
-
-const COLUMN_COUNT = 4;
-const COLUMN_GAP = 8;
-const OPTION_HEIGHT = 66;
 
 interface TripTypeFieldProps {
   value: TripType;
@@ -18,26 +14,27 @@ interface TripTypeFieldProps {
 }
 
 export function TripTypeField({ value, onChange }: TripTypeFieldProps): ReactNode {
-  const size = { width: useColumnWidth(COLUMN_COUNT, COLUMN_GAP), height: OPTION_HEIGHT };
   return (
     <FormField label="Type of trip">
-      <View role="radiogroup" aria-label="Type of trip" style={styles.options}>
-        {TRIP_TYPES.map((tripType) => (
-          <ArtworkOption
-            key={tripType}
-            {...size}
-            label={TRIP_TYPE_LABELS[tripType]}
-            isSelected={tripType === value}
-            onPress={() => onChange(tripType)}
-          >
-            <TripTypeArtwork {...size} tripType={tripType} borderRadius={RADII.image} />
-          </ArtworkOption>
-        ))}
+      <View role="radiogroup" aria-label="Type of trip">
+        <OptionStrip initialIndex={TRIP_TYPES.indexOf(value)}>
+          {TRIP_TYPES.map((tripType) => (
+            <ArtworkOption
+              key={tripType}
+              {...STRIP_OPTION_SIZE}
+              label={TRIP_TYPE_LABELS[tripType]}
+              isSelected={tripType === value}
+              onPress={() => onChange(tripType)}
+            >
+              <TripTypeArtwork
+                {...STRIP_OPTION_SIZE}
+                tripType={tripType}
+                borderRadius={RADII.image}
+              />
+            </ArtworkOption>
+          ))}
+        </OptionStrip>
       </View>
     </FormField>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, rowGap: 12 },
-});

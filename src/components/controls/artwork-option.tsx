@@ -1,33 +1,35 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/app-text';
-import { Touchable } from '../../../components/controls/touchable';
-import { createThemedStyles } from '../../../components/theme/theme';
-import { RADII } from '../../../components/theme/tokens';
+import { AppText } from '../app-text';
+import { Touchable } from './touchable';
+import { createThemedStyles } from '../theme/theme';
+import { RADII } from '../theme/tokens';
 
 interface ArtworkOptionProps {
   label: string;
   width: number;
   height: number;
   isSelected: boolean;
-  onPress: () => void;
+  onPress: () => unknown;
+  role?: 'radio' | 'checkbox';
   children: ReactNode;
 }
 
-/** A radio button that shows artwork above its label. */
+/** A radio button or checkbox that shows artwork above its label. */
 export function ArtworkOption({
   label,
   width,
   height,
   isSelected,
   onPress,
+  role = 'radio',
   children,
 }: ArtworkOptionProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
