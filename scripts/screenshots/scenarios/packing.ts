@@ -53,6 +53,7 @@ export const scenarios: Scenario[] = [
     path: `${CHECKLIST_PATH}/duplicate`,
     steps: (page) => pressButtons(page, 'January 2027, choose a month', '2027, choose a year'),
   },
+  { name: 'packing-form-edit', path: `${CHECKLIST_PATH}/edit` },
   { name: 'packing-form-duplicate', path: `${CHECKLIST_PATH}/duplicate` },
   {
     name: 'packing-form-regenerate',
@@ -108,6 +109,7 @@ export const scenarios: Scenario[] = [
     path: '/packing/defaults',
     steps: async (page: Page): Promise<void> => {
       const labelInput = page.getByRole('textbox', { name: 'What to pack' });
+      await page.getByRole('checkbox', { name: 'Vitamins' }).click();
       await pressButtons(page, 'Add a row');
       await labelInput.fill('Running kit');
       await pressButtons(page, 'Add another');

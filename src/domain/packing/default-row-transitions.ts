@@ -10,7 +10,7 @@ import type { DefaultPackingRow } from './packing-list';
 import { getLabelKey } from './packing-rows';
 import { PACKING_ROW_NOT_FOUND } from './row-transitions';
 
-type DefaultRowFields = Omit<DefaultPackingRow, 'id'>;
+export type DefaultRowFields = Omit<DefaultPackingRow, 'id'>;
 
 const DUPLICATE_LABEL = rejectTransition('duplicateDefaultRow', "That's already in Always pack");
 

@@ -1,37 +1,53 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
-import { IconButton } from '../../../components/controls/icon-button';
-import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
-import { ListRow } from '../../../components/layout/list-row';
 import { Screen } from '../../../components/layout/screen';
 import { ScreenList } from '../../../components/layout/screen-list';
-import { createThemedStyles } from '../../../components/theme/theme';
 import {
+  addDefaultRow,
   deleteDefaultRow,
   insertDefaultRow,
+  type DefaultRowFields,
 } from '../../../domain/packing/default-row-transitions';
-import { formatRowLabel } from '../../../domain/packing/format-packing-list';
 import {
   PACKING_SECTION_LABELS,
+  PACKING_SECTIONS,
   type DefaultPackingRow,
 } from '../../../domain/packing/packing-list';
 import { useAppActions } from '../../../state/use-app-actions';
 import { defaultPackingRowsAtom } from '../../../state/wardrobe-atoms';
-import { PackingArtwork } from './packing-artwork';
+import { DefaultRow } from './default-row';
+import { DefaultRowsHeader } from './default-rows-header';
+
+type ListEntry =
+  | { type: 'header'; key: string; title: string }
+  | { type: 'row'; key: string; row: DefaultPackingRow };
+
+function createEntries(rows: readonly DefaultPackingRow[]): ListEntry[] {
+  return PACKING_SECTIONS.flatMap((section): ListEntry[] => {
+    const sectionRows = rows.filter((row) => row.section === section);
+    if (sectionRows.length === 0) return [];
+    return [
+      { type: 'header', key: section, title: PACKING_SECTION_LABELS[section] },
+      ...sectionRows.map((row): ListEntry => ({ type: 'row', key: row.id, row })),
+    ];
+  });
+}
 
 export function DefaultRowsScreen(): ReactNode {
-  const styles = useStyles();
   const router = useRouter();
   const rows = useAtomValue(defaultPackingRowsAtom);
-  const { commitWithUndo } = useAppActions();
+  const { commitTransition, commitWithUndo } = useAppActions();
+
+  function addRow(fields: DefaultRowFields): Promise<unknown> {
+    return commitTransition((wardrobe, context) => addDefaultRow(wardrobe, fields, context));
+  }
 
   function deleteRow({ id, label }: DefaultPackingRow): Promise<unknown> {
     return commitWithUndo((wardrobe) => deleteDefaultRow(wardrobe, id), {
@@ -40,16 +56,15 @@ export function DefaultRowsScreen(): ReactNode {
     });
   }
 
-  const header = (
-    <View style={styles.header}>
-      <AppText role="heading" variant="display">
-        Always pack
+  function renderEntry({ item: entry }: { item: ListEntry }): ReactNode {
+    if (entry.type === 'row')
+      return <DefaultRow row={entry.row} onDelete={() => deleteRow(entry.row)} />;
+    return (
+      <AppText role="heading" variant="heading" style={styles.sectionTitle}>
+        {entry.title}
       </AppText>
-      <AppText variant="small" color="textSecondary">
-        These join every new packing list.
-      </AppText>
-    </View>
-  );
+    );
+  }
 
   return (
     <Screen
@@ -61,57 +76,30 @@ export function DefaultRowsScreen(): ReactNode {
         />
       }
     >
-      <NavigationHeader />
-      {rows.length === 0 ? (
-        <ScrollingEmptyState
-          artwork={<PackingArtwork />}
-          title="Always pack"
-          message="Add what you never travel without, and it joins every new packing list."
-        />
-      ) : (
-        <ScreenList
-          data={rows}
-          ListHeaderComponent={header}
-          keyExtractor={({ id }) => id}
-          estimatedItemSize={64}
-          renderItem={({ item: row }) => <DefaultRow row={row} onDelete={() => deleteRow(row)} />}
-        />
-      )}
+      <NavigationHeader title="Always pack" />
+      <ScreenList
+        data={createEntries(rows)}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        estimatedItemSize={64}
+        renderItem={renderEntry}
+        ListHeaderComponent={<DefaultRowsHeader rows={rows} onAdd={addRow} onDelete={deleteRow} />}
+        ListEmptyComponent={
+          <View style={styles.emptyMessage}>
+            <AppText variant="heading" align="center">
+              Nothing here yet
+            </AppText>
+            <AppText variant="small" color="textSecondary" align="center">
+              Tap what you never travel without, or add a row of your own.
+            </AppText>
+          </View>
+        }
+      />
     </Screen>
   );
 }
 
-function DefaultRow({
-  row,
-  onDelete,
-}: {
-  row: DefaultPackingRow;
-  onDelete: () => unknown;
-}): ReactNode {
-  const styles = useStyles();
-  const router = useRouter();
-  return (
-    <View style={styles.row}>
-      <View style={styles.rowContent}>
-        <ListRow
-          label={formatRowLabel(row)}
-          description={PACKING_SECTION_LABELS[row.section]}
-          hasChevron={false}
-          onPress={() => router.navigate(`/packing/defaults/row?rowId=${row.id}`)}
-        />
-      </View>
-      <IconButton icon={Trash} label={`Delete ${row.label}`} variant="plain" onPress={onDelete} />
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  header: { paddingBottom: 12 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  rowContent: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  sectionTitle: { paddingTop: 20 },
+  emptyMessage: { paddingHorizontal: 24, paddingTop: 44, gap: 4 },
+});
