@@ -8,6 +8,8 @@ export const scenarios: Scenario[] = [
   { name: 'more-empty', path: '/more', fixture: 'empty' },
   { name: 'more-long-text', path: '/more', fixture: 'long-text' },
   { name: 'settings-start', path: '/settings' },
+  { name: 'settings-empty', path: '/settings', fixture: 'empty' },
+  { name: 'settings-long-text', path: '/settings', fixture: 'long-text' },
   { name: 'settings-end', path: '/settings', steps: scrollToEnd },
   {
     name: 'settings-reminder-denied',

@@ -1,19 +1,18 @@
 import { useAtomValue } from 'jotai';
 import Gauge from 'lucide-react-native/icons/gauge';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type { ReactNode } from 'react';
 
 import { SwitchRow } from '../../components/layout/list-row';
 import { useTheme } from '../../components/theme/theme';
-import { ANIMATION_SPEEDS, THEME_PREFERENCES } from '../../domain/settings/settings';
+import { ANIMATION_SPEEDS } from '../../domain/settings/settings';
 import { useAppActions } from '../../state/use-app-actions';
 import { settingsAtom } from '../../state/wardrobe-atoms';
 import { useSettingsUpdate } from '../shared/use-settings-update';
 import { ChoiceRow } from './choice-row';
 import { SettingsSection } from './settings-section';
+import { ThemePicker } from './theme-picker';
 
-const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 const ANIMATION_SPEED_LABELS = { off: 'Off', normal: 'Normal', fast: 'Fast' };
 
 export function AppearanceSection(): ReactNode {
@@ -30,14 +29,7 @@ export function AppearanceSection(): ReactNode {
 
   return (
     <SettingsSection title="Look and feel">
-      <ChoiceRow
-        icon={SunMoon}
-        label="Theme"
-        options={THEME_PREFERENCES}
-        optionLabels={THEME_LABELS}
-        value={settings.theme}
-        onChange={(theme) => commitSettings({ theme })}
-      />
+      <ThemePicker value={settings.theme} onChange={(theme) => commitSettings({ theme })} />
       <ChoiceRow
         icon={Gauge}
         label="Animation speed"

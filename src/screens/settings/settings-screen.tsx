@@ -7,7 +7,7 @@ import { NavigationHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { AppearanceSection } from './appearance-section';
-import { NameSetting } from './name-setting';
+import { ProfileCard } from './profile-card';
 import { ReminderSection } from './reminder-section';
 import { SettingsSection } from './settings-section';
 import { WardrobeSection } from './wardrobe-section';
@@ -18,7 +18,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <NavigationHeader title="Settings" />
       <ScreenScrollView>
-        <NameSetting />
+        <ProfileCard />
         <AppearanceSection />
         <ReminderSection />
         <WardrobeSection />
