@@ -3,6 +3,7 @@ import { MANIFEST_ENTRY_NAME, PHOTO_ENTRY_PREFIX } from './manifest';
 import type { ZipEntry } from './zip-directory';
 
 const ABSOLUTE_PATH = /^(\/|[a-z]:)/i;
+const MACOS_METADATA_DIRECTORY = '__MACOSX';
 
 /** Indexes the file entries by path. Some Windows tools separate directories with a backslash. */
 export function indexEntries(entries: readonly ZipEntry[]): Map<string, ZipEntry> {
@@ -27,7 +28,10 @@ export function findRootPaths(paths: readonly string[]): string[] {
     .map((path) => path.slice(0, -MANIFEST_ENTRY_NAME.length));
 }
 
-export function hasNestedPhotoPath(paths: readonly string[], rootPath: string): boolean {
-  const prefix = rootPath + PHOTO_ENTRY_PREFIX;
-  return paths.some((path) => path.startsWith(prefix) && path.includes('/', prefix.length));
+/** True when a path is in a directory that neither the app nor a desktop ZIP tool writes. */
+export function hasUnexpectedDirectory(paths: readonly string[], rootPath: string): boolean {
+  const expectedDirectories = ['', rootPath, rootPath + PHOTO_ENTRY_PREFIX];
+  return paths
+    .filter((path) => !path.split('/').includes(MACOS_METADATA_DIRECTORY))
+    .some((path) => !expectedDirectories.includes(path.slice(0, path.lastIndexOf('/') + 1)));
 }

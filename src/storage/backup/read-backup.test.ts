@@ -149,10 +149,16 @@ describe('an unsupported backup', () => {
     expectRefusal(replaceManifestFields(backupBytes, { [fieldName]: 99 }), 'newerVersion'),
   );
 
-  it.each(['../a.jpg', 'photos/../../a.jpg', '..\\a.jpg', '/a.jpg', 'C:\\a.jpg', 'photos/b/a.jpg'])(
-    'is refused with the entry name %s',
-    (name) =>
-      expectRefusal(replaceEntries(backupBytes, { [name]: strToU8('a') }), 'unsafeEntryName'),
+  it.each([
+    '../a.jpg',
+    'photos/../../a.jpg',
+    '..\\a.jpg',
+    '/a.jpg',
+    'C:\\a.jpg',
+    'photos/b/a.jpg',
+    'other/a.jpg',
+  ])('is refused with the entry name %s', (name) =>
+    expectRefusal(replaceEntries(backupBytes, { [name]: strToU8('a') }), 'unsafeEntryName'),
   );
 
   it('is refused with a path in a fileName of the manifest', () => {

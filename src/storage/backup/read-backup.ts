@@ -9,7 +9,7 @@ import type { ReadableFile } from '../../services/file-transfer';
 import type { TaskOptions } from '../../services/task-options';
 import { upgradeRecordRows } from '../migrations';
 import type { RecordRow } from '../record-rows';
-import { findRootPaths, hasNestedPhotoPath, indexEntries } from './entry-paths';
+import { findRootPaths, hasUnexpectedDirectory, indexEntries } from './entry-paths';
 import {
   MANIFEST_ENTRY_NAME,
   parseManifest,
@@ -53,7 +53,7 @@ async function readBackupIndex(file: ReadableFile): Promise<BackupIndex> {
   assertBackup(manifestEntry.byteCount <= MAX_MANIFEST_BYTE_COUNT, 'tooManyPhotos');
   const manifest = parseManifest(await readVerifiedEntry(file, manifestEntry));
   assertBackup(otherRootPaths.length === 0, 'multipleBackups');
-  assertBackup(!hasNestedPhotoPath(paths, rootPath), 'unsafeEntryName');
+  assertBackup(!hasUnexpectedDirectory(paths, rootPath), 'unsafeEntryName');
 
   // A desktop tool recalculates the ZIP checksums, so only the manifest's reveal a changed file.
   function getEntry(name: string, expectedCrc32: number): ZipEntry {
