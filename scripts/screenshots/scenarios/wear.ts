@@ -78,6 +78,13 @@ export const scenarios: Scenario[] = [
   },
   { name: 'wear-log-start', path: '/wear/log' },
   { name: 'wear-log-selected', path: '/wear/log', steps: selectFirstItem },
+  {
+    name: 'wear-log-many-selected',
+    path: '/wear/log',
+    steps: async (page: Page): Promise<void> => {
+      for (let index = 0; index < 5; index++) await page.getByRole('checkbox').nth(index).click();
+    },
+  },
   { name: 'wear-log-outfits', path: '/wear/log?date=2027-01-28', steps: showSavedOutfits },
   { name: 'wear-log-empty-closet', path: '/wear/log', fixture: 'empty' },
   {

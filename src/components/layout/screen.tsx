@@ -11,7 +11,7 @@ import { createThemedStyles } from '../theme/theme';
 import { SCREEN_MARGIN } from '../theme/tokens';
 import { MeasuredFooter } from './footer-height';
 
-const FOOTER_PADDING = 12;
+export const FOOTER_PADDING = 12;
 /** The gap between the focused input and the keyboard: a one-row footer plus a field error. */
 const FOCUSED_INPUT_OFFSET = 132;
 

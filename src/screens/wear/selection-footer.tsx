@@ -6,8 +6,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/controls/button';
 import { ItemButtonRow } from '../../components/item-button-row';
+import { FOOTER_PADDING } from '../../components/layout/screen';
 import { createThemedStyles } from '../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { useHasCompactHeight } from '../../components/use-has-compact-height';
 import { selectRecords } from '../../domain/wardrobe/records';
 import { rankItemsWornTogether } from '../../domain/wear/wear-ranking';
 import { wardrobeAtom } from '../../state/wardrobe-atoms';
@@ -31,6 +33,7 @@ export function SelectionFooter({
   onSave,
 }: SelectionFooterProps): ReactNode {
   const styles = useStyles();
+  const hasCompactHeight = useHasCompactHeight();
   const wardrobe = useAtomValue(wardrobeAtom);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const selectedItems = selectRecords(wardrobe.items, selectedItemIds).reverse();
@@ -43,35 +46,41 @@ export function SelectionFooter({
     <>
       <View style={styles.divider} />
       {relatedItems.length > 0 && !isKeyboardVisible && (
-        <View style={[styles.row, styles.relatedRow]}>
-          <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.2}>
-            {'Often\nworn with'}
+        <View style={[styles.relatedItems, hasCompactHeight && styles.row]}>
+          <AppText
+            variant="captionMedium"
+            color="accent"
+            maxFontSizeMultiplier={1.2}
+            style={styles.relatedLabel}
+          >
+            {hasCompactHeight ? 'Often\nworn with' : 'Often worn with'}
           </AppText>
-          <View style={styles.items}>
-            <ItemButtonRow
-              items={relatedItems}
-              action="add"
-              thumbnailSize={56}
-              onItemPress={onItemToggle}
-            />
-          </View>
+          <ItemButtonRow
+            items={relatedItems}
+            action="add"
+            thumbnailSize={hasCompactHeight ? 44 : 56}
+            onItemPress={onItemToggle}
+          />
         </View>
       )}
       <View style={styles.row}>
-        <View style={styles.items}>
-          {selectedItems.length === 0 ? (
-            <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
-              Tap each item to add it.
-            </AppText>
-          ) : (
-            <ItemButtonRow
-              items={selectedItems}
-              action="remove"
-              thumbnailSize={44}
-              onItemPress={onItemToggle}
-            />
-          )}
-        </View>
+        {selectedItems.length === 0 ? (
+          <AppText
+            variant="small"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+            style={styles.hint}
+          >
+            Tap each item to add it.
+          </AppText>
+        ) : (
+          <ItemButtonRow
+            items={selectedItems}
+            action="remove"
+            thumbnailSize={48}
+            onItemPress={onItemToggle}
+          />
+        )}
         <Button
           label={saveLabel}
           isDisabled={selectedItems.length === 0}
@@ -93,7 +102,17 @@ const useStyles = createThemedStyles((colors) => ({
     height: 1,
     backgroundColor: colors.border,
   },
-  relatedRow: { marginRight: -SCREEN_MARGIN },
-  items: { flex: 1 },
-  saveButton: { minWidth: 128, maxWidth: '60%' },
+  // The negative margins extend the background across the footer's padding.
+  relatedItems: {
+    marginTop: -FOOTER_PADDING,
+    marginHorizontal: -SCREEN_MARGIN,
+    marginBottom: 4,
+    paddingLeft: SCREEN_MARGIN,
+    paddingVertical: 8,
+    gap: 4,
+    backgroundColor: colors.accentBackground,
+  },
+  relatedLabel: { flexShrink: 0 },
+  hint: { flexShrink: 1 },
+  saveButton: { flexGrow: 1, flexBasis: 140 },
 }));
