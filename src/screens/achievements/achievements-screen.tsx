@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { NavigationHeader } from '../../components/layout/headers';
@@ -29,16 +28,11 @@ export function AchievementsScreen(): ReactNode {
 
   return (
     <Screen>
-      <NavigationHeader />
+      <NavigationHeader title="Achievements" />
       <ScreenScrollView>
-        <View>
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.15}>
-            Achievements
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {countUnlockedAchievements(progressList)} of {progressList.length} unlocked
-          </AppText>
-        </View>
+        <AppText variant="title">
+          {countUnlockedAchievements(progressList)} of {progressList.length} unlocked
+        </AppText>
         <LevelCard points={points} onPress={() => setIsLevelsSheetOpen(true)} />
         {nextProgress && <NextAchievementCard progress={nextProgress} />}
         {ACHIEVEMENT_GROUPS.map((group) => (

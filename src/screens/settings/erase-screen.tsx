@@ -54,10 +54,10 @@ export function EraseScreen(): ReactNode {
   );
   return (
     <Screen footer={eraseButton}>
-      <NavigationHeader />
+      <NavigationHeader title="Start over" />
       <ScreenScrollView>
         <View style={styles.introduction}>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant="title">
             Erase all data?
           </AppText>
           <AppText color="textSecondary">
