@@ -48,8 +48,4 @@ export function installNativeLayout() {
   Dimensions.set({ window: WINDOW, screen: WINDOW });
   Object.assign(View.prototype, layoutMethods);
   Object.assign(ScrollView.prototype, layoutMethods);
-  // The test renderer assigns no native tags, and a sheet warns when its scroll view has none.
-  Object.defineProperty(jest.requireActual('react-native'), 'findNodeHandle', {
-    value: (instance) => (instance ? 1 : null),
-  });
 }
