@@ -48,9 +48,9 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
-    // Metro resolves these to their source. In their CommonJS builds, worklets capture whole modules.
+    // Metro resolves this to its source. In its CommonJS build, worklets capture whole modules.
     moduleNameMapper: {
-      '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
+      '^react-native-reorderable-list$': '<rootDir>/node_modules/react-native-reorderable-list/src',
     },
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/setup-native.ts',
