@@ -18,6 +18,7 @@ import { AppText } from '../app-text';
 import { IconButton } from '../controls/icon-button';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { RADII, SCREEN_MARGIN } from '../theme/tokens';
+import { useIsNarrowWindow } from '../use-is-narrow-window';
 import { ModalPortal } from './modal-portal';
 
 const EDGE_PADDING = 12;
@@ -78,6 +79,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetProps): ReactNode
   const styles = useStyles();
   const { animationDuration } = useTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + 4, EDGE_PADDING);
+  const isNarrowWindow = useIsNarrowWindow();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = usePanGesture({
@@ -104,7 +106,7 @@ function SheetPanel({ title, onClose, children, footer }: SheetProps): ReactNode
           <View style={styles.header}>
             <AppText
               role="heading"
-              variant="title"
+              variant={isNarrowWindow ? 'heading' : 'title'}
               maxFontSizeMultiplier={1.2}
               style={styles.title}
             >
