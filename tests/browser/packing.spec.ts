@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openPreview, reloadPreview } from '../../scripts/browser/open-preview';
 import { pressButtons } from '../../scripts/browser/page-actions';
+import { waitUntilSettled } from '../../scripts/browser/wait-until-settled';
 import { test } from './support/fixtures';
 import { getCenter } from './support/hit-testing';
 
@@ -13,9 +14,10 @@ test.beforeEach(({ page }) =>
 );
 
 async function dragRow(page, label, targetLabel) {
-  const start = await getCenter(page.getByRole('button', { name: `Options for ${label}` }));
+  // The list measures its rows after it has rendered them.
+  await waitUntilSettled(page);
+  await page.getByRole('button', { name: `Options for ${label}` }).hover();
   const end = await getCenter(page.getByRole('button', { name: `Options for ${targetLabel}` }));
-  await page.mouse.move(start.x, start.y);
   await page.mouse.down();
   await page.mouse.move(end.x, end.y, { steps: 40 });
   await page.mouse.up();
