@@ -77,11 +77,22 @@ const editorScenarios: Scenario[] = [
   {
     name: 'item-editor-more-details',
     path: EDIT_PATH,
+    steps: (page) => pressButtons(page, 'More details'),
+  },
+  {
+    name: 'item-editor-more-details-scrolled',
+    path: EDIT_PATH,
     steps: async (page) => {
       await pressButtons(page, 'More details');
-      await getButton(page, 'More details').evaluate((element) => element.scrollIntoView());
+      await scrollDown(page, 2000);
     },
   },
+  {
+    name: 'item-editor-purchase-date',
+    path: EDIT_PATH,
+    steps: (page) => pressButtons(page, 'More details', 'Purchased on'),
+  },
+  { name: 'item-editor-long-text', path: EDIT_PATH, fixture: 'long-text' },
   {
     name: 'item-editor-garment-type',
     path: EDIT_PATH,
@@ -138,6 +149,11 @@ const detailScenarios: Scenario[] = [
     name: 'item-detail-delete',
     path: DETAIL_PATH,
     steps: (page) => pressButtons(page, 'Delete item'),
+  },
+  {
+    name: 'item-detail-worn-today',
+    path: DETAIL_PATH,
+    steps: (page) => pressButtons(page, 'Mark worn today'),
   },
   { name: 'item-detail-not-found', path: '/items/deleted', fixture: 'empty' },
   { name: 'item-photo-empty', path: PHOTO_PATH },

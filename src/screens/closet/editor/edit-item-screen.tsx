@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
 import { NavigationHeader } from '../../../components/layout/headers';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import type { Item } from '../../../domain/items/item';
 import { saveEditedItem } from '../../../domain/items/save-item';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
@@ -64,9 +64,7 @@ function EditItemForm({ originalItem }: { originalItem: Item }): ReactNode {
       <NavigationHeader title="Edit item" backButton="close">
         <IconButton icon={Trash} label="Delete item" onPress={() => setIsDeleteSheetOpen(true)} />
       </NavigationHeader>
-      <ScreenScrollView>
-        <ItemFormFields editor={editor} savedItem={originalItem} />
-      </ScreenScrollView>
+      <ItemFormFields editor={editor} savedItem={originalItem} />
       {isDeleteSheetOpen && (
         <DeleteItemsSheet
           items={[originalItem]}

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import {
   ControlledMultipleChoiceField,
@@ -9,6 +10,8 @@ import {
 } from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { ListCard } from '../../../components/layout/card';
+import { ScreenScrollView } from '../../../components/layout/screen';
+import { useTheme } from '../../../components/theme/theme';
 import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
 import { CATEGORIES, CATEGORY_LABELS } from '../../../domain/items/category';
 import type { Item } from '../../../domain/items/item';
@@ -25,13 +28,23 @@ interface ItemFormFieldsProps {
   editor: ItemEditor;
   /** Absent for a new item. */
   savedItem?: Item;
+  /** Content below the last field. */
+  children?: ReactNode;
 }
 
-export function ItemFormFields({ editor, savedItem }: ItemFormFieldsProps): ReactNode {
+/** The scrolling body of the item editor. */
+export function ItemFormFields({ editor, savedItem, children }: ItemFormFieldsProps): ReactNode {
   const items = useAtomValue(itemsAtom);
+  const { animationDuration } = useTheme();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control } = editor;
+
+  function scrollToOffset(offsetY: number): void {
+    scrollViewRef.current?.scrollTo({ y: offsetY, animated: animationDuration > 0 });
+  }
+
   return (
-    <>
+    <ScreenScrollView ref={scrollViewRef}>
       <PhotoField editor={editor} />
       <ControlledTextField
         control={control}
@@ -81,8 +94,9 @@ export function ItemFormFields({ editor, savedItem }: ItemFormFieldsProps): Reac
       <ListCard>
         <ControlledSwitchRow control={control} name="favorite" icon={Heart} label="Favorite" />
       </ListCard>
-      <MoreDetailsSection control={control} />
+      <MoreDetailsSection control={control} onExpand={scrollToOffset} />
+      {children}
       {editor.discardSheet}
-    </>
+    </ScreenScrollView>
   );
 }

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
@@ -14,15 +14,27 @@ import type { ItemFormControl } from './use-item-editor';
 
 const SUMMARY = 'Size, price, tags, pattern and more';
 
-export function MoreDetailsSection({ control }: { control: ItemFormControl }): ReactNode {
+interface MoreDetailsSectionProps {
+  control: ItemFormControl;
+  /** Called once the fields are laid out, with the section's offset in its parent. */
+  onExpand: (offsetY: number) => void;
+}
+
+export function MoreDetailsSection({ control, onExpand }: MoreDetailsSectionProps): ReactNode {
   const styles = useStyles();
+  const wasExpandedAtLastLayout = useRef(false);
   const [isExpanded, setIsExpanded] = useState(false);
   const { errors } = useFormState({ control });
   // An error that blocks saving must stay visible.
   if (!isExpanded && (errors.size || errors.price || errors.tags)) setIsExpanded(true);
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (isExpanded && !wasExpandedAtLastLayout.current) onExpand(nativeEvent.layout.y);
+    wasExpandedAtLastLayout.current = isExpanded;
+  }
+
   return (
-    <>
+    <View onLayout={handleLayout} style={styles.section}>
       <Touchable
         aria-label={joinLabelParts('More details', SUMMARY)}
         aria-expanded={isExpanded}
@@ -38,11 +50,12 @@ export function MoreDetailsSection({ control }: { control: ItemFormControl }): R
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
       </Touchable>
       {isExpanded && <OptionalFields control={control} />}
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  section: { gap: 20 },
   toggle: {
     paddingTop: 20,
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/button';
 import { NavigationHeader } from '../../../components/layout/headers';
-import { Screen, ScreenScrollView } from '../../../components/layout/screen';
+import { Screen } from '../../../components/layout/screen';
 import { useHasLargeText } from '../../../components/use-has-large-text';
 import { BLANK_ITEM_FIELDS, type ItemFields } from '../../../domain/items/item';
 import { saveNewItem } from '../../../domain/items/save-item';
@@ -71,10 +71,7 @@ export function NewItemScreen(): ReactNode {
   return (
     <Screen footer={footer}>
       <NavigationHeader title="New item" backButton="close" />
-      <ScreenScrollView>
-        <ItemFormFields editor={editor} />
-        {hasLargeText && addAnotherButton}
-      </ScreenScrollView>
+      <ItemFormFields editor={editor}>{hasLargeText && addAnotherButton}</ItemFormFields>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { replacePhoto } from '../../../domain/items/item-photo';
 import { ItemPreview } from '../item-preview';
 import { PhotoActions } from '../photo-actions';
@@ -9,9 +10,12 @@ import type { ItemEditor } from './use-item-editor';
 import { usePhotoFields } from './use-photo-fields';
 
 const PREVIEW_HEIGHT = 200;
+/** Leaves room for the name and the first row of colors on a small phone. */
+const COMPACT_PREVIEW_HEIGHT = 168;
 
 /** The live preview of the item, with the photo buttons below it. */
 export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
+  const previewHeight = useHasCompactHeight() ? COMPACT_PREVIEW_HEIGHT : PREVIEW_HEIGHT;
   const photoFields = usePhotoFields(editor.control);
   const previewItem = { ...useIllustrationFields(editor.control), ...photoFields };
 
@@ -26,7 +30,7 @@ export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
 
   return (
     <View style={styles.field}>
-      <ItemPreview item={previewItem} height={PREVIEW_HEIGHT} />
+      <ItemPreview item={previewItem} height={previewHeight} />
       <PhotoActions
         photoFileName={photoFields.photoFileName}
         photoPicker={editor.photoPicker}
