@@ -10,6 +10,11 @@ import { getThumbnailRadius, ItemThumbnail } from './item-thumbnail';
 import { createThemedStyles } from './theme/theme';
 import { useTileTextProps } from './use-tile-text-props';
 
+/** In a smaller tile, the name may wrap to a second line. */
+const MIN_SINGLE_LINE_NAME_SIZE = 130;
+/** A smaller tile has a smaller name. */
+const MIN_FULL_NAME_SIZE = 100;
+
 interface ItemTileProps {
   item: ItemAppearance & { name: string };
   size: number;
@@ -47,7 +52,11 @@ export function ItemTile({
       style={[styles.tile, { width: size }]}
     >
       <View>
-        <AppText variant="smallMedium" {...textProps}>
+        <AppText
+          variant={size < MIN_FULL_NAME_SIZE ? 'captionMedium' : 'smallMedium'}
+          {...textProps}
+          numberOfLines={size < MIN_SINGLE_LINE_NAME_SIZE ? 2 : textProps.numberOfLines}
+        >
           {item.name}
         </AppText>
         {caption !== undefined && (
