@@ -10,6 +10,7 @@ import { Icon } from '../icon';
 import { createThemedStyles } from '../theme/theme';
 import { GRID_GAP, RADII } from '../theme/tokens';
 import { useAnnouncement } from '../use-announcement';
+import { useIsNarrowWindow } from '../use-is-narrow-window';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -30,6 +31,8 @@ export function Banner({
   hasBottomMargin = false,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  // In a narrow window, two buttons leave the message too little width for an icon as well.
+  const isCompact = useIsNarrowWindow() && action !== undefined && onDismiss !== undefined;
   useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
@@ -40,11 +43,11 @@ export function Banner({
         hasBottomMargin && styles.bottomMargin,
       ]}
     >
-      <Icon icon={icon} color={tone} />
-      <View style={styles.content}>
+      {!isCompact && <Icon icon={icon} color={tone} />}
+      <View style={[styles.content, !isCompact && styles.contentAfterIcon]}>
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
-          variant="small"
+          variant={isCompact ? 'caption' : 'small'}
           style={styles.message}
         >
           {message}
@@ -69,11 +72,11 @@ const useStyles = createThemedStyles((colors) => ({
   bottomMargin: { marginBottom: GRID_GAP },
   content: {
     flex: 1,
-    marginLeft: 12,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 12,
   },
+  contentAfterIcon: { marginLeft: 12 },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 104, paddingVertical: 12 },
 }));
