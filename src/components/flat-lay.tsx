@@ -17,6 +17,8 @@ import { RADII, type ThemeColorName } from './theme/tokens';
 export const SUMMARY_ITEM_COUNT = 4;
 /** Below this width the "+N" badge would cover the garments. */
 const MIN_WIDTH_FOR_BADGE = 96;
+/** Extra bottom padding that keeps the garments above the badge. */
+const BADGE_CLEARANCE = 14;
 
 /** A cut-out rarely fills its frame, so it is aligned toward the waist or the floor. */
 const IMAGE_ALIGNMENTS: Partial<Record<BodySlot, 'flex-start' | 'flex-end'>> = {
@@ -53,9 +55,11 @@ export function FlatLay<Entry extends ItemAppearance>({
     isSummary ? SUMMARY_ITEM_COUNT : MAX_OUTFIT_ITEM_COUNT,
   );
   const hiddenItemCount = items.length - visibleItems.length;
+  const hasBadge = hiddenItemCount > 0 && width >= MIN_WIDTH_FOR_BADGE;
+  const layoutSize = { width, height: hasBadge ? height - BADGE_CLEARANCE : height };
   // Records do not store a photo's dimensions, so a wide photo gets its tile after it loads.
   const [aspectRatios, setAspectRatios] = useState<PhotoAspectRatios>({});
-  const placements = calculateFlatLayLayout(visibleItems, { width, height }, aspectRatios);
+  const placements = calculateFlatLayLayout(visibleItems, layoutSize, aspectRatios);
 
   function handleImageLoad(fileName: string, aspectRatio: number): void {
     if (isTransparentFile(fileName) || aspectRatio <= DEFAULT_TILE_ASPECT_RATIO) return;
@@ -90,7 +94,7 @@ export function FlatLay<Entry extends ItemAppearance>({
           <Icon icon={Shirt} size={Math.min(width / 4, 56)} color="textSecondary" />
         </View>
       )}
-      {hiddenItemCount > 0 && width >= MIN_WIDTH_FOR_BADGE && (
+      {hasBadge && (
         <View aria-hidden style={styles.badge}>
           <AppText variant="captionMedium" maxFontSizeMultiplier={1.2}>
             {`+${hiddenItemCount}`}
