@@ -51,7 +51,8 @@ export function DateButton({
 const useStyles = createThemedStyles((colors) => ({
   button: {
     minHeight: 52,
-    paddingHorizontal: 14,
+    paddingLeft: 16,
+    paddingRight: 12,
     paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
