@@ -8,12 +8,7 @@ import { Touchable } from './controls/touchable';
 import type { ItemAppearance } from './item-image';
 import { getThumbnailRadius, ItemThumbnail } from './item-thumbnail';
 import { createThemedStyles } from './theme/theme';
-import { useTileTextProps } from './use-tile-text-props';
-
-/** In a smaller tile, the name may wrap to a second line. */
-const MIN_SINGLE_LINE_NAME_SIZE = 130;
-/** A smaller tile has a smaller name. */
-const MIN_FULL_NAME_SIZE = 100;
+import { useTileNameProps, useTileTextProps } from './use-tile-text-props';
 
 interface ItemTileProps {
   item: ItemAppearance & { name: string };
@@ -41,7 +36,8 @@ export function ItemTile({
   children,
 }: ItemTileProps): ReactNode {
   const styles = useStyles();
-  const textProps = useTileTextProps(size);
+  const nameProps = useTileNameProps(size);
+  const captionProps = useTileTextProps(size);
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -52,15 +48,9 @@ export function ItemTile({
       style={[styles.tile, { width: size }]}
     >
       <View>
-        <AppText
-          variant={size < MIN_FULL_NAME_SIZE ? 'captionMedium' : 'smallMedium'}
-          {...textProps}
-          numberOfLines={size < MIN_SINGLE_LINE_NAME_SIZE ? 2 : textProps.numberOfLines}
-        >
-          {item.name}
-        </AppText>
+        <AppText {...nameProps}>{item.name}</AppText>
         {caption !== undefined && (
-          <AppText variant="caption" color="textSecondary" {...textProps}>
+          <AppText variant="caption" color="textSecondary" {...captionProps}>
             {caption}
           </AppText>
         )}

@@ -8,7 +8,7 @@ import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { FlatLay, SUMMARY_ITEM_COUNT } from '../../../components/flat-lay';
 import { Icon } from '../../../components/icon';
-import { useTileTextProps } from '../../../components/use-tile-text-props';
+import { useTileNameProps, useTileTextProps } from '../../../components/use-tile-text-props';
 import { formatWearCount } from '../../../domain/items/format-item';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { formatCount } from '../../../domain/text/format-count';
@@ -27,7 +27,8 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
   const items = selectRecords(useAtomValue(itemsAtom), outfit.itemIds);
   const wearCount = useAtomValue(wearStatisticsAtom).datesByOutfitId.get(outfit.id)?.length ?? 0;
   const caption = isIncomplete(outfit) ? 'Incomplete' : formatWearCount(wearCount);
-  const textProps = useTileTextProps(width);
+  const nameProps = useTileNameProps(width);
+  const captionProps = useTileTextProps(width);
   const hiddenItemCount = items.length - SUMMARY_ITEM_COUNT;
   const badgeLabel = hiddenItemCount > 0 && `+${formatCount(hiddenItemCount, 'item')}`;
 
@@ -39,7 +40,7 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
     >
       <View>
         <View style={styles.nameRow}>
-          <AppText variant="smallMedium" {...textProps} style={styles.name}>
+          <AppText {...nameProps} style={styles.name}>
             {outfit.name}
           </AppText>
           {outfit.favorite && <Icon icon={Heart} size={13} color="accent" isFilled />}
@@ -47,7 +48,7 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
         <AppText
           variant="caption"
           color={isIncomplete(outfit) ? 'error' : 'textSecondary'}
-          {...textProps}
+          {...captionProps}
         >
           {caption}
         </AppText>
@@ -64,7 +65,7 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
 
 const styles = StyleSheet.create({
   // The text precedes the flat lay in reading order, as it does in the accessibility label.
-  card: { flexDirection: 'column-reverse' },
+  card: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   nameRow: { marginTop: 8, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
 });
