@@ -5,6 +5,9 @@ import { formatNumber } from '../../domain/text/format-count';
 import { AppText } from '../app-text';
 import { createThemedStyles } from '../theme/theme';
 
+/** A longer value does not fit in a third of the row. */
+const MAX_SHORT_VALUE_LENGTH = 6;
+
 interface Statistic {
   value: string;
   label: string;
@@ -18,9 +21,14 @@ export function createCountStatistic(
   return { value: formatNumber(count), label: count === 1 ? singular : plural };
 }
 
+function isLongValue(value: string): boolean {
+  return value.length > MAX_SHORT_VALUE_LENGTH;
+}
+
 /** Two or three figures side by side, between horizontal rules. */
 export function StatisticRow({ statistics }: { statistics: readonly Statistic[] }): ReactNode {
   const styles = useStyles();
+  const valueVariant = statistics.some(({ value }) => isLongValue(value)) ? 'heading' : 'title';
   return (
     <View style={styles.row}>
       {statistics.map(({ value, label }, index) => (
@@ -29,9 +37,13 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          style={[styles.cell, index > 0 && styles.dividedCell]}
+          style={[
+            styles.cell,
+            isLongValue(value) && styles.wideCell,
+            index > 0 && styles.dividedCell,
+          ]}
         >
-          <AppText variant="title" align="center" maxFontSizeMultiplier={1.3}>
+          <AppText variant={valueVariant} align="center" maxFontSizeMultiplier={1.3}>
             {value}
           </AppText>
           <AppText
@@ -56,6 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  cell: { flex: 1, paddingHorizontal: 4 },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: '33%', paddingHorizontal: 4 },
+  // As wide as its value, so that a number never breaks across lines.
+  wideCell: { flexShrink: 0, flexBasis: 'auto', minWidth: '33%', maxWidth: '60%' },
   dividedCell: { borderLeftWidth: 1, borderColor: colors.border },
 }));
