@@ -149,12 +149,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 8,
   },
-  title: { flex: 1 },
+  title: { flex: 1, alignSelf: 'center', paddingVertical: 6 },
   content: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 8,
