@@ -14,6 +14,8 @@ interface SegmentedControlProps<Option extends string> {
   onChange: (value: Option) => void;
   /** `tab` switches a view; `radio` sets a value. */
   optionRole?: 'tab' | 'radio';
+  /** Matches the height of an adjacent text field. */
+  hasFieldHeight?: boolean;
 }
 
 export function SegmentedControl<Option extends string>({
@@ -23,13 +25,14 @@ export function SegmentedControl<Option extends string>({
   value,
   onChange,
   optionRole = 'tab',
+  hasFieldHeight = false,
 }: SegmentedControlProps<Option>): ReactNode {
   const styles = useStyles();
   return (
     <View
       role={optionRole === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={styles.track}
+      style={[styles.track, hasFieldHeight && styles.fieldTrack]}
     >
       {options.map((option) => {
         const isSelected = option === value;
@@ -67,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.controlBackground,
   },
+  fieldTrack: { minHeight: 52 },
   touchTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
   segment: {
     flexGrow: 1,

@@ -119,6 +119,7 @@ export function PackingListForm({
                 <SegmentedControl
                   label="Climate"
                   optionRole="radio"
+                  hasFieldHeight
                   options={CLIMATES}
                   optionLabels={CLIMATE_LABELS}
                   value={climate.value}
