@@ -159,3 +159,27 @@ describe('packing list menu', () => {
     ]);
   });
 });
+
+describe('common default rows', () => {
+  it('adds a row to its section with one press', async () => {
+    const app = await renderApp({ initialUrl: '/packing/defaults' });
+
+    await pressControl('checkbox', 'Vitamins');
+
+    expect(await screen.findByRole('heading', { name: 'Toiletries' })).toBeOnTheScreen();
+    expect((await app.readWardrobe()).defaultPackingRows).toMatchObject([
+      { label: 'Vitamins', qty: 1, section: 'toiletries' },
+    ]);
+  });
+
+  it('deletes the row with the same label when a checked option is pressed', async () => {
+    const defaultPackingRows = [{ id: 'row', label: 'vitamins', qty: 2, section: 'gear' }];
+    const wardrobe = buildWardrobe({ defaultPackingRows });
+    const app = await renderApp({ wardrobe, initialUrl: '/packing/defaults' });
+
+    await pressControl('checkbox', 'Vitamins');
+
+    await screen.findByText('Deleted vitamins');
+    expect((await app.readWardrobe()).defaultPackingRows).toEqual([]);
+  });
+});
