@@ -12,10 +12,16 @@ import { RADII } from './theme/tokens';
 const COLUMN_COUNT = 5;
 const GAP = 8;
 
+interface ItemThumbnailRowProps {
+  items: readonly Item[];
+  /** The distance between the row and each screen margin, such as a card's padding. */
+  horizontalInset?: number;
+}
+
 /** A decorative full-width row of the first `items`. The last cell counts those that do not fit. */
-export function ItemThumbnailRow({ items }: { items: readonly Item[] }): ReactNode {
+export function ItemThumbnailRow({ items, horizontalInset = 0 }: ItemThumbnailRowProps): ReactNode {
   const styles = useStyles();
-  const size = useColumnWidth(COLUMN_COUNT, GAP);
+  const size = useColumnWidth(COLUMN_COUNT, GAP) - (2 * horizontalInset) / COLUMN_COUNT;
   const visibleItems = items.length > COLUMN_COUNT ? items.slice(0, COLUMN_COUNT - 1) : items;
   const hiddenCount = items.length - visibleItems.length;
   return (
@@ -24,7 +30,7 @@ export function ItemThumbnailRow({ items }: { items: readonly Item[] }): ReactNo
         <ItemThumbnail key={item.id} item={item} size={size} />
       ))}
       {hiddenCount > 0 && (
-        <View style={[styles.countCell, { width: size }]}>
+        <View style={styles.countCell}>
           <AppText variant="captionMedium" color="textSecondary" maxFontSizeMultiplier={1}>
             +{formatNumber(hiddenCount)}
           </AppText>
@@ -37,9 +43,10 @@ export function ItemThumbnailRow({ items }: { items: readonly Item[] }): ReactNo
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: GAP },
   countCell: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.thumbnail,
-    backgroundColor: colors.controlBackground,
+    backgroundColor: colors.imageBackground,
   },
 }));

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ItemThumbnail } from '../../components/item-thumbnail';
-import { Card } from '../../components/layout/card';
+import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
+import { Card, CARD_INSET } from '../../components/layout/card';
 import { HeadingGroup } from '../../components/layout/heading-group';
-import { useColumnWidth } from '../../components/layout/use-column-width';
-import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/featured-items';
+import { selectFeaturedItems } from '../../domain/backup/featured-items';
 import type { Item } from '../../domain/items/item';
-
-/** The gap between thumbnails, plus a share of the card's padding and border. */
-const COLUMN_SPACING = 15;
 
 interface ItemGroupCardProps {
   title: string;
@@ -20,22 +15,15 @@ interface ItemGroupCardProps {
 
 /** A notice about `items`, with thumbnails of some of them. */
 export function ItemGroupCard({ title, message, items, children }: ItemGroupCardProps): ReactNode {
-  const size = useColumnWidth(FEATURED_ITEM_COUNT, COLUMN_SPACING);
+  const featuredItems = selectFeaturedItems(items);
+  const otherItems = items.filter((item) => !featuredItems.includes(item));
   return (
     <Card>
       <HeadingGroup title={title} subtitle={message} titleVariant="bodyStrong" />
       {items.length > 0 && (
-        <View aria-hidden style={styles.thumbnails}>
-          {selectFeaturedItems(items).map((item) => (
-            <ItemThumbnail key={item.id} item={item} size={size} />
-          ))}
-        </View>
+        <ItemThumbnailRow items={[...featuredItems, ...otherItems]} horizontalInset={CARD_INSET} />
       )}
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnails: { flexDirection: 'row', gap: 6 },
-});

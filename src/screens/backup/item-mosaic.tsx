@@ -57,7 +57,9 @@ function MosaicTile({ item, size, isChecked }: MosaicTileProps): ReactNode {
       <ItemThumbnail item={item} size={size} />
       {isChecked && (
         <Animated.View entering={entering} style={styles.checkMark}>
-          <CheckMark isChecked />
+          <View style={styles.checkMarkScale}>
+            <CheckMark isChecked />
+          </View>
         </Animated.View>
       )}
     </View>
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: TILE_GAP,
   },
-  checkMark: { position: 'absolute', top: 5, right: 5 },
+  checkMark: { position: 'absolute', top: -5, right: -5 },
+  checkMarkScale: { transform: [{ scale: 0.75 }] },
 });

@@ -65,7 +65,7 @@ export function OverviewStep({ failureMessage, onBackUp }: OverviewStepProps): R
         <ListRow
           leading={<IconTile icon={ArchiveRestore} />}
           label="Restore a backup"
-          description="From an iPhone or Android"
+          description="iPhone or Android"
           onPress={() => router.navigate('/restore')}
         />
       </ListCard>

@@ -49,7 +49,7 @@ export function PreviousWardrobeCard(): ReactNode {
       {isSheetOpen && (
         <ConfirmationSheet
           title="Bring it back?"
-          message="The two wardrobes trade places. The one you have now is kept, with everything you've added, so you can switch again."
+          message="The wardrobe you have now is kept, with everything you've added, so you can switch again."
           actions={[{ label: 'Switch wardrobes', onPress: handleSwitchPress }]}
           onClose={() => setIsSheetOpen(false)}
         >

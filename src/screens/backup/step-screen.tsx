@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '../../components/controls/button';
 import { NavigationHeader } from '../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 
 export interface StepScreenProps {
   headerTitle: string;
@@ -27,6 +28,7 @@ export function StepScreen({
   onBack,
   children,
 }: StepScreenProps): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
   useAnnouncement(title);
   return (
     <Screen
@@ -38,7 +40,7 @@ export function StepScreen({
       <ScreenScrollView>
         {artwork}
         <View style={styles.text}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isNarrowWindow ? 'heading' : 'title'}>
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>

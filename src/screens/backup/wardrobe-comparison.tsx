@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { ListCard } from '../../components/layout/card';
 import type { TextVariant } from '../../components/theme/tokens';
+import { useHasCompactHeight } from '../../components/use-has-compact-height';
 import { countPhotos } from '../../domain/items/photo-files';
 import { formatNumber } from '../../domain/text/format-count';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
@@ -31,9 +32,10 @@ export function WardrobeComparison({
 }: {
   columns: readonly ComparisonColumn[];
 }): ReactNode {
+  const rowStyle = [styles.row, useHasCompactHeight() && styles.compactRow];
   return (
     <ListCard>
-      <View aria-hidden style={styles.row}>
+      <View aria-hidden style={rowStyle}>
         <View style={styles.label} />
         <Cells variant="captionMedium" texts={columns.map((column) => column.label)} />
       </View>
@@ -46,7 +48,7 @@ export function WardrobeComparison({
             accessible
             role="group"
             aria-label={`${rowLabel}: ${summary}`}
-            style={styles.row}
+            style={rowStyle}
           >
             <AppText variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
               {rowLabel}
@@ -76,6 +78,7 @@ function Cells({ variant, texts }: { variant: TextVariant; texts: readonly strin
 
 const styles = StyleSheet.create({
   row: { minHeight: 38, paddingVertical: 4, flexDirection: 'row', alignItems: 'center' },
+  compactRow: { minHeight: 30, paddingVertical: 2 },
   label: { flex: 1.2 },
   cell: { flex: 1 },
 });

@@ -13,7 +13,7 @@ export function WardrobeStatistics({ wardrobe }: { wardrobe: Wardrobe }): ReactN
     createCountStatistic(wardrobe.outfits.length, 'outfit'),
     photoCount > 0
       ? createCountStatistic(photoCount, 'photo')
-      : createCountStatistic(dayCount, 'logged day'),
+      : createCountStatistic(dayCount, 'day logged', 'days logged'),
   ];
   return <StatisticRow statistics={statistics} />;
 }

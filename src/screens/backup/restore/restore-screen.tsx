@@ -81,6 +81,6 @@ export function RestoreScreen(): ReactNode {
         />
       );
     case 'restored':
-      return <RestoredStep canRevert={previousWardrobe !== null} />;
+      return <RestoredStep backup={step.backup} canRevert={previousWardrobe !== null} />;
   }
 }

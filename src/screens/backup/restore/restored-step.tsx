@@ -7,12 +7,18 @@ import { ListCard } from '../../../components/layout/card';
 import { InfoRow } from '../../../components/layout/info-row';
 import { useBackButton } from '../../../components/use-back-button';
 import { loadStateAtom } from '../../../state/app-store';
+import type { CheckedBackup } from '../../../state/check-backup';
 import { wardrobeAtom } from '../../../state/wardrobe-atoms';
 import { ItemMosaic } from '../item-mosaic';
 import { StepScreen } from '../step-screen';
 import { WardrobeStatistics } from '../wardrobe-statistics';
 
-export function RestoredStep({ canRevert }: { canRevert: boolean }): ReactNode {
+interface RestoredStepProps {
+  backup: CheckedBackup;
+  canRevert: boolean;
+}
+
+export function RestoredStep({ backup, canRevert }: RestoredStepProps): ReactNode {
   const router = useRouter();
   const wardrobe = useAtomValue(wardrobeAtom);
   const { status } = useAtomValue(loadStateAtom);
@@ -32,7 +38,7 @@ export function RestoredStep({ canRevert }: { canRevert: boolean }): ReactNode {
       actions={[{ label: 'Open my closet', onPress: openWardrobe }]}
       onBack={openWardrobe}
     >
-      <WardrobeStatistics wardrobe={wardrobe} />
+      <WardrobeStatistics wardrobe={backup.wardrobe} />
       {canRevert && (
         <ListCard>
           <InfoRow

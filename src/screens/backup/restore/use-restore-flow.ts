@@ -10,10 +10,10 @@ import { useAppActions } from '../../../state/use-app-actions';
 import { useCancellableTask } from '../use-cancellable-task';
 
 type RestoreStep =
-  | { name: 'start' | 'checking' | 'restored' }
+  | { name: 'start' | 'checking' }
   /** `refusalCause` is null when the file could not be read. */
   | { name: 'refused'; refusalCause: BackupRefusalCause | null }
-  | { name: 'preview' | 'restoring' | 'failed'; backup: CheckedBackup };
+  | { name: 'preview' | 'restoring' | 'failed' | 'restored'; backup: CheckedBackup };
 
 interface RestoreFlow {
   step: RestoreStep;
@@ -60,7 +60,7 @@ export function useRestoreFlow(): RestoreFlow {
     return runTask(async (options) => {
       const { status } = await restoreBackup(store, backup, options);
       if (status === 'completed') {
-        setStep({ name: 'restored' });
+        setStep({ name: 'restored', backup });
         setPickedFile(null);
         playHaptic('success');
       } else {
