@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { IconTile } from '../../components/icon-tile';
 import { ListCard } from '../../components/layout/card';
 import { SectionHeader } from '../../components/layout/headers';
+import { InfoRow } from '../../components/layout/info-row';
 import { ListRow } from '../../components/layout/list-row';
 import { ActionSheet } from '../../components/overlays/action-sheet';
 import { formatCount } from '../../domain/text/format-count';
@@ -30,26 +31,30 @@ export function ExportSection(): ReactNode {
     <View>
       <SectionHeader title="Take it with you" />
       <ListCard>
-        <ListRow
-          leading={<IconTile icon={Shirt} />}
-          label={EXPORT_TITLES.items}
-          description={
-            itemCount === 0 ? 'No items yet' : `${formatCount(itemCount, 'item')}, without photos`
-          }
-          isDisabled={itemCount === 0}
-          onPress={() => setOpenKind('items')}
-        />
-        <ListRow
-          leading={<IconTile icon={CalendarDays} />}
-          label={EXPORT_TITLES.wearLog}
-          description={
-            dayCount === 0
-              ? 'No days logged yet'
-              : `What you wore on ${formatCount(dayCount, 'day')}`
-          }
-          isDisabled={dayCount === 0}
-          onPress={() => setOpenKind('wearLog')}
-        />
+        {itemCount === 0 ? (
+          <InfoRow icon={Shirt} title={EXPORT_TITLES.items} description="No items yet" />
+        ) : (
+          <ListRow
+            leading={<IconTile icon={Shirt} />}
+            label={EXPORT_TITLES.items}
+            description={`${formatCount(itemCount, 'item')}, text only`}
+            onPress={() => setOpenKind('items')}
+          />
+        )}
+        {dayCount === 0 ? (
+          <InfoRow
+            icon={CalendarDays}
+            title={EXPORT_TITLES.wearLog}
+            description="No days logged yet"
+          />
+        ) : (
+          <ListRow
+            leading={<IconTile icon={CalendarDays} />}
+            label={EXPORT_TITLES.wearLog}
+            description={`${formatCount(dayCount, 'day')} logged`}
+            onPress={() => setOpenKind('wearLog')}
+          />
+        )}
       </ListCard>
       {openKind && (
         <ActionSheet

@@ -3,16 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { TextButton } from '../../components/controls/text-button';
-import { ItemThumbnail } from '../../components/item-thumbnail';
+import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
 import { Card, CARD_INSET } from '../../components/layout/card';
-import { useColumnWidth } from '../../components/layout/use-column-width';
 import type { PastImport } from '../../domain/csv/past-imports';
 import { formatDate } from '../../domain/dates/format-date';
 import { toLocalDate } from '../../domain/dates/local-date';
 import { formatCount } from '../../domain/text/format-count';
-
-const THUMBNAIL_COUNT = 5;
-const THUMBNAIL_GAP = 8;
 
 interface PastImportCardProps {
   pastImport: PastImport;
@@ -21,8 +17,6 @@ interface PastImportCardProps {
 
 export function PastImportCard({ pastImport, onUndoPress }: PastImportCardProps): ReactNode {
   const { batch, items } = pastImport;
-  const thumbnailSize =
-    useColumnWidth(THUMBNAIL_COUNT, THUMBNAIL_GAP) - (2 * CARD_INSET) / THUMBNAIL_COUNT;
   return (
     <Card>
       <View style={styles.header}>
@@ -40,11 +34,7 @@ export function PastImportCard({ pastImport, onUndoPress }: PastImportCardProps)
           onPress={onUndoPress}
         />
       </View>
-      <View style={styles.thumbnails}>
-        {items.slice(0, THUMBNAIL_COUNT).map((item) => (
-          <ItemThumbnail key={item.id} item={item} size={thumbnailSize} />
-        ))}
-      </View>
+      <ItemThumbnailRow items={items} horizontalInset={CARD_INSET} />
     </Card>
   );
 }
@@ -52,5 +42,4 @@ export function PastImportCard({ pastImport, onUndoPress }: PastImportCardProps)
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
-  thumbnails: { flexDirection: 'row', gap: THUMBNAIL_GAP },
 });

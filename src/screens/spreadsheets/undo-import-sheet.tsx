@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
+import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
 import { deleteImport, restoreImport } from '../../domain/csv/import-transitions';
 import type { PastImport } from '../../domain/csv/past-imports';
@@ -37,6 +38,8 @@ export function UndoImportSheet({ pastImport, onClose }: UndoImportSheetProps): 
         { label: `Remove ${itemCountText}`, variant: 'destructive', onPress: handleRemovePress },
       ]}
       onClose={onClose}
-    />
+    >
+      <ItemThumbnailRow items={items} />
+    </ConfirmationSheet>
   );
 }

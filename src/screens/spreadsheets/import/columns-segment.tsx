@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
-import { Chip, ChipGroup } from '../../../components/controls/chip';
+import { SingleChoiceField } from '../../../components/forms/choice-fields';
 import { Sheet } from '../../../components/overlays/sheet';
 import {
   assignField,
@@ -51,22 +50,16 @@ export function ColumnsSegment({ columns, mapping, onChange }: ColumnsSegmentPro
       />
       {openColumn && (
         <Sheet title={formatColumnName(openColumn)} onClose={() => setOpenColumn(null)}>
-          <AppText color="textSecondary" numberOfLines={2}>
+          <AppText variant="small" color="textSecondary" numberOfLines={1}>
             {formatExamples(openColumn)}
           </AppText>
-          <View role="radiogroup" aria-label="Import as">
-            <ChipGroup>
-              {IMPORT_FIELDS.map((field) => (
-                <Chip
-                  key={field}
-                  role="radio"
-                  label={IMPORT_FIELD_LABELS[field]}
-                  isSelected={field === mapping[columns.indexOf(openColumn)]}
-                  onPress={() => handleFieldPress(openColumn, field)}
-                />
-              ))}
-            </ChipGroup>
-          </View>
+          <SingleChoiceField
+            label="Import as"
+            options={IMPORT_FIELDS}
+            optionLabels={IMPORT_FIELD_LABELS}
+            value={mapping[columns.indexOf(openColumn)] ?? null}
+            onChange={(field) => handleFieldPress(openColumn, field)}
+          />
         </Sheet>
       )}
     </>

@@ -1,5 +1,6 @@
 import { useAtomValue, useStore } from 'jotai';
 import FileX from 'lucide-react-native/icons/file-x';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { IconArtwork } from '../../../components/icon-artwork';
@@ -63,7 +64,7 @@ function FilePrompt({ screenTitle, actionLabel, ...content }: FilePromptProps): 
       <NavigationHeader title={screenTitle} backButton="close" />
       <ScrollingEmptyState
         {...content}
-        action={{ label: actionLabel, onPress: () => pickSpreadsheet(store) }}
+        action={{ icon: FolderOpen, label: actionLabel, onPress: () => pickSpreadsheet(store) }}
       />
     </Screen>
   );

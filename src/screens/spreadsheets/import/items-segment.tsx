@@ -76,6 +76,7 @@ export function ItemsSegment({
       {warnings.length > 0 && (
         <Banner
           icon={CircleAlert}
+          tone="error"
           message={`${formatCount(warnings.length, 'thing')} to check`}
           action={{
             label: 'Review',

@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.thumbnail,
-    backgroundColor: colors.controlBackground,
+    backgroundColor: colors.imageBackground,
   },
   text: { flex: 1, gap: 2 },
 }));
