@@ -31,8 +31,10 @@ export function Banner({
   hasBottomMargin = false,
 }: BannerProps): ReactNode {
   const styles = useStyles();
-  // In a narrow window, two buttons leave the message too little width for an icon as well.
-  const isCompact = useIsNarrowWindow() && action !== undefined && onDismiss !== undefined;
+  const isNarrowWindow = useIsNarrowWindow();
+  // Two buttons leave little width for the message.
+  const hasTwoButtons = action !== undefined && onDismiss !== undefined;
+  const hasIcon = !(hasTwoButtons && isNarrowWindow);
   useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
@@ -43,11 +45,11 @@ export function Banner({
         hasBottomMargin && styles.bottomMargin,
       ]}
     >
-      {!isCompact && <Icon icon={icon} color={tone} />}
-      <View style={[styles.content, !isCompact && styles.contentAfterIcon]}>
+      {hasIcon && <Icon icon={icon} color={tone} />}
+      <View style={[styles.content, hasIcon && styles.contentAfterIcon]}>
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
-          variant={isCompact ? 'caption' : 'small'}
+          variant={hasTwoButtons ? 'caption' : 'small'}
           style={styles.message}
         >
           {message}

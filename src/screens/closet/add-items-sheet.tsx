@@ -60,7 +60,7 @@ export function AddItemsSheet({ onClose }: { onClose: () => void }): ReactNode {
         <ListRow
           icon={Images}
           label="Photos from library"
-          description="Each photo becomes an item"
+          description="One item for each photo"
           onPress={() => openRoute('/items/photo-batch?source=library')}
         />
         <ListRow
@@ -80,7 +80,7 @@ export function AddItemsSheet({ onClose }: { onClose: () => void }): ReactNode {
         <ListRow
           icon={FileSpreadsheet}
           label="Import a spreadsheet"
-          description="Bring a list you already keep"
+          description="Bring your own list"
           onPress={() => openRoute('/spreadsheets')}
         />
       </ListCard>
@@ -121,7 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     paddingHorizontal: 8,
-    paddingVertical: 16,
+    paddingVertical: 14,
     borderRadius: RADII.card,
     backgroundColor: colors.imageBackground,
   },

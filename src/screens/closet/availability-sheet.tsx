@@ -15,9 +15,9 @@ import { useBulkEdit } from '../shared/use-bulk-edit';
 
 const DESCRIPTIONS: Record<AvailabilityStatus, string> = {
   available: 'Ready to wear',
-  laundry: 'Left out of ideas until laundry is done',
-  storage: 'Put away, and left out of ideas',
-  archived: 'Hidden from your closet, history kept',
+  laundry: 'Not in ideas until washed',
+  storage: 'Put away, not in ideas',
+  archived: 'Hidden, history kept',
 };
 
 export function AvailabilitySheet({ items, onFinish, onClose }: ItemsSheetProps): ReactNode {

@@ -2,6 +2,7 @@ import { useStore } from 'jotai';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactNode } from 'react';
 
+import { AppText } from '../../components/app-text';
 import type { ButtonProps } from '../../components/controls/button';
 import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
@@ -62,11 +63,16 @@ export function DeleteItemsSheet({
   return (
     <ConfirmationSheet
       title={`Delete ${subject}?`}
-      message={canArchive ? `${warning}\n\n${archiveHint}` : warning}
+      message={warning}
       actions={canArchive ? [archiveAction, deleteAction] : [deleteAction]}
       onClose={onClose}
     >
       {!singleItem && <ItemThumbnailRow items={items} />}
+      {canArchive && (
+        <AppText variant="caption" color="textSecondary">
+          {archiveHint}
+        </AppText>
+      )}
     </ConfirmationSheet>
   );
 }

@@ -76,7 +76,7 @@ function ItemPhoto({ item }: { item: Item }): ReactNode {
         <ItemPreview item={item} />
         {isEmpty && (
           <AppText color="textSecondary" align="center">
-            Lay it flat on a plain background, in daylight if you can.
+            Lay it flat on a plain background,{'\n'}in daylight if you can.
           </AppText>
         )}
       </ScreenScrollView>

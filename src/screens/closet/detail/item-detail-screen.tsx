@@ -53,7 +53,7 @@ export function ItemDetailScreen(): ReactNode {
           <ListRow
             icon={Copy}
             label="Duplicate"
-            description="Add the same item in another color"
+            description="Add it in another color"
             onPress={() => router.navigate(`/items/new?sourceItemId=${item.id}`)}
           />
           <ListRow

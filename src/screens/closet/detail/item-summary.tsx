@@ -66,9 +66,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 12,
-    rowGap: 4,
+    rowGap: 6,
   },
-  attributeRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 14 },
-  dots: { flexDirection: 'row', gap: 2 },
+  attributeRow: { flexDirection: 'row', gap: 6, marginTop: 4, marginBottom: 14 },
+  dots: { flexDirection: 'row', gap: 2, paddingTop: 3 },
   text: { flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
   }
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, photoFields.photoFileName === null && styles.fieldWithoutPhoto]}>
       <ItemPreview item={previewItem} height={previewHeight} />
       <PhotoActions
         photoFileName={photoFields.photoFileName}
@@ -41,4 +41,8 @@ export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 8, marginBottom: -12 } });
+const styles = StyleSheet.create({
+  field: { gap: 8 },
+  // The single centered button needs less clearance from the next label.
+  fieldWithoutPhoto: { marginBottom: -12 },
+});

@@ -89,7 +89,7 @@ export function SelectionActions({ items, onFinish }: SelectionActionsProps): Re
     {
       icon: WashingMachine,
       label: 'Set availability',
-      description: 'Available, laundry, storage or archived',
+      description: 'Laundry, storage or archive',
       onPress: () => setOpenSheetName('status'),
     },
     {

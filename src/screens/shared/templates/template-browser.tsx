@@ -55,6 +55,6 @@ export function TemplateBrowser({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 10, paddingVertical: 4 },
+  controls: { gap: 10, paddingBottom: 4 },
   searchField: { marginHorizontal: SCREEN_MARGIN },
 });
