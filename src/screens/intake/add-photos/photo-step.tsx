@@ -77,11 +77,11 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
         <View style={styles.item}>
           <ItemThumbnail item={item} size={imageSize} />
           <View>
-            <AppText role="heading" variant="title" align="center">
+            <AppText role="heading" variant="title" align="center" numberOfLines={2}>
               {item.name}
             </AppText>
             {description !== '' && (
-              <AppText variant="small" color="textSecondary" align="center">
+              <AppText variant="small" color="textSecondary" align="center" numberOfLines={1}>
                 {description}
               </AppText>
             )}

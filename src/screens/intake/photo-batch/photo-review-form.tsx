@@ -1,12 +1,13 @@
 import { useAtomValue } from 'jotai';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { IconButton } from '../../../components/controls/icon-button';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { FullScreenSheet } from '../../../components/overlays/full-screen-sheet';
+import { createThemedStyles } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { useHasLargeText } from '../../../components/use-has-large-text';
@@ -32,6 +33,7 @@ interface PhotoReviewFormProps {
 
 /** One press on a garment type or on an existing item saves `photo`. Mount one form for each photo. */
 export function PhotoReviewForm({ photo, onSave }: PhotoReviewFormProps): ReactNode {
+  const styles = useStyles();
   const items = useAtomValue(itemsAtom);
   const hasLargeText = useHasLargeText();
   const isPhotoScrollable = useHasCompactHeight();
@@ -100,9 +102,9 @@ export function PhotoReviewForm({ photo, onSave }: PhotoReviewFormProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   fixedPhoto: { paddingHorizontal: SCREEN_MARGIN },
   section: { gap: 8, paddingTop: 6, paddingBottom: 10 },
   filterRow: { flexDirection: 'row', gap: 8, marginLeft: -SCREEN_MARGIN },
-  chips: { flex: 1 },
-});
+  chips: { flex: 1, borderRightWidth: 1, borderColor: colors.border },
+}));
