@@ -16,6 +16,9 @@ import { ACTION_POINTS } from '../../domain/rewards/points';
 import { guideProgressAtom } from '../../state/wardrobe-atoms';
 import { GuideRow } from './guide-row';
 
+/** Keeps the link to the next guide above the unlock toast that finishing a guide can show. */
+const TOAST_CLEARANCE = 120;
+
 interface GuideFooterProps {
   guideId: GuideId;
   hasSaveFailed: boolean;
@@ -64,5 +67,10 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 8,
   },
   statusText: { flexShrink: 1 },
-  nextGuide: { paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.border },
+  nextGuide: {
+    paddingTop: 12,
+    paddingBottom: TOAST_CLEARANCE,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -22,7 +22,7 @@ import { GuideIllustration } from './guide-illustration';
 import { useScrollProgress } from './use-scroll-progress';
 
 /** At least this much content follows the last block: `GuideFooter` and the bottom padding. */
-const MIN_FOOTER_HEIGHT = 240;
+const MIN_FOOTER_HEIGHT = 360;
 const MAX_COVER_SIZE = 176;
 
 export function GuideScreen(): ReactNode {
