@@ -32,6 +32,11 @@ async function saveAfterScrolling(page: Page): Promise<void> {
   await pressButtons(page, 'Save outfit');
 }
 
+async function closeAfterRenaming(page: Page): Promise<void> {
+  await page.getByRole('textbox', { name: 'Name' }).fill('Rainy Sunday');
+  await pressButtons(page, 'Close');
+}
+
 export const scenarios: Scenario[] = [
   { name: 'outfits-full', path: '/outfits' },
   { name: 'outfits-empty', path: '/outfits', fixture: 'empty' },
@@ -44,6 +49,7 @@ export const scenarios: Scenario[] = [
   { name: 'outfits-search', path: '/outfits', steps: createSearchSteps('dress') },
   { name: 'outfits-no-results', path: '/outfits', steps: createSearchSteps('tuxedo') },
   { name: 'outfit-detail-full', path: DETAIL_PATH },
+  { name: 'outfit-detail-planned', path: '/outfits/outfit-easy-friday' },
   { name: 'outfit-detail-history', path: DETAIL_PATH, steps: (page) => scrollDown(page, 900) },
   {
     name: 'outfit-detail-worn',
@@ -60,6 +66,11 @@ export const scenarios: Scenario[] = [
     name: 'outfit-detail-delete',
     path: DETAIL_PATH,
     steps: (page) => pressButtons(page, 'More actions', 'Delete outfit'),
+  },
+  {
+    name: 'outfit-detail-add-day',
+    path: DETAIL_PATH,
+    steps: (page) => pressButtons(page, 'Add a day'),
   },
   { name: 'outfit-detail-long-text', path: DETAIL_PATH, fixture: 'long-text' },
   { name: 'outfit-detail-not-found', path: '/outfits/deleted', fixture: 'empty' },
@@ -80,6 +91,13 @@ export const scenarios: Scenario[] = [
     path: `${DETAIL_PATH}/edit`,
     steps: (page) => pressButtons(page, 'Change items'),
   },
+  {
+    name: 'outfit-builder-mixer',
+    path: `${DETAIL_PATH}/edit`,
+    steps: (page) => pressButtons(page, 'Change items', 'Use the mixer'),
+  },
+  { name: 'outfit-builder-long-text', path: `${DETAIL_PATH}/edit`, fixture: 'long-text' },
+  { name: 'outfit-builder-discard', path: `${DETAIL_PATH}/edit`, steps: closeAfterRenaming },
   { name: 'outfit-builder-details', path: getBuilderPath('midi-dress ankle-boots') },
   {
     name: 'outfit-builder-failed-save',

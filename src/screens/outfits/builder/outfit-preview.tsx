@@ -28,22 +28,19 @@ export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps)
         <AppText variant="heading" numberOfLines={isCompact ? 1 : 3} maxFontSizeMultiplier={1.2}>
           {isEmpty ? 'Pick an item' : name}
         </AppText>
-        <AppText
-          variant="small"
-          color="textSecondary"
-
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {isEmpty
             ? 'Your outfit takes shape here as you go.'
             : `${items.length} of ${MAX_OUTFIT_ITEM_COUNT} items`}
         </AppText>
-        <ItemButtonRow
-          items={[...items].reverse()}
-          action="remove"
-          thumbnailSize={44}
-          onItemPress={onItemRemove}
-        />
+        <View style={styles.thumbnails}>
+          <ItemButtonRow
+            items={[...items].reverse()}
+            action="remove"
+            thumbnailSize={44}
+            onItemPress={onItemRemove}
+          />
+        </View>
       </View>
     </View>
   );
@@ -58,4 +55,5 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
   },
   summary: { flex: 1, gap: 2 },
+  thumbnails: { marginRight: -SCREEN_MARGIN },
 });

@@ -40,10 +40,10 @@ export function OutfitOverview({ outfit }: { outfit: Outfit }): ReactNode {
   const statistics = [
     createCountStatistic(wearDates.length, 'time worn', 'times worn'),
     { value: formatLastWornOn(wearDates.at(-1) ?? null, today), label: 'last worn' },
-    nextPlannedOn
-      ? { value: formatDate(nextPlannedOn, 'MMM d'), label: 'next planned' }
-      : { value: '—', label: 'not planned' },
   ];
+  if (nextPlannedOn) {
+    statistics.push({ value: formatDate(nextPlannedOn, 'MMM d'), label: 'next planned' });
+  }
 
   return (
     <ScreenScrollView>

@@ -53,6 +53,7 @@ export function MixerCarousel({
   const selectedIndex = Math.max(cells.indexOf(selectedItem), 0);
   const isPinned = selectedItem !== null && mixer.pinnedItems.includes(selectedItem);
   const label = MIXER_SLOT_LABELS[slot];
+  const emptyLabel = `No ${label.toLowerCase()}`;
   const { listKey, ...scrollProps } = useCenteredSelection<Item | null>(
     selectedIndex,
     cellWidth,
@@ -63,7 +64,7 @@ export function MixerCarousel({
     return (
       <Touchable
         role="radio"
-        aria-label={item?.name ?? `No ${label.toLowerCase()}`}
+        aria-label={item?.name ?? emptyLabel}
         aria-checked={item === selectedItem}
         onPress={() => mixer.selectItem(slot, item)}
         isRepeatable
@@ -81,7 +82,7 @@ export function MixerCarousel({
               align="center"
               maxFontSizeMultiplier={1.2}
             >
-              {`No ${label.toLowerCase()}`}
+              {emptyLabel}
             </AppText>
           </View>
         )}
@@ -135,8 +136,11 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { alignItems: 'center', justifyContent: 'center' },
   unselectedImage: { opacity: 0.8, transform: [{ scale: 0.7 }] },
   emptyCell: {
-    paddingHorizontal: 8,
-    paddingVertical: 6,
+    width: '76%',
+    minHeight: 32,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: 4,
     borderRadius: RADII.thumbnail,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -46,9 +46,8 @@ export function Mixer({ items, onChange, header, nextAction }: MixerProps): Reac
         isRepeatable
         variant="secondary"
         onPress={mixer.shuffleItems}
-        style={styles.button}
       />
-      <Button {...nextAction} style={styles.button} />
+      <Button {...nextAction} style={styles.nextButton} />
     </ButtonRow>
   );
   return (
@@ -75,5 +74,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.imageBackground,
   },
-  button: { flexGrow: 1, flexShrink: 1 },
+  nextButton: { flex: 1 },
 }));

@@ -66,7 +66,7 @@ export function WearHistorySection({
       )}
       {isDatePickerOpen && selection && (
         <DatePickerSheet
-          title="When did you wear it?"
+          title="Add a day"
           today={today}
           value={null}
           maxDate={today}
