@@ -54,6 +54,15 @@ function RowContent({
   );
 }
 
+/** A row that is not a control, aligned with the controls around it. */
+export function StaticRow(content: RowContentProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <RowContent {...content} />
+    </View>
+  );
+}
+
 export interface ListRowProps extends RowContentProps {
   onPress: () => unknown;
   /** The current value, shown at the end of the row, or with large text below the label. */

@@ -6,8 +6,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 
-import { InfoRow } from '../../components/layout/info-row';
-import { ListRow, SwitchRow } from '../../components/layout/list-row';
+import { ListRow, StaticRow, SwitchRow } from '../../components/layout/list-row';
 import { setAutomaticRemoval } from '../../domain/cutouts/cutout-transitions';
 import { HEMISPHERES } from '../../domain/dates/season';
 import {
@@ -59,9 +58,9 @@ function BackgroundRemovalRow(): ReactNode {
   const { imageSegmenter } = useServices();
   if (!imageSegmenter.isSupported()) {
     return (
-      <InfoRow
+      <StaticRow
         icon={Scissors}
-        title="Remove backgrounds automatically"
+        label="Remove backgrounds automatically"
         description="Not available on this phone. You can still paste cut-outs."
       />
     );
