@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue, useStore } from 'jotai';
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { IconArtwork } from '../../components/icon-artwork';
@@ -10,13 +11,15 @@ import { loadStateAtom } from '../../state/app-store';
 import { loadWardrobe } from '../../state/load-wardrobe';
 import { showToast } from '../../state/toasts';
 
-const FAILURE_TEXTS = {
+const FAILURE_CONTENTS = {
   unreadable: {
+    artwork: <IconArtwork icon={TriangleAlert} tone="error" />,
     title: "Couldn't open your wardrobe",
     message:
       'Nothing has been deleted. Check that your phone has free space and try again, or restore a backup.',
   },
   newerSchemaVersion: {
+    artwork: <IconArtwork icon={CircleArrowUp} />,
     title: 'Update the app to open your wardrobe',
     message: 'It was saved by a newer version of this app. Nothing has been changed or deleted.',
   },
@@ -38,8 +41,7 @@ export function LoadFailureScreen(): ReactNode {
   return (
     <Screen>
       <ScrollingEmptyState
-        artwork={<IconArtwork icon={DatabaseZap} tone="error" />}
-        {...FAILURE_TEXTS[loadState.cause]}
+        {...FAILURE_CONTENTS[loadState.cause]}
         action={{ label: 'Try again', onPress: handleRetryPress }}
         secondaryAction={{
           label: 'Restore a backup',
