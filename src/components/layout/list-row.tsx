@@ -13,6 +13,8 @@ import { useHasLargeText } from '../use-has-large-text';
 
 interface RowContentProps {
   label: string;
+  /** Truncates a `label` that contains user input. */
+  maxLabelLineCount?: number;
   description?: string;
   icon?: LucideIcon;
   /** A thumbnail or other element before the label. */
@@ -28,6 +30,7 @@ function formatRowLabel({ leadingText, label, description }: RowContentProps): s
 
 function RowContent({
   label,
+  maxLabelLineCount,
   description,
   icon,
   leading,
@@ -40,7 +43,7 @@ function RowContent({
       {icon && <Icon icon={icon} size={22} color={color} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyMedium" color={color}>
+        <AppText variant="bodyMedium" color={color} numberOfLines={maxLabelLineCount}>
           {label}
         </AppText>
         {description !== undefined && (

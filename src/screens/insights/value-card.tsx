@@ -69,6 +69,7 @@ function CostRanking({ title, costs }: { title: string; costs: readonly ItemCost
           key={item.id}
           leading={<ItemThumbnail item={item} size={MIN_TOUCH_SIZE} />}
           label={item.name}
+          maxLabelLineCount={2}
           description={formatWearCount(wearCount)}
           value={formatAmount(costPerWear, { hasFixedDecimals: true })}
           hasChevron={false}

@@ -11,8 +11,7 @@ import {
   selectFirstUnderusedItems,
   type UnderusedGroups,
 } from '../../domain/insights/underused-items';
-import { formatWearCount } from '../../domain/items/format-item';
-import { formatNumber } from '../../domain/text/format-count';
+import { formatCount, formatNumber } from '../../domain/text/format-count';
 import { ItemCarousel } from './item-carousel';
 
 const MAX_PREVIEW_ITEM_COUNT = 10;
@@ -52,7 +51,7 @@ export function MostWornSection({ usages }: { usages: readonly ItemUsage[] }): R
       {usages.length > 0 ? (
         <ItemCarousel
           usages={usages}
-          formatCaption={({ wearCount }) => formatWearCount(wearCount)}
+          formatCaption={({ wearCount }) => formatCount(wearCount, 'wear')}
         />
       ) : (
         <Banner
