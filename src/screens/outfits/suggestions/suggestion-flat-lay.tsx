@@ -18,6 +18,10 @@ import { clampNumber } from '../../../domain/numbers/clamp-number';
 const PIN_LABEL_WIDTH = 132;
 const PIN_LABEL_HEIGHT = 26;
 const EDGE_PADDING = 8;
+/** A narrower garment shows only the lock, because its name would cover the adjacent garments. */
+const MIN_GARMENT_WIDTH_FOR_NAME = 100;
+/** The fraction of a garment's height that its pin label may cover. */
+const PIN_OVERLAP_FRACTION = 0.2;
 
 interface SuggestionFlatLayProps {
   items: readonly Item[];
@@ -73,14 +77,18 @@ function ItemControls({
   const [pressedItem, setPressedItem] = useState<Item | null>(null);
   const pinnedPlacements = placements.filter(({ item }) => pinnedItemIds.includes(item.id));
 
+  function hasPinName(frame: BoundingBox): boolean {
+    return pinnedPlacements.length === 1 && frame.width >= MIN_GARMENT_WIDTH_FOR_NAME;
+  }
+
   function createPinStyle(frame: BoundingBox): ViewStyle {
     const centeredLeft = frame.x + (frame.width - PIN_LABEL_WIDTH) / 2;
+    const overlap = Math.min(frame.height * PIN_OVERLAP_FRACTION, PIN_LABEL_HEIGHT);
     return {
-      left:
-        pinnedPlacements.length > 1
-          ? centeredLeft
-          : clampNumber(centeredLeft, EDGE_PADDING, width - PIN_LABEL_WIDTH - EDGE_PADDING),
-      top: Math.min(frame.y + frame.height - EDGE_PADDING, height - PIN_LABEL_HEIGHT),
+      left: hasPinName(frame)
+        ? clampNumber(centeredLeft, EDGE_PADDING, width - PIN_LABEL_WIDTH - EDGE_PADDING)
+        : centeredLeft,
+      top: Math.min(frame.y + frame.height - overlap, height - PIN_LABEL_HEIGHT),
     };
   }
 
@@ -105,7 +113,7 @@ function ItemControls({
         <View key={item.id} aria-hidden style={[styles.pinAnchor, createPinStyle(frame)]}>
           <View style={styles.pin}>
             <Icon icon={Lock} size={13} />
-            {pinnedPlacements.length === 1 && (
+            {hasPinName(frame) && (
               <AppText
                 variant="captionMedium"
                 numberOfLines={1}

@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewInstance } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
@@ -20,6 +20,8 @@ import { useAppActions } from '../../../state/use-app-actions';
 const IMAGE_THEME: Theme = { colors: LIGHT_COLORS, isDark: false, animationDuration: 0 };
 const IMAGE_PADDING = 14;
 const MAX_IMAGE_WIDTH = 400;
+/** Keeps the caption above the sheet's footer in a short window. */
+const MAX_FLAT_LAY_HEIGHT_FRACTION = 0.4;
 
 interface SharedOutfit {
   name: string;
@@ -67,12 +69,18 @@ export function ShareOutfitSheet({
 
 function OutfitImage({ name, items }: SharedOutfit): ReactNode {
   const width = Math.min(useColumnWidth(1), MAX_IMAGE_WIDTH);
+  const flatLayWidth = width - 2 * IMAGE_PADDING;
+  const maxHeight = Math.round(useWindowDimensions().height * MAX_FLAT_LAY_HEIGHT_FRACTION);
   const mainItems = selectMainItems(items, MAX_OUTFIT_ITEM_COUNT);
   const colorKeys = [...new Set(mainItems.flatMap((item) => item.colors.slice(0, 1)))];
   return (
     <ThemeContext value={IMAGE_THEME}>
       <View style={[styles.image, { width }]}>
-        <FlatLay items={mainItems} width={width - 2 * IMAGE_PADDING} />
+        <FlatLay
+          items={mainItems}
+          width={flatLayWidth}
+          height={Math.min(flatLayWidth, maxHeight)}
+        />
         <View style={styles.caption}>
           <AppText variant="heading" align="center" allowFontScaling={false}>
             {name}

@@ -93,7 +93,7 @@ export function PlanAndShareButtons({ outfit }: { outfit: SuggestedOutfit }): Re
       />
       {openSheetName === 'plan' && (
         <DatePickerSheet
-          title="Plan it for"
+          title="Plan this outfit"
           today={today}
           value={null}
           minDate={today}
