@@ -17,6 +17,11 @@ async function selectFirstItem(page: Page): Promise<void> {
   await page.getByRole('checkbox').first().click();
 }
 
+async function closeWithSelection(page: Page): Promise<void> {
+  await selectFirstItem(page);
+  await pressButtons(page, 'Close');
+}
+
 async function planOutfitForToday(page: Page): Promise<void> {
   await pressButtons(page, 'Plan');
   await pressDays(page, 'January 22');
@@ -86,6 +91,13 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'wear-log-outfits', path: '/wear/log?date=2027-01-28', steps: showSavedOutfits },
+  {
+    name: 'wear-log-date-picker',
+    path: '/wear/log',
+    steps: (page) => pressButtons(page, 'What you wore'),
+  },
+  { name: 'wear-log-discard', path: '/wear/log', steps: closeWithSelection },
+  { name: 'wear-log-no-outfits', path: '/wear/log', fixture: 'empty', steps: showSavedOutfits },
   { name: 'wear-log-empty-closet', path: '/wear/log', fixture: 'empty' },
   {
     name: 'wear-log-due-plan',

@@ -62,12 +62,7 @@ export function DayHeader({
           {caption}
         </AppText>
         <View style={styles.titleRow}>
-          <AppText
-            variant="heading"
-
-            maxFontSizeMultiplier={1.2}
-            style={styles.title}
-          >
+          <AppText variant="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
             {dayTitle}
           </AppText>
           {hasChevron && <Icon icon={ChevronDown} size={16} color="textSecondary" />}

@@ -19,7 +19,9 @@ import { itemsAtom } from '../../../state/wardrobe-atoms';
 
 /** The height of a week without flat lays. */
 const MIN_CELL_HEIGHT = 48;
-const FLAT_LAY_HEIGHT_RATIO = 1.1;
+const FLAT_LAY_HEIGHT_RATIO = 1.15;
+/** Keeps the garments clear of the cell's outline and rounded corners. */
+const FLAT_LAY_INSET = 2;
 
 interface DayCellProps {
   date: LocalDate;
@@ -43,7 +45,7 @@ export function DayCell({
 }: DayCellProps): ReactNode {
   const styles = useStyles();
   const items = selectRecords(useAtomValue(itemsAtom), displayedRecord?.itemIds ?? []);
-  const flatLayWidth = width - 2 * CELL_PADDING;
+  const flatLayWidth = width - 2 * (CELL_PADDING + FLAT_LAY_INSET);
   const flatLayHeight = Math.round(flatLayWidth * FLAT_LAY_HEIGHT_RATIO);
   const labelParts = [
     formatDate(date, 'EEEE, MMMM d'),
@@ -69,13 +71,15 @@ export function DayCell({
           {getDayOfMonth(date)}
         </AppText>
         {displayedRecord && (
-          <FlatLay
-            items={items}
-            width={flatLayWidth}
-            height={flatLayHeight}
-            background={null}
-            isSummary
-          />
+          <View style={styles.flatLay}>
+            <FlatLay
+              items={items}
+              width={flatLayWidth}
+              height={flatLayHeight}
+              background={null}
+              isSummary
+            />
+          </View>
         )}
         {isToday && !displayedRecord && (
           <View style={styles.addIcon}>
@@ -103,6 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { flexGrow: 1, borderRadius: RADII.thumbnail },
   loggedCell: { backgroundColor: colors.imageBackground },
   number: { paddingTop: 3 },
+  flatLay: { paddingHorizontal: FLAT_LAY_INSET, paddingBottom: FLAT_LAY_INSET },
   addIcon: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 5 },
   plannedOutline: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary },
   todayOutline: { borderWidth: 2, borderColor: colors.accent },
