@@ -12,7 +12,7 @@ import { RADII } from './theme/tokens';
 
 const ILLUSTRATION_FRACTION = 0.82;
 /** A smaller tile has a smaller label. */
-const MIN_FULL_LABEL_SIZE = 85;
+const MIN_FULL_LABEL_SIZE = 100;
 /** Keeps "T-shirt" on one line. */
 const NON_BREAKING_HYPHEN = '\u2011';
 

@@ -76,7 +76,7 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
       <ScreenScrollView contentContainerStyle={styles.content}>
         <View style={styles.item}>
           <ItemThumbnail item={item} size={imageSize} />
-          <View>
+          <View style={styles.text}>
             <AppText role="heading" variant="title" align="center" numberOfLines={2}>
               {item.name}
             </AppText>
@@ -103,6 +103,7 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
 const styles = StyleSheet.create({
   content: { gap: 12, paddingBottom: 8 },
   item: { flexGrow: 1, alignItems: 'center', gap: 12 },
+  text: { alignSelf: 'stretch' },
   nextItems: { gap: 8 },
   skipButton: { minWidth: 96 },
   cameraButton: { flex: 1 },

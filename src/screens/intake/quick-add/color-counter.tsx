@@ -64,7 +64,7 @@ export function ColorCounter({ template, counts, onAdd, onRemove }: ColorCounter
             maxFontSizeMultiplier={1.2}
             style={styles.hint}
           >
-            Tap a color for each one you own
+            Tap a color for each one
           </AppText>
         ) : (
           <ScrollView
