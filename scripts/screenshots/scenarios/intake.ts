@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ColorKey } from '../../../src/domain/colors/palette';
 import { createGarmentPhoto } from '../../browser/garment-photo';
 import { getButton, pickFiles, pickLibraryPhotos, pressButtons } from '../../browser/page-actions';
+import { addFirstItem } from '../add-first-item';
 import type { Scenario } from '../scenario';
 
 const QUICK_ADD = { path: '/items/quick-add', fixture: 'empty' } as const;
@@ -38,6 +39,12 @@ function createPhotoSteps(colorKeys: ColorKey[], ...buttonNames: string[]): Scen
     await page.getByRole('button', { name: /^(Other color|Undo)$/ }).waitFor();
     await pressButtons(page, ...buttonNames);
   };
+}
+
+/** Starts in Quick add, and opens Add photos for a closet of one item. */
+async function openAddPhotos(page: Page): Promise<void> {
+  await addFirstItem(page);
+  await pressButtons(page, 'Add items', 'Add photos');
 }
 
 const PHOTO_COLOR_KEYS: ColorKey[] = ['olive', 'navy', 'red', 'white', 'teal'];
@@ -115,6 +122,23 @@ export const scenarios: Scenario[] = [
     name: 'add-photos-picker',
     path: ADD_PHOTOS_PATH,
     steps: (page) => pressButtons(page, 'Choose an item'),
+  },
+  {
+    name: 'add-photos-all-skipped',
+    ...QUICK_ADD,
+    steps: async (page: Page): Promise<void> => {
+      await openAddPhotos(page);
+      await pressButtons(page, 'Skip');
+    },
+  },
+  {
+    name: 'add-photos-summary',
+    ...QUICK_ADD,
+    steps: async (page: Page): Promise<void> => {
+      await openAddPhotos(page);
+      await pickLibraryPhotos(page, 'navy');
+      await getButton(page, 'Done').waitFor();
+    },
   },
   { name: 'add-photos-empty', path: ADD_PHOTOS_PATH, fixture: 'empty' },
   {

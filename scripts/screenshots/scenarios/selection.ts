@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { pressButtons } from '../../browser/page-actions';
+import { addFirstItem } from '../add-first-item';
 import type { Scenario } from '../scenario';
 
 const SELECTED_ITEM_COUNT = 3;
@@ -13,6 +14,20 @@ function createSelectionSteps(...buttonNames: string[]): Scenario['steps'] {
       await page.getByRole('checkbox').nth(index).click();
     }
     await pressButtons(page, ...buttonNames);
+  };
+}
+
+/** Opens the "Add to" sheet of `destinationLabel` in a wardrobe of one item. */
+function createNoDestinationScenario(name: string, destinationLabel: string): Scenario {
+  return {
+    name,
+    path: '/items/quick-add',
+    fixture: 'empty',
+    async steps(page) {
+      await addFirstItem(page);
+      await page.getByRole('button', { name: /^Navy T-shirt/ }).click({ delay: 800 });
+      await pressButtons(page, 'Add to', destinationLabel);
+    },
   };
 }
 
@@ -29,14 +44,6 @@ export const scenarios: Scenario[] = [
   { name: 'selection-capsules', steps: createSelectionSteps('Add to', 'A capsule') },
   { name: 'selection-packing-lists', steps: createSelectionSteps('Add to', 'A trip') },
   { name: 'selection-delete', steps: createSelectionSteps('Select all', 'Delete') },
-  {
-    name: 'selection-no-capsules',
-    path: '/items/quick-add',
-    fixture: 'empty',
-    steps: async (page: Page): Promise<void> => {
-      await pressButtons(page, 'Navy', 'Add 1 item');
-      await page.getByRole('button', { name: /^Navy T-shirt/ }).click({ delay: 800 });
-      await pressButtons(page, 'Add to', 'A capsule');
-    },
-  },
+  createNoDestinationScenario('selection-no-capsules', 'A capsule'),
+  createNoDestinationScenario('selection-no-packing-lists', 'A trip'),
 ];
