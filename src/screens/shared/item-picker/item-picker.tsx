@@ -76,7 +76,7 @@ function NoCandidates(): ReactNode {
   const router = useRouter();
   return (
     <ScrollingEmptyState
-      artwork={<EmptyClosetArtwork size={140} />}
+      artwork={<EmptyClosetArtwork />}
       title="No items to choose from"
       message="Add some clothes to your closet and they'll show up here."
       action={{

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import type { ButtonProps } from '../../../components/controls/button';
 import { GarmentArtwork, type ArtworkGarment } from '../../../components/garment-artwork';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
-import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { MissingItems } from '../../../domain/suggestions/missing-items';
 import { useFilteredClosetLink } from '../use-filtered-closet-link';
 
@@ -45,7 +44,6 @@ export function MissingItemsState({
 }: MissingItemsStateProps): ReactNode {
   const router = useRouter();
   const { cause, isUnavailable, title, message } = missingItems;
-  const artworkSize = useHasCompactHeight() ? 120 : 180;
   const openFilteredCloset = useFilteredClosetLink();
   const action = isUnavailable
     ? {
@@ -55,7 +53,7 @@ export function MissingItemsState({
     : { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
   return (
     <ScrollingEmptyState
-      artwork={<GarmentArtwork {...ARTWORKS[cause]} size={artworkSize} />}
+      artwork={<GarmentArtwork {...ARTWORKS[cause]} />}
       title={title}
       message={message}
       action={action}
