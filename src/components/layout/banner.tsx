@@ -49,7 +49,7 @@ export function Banner({
       <View style={[styles.content, hasIcon && styles.contentAfterIcon]}>
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
-          variant={hasTwoButtons ? 'caption' : 'small'}
+          variant={hasTwoButtons || isNarrowWindow ? 'caption' : 'small'}
           style={styles.message}
         >
           {message}

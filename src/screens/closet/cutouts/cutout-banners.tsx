@@ -53,7 +53,7 @@ export function ClosetCutoutBanner(): ReactNode {
         <Banner
           icon={TriangleAlert}
           tone="error"
-          message="The app closed twice while removing a background, so automatic removal is off. You can turn it on again in Settings."
+          message="The app closed twice while removing a background, so automatic removal is off. Turn it back on in Settings."
           onDismiss={() => setHasCrashNotice(false)}
         />
       );

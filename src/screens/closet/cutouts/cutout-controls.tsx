@@ -72,7 +72,7 @@ function PendingCutoutBanner({ itemId }: { itemId: string }): ReactNode {
   return (
     <Banner
       icon={progress === 'running' ? Scissors : Hourglass}
-      message={progress === 'running' ? 'Removing the background…' : 'Waiting to cut this out…'}
+      message={progress === 'running' ? 'Cutting this out…' : 'Waiting to cut this out…'}
       action={{
         label: 'Cancel',
         onPress: () => commitTransition((wardrobe) => cancelCutouts(wardrobe, itemId)),
