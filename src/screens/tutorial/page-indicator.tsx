@@ -30,6 +30,11 @@ export function PageIndicator({ pageIndex }: { pageIndex: number }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   indicator: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingBottom: 12 },
-  dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.border },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: RADII.pill,
+    backgroundColor: `${colors.textSecondary}80`,
+  },
   currentDot: { width: 24, backgroundColor: colors.accent },
 }));
