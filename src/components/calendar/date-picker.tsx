@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getMonthStart, shiftMonth } from '../../domain/dates/calendar-month';
+import { DAYS_PER_WEEK, getMonthStart, shiftMonth } from '../../domain/dates/calendar-month';
 import { formatDate } from '../../domain/dates/format-date';
 import { getDayOfMonth, type LocalDate } from '../../domain/dates/local-date';
 import { createThemedStyles } from '../theme/theme';
-import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
 import { CELL_PADDING, MonthGrid } from './month-grid';
 import {
   DEFAULT_MAX_DATE,
@@ -19,6 +19,8 @@ import { PickerCell } from './picker-cell';
 /** The title and the weekday names at their largest text size. */
 const HEADER_HEIGHT = 70;
 const MAX_WEEK_COUNT = 6;
+/** Aligns the rounded end of the range background with the circle of a selected day. */
+const WEEK_EDGE_INSET = 5;
 
 interface DatePickerProps extends DateLimitProps {
   /** The selected day, or the first day of the selected range. Its month is shown on mount. */
@@ -41,7 +43,7 @@ export function DatePicker({
   const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
   const hasRange = startDate !== null && endDate !== null && startDate < endDate;
 
-  function renderDay(date: LocalDate): ReactNode {
+  function renderDay(date: LocalDate, _cellWidth: number, columnIndex: number): ReactNode {
     const fullDate = formatDate(date, 'EEEE, MMMM d, yyyy');
     return (
       <>
@@ -49,6 +51,8 @@ export function DatePicker({
           <View
             style={[
               styles.rangeBackground,
+              columnIndex === 0 && styles.weekStart,
+              columnIndex === DAYS_PER_WEEK - 1 && styles.weekEnd,
               date === startDate && styles.rangeStart,
               date === endDate && styles.rangeEnd,
             ]}
@@ -106,6 +110,16 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     right: 0,
     backgroundColor: colors.accentBackground,
+  },
+  weekStart: {
+    left: WEEK_EDGE_INSET,
+    borderTopLeftRadius: RADII.pill,
+    borderBottomLeftRadius: RADII.pill,
+  },
+  weekEnd: {
+    right: WEEK_EDGE_INSET,
+    borderTopRightRadius: RADII.pill,
+    borderBottomRightRadius: RADII.pill,
   },
   rangeStart: { left: '50%' },
   rangeEnd: { right: '50%' },

@@ -12,7 +12,7 @@ export const CELL_PADDING = 2;
 
 interface MonthGridProps {
   monthStart: LocalDate;
-  renderDay: (date: LocalDate, cellWidth: number) => ReactNode;
+  renderDay: (date: LocalDate, cellWidth: number, columnIndex: number) => ReactNode;
 }
 
 /** The weeks of one month, from the region's first weekday. Its parent has the screen margins. */
@@ -41,7 +41,7 @@ export function MonthGrid({ monthStart, renderDay }: MonthGridProps): ReactNode 
         <View key={weekIndex} style={styles.week}>
           {week.map((date, columnIndex) => (
             <View key={columnIndex} style={{ width: cellWidth }}>
-              {date !== null && renderDay(date, cellWidth)}
+              {date !== null && renderDay(date, cellWidth, columnIndex)}
             </View>
           ))}
         </View>
