@@ -56,7 +56,7 @@ export function ProgressCard({
       </View>
       {badgeText !== undefined && (
         <View style={styles.badge}>
-          <AppText variant="captionMedium" maxFontSizeMultiplier={1.4}>
+          <AppText variant="captionMedium" color="textInverse" maxFontSizeMultiplier={1.4}>
             {badgeText}
           </AppText>
         </View>
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 4,
     paddingHorizontal: 10,
     borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.textPrimary,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },

@@ -14,6 +14,8 @@ import { todayAtom } from '../../../state/app-store';
 import { useAppActions } from '../../../state/use-app-actions';
 import { ProgressHeader } from '../progress-header';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ChecklistHeaderProps {
   packingList: PackingList;
   /** The rows of `packingList` with pending updates applied. */
@@ -37,10 +39,13 @@ export function ChecklistHeader({ packingList, rows, children }: ChecklistHeader
     <View style={styles.header}>
       <ProgressHeader
         title={packingList.name}
-        subtitle={formatPackingSummary(packingList, today)}
+        subtitle={formatPackingSummary(packingList, today).replace(
+          ' night',
+          `${NO_BREAK_SPACE}night`,
+        )}
         progressText={formatPackingProgress(rows)}
         fraction={fraction}
-        action={{ label: 'Reset checks', isDisabled: fraction === 0, onPress: handleResetPress }}
+        action={fraction > 0 ? { label: 'Reset checks', onPress: handleResetPress } : undefined}
       />
       {children}
     </View>

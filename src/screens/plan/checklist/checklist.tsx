@@ -11,6 +11,7 @@ import { EmptyState } from '../../../components/layout/empty-state';
 import { SectionHeader } from '../../../components/layout/headers';
 import { useTheme } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { useListAnimations } from '../../../components/use-list-animations';
 import {
   createChecklistEntries,
@@ -133,10 +134,11 @@ export function Checklist({
 }
 
 function EmptyChecklist(): ReactNode {
+  const hasCompactHeight = useHasCompactHeight();
   return (
     <View style={styles.emptyState}>
       <EmptyState
-        artwork={<PackingArtwork size={160} />}
+        artwork={<PackingArtwork size={hasCompactHeight ? 96 : 160} />}
         title="Nothing to pack yet"
         message="Add clothes from your closet, or type a row of your own."
       />

@@ -4,6 +4,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 
 import { FormField } from '../../../components/forms/form-field';
+import { IconTile } from '../../../components/icon-tile';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { ListCard } from '../../../components/layout/card';
 import { ListRow } from '../../../components/layout/list-row';
@@ -40,7 +41,7 @@ export function LinkedItemField({ itemId, onLink, onUnlink }: LinkedItemFieldPro
           <ListRow
             label="Link a closet item"
             description="Shows its picture on the list"
-            icon={Shirt}
+            leading={<IconTile icon={Shirt} />}
             onPress={openPicker}
           />
         </ListCard>

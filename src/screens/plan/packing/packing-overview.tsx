@@ -4,11 +4,13 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconTile } from '../../../components/icon-tile';
 import { ListCard } from '../../../components/layout/card';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { SectionHeader } from '../../../components/layout/headers';
 import { ListRow } from '../../../components/layout/list-row';
 import { ScreenList } from '../../../components/layout/screen-list';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { groupPackingLists, type ScheduleStatus } from '../../../domain/packing/packing-schedule';
 import { todayAtom } from '../../../state/app-store';
 import { packingListsAtom } from '../../../state/wardrobe-atoms';
@@ -23,13 +25,14 @@ const STATUS_TITLES: Record<ScheduleStatus, string> = {
 
 export function PackingOverview(): ReactNode {
   const router = useRouter();
+  const hasCompactHeight = useHasCompactHeight();
   const groups = groupPackingLists(useAtomValue(packingListsAtom), useAtomValue(todayAtom));
   const openDefaultRows = (): void => router.navigate('/packing/defaults');
 
   if (groups.length === 0) {
     return (
       <ScrollingEmptyState
-        artwork={<PackingArtwork />}
+        artwork={<PackingArtwork size={hasCompactHeight ? 96 : undefined} />}
         title="No trips yet"
         message="Pick your dates and get a checklist made for the trip."
         action={{ label: 'Plan a trip', onPress: () => router.navigate('/packing/new') }}
@@ -63,7 +66,7 @@ export function PackingOverview(): ReactNode {
             <ListRow
               label="Always pack"
               description="Things that join every new list"
-              icon={Pin}
+              leading={<IconTile icon={Pin} />}
               onPress={openDefaultRows}
             />
           </ListCard>

@@ -98,7 +98,7 @@ export function PackingRowForm({
           control={control}
           name="label"
           label="What to pack"
-          placeholder="Contact lenses"
+          placeholder="For example, Contact lenses"
           autoFocus={!row}
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
