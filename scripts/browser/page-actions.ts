@@ -39,6 +39,11 @@ export async function pickBackupFile(page: Page, bytes: Uint8Array): Promise<voi
   });
 }
 
+/** Leaves every later file read pending, which keeps a progress step on screen. */
+export function suspendFileReads(page: Page): Promise<unknown> {
+  return page.evaluate('void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))');
+}
+
 /** Scrolls the list or sheet that lies just below the center of the screen. */
 export async function scrollDown(page: Page, distancePixels: number): Promise<void> {
   const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };

@@ -6,7 +6,13 @@ import { createSampleWardrobe } from '../../../dev/fixtures/sample-wardrobe';
 import type { Wardrobe } from '../../../src/domain/wardrobe/wardrobe';
 import { createGarmentPhoto } from '../../browser/garment-photo';
 import { PREVIEW_TODAY } from '../../browser/open-preview';
-import { pickBackupFile, pressButtons, pressTab, scrollDown } from '../../browser/page-actions';
+import {
+  pickBackupFile,
+  pressButtons,
+  pressTab,
+  scrollDown,
+  suspendFileReads,
+} from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const PHOTO_FILE_NAMES: Record<string, string> = {
@@ -47,11 +53,6 @@ async function openReplaceSheet(page: Page): Promise<void> {
 async function replaceWardrobe(page: Page): Promise<void> {
   await openReplaceSheet(page);
   await pressButtons(page, 'Replace wardrobe');
-}
-
-/** Leaves every later file read pending, which keeps a progress step on screen. */
-function suspendFileReads(page: Page): Promise<unknown> {
-  return page.evaluate('void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))');
 }
 
 function createScenario(name: string, steps?: Scenario['steps']): Scenario {

@@ -80,6 +80,11 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'capsule-editor-discard',
+    path: `${DETAIL_PATH}/edit`,
+    steps: (page) => pressButtons(page, 'Increase number of pieces', 'Close'),
+  },
+  {
     name: 'capsule-editor-failed-save',
     path: NEW_PATH,
     fault: 'failed-write',

@@ -92,6 +92,7 @@ export const scenarios: Scenario[] = [
   createChecklistScenario('editing', 'Edit clothes', 'Delete Pleated skirt'),
   createChecklistScenario('row-menu', 'Options for Oxford shirt'),
   createChecklistScenario('menu', 'Trip options'),
+  createChecklistScenario('regenerate', 'Trip options', 'Regenerate list'),
   createChecklistScenario('delete', 'Trip options', 'Delete trip'),
   createChecklistScenario('add-menu', 'Add to list'),
   createChecklistScenario('add-items', 'Add to list', 'Closet items'),
@@ -103,6 +104,17 @@ export const scenarios: Scenario[] = [
     steps: (page) => pressButtons(page, 'Save row'),
   },
   { name: 'packing-row-linked', path: `${CHECKLIST_PATH}/row?rowId=packing-list-lisbon-row-0` },
+  {
+    name: 'packing-row-item-picker',
+    path: `${CHECKLIST_PATH}/row`,
+    steps: (page) => pressButtons(page, 'Link a closet item'),
+  },
+  {
+    name: 'packing-row-discard',
+    path: `${CHECKLIST_PATH}/row`,
+    steps: (page) => pressButtons(page, 'Increase quantity', 'Close'),
+  },
+  { name: 'default-row-new', path: '/packing/defaults/row' },
   { name: 'default-rows-empty', path: '/packing/defaults' },
   {
     name: 'default-rows-full',

@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { openPreview } from '../../browser/open-preview';
-import { pickFiles, pressTab, scrollDown } from '../../browser/page-actions';
+import {
+  pickFiles,
+  pressButtons,
+  pressTab,
+  scrollDown,
+  suspendFileReads,
+} from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const CLOSET_CSV = `My closet,,,,,,,
@@ -38,6 +44,13 @@ async function openSegment(page: Page, content: string, segment: string): Promis
   await pressTab(page, segment);
 }
 
+async function excludeItem(page: Page): Promise<void> {
+  await pickCsvFile(page, CLOSET_CSV);
+  await page.getByRole('button', { name: 'Mom jeans' }).click();
+  await page.getByRole('switch', { name: 'Import this item' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+}
+
 async function importClosetCsv(page: Page): Promise<void> {
   await pickCsvFile(page, CLOSET_CSV);
   await page.getByRole('button', { name: 'Import 12 items' }).click();
@@ -72,16 +85,19 @@ export const scenarios: Scenario[] = [
     await page.getByRole('button', { name: 'Undo import of My closet.csv' }).click();
   }),
   { name: 'import-no-file', path: '/spreadsheets/import' },
+  createScenario('import-reading', async (page) => {
+    await suspendFileReads(page);
+    await pickCsvFile(page, CLOSET_CSV);
+  }),
   createScenario('import-items', (page) => openSegment(page, CLOSET_CSV, 'Items')),
   createScenario('import-item-details', async (page) => {
     await pickCsvFile(page, CLOSET_CSV);
     await page.getByRole('button', { name: 'Tea dress' }).click();
   }),
-  createScenario('import-item-excluded', async (page) => {
-    await pickCsvFile(page, CLOSET_CSV);
-    await page.getByRole('button', { name: 'Mom jeans' }).click();
-    await page.getByRole('switch', { name: 'Import this item' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  createScenario('import-item-excluded', excludeItem),
+  createScenario('import-discard', async (page) => {
+    await excludeItem(page);
+    await pressButtons(page, 'Close');
   }),
   createScenario('import-columns', (page) => openSegment(page, CLOSET_CSV, 'Columns')),
   createScenario('import-column-field', async (page) => {
