@@ -26,6 +26,8 @@ const STATUS_LABELS: Record<BalanceStatus, string> = {
   balanced: 'On target',
 };
 
+const LEGEND_TEXT = `Each bar is a share of the pieces so far, and the mark is its target. More than ${TOLERANCE_PERCENT} percentage points away counts as over or under.`;
+
 /** The largest share fills this percentage of a track. */
 const MAX_BAR_PERCENT = 92;
 
@@ -53,9 +55,7 @@ export function BalancePanel({ balances, onCategoryPress }: BalancePanelProps): 
         ))}
       </ListCard>
       <AppText variant="caption" color="textSecondary" style={styles.legend}>
-        Each bar is a share of the pieces so far, and the mark is its target. More than{' '}
-        {TOLERANCE_PERCENT}
-        percentage points away counts as over or under.
+        {LEGEND_TEXT}
       </AppText>
     </View>
   );

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/screen';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { Capsule } from '../../../domain/capsules/capsule';
 import {
   calculateCapsuleBalance,
@@ -47,6 +48,7 @@ function CapsuleDetail({ capsule }: { capsule: Capsule }): ReactNode {
   const { commitTransition } = useAppActions();
   const items = selectCapsuleItems(capsule, useAtomValue(itemsAtom));
   const [pickerFilter, setPickerFilter] = useState<Partial<ItemFilter> | null>(null);
+  const hasCompactHeight = useHasCompactHeight();
   const isFull = isCapsuleFull(capsule);
 
   async function handlePickerConfirm(itemIds: string[]): Promise<void> {
@@ -66,7 +68,7 @@ function CapsuleDetail({ capsule }: { capsule: Capsule }): ReactNode {
       />
       {items.length === 0 && (
         <View style={styles.emptyState}>
-          <CapsuleArtwork size={140} />
+          <CapsuleArtwork size={hasCompactHeight ? 96 : 140} />
           <AppText color="textSecondary" align="center">
             Start with the pieces you reach for most.
           </AppText>
@@ -120,6 +122,6 @@ function CapsuleDetail({ capsule }: { capsule: Capsule }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 16, paddingBottom: 20 },
+  header: { gap: 16, paddingTop: 4, paddingBottom: 20 },
   emptyState: { alignItems: 'center', gap: 12, paddingTop: 12 },
 });

@@ -85,4 +85,6 @@ export function PresetField({ categoryTargets, onChange }: PresetFieldProps): Re
   );
 }
 
-const styles = StyleSheet.create({ options: { flexDirection: 'row', gap: GRID_GAP } });
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', gap: GRID_GAP, paddingTop: 4 },
+});
