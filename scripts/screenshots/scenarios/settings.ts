@@ -49,6 +49,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'about-full', path: '/about', fixture: 'empty' },
+  { name: 'about-end', path: '/about', fixture: 'empty', steps: scrollToEnd },
   { name: 'licenses-full', path: '/about/licenses', fixture: 'empty' },
   {
     name: 'licenses-sheet',

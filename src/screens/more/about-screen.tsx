@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
+import { IconTile } from '../../components/icon-tile';
 import { ListCard } from '../../components/layout/card';
 import { NavigationHeader } from '../../components/layout/headers';
 import { InfoRow } from '../../components/layout/info-row';
@@ -56,7 +57,7 @@ export function AboutScreen(): ReactNode {
       <NavigationHeader title="About" />
       <ScreenScrollView>
         <View style={styles.header}>
-          <EmptyClosetArtwork size={132} />
+          <EmptyClosetArtwork size={96} />
           <AppText variant="title" style={styles.appName}>
             Wardrobe
           </AppText>
@@ -71,7 +72,7 @@ export function AboutScreen(): ReactNode {
         </ListCard>
         <ListCard>
           <ListRow
-            icon={ScrollText}
+            leading={<IconTile icon={ScrollText} />}
             label="Licenses"
             description="The U2-Netp cut-out model, the fonts and the open-source software"
             onPress={() => router.navigate('/about/licenses')}

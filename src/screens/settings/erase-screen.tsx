@@ -8,11 +8,13 @@ import { AppText } from '../../components/app-text';
 import { Button } from '../../components/controls/button';
 import { TextField } from '../../components/forms/text-field';
 import { IconTile } from '../../components/icon-tile';
+import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
 import { ListCard } from '../../components/layout/card';
 import { NavigationHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { createCountStatistic, StatisticRow } from '../../components/layout/statistic-row';
+import { useHasCompactHeight } from '../../components/use-has-compact-height';
 import { eraseAllData, type EraseResult } from '../../state/erase-all-data';
 import { showToast, type ToastContent } from '../../state/toasts';
 import { itemsAtom, outfitsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';
@@ -34,6 +36,7 @@ export function EraseScreen(): ReactNode {
   const items = useAtomValue(itemsAtom);
   const outfits = useAtomValue(outfitsAtom);
   const { loggedDates } = useAtomValue(wearStatisticsAtom);
+  const hasCompactHeight = useHasCompactHeight();
   const [confirmationText, setConfirmationText] = useState('');
   const [isErasing, setIsErasing] = useState(false);
 
@@ -66,6 +69,7 @@ export function EraseScreen(): ReactNode {
             }
           </AppText>
         </View>
+        {!hasCompactHeight && items.length > 0 && <ItemThumbnailRow items={items} />}
         <StatisticRow
           statistics={[
             createCountStatistic(items.length, 'item'),
@@ -77,7 +81,7 @@ export function EraseScreen(): ReactNode {
           <ListRow
             leading={<IconTile icon={HardDriveDownload} />}
             label="Back up first"
-            description="A backup file is the only way to get your wardrobe back."
+            description="It's the only way to get your wardrobe back."
             isDisabled={isErasing}
             onPress={() => router.navigate('/backup')}
           />

@@ -2,7 +2,8 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GarmentArtwork } from '../../components/garment-artwork';
+import type { ArtworkGarment } from '../../components/garment-artwork';
+import { GarmentIllustration } from '../../components/garment-illustration';
 import { ItemImage } from '../../components/item-image';
 import { Card, useCardContentWidth } from '../../components/layout/card';
 import { HeadingGroup } from '../../components/layout/heading-group';
@@ -14,6 +15,12 @@ import { NameSetting } from './name-setting';
 
 const COVER_ITEM_COUNT = 4;
 const COVER_GAP = 4;
+const DEFAULT_COVER_GARMENTS: readonly ArtworkGarment[] = [
+  { illustrationId: 'shirt', colors: ['lightBlue'] },
+  { illustrationId: 'trench', colors: ['beige'] },
+  { illustrationId: 'midiDress', colors: ['burgundy'] },
+  { illustrationId: 'sweater', colors: ['green'] },
+];
 
 /** The items worn most lately, above the name of the wardrobe and the field that sets it. */
 export function ProfileCard(): ReactNode {
@@ -30,14 +37,10 @@ export function ProfileCard(): ReactNode {
         {coverItems.map((item) => (
           <ItemImage key={item.id} item={item} width={imageWidth} />
         ))}
-        {!hasItems && (
-          <GarmentArtwork
-            size={imageWidth}
-            left={{ illustrationId: 'shirt', colors: ['lightBlue'] }}
-            center={{ illustrationId: 'sweater', colors: ['green'] }}
-            right={{ illustrationId: 'jeans', colors: ['blue'] }}
-          />
-        )}
+        {!hasItems &&
+          DEFAULT_COVER_GARMENTS.map((garment) => (
+            <GarmentIllustration key={garment.illustrationId} {...garment} size={imageWidth} />
+          ))}
       </View>
       <View style={styles.content}>
         <HeadingGroup
