@@ -19,6 +19,11 @@ async function addItems(page: Page, itemCount: number): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'insights-full', path: INSIGHTS_PATH },
   {
+    name: 'insights-colors',
+    path: INSIGHTS_PATH,
+    steps: (page) => scrollToSection(page, 'Your colors'),
+  },
+  {
     name: 'insights-categories',
     path: INSIGHTS_PATH,
     steps: (page) => scrollToSection(page, 'Category balance'),
