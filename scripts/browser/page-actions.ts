@@ -44,6 +44,13 @@ export function suspendFileReads(page: Page): Promise<unknown> {
   return page.evaluate('void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))');
 }
 
+/** Leaves every later photo import pending, which keeps its progress on screen. */
+export function suspendPhotoImports(page: Page): Promise<unknown> {
+  return page.evaluate(
+    'void (previewServices.photoStore.importPhoto = () => new Promise(() => {}))',
+  );
+}
+
 /** Scrolls the list or sheet that lies just below the center of the screen. */
 export async function scrollDown(page: Page, distancePixels: number): Promise<void> {
   const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };

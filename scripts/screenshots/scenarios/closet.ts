@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, pickLibraryPhotos, pressButtons, scrollDown } from '../../browser/page-actions';
+import {
+  getButton,
+  pickLibraryPhotos,
+  pressButtons,
+  scrollDown,
+  suspendPhotoImports,
+} from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const DETAIL_PATH = '/items/item-trench-coat';
@@ -103,6 +109,16 @@ const editorScenarios: Scenario[] = [
     name: 'item-editor-photo-source',
     ...NEW_ITEM,
     steps: (page) => pressButtons(page, 'Add photo'),
+  },
+  { name: 'item-editor-not-found', path: '/items/deleted/edit', fixture: 'empty' },
+  {
+    name: 'item-editor-importing',
+    ...NEW_ITEM,
+    steps: async (page) => {
+      await suspendPhotoImports(page);
+      await pressButtons(page, 'Add photo');
+      await pickLibraryPhotos(page, 'navy');
+    },
   },
   { name: 'item-editor-photo', ...NEW_ITEM, steps: addPhoto },
   {

@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { ColorKey } from '../../../src/domain/colors/palette';
 import { createGarmentPhoto } from '../../browser/garment-photo';
-import { getButton, pickFiles, pickLibraryPhotos, pressButtons } from '../../browser/page-actions';
+import {
+  getButton,
+  pickFiles,
+  pickLibraryPhotos,
+  pressButtons,
+  suspendPhotoImports,
+} from '../../browser/page-actions';
 import { addFirstItem } from '../add-first-item';
 import type { Scenario } from '../scenario';
 
@@ -72,11 +78,28 @@ export const scenarios: Scenario[] = [
     fault: 'denied',
     steps: (page) => pressButtons(page, 'Take photos'),
   },
+  {
+    name: 'photo-batch-importing',
+    ...BATCH,
+    steps: async (page) => {
+      await suspendPhotoImports(page);
+      await pickLibraryPhotos(page, ...PHOTO_COLOR_KEYS);
+    },
+  },
   { name: 'photo-batch-first', ...BATCH, steps: createPhotoSteps(PHOTO_COLOR_KEYS) },
   {
     name: 'photo-batch-candidates',
     path: BATCH.path,
     steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'T-shirt'),
+  },
+  {
+    name: 'photo-batch-attach-sheet',
+    path: BATCH.path,
+    fixture: 'large',
+    steps: async (page) => {
+      await pickLibraryPhotos(page, 'navy');
+      await page.getByRole('button', { name: /^See all/ }).click();
+    },
   },
   {
     name: 'photo-batch-color-sheet',
