@@ -47,6 +47,11 @@ export const scenarios: Scenario[] = [
     steps: (page) => pressButtons(page, 'See all 7, Casual'),
   },
   { name: 'outfits-search', path: '/outfits', steps: createSearchSteps('dress') },
+  {
+    name: 'outfits-favorites',
+    path: '/outfits',
+    steps: (page) => page.getByRole('checkbox', { name: 'Favorites only' }).click(),
+  },
   { name: 'outfits-no-results', path: '/outfits', steps: createSearchSteps('tuxedo') },
   { name: 'outfit-detail-full', path: DETAIL_PATH },
   { name: 'outfit-detail-planned', path: '/outfits/outfit-easy-friday' },
