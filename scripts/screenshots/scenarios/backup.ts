@@ -85,6 +85,13 @@ export const scenarios: Scenario[] = [
     await waitForHeading(page, 'Now choose');
   }),
   createScenario('backup-shared', (page) => pressButtons(page, 'Back up now', 'Share')),
+  createScenario('backup-copying', async (page) => {
+    await page.evaluate(`void (previewServices.fileTransfer.createExportFile = async () => ({
+      appendBytes: async () => {},
+      saveToDirectory: () => new Promise(() => {}),
+    }))`);
+    await pressButtons(page, 'Back up now', 'Save to a folder');
+  }),
   createScenario('backup-saved', (page) => pressButtons(page, 'Back up now', 'Save to a folder')),
   {
     ...createScenario('backup-failed', (page) => pressButtons(page, 'Back up now')),

@@ -42,6 +42,16 @@ export const scenarios: Scenario[] = [
   },
   { name: 'packing-long-text', path: '/plan', fixture: 'long-text', steps: openPackingSegment },
   { name: 'packing-form-new', path: NEW_PATH },
+  {
+    name: 'packing-form-discard',
+    path: '/plan',
+    steps: async (page) => {
+      await pressTab(page, 'Packing');
+      await pressButtons(page, 'New trip');
+      await fillBeachForm(page);
+      await pressButtons(page, 'Close');
+    },
+  },
   { name: 'packing-form-dates', path: NEW_PATH, steps: fillBeachForm },
   {
     name: 'packing-form-date-error',

@@ -31,6 +31,15 @@ export const scenarios: Scenario[] = [
     fault: 'failed-write',
     steps: (page) => page.getByLabel('Your name').fill('Test user'),
   },
+  {
+    name: 'settings-discard',
+    path: '/settings',
+    fault: 'failed-write',
+    steps: async (page) => {
+      await page.getByLabel('Your name').fill('Test user');
+      await pressButtons(page, 'Try again', 'Back');
+    },
+  },
   { name: 'currency-full', path: '/settings/currency', fixture: 'empty' },
   {
     name: 'currency-no-results',

@@ -89,6 +89,15 @@ export const scenarios: Scenario[] = [
     await suspendFileReads(page);
     await pickCsvFile(page, CLOSET_CSV);
   }),
+  createScenario('import-saving', async (page) => {
+    await pickCsvFile(page, `Name,Color\n${'Linen shirt,White\n'.repeat(999)}`);
+    // Leaves the fourth statement pending, which keeps the progress on screen.
+    await page.evaluate(`previewServices.database.getConnection().then((connection) => {
+      let statementCount = 0;
+      connection.runStatement = () => new Promise((resolve) => ++statementCount < 4 && resolve());
+    })`);
+    await pressButtons(page, 'Import 999 items');
+  }),
   createScenario('import-items', (page) => openSegment(page, CLOSET_CSV, 'Items')),
   createScenario('import-item-details', async (page) => {
     await pickCsvFile(page, CLOSET_CSV);

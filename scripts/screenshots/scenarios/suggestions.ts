@@ -41,6 +41,18 @@ export const scenarios: Scenario[] = [
   { name: 'suggestion-not-found', path: '/items/deleted/suggestions' },
   createScenario('suggestion-swap', PINNED_PATH, 'Trench coat, pinned'),
   {
+    name: 'settings-excluded-pairs',
+    path: PINNED_PATH,
+    steps: async (page) => {
+      await pressButtons(page, 'Trench coat, pinned', 'Not this pair');
+      await page.getByRole('dialog', { name: 'Not this pair' }).getByRole('button').last().click();
+      await pressButtons(page, 'Back');
+      await pressTab(page, 'More');
+      await pressButtons(page, 'Settings');
+      await page.getByText('Erase all data').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'suggestion-exclude-pair',
     path: PINNED_PATH,
     steps: async (page: Page): Promise<void> => {
