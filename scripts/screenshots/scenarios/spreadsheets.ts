@@ -90,13 +90,13 @@ export const scenarios: Scenario[] = [
     await pickCsvFile(page, CLOSET_CSV);
   }),
   createScenario('import-saving', async (page) => {
-    await pickCsvFile(page, `Name,Color\n${'Linen shirt,White\n'.repeat(999)}`);
+    await pickCsvFile(page, `Name,Color\n${'Linen shirt,White\n'.repeat(1200)}`);
     // Leaves the fourth statement pending, which keeps the progress on screen.
     await page.evaluate(`previewServices.database.getConnection().then((connection) => {
       let statementCount = 0;
       connection.runStatement = () => new Promise((resolve) => ++statementCount < 4 && resolve());
     })`);
-    await pressButtons(page, 'Import 999 items');
+    await pressButtons(page, 'Import 1,200 items');
   }),
   createScenario('import-items', (page) => openSegment(page, CLOSET_CSV, 'Items')),
   createScenario('import-item-details', async (page) => {
