@@ -81,7 +81,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'photo-batch-importing',
     ...BATCH,
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await suspendPhotoImports(page);
       await pickLibraryPhotos(page, ...PHOTO_COLOR_KEYS);
     },
@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
     name: 'photo-batch-attach-sheet',
     path: BATCH.path,
     fixture: 'large',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pickLibraryPhotos(page, 'navy');
       await page.getByRole('button', { name: /^See all/ }).click();
     },

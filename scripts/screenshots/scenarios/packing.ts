@@ -45,7 +45,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'packing-form-discard',
     path: '/plan',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pressTab(page, 'Packing');
       await pressButtons(page, 'New trip');
       await fillBeachForm(page);

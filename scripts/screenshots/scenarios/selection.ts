@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { pressButtons } from '../../browser/page-actions';
 import { addFirstItem } from '../add-first-item';
 import type { Scenario } from '../scenario';

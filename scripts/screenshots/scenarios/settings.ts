@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
     name: 'settings-discard',
     path: '/settings',
     fault: 'failed-write',
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await page.getByLabel('Your name').fill('Test user');
       await pressButtons(page, 'Try again', 'Back');
     },

@@ -43,7 +43,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'settings-excluded-pairs',
     path: PINNED_PATH,
-    steps: async (page) => {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Trench coat, pinned', 'Not this pair');
       await page.getByRole('dialog', { name: 'Not this pair' }).getByRole('button').last().click();
       await pressButtons(page, 'Back');
