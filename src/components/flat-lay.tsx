@@ -33,6 +33,8 @@ interface FlatLayProps<Entry> {
   height?: number;
   /** Draws only the four main garments, and "+N" for the others. */
   isSummary?: boolean;
+  /** Leaves space for a `FlatLayBadge` that the caller renders. */
+  isBadgeExternal?: boolean;
   /** Null draws no background. */
   background?: ThemeColorName | null;
   /** Returns absolutely positioned views that cover the garments. */
@@ -45,6 +47,7 @@ export function FlatLay<Entry extends ItemAppearance>({
   width,
   height = width,
   isSummary = false,
+  isBadgeExternal = false,
   background = 'imageBackground',
   renderOverlay,
 }: FlatLayProps<Entry>): ReactNode {
@@ -94,14 +97,20 @@ export function FlatLay<Entry extends ItemAppearance>({
           <Icon icon={Shirt} size={Math.min(width / 4, 56)} color="textSecondary" />
         </View>
       )}
-      {hasBadge && (
-        <View aria-hidden style={styles.badge}>
-          <AppText variant="captionMedium" maxFontSizeMultiplier={1.2}>
-            {`+${hiddenItemCount}`}
-          </AppText>
-        </View>
-      )}
+      {hasBadge && !isBadgeExternal && <FlatLayBadge hiddenItemCount={hiddenItemCount} />}
       {renderOverlay?.(placements)}
+    </View>
+  );
+}
+
+/** The "+N" in the bottom right corner of its parent. */
+export function FlatLayBadge({ hiddenItemCount }: { hiddenItemCount: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.badge}>
+      <AppText variant="captionMedium" maxFontSizeMultiplier={1.2}>
+        {`+${hiddenItemCount}`}
+      </AppText>
     </View>
   );
 }

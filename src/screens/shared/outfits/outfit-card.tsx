@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
-import { FlatLay, SUMMARY_ITEM_COUNT } from '../../../components/flat-lay';
+import { FlatLay, FlatLayBadge, SUMMARY_ITEM_COUNT } from '../../../components/flat-lay';
 import { Icon } from '../../../components/icon';
 import { useTileNameProps, useTileTextProps } from '../../../components/use-tile-text-props';
 import { formatWearCount } from '../../../domain/items/format-item';
@@ -29,16 +29,17 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
   const caption = isIncomplete(outfit) ? 'Incomplete' : formatWearCount(wearCount);
   const nameProps = useTileNameProps(width);
   const captionProps = useTileTextProps(width);
+  const height = Math.round(width * HEIGHT_TO_WIDTH_RATIO);
   const hiddenItemCount = items.length - SUMMARY_ITEM_COUNT;
   const badgeLabel = hiddenItemCount > 0 && `+${formatCount(hiddenItemCount, 'item')}`;
 
   return (
-    <Touchable
-      aria-label={joinLabelParts(outfit.name, caption, badgeLabel, outfit.favorite && 'favorite')}
-      onPress={onPress}
-      style={[styles.card, { width }]}
-    >
-      <View>
+    <View style={{ width }}>
+      <Touchable
+        aria-label={joinLabelParts(outfit.name, caption, badgeLabel, outfit.favorite && 'favorite')}
+        onPress={onPress}
+      >
+        <FlatLay items={items} width={width} height={height} isSummary isBadgeExternal />
         <View style={styles.nameRow}>
           <AppText {...nameProps} style={styles.name}>
             {outfit.name}
@@ -52,20 +53,19 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
         >
           {caption}
         </AppText>
-      </View>
-      <FlatLay
-        items={items}
-        width={width}
-        height={Math.round(width * HEIGHT_TO_WIDTH_RATIO)}
-        isSummary
-      />
-    </Touchable>
+      </Touchable>
+      {/* Outside the control, so that the control's visible text starts as its label does. */}
+      {hiddenItemCount > 0 && (
+        <View style={[styles.badgeFrame, { width, height }]}>
+          <FlatLayBadge hiddenItemCount={hiddenItemCount} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The text precedes the flat lay in reading order, as it does in the accessibility label.
-  card: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
+  badgeFrame: { position: 'absolute', top: 0, pointerEvents: 'none' },
   nameRow: { marginTop: 8, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
 });
