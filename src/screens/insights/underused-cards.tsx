@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { joinLabelParts } from '../../components/accessibility-label';
 import { AppText } from '../../components/app-text';
 import { TextButton } from '../../components/controls/text-button';
 import { Touchable } from '../../components/controls/touchable';
@@ -75,7 +76,7 @@ function ItemLink({ usage, ...touchableProps }: ItemLinkProps): ReactNode {
   return (
     <Touchable
       {...touchableProps}
-      aria-label={`${usage.item.name}, ${describeUsage(usage)}`}
+      aria-label={joinLabelParts(usage.item.name, describeUsage(usage))}
       onPress={() => router.navigate(`/items/${usage.item.id}`)}
     />
   );

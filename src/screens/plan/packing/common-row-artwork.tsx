@@ -3,19 +3,20 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { ArtworkGarment } from '../../../components/garment-artwork';
 import { GarmentIllustration } from '../../../components/garment-illustration';
+import { PALETTE } from '../../../domain/colors/palette';
 import type { CommonRowLabel } from '../../../domain/packing/common-default-rows';
 
 const FILL_COLORS = {
-  amber: '#DD7A35',
-  cream: '#F1E7D0',
+  amber: PALETTE.orange.hex,
+  cream: PALETTE.cream.hex,
   gold: '#CFA94E',
-  gray: '#9A9CA1',
-  green: '#36744E',
+  gray: PALETTE.gray.hex,
+  green: PALETTE.green.hex,
   mint: '#93CDB0',
-  pink: '#EAA9B8',
-  red: '#C4332D',
+  pink: PALETTE.pink.hex,
+  red: PALETTE.red.hex,
   slate: '#62666E',
-  white: '#FDFDFB',
+  white: PALETTE.white.hex,
 };
 
 /** Filled paths in a 48 by 48 view box, back to front. */
