@@ -12,6 +12,8 @@ const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 export interface Scenario extends PreviewLocation {
   /** `<screen>-<state>`, unique across areas. */
   name: string;
+  /** Switches reduce motion off. `steps` then end with `pauseAnimationAfterClick`. */
+  isAnimated?: true;
   /** Reaches the state after the app has loaded. */
   steps?: (page: Page) => Promise<unknown>;
 }

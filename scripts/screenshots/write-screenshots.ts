@@ -52,7 +52,7 @@ async function captureScenarios(
       baseURL,
       viewport: PHONE_VIEWPORTS[size],
       deviceScaleFactor: 2,
-      reducedMotion: 'reduce',
+      reducedMotion: scenario.isAnimated ? 'no-preference' : 'reduce',
     });
     const result = await captureScenario(
       await context.newPage(),

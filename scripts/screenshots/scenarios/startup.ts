@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons } from '../../browser/page-actions';
+import { getButton, pressButtons } from '../../browser/page-actions';
+import { pauseAnimationAfterClick } from '../pause-animation';
 import type { Scenario } from '../scenario';
 
 /** The item editor calls `getRegion` while it renders. */
@@ -13,6 +14,11 @@ async function openFailingEditor(page: Page): Promise<void> {
   await page.getByText('Something went wrong').waitFor();
 }
 
+async function pauseFirstUnlock(page: Page): Promise<void> {
+  await pressButtons(page, 'Navy');
+  await pauseAnimationAfterClick(getButton(page, 'Add 1 item'), 450);
+}
+
 export const scenarios: Scenario[] = [
   { name: 'startup-load-failure', fixture: 'empty', fault: 'load-failure' },
   { name: 'startup-newer-schema', fixture: 'empty', fault: 'newer-schema' },
@@ -23,5 +29,12 @@ export const scenarios: Scenario[] = [
     path: '/items/templates',
     fixture: 'empty',
     steps: openFailingEditor,
+  },
+  {
+    name: 'unlock-animation',
+    path: '/items/quick-add',
+    fixture: 'empty',
+    isAnimated: true,
+    steps: pauseFirstUnlock,
   },
 ];
