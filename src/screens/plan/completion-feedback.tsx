@@ -1,10 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
-import { useTheme } from '../../components/theme/theme';
+import { Confetti } from '../../components/confetti';
 import { useAppActions } from '../../state/use-app-actions';
-import { Confetti } from './confetti';
-
-const CONFETTI_DURATION_FACTOR = 6;
 
 interface CompletionFeedbackProps {
   isComplete: boolean;
@@ -30,7 +27,6 @@ export function CompletionFeedback({
 }
 
 function FeedbackEffects({ message }: { message: string }): ReactNode {
-  const { animationDuration } = useTheme();
   const { playHaptic, showToast } = useAppActions();
   const announceCompletion = useEffectEvent(() => {
     playHaptic('success');
@@ -38,7 +34,5 @@ function FeedbackEffects({ message }: { message: string }): ReactNode {
   });
   useEffect(() => announceCompletion(), []);
 
-  return (
-    animationDuration > 0 && <Confetti duration={animationDuration * CONFETTI_DURATION_FACTOR} />
-  );
+  return <Confetti size="large" />;
 }

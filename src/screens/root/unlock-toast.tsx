@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut, type CSSAnimationKeyframes } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
+import { Confetti } from '../../components/confetti';
 import { Touchable } from '../../components/controls/touchable';
 import { AchievementEmblem } from '../../components/rewards/achievement-emblem';
-import { ConfettiBurst } from '../../components/rewards/confetti-burst';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { RADII, SHADOWS } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
@@ -63,7 +63,7 @@ function UnlockCard({ achievements, onDismiss }: UnlockCardProps): ReactNode {
   return (
     <Animated.View entering={entering} exiting={exiting} style={styles.card}>
       <View style={styles.emblems}>
-        <ConfettiBurst key={achievements.length} />
+        <Confetti key={achievements.length} size="small" />
         {achievements.slice(-MAX_EMBLEM_COUNT).map((achievement, index) => (
           <Animated.View
             key={achievement.id}

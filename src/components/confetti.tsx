@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -9,27 +9,36 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { PALETTE, type ColorKey } from '../../domain/colors/palette';
+import { PALETTE, type ColorKey } from '../domain/colors/palette';
+import { useTheme } from './theme/theme';
 
 const COLORS: readonly ColorKey[] = ['green', 'tan', 'pink', 'lightBlue', 'yellow', 'orange'];
 const PARTICLE_COLORS = Array.from({ length: 6 }, () => COLORS).flat();
 /** Successive multiples of this angle, in radians, cover a circle evenly. */
 const GOLDEN_ANGLE = 2.4;
+const BURST_RADIUS = 150;
 const FALL_DISTANCE = 160;
+/** The duration of a burst, as a multiple of `animationDuration`. */
+const DURATION_FACTOR = 6;
 
-/** Plays one burst on mount, above its parent and without receiving touches. */
-export function Confetti({ duration }: { duration: number }): ReactNode {
+/**
+ * Plays one burst on mount, over its parent and without receiving touches. `large` spans a screen,
+ * and `small` surrounds an emblem. Renders nothing when `animationDuration` is 0.
+ */
+export function Confetti({ size }: { size: 'small' | 'large' }): ReactNode {
+  const duration = useTheme().animationDuration * DURATION_FACTOR;
   const progress = useSharedValue(0);
-  const [isFinished, setIsFinished] = useState(false);
+  const [isFinished, setIsFinished] = useState(duration === 0);
   useEffect(() => {
+    if (isFinished) return undefined;
     progress.set(withTiming(1, { duration, easing: Easing.linear }));
     const timer = setTimeout(() => setIsFinished(true), duration);
     return () => clearTimeout(timer);
-  }, [duration, progress]);
+  }, [duration, isFinished, progress]);
 
   if (isFinished) return null;
   return (
-    <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View aria-hidden testID="confetti" style={[styles.origin, styles[size]]}>
       {PARTICLE_COLORS.map((colorKey, index) => (
         <Particle key={index} index={index} colorKey={colorKey} progress={progress} />
       ))}
@@ -44,9 +53,8 @@ interface ParticleProps {
 }
 
 function Particle({ index, colorKey, progress }: ParticleProps): ReactNode {
-  const { width } = useWindowDimensions();
   const angle = index * GOLDEN_ANGLE;
-  const maxRadius = (width / 2) * Math.sqrt((index + 1) / PARTICLE_COLORS.length);
+  const maxRadius = BURST_RADIUS * Math.sqrt((index + 1) / PARTICLE_COLORS.length);
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();
     const radius = maxRadius * (1 - (1 - time) ** 4);
@@ -67,13 +75,8 @@ function Particle({ index, colorKey, progress }: ParticleProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  overlay: { overflow: 'hidden', pointerEvents: 'none' },
-  particle: {
-    position: 'absolute',
-    top: '36%',
-    left: '50%',
-    width: 8,
-    height: 14,
-    borderRadius: 3,
-  },
+  origin: { position: 'absolute', left: '50%', width: 1, height: 1, pointerEvents: 'none' },
+  small: { top: '50%', transform: [{ scale: 0.4 }] },
+  large: { top: '36%' },
+  particle: { position: 'absolute', top: -7, left: -4, width: 8, height: 14, borderRadius: 3 },
 });
