@@ -9,7 +9,8 @@ async function logOutfitTwice() {
 
   await pressButtons('Wore this today');
   await screen.findByText('Logged for today');
-  await pressButtons('Wore this today');
+  // The same button, whose label now shows that today is logged.
+  await pressButtons('Worn today');
   return app;
 }
 

@@ -59,7 +59,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'outfit-detail-worn',
     path: DETAIL_PATH,
-    steps: (page) => pressButtons(page, 'Wore this today', 'Wore this today'),
+    steps: (page) => pressButtons(page, 'Wore this today', 'Worn today'),
   },
   { name: 'outfit-detail-plan', path: DETAIL_PATH, steps: (page) => pressButtons(page, 'Plan') },
   {

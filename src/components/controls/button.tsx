@@ -12,6 +12,7 @@ import { Touchable, type TouchableProps } from './touchable';
 const VARIANT_COLORS = {
   primary: { background: 'textPrimary', content: 'textInverse' },
   secondary: { background: 'controlBackground', content: 'textPrimary' },
+  accent: { background: 'accentBackground', content: 'accent' },
   destructive: { background: 'error', content: 'textInverse' },
 } as const;
 

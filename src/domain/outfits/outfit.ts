@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { SEASONS } from '../dates/season';
 import { idSchema, nameSchema, notesSchema, timestampSchema } from '../wardrobe/field-schemas';
+import { haveSameIds } from '../wardrobe/have-same-ids';
 
 export const MAX_OUTFIT_ITEM_COUNT = 12;
 
@@ -45,4 +46,12 @@ export type OutfitFields = Omit<Outfit, 'id' | 'createdAt'>;
 
 export function isIncomplete(outfit: Outfit): boolean {
   return outfit.itemIds.length === 0;
+}
+
+/** Returns the first of `outfits` that has exactly `itemIds`, in any order. */
+export function findOutfitWithItems(
+  outfits: readonly Outfit[],
+  itemIds: readonly string[],
+): Outfit | undefined {
+  return outfits.find((outfit) => haveSameIds(outfit.itemIds, itemIds));
 }

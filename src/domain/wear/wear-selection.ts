@@ -39,14 +39,21 @@ export function createWearEntry(
   return { ...fields, itemIds: outfit.itemIds, outfitId: outfit.id };
 }
 
-/** True when other `records` of the same date have the candidate's outfit, or all of its loose items. */
-export function isDuplicateRecord(records: readonly WearEntry[], candidate: WearEntry): boolean {
-  const sameDayRecords = records.filter(
-    (record) => record.date === candidate.date && record.id !== candidate.id,
-  );
-  if (candidate.outfitId !== null) {
-    return sameDayRecords.some((record) => record.outfitId === candidate.outfitId);
+/** True when `records` have the outfit of `selection`, or all of its loose items. */
+export function containsSelection(
+  records: readonly WearEntry[],
+  selection: WearSelection,
+): boolean {
+  if ('outfitId' in selection) {
+    return records.some((record) => record.outfitId === selection.outfitId);
   }
-  const sameDayItemIds = new Set(sameDayRecords.flatMap((record) => record.itemIds));
-  return candidate.itemIds.every((itemId) => sameDayItemIds.has(itemId));
+  const itemIds = new Set(records.flatMap((record) => record.itemIds));
+  return selection.itemIds.every((itemId) => itemIds.has(itemId));
+}
+
+/** True when the other `records` of the same date contain what `candidate` adds. */
+export function isDuplicateRecord(records: readonly WearEntry[], candidate: WearEntry): boolean {
+  const { id, date, itemIds, outfitId } = candidate;
+  const sameDayRecords = records.filter((record) => record.date === date && record.id !== id);
+  return containsSelection(sameDayRecords, outfitId === null ? { itemIds } : { outfitId });
 }

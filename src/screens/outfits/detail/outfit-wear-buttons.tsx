@@ -7,13 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { DatePickerSheet } from '../../../components/calendar/date-picker-sheet';
 import { Button } from '../../../components/controls/button';
 import { todayAtom } from '../../../state/app-store';
-import { wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { useWearActions } from '../../shared/use-wear-actions';
+import { WearTodayButton } from '../../shared/wear/wear-today-button';
 
 export function OutfitWearButtons({ outfitId }: { outfitId: string }): ReactNode {
   const today = useAtomValue(todayAtom);
-  const lastWornOn = useAtomValue(wearStatisticsAtom).datesByOutfitId.get(outfitId)?.at(-1);
-  const { logWear, planWear } = useWearActions();
+  const { planWear } = useWearActions();
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
 
   return (
@@ -25,13 +24,10 @@ export function OutfitWearButtons({ outfitId }: { outfitId: string }): ReactNode
         onPress={() => setIsDatePickerOpen(true)}
         style={styles.planButton}
       />
-      <Button
+      <WearTodayButton
         icon={Check}
         label="Wore this today"
-        // The transition rejects a second wear with its own toast.
-        isRepeatable
-        variant={lastWornOn === today ? 'secondary' : 'primary'}
-        onPress={() => logWear({ outfitId })}
+        selection={{ outfitId }}
         style={styles.wearButton}
       />
       {isDatePickerOpen && (
