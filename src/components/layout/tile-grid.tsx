@@ -1,22 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 
-import { useTheme } from '../theme/theme';
 import { GRID_GAP, SCREEN_MARGIN } from '../theme/tokens';
 import { ScreenList } from './screen-list';
 import { useColumnWidth } from './use-column-width';
-import { useInsertedIds } from './use-inserted-ids';
 
 const CELL_PADDING = GRID_GAP / 2;
 const LIST_PADDING = SCREEN_MARGIN - CELL_PADDING;
 const ESTIMATED_LABEL_HEIGHT = 50;
-// A recycled cell does not mount, so an insertion uses keyframes, not an `entering` animation.
-const INSERTION_KEYFRAMES = css.keyframes({
-  from: { opacity: 0, transform: [{ scale: 0.92 }] },
-  to: { opacity: 1, transform: [{ scale: 1 }] },
-});
-const INSERTION_TIMEOUT_MILLISECONDS = 500;
 
 interface TileGridProps<Entry> {
   records: readonly Entry[];
@@ -41,14 +32,8 @@ export function TileGrid<Entry extends { readonly id: string }>({
   estimatedRowHeight,
 }: TileGridProps<Entry>): ReactNode {
   const size = useColumnWidth(columnCount);
-  const { animationDuration } = useTheme();
-  const insertedIds = useInsertedIds(records, scrollResetKey, INSERTION_TIMEOUT_MILLISECONDS);
-  const insertionStyle = { animationName: INSERTION_KEYFRAMES, animationDuration };
-
   const renderCell = ({ item }: { item: Entry }): ReactNode => (
-    <Animated.View style={[styles.cell, insertedIds.has(item.id) && insertionStyle]}>
-      {renderTile(item, size)}
-    </Animated.View>
+    <View style={styles.cell}>{renderTile(item, size)}</View>
   );
   return (
     <ScreenList
