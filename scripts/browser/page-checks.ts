@@ -1,7 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { MIN_TOUCH_SIZE } from '../../src/components/theme/tokens';
+
 const MAX_HTML_EXCERPT_LENGTH = 200;
+const CONTROL_SELECTOR =
+  'input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=switch], [role=tab]';
 
 /** Returns an array that receives the message of each uncaught error from now on. */
 export function collectPageErrors(page: Page): string[] {
@@ -24,4 +28,21 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
       const excerpt = html?.slice(0, MAX_HTML_EXCERPT_LENGTH);
       return `axe ${id}: ${help} (${nodes.length} elements, first: ${excerpt})`;
     });
+}
+
+/** Returns one line for each control that is narrower or shorter than `MIN_TOUCH_SIZE`. */
+export async function findSmallTouchTargets(page: Page): Promise<string[]> {
+  const controls = await page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements.map(({ ariaLabel, offsetWidth, offsetHeight }) => ({
+        label: ariaLabel,
+        width: offsetWidth,
+        height: offsetHeight,
+      })),
+    );
+  return controls
+    .filter(({ width, height }) => Math.min(width, height) < MIN_TOUCH_SIZE)
+    .map(({ label, width, height }) => `Touch target "${label}" is ${width}x${height}`);
 }

@@ -4,7 +4,11 @@ import type { Page } from '@playwright/test';
 
 import { openPreview } from '../browser/open-preview';
 import { waitUntilIdle } from '../browser/page-actions';
-import { collectPageErrors, findAccessibilityViolations } from '../browser/page-checks';
+import {
+  collectPageErrors,
+  findAccessibilityViolations,
+  findSmallTouchTargets,
+} from '../browser/page-checks';
 import type { Scenario } from './scenario';
 
 export const THEMES = ['light', 'dark'] as const;
@@ -57,6 +61,7 @@ export async function captureScenario(
       await writeScreenshot(theme);
       if (shouldRunAxe) failures.push(...(await findAccessibilityViolations(page)));
     }
+    failures.push(...(await findSmallTouchTargets(page)));
   } catch (error) {
     failures.push(String(error));
     await writeScreenshot('failed');
