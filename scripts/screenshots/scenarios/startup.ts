@@ -4,6 +4,8 @@ import { getButton, pressButtons } from '../../browser/page-actions';
 import { pauseAnimationAfterClick } from '../pause-animation';
 import type { Scenario } from '../scenario';
 
+const QUICK_ADD = { path: '/items/quick-add', fixture: 'empty' } as const;
+
 /** The item editor calls `getRegion` while it renders. */
 const FAIL_REGION_SCRIPT =
   "void (previewServices.operatingSystem.getRegion = () => { throw new Error('getRegion failed'); })";
@@ -19,6 +21,11 @@ async function pauseFirstUnlock(page: Page): Promise<void> {
   await pauseAnimationAfterClick(getButton(page, 'Add 1 item'), 450);
 }
 
+async function unlockTwoAchievements(page: Page): Promise<void> {
+  await getButton(page, 'Black').click({ clickCount: 10 });
+  await pressButtons(page, 'Add 10 items');
+}
+
 export const scenarios: Scenario[] = [
   { name: 'startup-load-failure', fixture: 'empty', fault: 'load-failure' },
   { name: 'startup-newer-schema', fixture: 'empty', fault: 'newer-schema' },
@@ -30,10 +37,10 @@ export const scenarios: Scenario[] = [
     fixture: 'empty',
     steps: openFailingEditor,
   },
+  { name: 'unlock-several', ...QUICK_ADD, steps: unlockTwoAchievements },
   {
     name: 'unlock-animation',
-    path: '/items/quick-add',
-    fixture: 'empty',
+    ...QUICK_ADD,
     isAnimated: true,
     steps: pauseFirstUnlock,
   },

@@ -79,6 +79,16 @@ describe('unlock toast', () => {
     expect(screen.queryByRole('status')).not.toBeOnTheScreen();
   });
 
+  it('disappears on a tab press', async () => {
+    await renderAndCommit();
+    await pressButtons('Back');
+    expect(screen.getByRole('status')).toBeOnTheScreen();
+
+    await fireEvent.press(screen.getByRole('tab', { name: 'Insights' }));
+
+    expect(screen.queryByRole('status')).not.toBeOnTheScreen();
+  });
+
   it('disappears after 4 seconds', async () => {
     const app = await renderAndCommit();
     await app.advanceTime(4000);

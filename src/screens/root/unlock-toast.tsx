@@ -10,6 +10,7 @@ import { AchievementEmblem } from '../../components/rewards/achievement-emblem';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
 import { RADII, SHADOWS } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { useLayoutAnimation } from '../../components/use-layout-animation';
 import { sumAchievementPoints, type Achievement } from '../../domain/rewards/achievements';
 import { formatCount } from '../../domain/text/format-count';
@@ -51,11 +52,10 @@ function UnlockCard({ achievements, onDismiss }: UnlockCardProps): ReactNode {
   const { animationDuration } = useTheme();
   const entering = useLayoutAnimation(FadeInDown);
   const exiting = useLayoutAnimation(FadeOut);
+  const emblemCount = useIsNarrowWindow() ? 1 : MAX_EMBLEM_COUNT;
 
   const caption =
-    achievements.length === 1
-      ? 'Achievement unlocked'
-      : `${achievements.length} achievements unlocked`;
+    achievements.length === 1 ? 'Achievement unlocked' : `${achievements.length} new achievements`;
   const titles = achievements.map((achievement) => achievement.title).join(', ');
   const points = sumAchievementPoints(achievements);
   useAnnouncement(`${caption}: ${titles}${points > 0 ? `. ${formatCount(points, 'point')}` : ''}`);
@@ -64,7 +64,7 @@ function UnlockCard({ achievements, onDismiss }: UnlockCardProps): ReactNode {
     <Animated.View entering={entering} exiting={exiting} style={styles.card}>
       <View style={styles.emblems}>
         <Confetti key={achievements.length} size="small" />
-        {achievements.slice(-MAX_EMBLEM_COUNT).map((achievement, index) => (
+        {achievements.slice(-emblemCount).map((achievement, index) => (
           <Animated.View
             key={achievement.id}
             style={[
