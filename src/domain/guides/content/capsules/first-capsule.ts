@@ -48,7 +48,7 @@ export const FIRST_CAPSULE_GUIDE: GuideContent = {
     },
     {
       type: 'tip',
-      text: 'Create a capsule in the Plan tab with a target of 24, and its balance panel will show which categories are crowded.',
+      text: 'Create a capsule in the Plan tab with a target of 24, and it will show which categories are crowded.',
     },
   ],
 };

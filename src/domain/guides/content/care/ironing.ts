@@ -43,7 +43,7 @@ export const IRONING_GUIDE: GuideContent = {
     { type: 'heading', text: 'When steam is better' },
     {
       type: 'paragraph',
-      text: 'Steam relaxes fabric without flattening it, so it suits jackets, knits, velvet and anything gathered, though it can loosen pressed pleats. Hang the garment, hold the hem taut and move slowly downward, keeping your fingers out of the jet. Never steam clothes while wearing them, and keep it away from leather, suede and waxed cotton.',
+      text: "Steam relaxes fabric without flattening it, so it suits jackets, knits, velvet and anything gathered, though it can loosen pressed pleats. Hang the garment, hold the hem taut and move slowly downward, keeping your fingers out of the jet. Never steam clothes while wearing them, and don't steam leather or waxed cotton at all.",
     },
     {
       type: 'paragraph',

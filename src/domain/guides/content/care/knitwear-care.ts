@@ -17,7 +17,7 @@ export const KNITWEAR_CARE_GUIDE: GuideContent = {
     {
       type: 'steps',
       entries: [
-        'Measure the chest and length, so you know what shape to restore.',
+        'Check that the label allows washing, then measure the chest and length, so you know what shape to restore.',
         'Fill a basin with water no warmer than 85°F (30°C) and mix in a teaspoon of wool detergent. Regular formulas often contain enzymes that digest protein, which is what wool is made of.',
         'Turn the sweater inside out, press it under, and leave it for ten minutes.',
         'Rinse twice at the same temperature, lifting the whole bundle from below.',

@@ -23,7 +23,7 @@ export const LEATHER_SHOES_GUIDE: GuideContent = {
     { type: 'heading', text: 'Suede is different' },
     {
       type: 'paragraph',
-      text: 'Cream and wax flatten its nap permanently. Let mud dry completely, brush it away, and work on shiny patches with a clean white pencil eraser. A few seconds of steam followed by more brushing will lift the fibers again.',
+      text: 'Cream and wax flatten its nap permanently. Let mud dry completely, brush it away, and work on shiny patches with a clean white pencil eraser. Brushing once more, against the nap and then with it, will lift the fibers again.',
     },
     {
       type: 'garments',

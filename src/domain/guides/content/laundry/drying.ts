@@ -15,7 +15,7 @@ export const DRYING_GUIDE: GuideContent = {
       entries: [
         [
           'Tumble',
-          'Towels, sheets, cotton socks and sturdy basics. Use low or medium heat, and clear the lint filter every time.',
+          'Towels, sheets, cotton socks and sturdy basics. Use low or medium heat, and clear the lint filter every time. Anything that has been soaked with cooking oil, fuel or solvent can catch fire in a dryer, even after washing, so hang it outdoors.',
         ],
         ['Hang', 'Shirts, pants, woven dresses, sportswear, swimwear and anything printed.'],
         ['Lay flat', 'Sweaters, loose knits and lace, which stretch under their own wet weight.'],
@@ -46,7 +46,7 @@ export const DRYING_GUIDE: GuideContent = {
     },
     {
       type: 'tip',
-      text: 'Down jackets are the exception that needs a machine. Tumble on low with two clean tennis balls until no clumps remain, which may take three hours.',
+      text: 'Down jackets are the exception that does best in a machine. If the label agrees, tumble on low with two clean tennis balls until no clumps remain, which may take three hours.',
     },
   ],
 };

@@ -42,7 +42,7 @@ export const STAINS_GUIDE: GuideContent = {
         ],
         [
           'Ballpoint ink',
-          'Lay the spot face down on paper towels and dab rubbing alcohol through it. Rinse thoroughly, because alcohol is flammable.',
+          'Lay the spot face down on paper towels and dab rubbing alcohol through it. Alcohol is flammable, so work away from flames and rinse it all out by hand before machine washing.',
         ],
         [
           'Yellow underarms',

@@ -22,7 +22,7 @@ export const WASH_FREQUENCY_GUIDE: GuideContent = {
     },
     {
       type: 'paragraph',
-      text: 'Hot weather, smoke, cooking and crowded commutes all lower these numbers. Wash right away after caring for someone sick or handling chemicals, and sooner in pollen season if you have allergies. Fiber counts as well: polyester clings to body oils and smells quickly, whereas wool stays fresh for days.',
+      text: 'Hot weather, smoke, cooking and crowded commutes all lower these numbers. After caring for someone sick or spraying the garden, wash what you wore right away, in a load of its own. Pollen season calls for more washing too, if you have allergies. Fiber counts as well: polyester clings to body oils and smells quickly, whereas wool stays fresh for days.',
     },
     { type: 'heading', text: 'The evening check' },
     {

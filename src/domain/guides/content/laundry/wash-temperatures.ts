@@ -63,7 +63,7 @@ export const WASH_TEMPERATURES_GUIDE: GuideContent = {
     },
     {
       type: 'tip',
-      text: 'Prop the washer door open between loads, and run it empty on its hottest cycle once a month.',
+      text: 'Run the washer empty on its hottest cycle once a month. Leave its door ajar between loads, unless a small child or a pet could climb in.',
     },
   ],
 };

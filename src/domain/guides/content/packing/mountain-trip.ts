@@ -41,7 +41,7 @@ export const MOUNTAIN_PACKING_GUIDE: GuideContent = {
     { type: 'heading', text: 'Keep one set dry' },
     {
       type: 'paragraph',
-      text: 'For three or four days, two hiking tops and three pairs of socks are plenty. What matters is a separate outfit for evenings and sleep that never goes out in the rain. Change into it as soon as you stop for the night. In the morning put the trail clothes back on, even if they are a little damp, so the dry set stays dry.',
+      text: 'For three or four days, two hiking tops and three pairs of socks are plenty. What matters is a separate outfit for evenings and sleep that never goes out in the rain. Change into it as soon as you stop for the night. On a mild morning, put the trail clothes back on even if they are a little damp. In real cold, wet layers risk hypothermia, so dry them first or head down.',
     },
     { type: 'heading', text: 'Load the pack' },
     {

@@ -56,7 +56,7 @@ export const COLD_LAYERS_GUIDE: GuideContent = {
     },
     {
       type: 'paragraph',
-      text: 'Skin that turns numb, hard or waxy may be frostbitten. Get indoors, warm it gently without rubbing, and call for medical help.',
+      text: 'Skin that turns numb, hard or waxy may be frostbitten. Get indoors, warm it gently without rubbing or direct heat, and call for medical help.',
     },
     {
       type: 'tip',

@@ -28,7 +28,10 @@ export const PACKING_AWAY_GUIDE: GuideContent = {
           'Cottons and knits',
           'Fold into a lidded plastic bin, heavy things lowest, and stop before you have to press down.',
         ],
-        ['Tailoring and leather', 'Hang on wide hangers under a cloth cover or an old sheet.'],
+        [
+          'Tailoring and leather',
+          'Hang on wide hangers in a cloth cover, closed all the way around if there is wool inside.',
+        ],
         [
           'Down',
           'Leave it loose in a large cotton sack. Months in a vacuum bag can flatten the loft that keeps you warm.',
