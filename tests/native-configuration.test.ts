@@ -69,6 +69,10 @@ describe('Android', () => {
     expect(readGeneratedFile(MAIN_MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });
 
+  it('keeps the layout left-to-right under a right-to-left system language', () => {
+    expect(readGeneratedFile(MAIN_MANIFEST_PATH)).toContain('android:supportsRtl="false"');
+  });
+
   it('has a monochrome layer in the adaptive icon', () => {
     expect(
       readGeneratedFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'),
@@ -92,9 +96,11 @@ describe('iOS', () => {
     );
   });
 
+  // Without NSPhotoLibraryAddUsageDescription, "Save Image" in the share sheet terminates the app.
   it('has usage descriptions for the camera and the photo library only', () => {
     expect(readGeneratedFile('ios/Wardrobe/Info.plist').match(/NS\w+UsageDescription/g)).toEqual([
       'NSCameraUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
