@@ -58,10 +58,17 @@ describe('text that fits no field', () => {
     ]);
   });
 
-  it('is reported and kept when its field cannot read it', () => {
-    const { items, warnings } = convertCsv('Name,Wears\nShirt,3\nSkirt,lots');
-    expect(items[1]).toMatchObject({ importedWearCount: 0, notes: 'Times worn: lots' });
-    expect(warnings).toEqual([{ rowNumber: 3, message: expect.stringContaining('"lots"') }]);
+  it('is kept in the notes when its field cannot read it', () => {
+    expect(convertCsv('Name,Wears\nShirt,3\nSkirt,lots').listValues('notes')).toEqual([
+      '',
+      'Times worn: lots',
+    ]);
+  });
+
+  it('is reported when its field cannot read it', () => {
+    expect(convertCsv('Name,Wears\nShirt,3\nSkirt,lots').warnings).toEqual([
+      { rowNumber: 3, message: expect.stringContaining('"lots"') },
+    ]);
   });
 
   it('keeps a name over the limit whole in the notes', () => {
@@ -87,10 +94,14 @@ describe('ambiguous values', () => {
     );
   });
 
-  it('leaves the date empty and warns when no row shows the order', () => {
-    const { items, warnings } = convertCsv(AMBIGUOUS_DATE_SHEET);
-    expect(items[0].purchasedOn).toBeNull();
-    expect(warnings[0].message).toContain('day-first or month-first');
+  it('leaves the date empty when no row shows the order', () => {
+    expect(convertCsv(AMBIGUOUS_DATE_SHEET).listValues('purchasedOn')).toEqual([null]);
+  });
+
+  it('warns when no row shows the date order', () => {
+    expect(listMessages(AMBIGUOUS_DATE_SHEET)).toEqual([
+      expect.stringContaining('day-first or month-first'),
+    ]);
   });
 
   it('asks for the order when other rows contradict each other', () => {

@@ -51,8 +51,9 @@ function readDate(
       `The date ${quoteExcerpt(text)} has no day, so it was read as ${formatDate(parsedDate.date)}.`,
     );
   }
-  if (parsedDate.date > today)
+  if (parsedDate.date > today) {
     reader.addWarning(`The date ${quoteExcerpt(text)} is in the future.`);
+  }
   return parsedDate.date;
 }
 

@@ -1,9 +1,10 @@
 import type { Column } from '../table/table';
 import { parseAvailabilityStatus, parseBoolean } from '../values/attributes';
+import { isDate } from '../values/dates';
 import { createPhraseKey, createPhraseKeys } from '../values/phrases';
 import { isKnownHeader } from './headers';
 import type { ImportField } from './import-field';
-import { calculateShare, isCheckboxColumn, isDate } from './score-values';
+import { calculateShare, isCheckboxColumn } from './score-values';
 
 /** The texts that a set and an unset cell stand for, in a column such as "Summer" or "Date sold". */
 interface FlagTexts {

@@ -92,3 +92,11 @@ export function scoreHeader(header: string, field: ImportField): number {
   const partialIndex = keys.findIndex((key) => containsKey(headerKey, key));
   return partialIndex === -1 ? 0 : 2 - partialIndex / keys.length;
 }
+
+/** Returns the field that `header` suggests regardless of its values, or null when there is none. */
+export function findHeaderField(header: string): ImportField | null {
+  if (isUnrelatedHeader(header)) return null;
+  const scores = IMPORT_FIELDS.map((field) => scoreHeader(header, field));
+  const maxScore = Math.max(...scores);
+  return maxScore > 0 ? (IMPORT_FIELDS[scores.indexOf(maxScore)] ?? null) : null;
+}

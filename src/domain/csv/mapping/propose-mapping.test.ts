@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { convertCsv } from '../../../../tests/support/convert-csv';
 import { assignField } from './import-field';
 
@@ -70,6 +72,23 @@ describe('proposeMapping', () => {
     ],
   ])('%s', (_title, text, expectedMapping) => {
     expect(convertCsv(text).mapping).toEqual(expectedMapping);
+  });
+
+  it('ignores an unnamed first column of row numbers for any row count', () => {
+    fc.assert(
+      fc.property(fc.nat(1), fc.integer({ min: 1, max: 200 }), (firstNumber, rowCount) => {
+        const rows = Array.from(
+          { length: rowCount },
+          (_, index) => `${firstNumber + index},Shirt,M`,
+        );
+        expect(convertCsv([',Item,Size', ...rows].join('\n')).mapping).toEqual([
+          'ignored',
+          'name',
+          'size',
+        ]);
+      }),
+      { seed: 1, numRuns: 20 },
+    );
   });
 });
 

@@ -15,7 +15,7 @@ import {
   isCategoryOrGarmentName,
 } from '../values/categories';
 import { findColors } from '../values/colors';
-import { parseDate } from '../values/dates';
+import { isDate } from '../values/dates';
 import { findCurrency, parsePrice, parseWearCount } from '../values/numbers';
 import { splitSegments, splitWords } from '../values/phrases';
 import { isSeasonName, parseSeasons } from '../values/seasons';
@@ -31,10 +31,6 @@ function isAttributeList(value: string): boolean {
   return (
     !hasGarmentWord(value) && splitSegments(value).every((part) => splitWords(part).length <= 3)
   );
-}
-
-export function isDate(value: string): boolean {
-  return parseDate(value, 'dayFirst') !== null;
 }
 
 /** Whether a field can hold a value. A field that is absent here can hold any text. */

@@ -8,9 +8,10 @@ import {
 } from '../values/categories';
 import { findColors } from '../values/colors';
 import { hasLetter, isPlaceholder } from './cell-text';
+import { alignCells, mergeHeaders } from './merge-headers';
 import { isDefiniteTitle } from './section-rows';
 import type { SplitRows } from './split-header';
-import type { SourceRow } from './table';
+import { countColumns, type SourceRow } from './table';
 
 /** Adjacent columns that form a table of their own. */
 interface List {
@@ -109,20 +110,6 @@ function findRepeatedLists(headers: readonly string[], titleRow: SourceRow | und
   });
 }
 
-/** Returns the index in `headers` of each of `listHeaders`. Appends those that are new to `headers`. */
-function mergeListHeaders(headers: string[], listHeaders: readonly string[]): number[] {
-  const unmatchedHeaders: (string | null)[] = headers.map((header) => header.toLowerCase());
-  return listHeaders.map((header) => {
-    const index = unmatchedHeaders.indexOf(header.toLowerCase());
-    if (index === -1) {
-      headers.push(header);
-      return headers.length - 1;
-    }
-    unmatchedHeaders[index] = null;
-    return index;
-  });
-}
-
 /** The columns before the first list, such as a season, apply to every item of their row. */
 function stackLists(
   lists: readonly List[],
@@ -130,18 +117,22 @@ function stackLists(
   rows: readonly SourceRow[],
 ): Pick<SplitRows, 'headerRow' | 'bodyRows'> {
   const sharedHeaders = headerRow.cells.slice(0, lists[0]?.startIndex);
-  const headers: string[] = [];
-  const columnIndexesByList = lists.map((list) => mergeListHeaders(headers, list.headers));
+  const headers = lists.reduce<readonly string[]>(
+    (currentHeaders, list) => mergeHeaders(currentHeaders, list.headers).headers,
+    [],
+  );
+  const mergedLists = lists.map((list) => ({
+    list,
+    mergedHeaders: mergeHeaders(headers, list.headers),
+  }));
 
   const bodyRows = rows.flatMap(({ rowNumber, cells }) => {
     const sharedCells = sharedHeaders.map((_header, index) => cells[index] ?? '');
-    const itemRows = lists.flatMap(({ startIndex, title }, listIndex) => {
-      const listCells = new Array<string>(headers.length).fill('');
-      columnIndexesByList[listIndex]?.forEach((columnIndex, offset) => {
-        listCells[columnIndex] = cells[startIndex + offset] ?? '';
-      });
+    const itemRows = mergedLists.flatMap(({ list, mergedHeaders }) => {
+      const endIndex = list.startIndex + list.headers.length;
+      const listCells = alignCells(cells.slice(list.startIndex, endIndex), mergedHeaders);
       if (listCells.every(isPlaceholder)) return [];
-      return [{ rowNumber, cells: [...sharedCells, ...listCells], sectionTitle: title }];
+      return [{ rowNumber, cells: [...sharedCells, ...listCells], sectionTitle: list.title }];
     });
     return itemRows.length > 0 ? itemRows : [{ rowNumber, cells: sharedCells }];
   });
@@ -155,9 +146,8 @@ export function unpivotLists(splitRows: SplitRows): SplitRows {
   const rows = splitRows.bodyRows.filter((row) => row !== headerRow);
 
   // The padding assigns the cells beyond the last header to the last list.
-  const width = rows.reduce((maxWidth, row) => Math.max(maxWidth, row.cells.length), 0);
   const headers = Array.from(
-    { length: Math.max(width, headerRow.cells.length) },
+    { length: countColumns([headerRow, ...rows]) },
     (_value, index) => headerRow.cells[index] ?? '',
   );
   let lists = findTitledLists(headers, rows);

@@ -28,6 +28,14 @@ export interface ImportWarning {
   message: string;
 }
 
+/** The item rows of a sheet, before its columns are sampled. */
+export interface TableContent {
+  /** Empty for a sheet without a header. */
+  headers: readonly string[];
+  rows: readonly DataRow[];
+  warnings: readonly ImportWarning[];
+}
+
 export interface Table {
   /** Only the columns that hold a value. */
   columns: readonly Column[];
@@ -41,6 +49,10 @@ export interface Table {
 
 export function listFilledCells(row: SourceRow): string[] {
   return row.cells.filter((cell) => cell !== '');
+}
+
+export function countColumns(rows: readonly SourceRow[]): number {
+  return rows.reduce((columnCount, row) => Math.max(columnCount, row.cells.length), 0);
 }
 
 /** Returns the header, or the spreadsheet's own name for a column without one: "Column AB". */

@@ -51,22 +51,22 @@ const FABRIC_KEYS = new Set(createPhraseKeys('denim, raw denim, chambray, heathe
 const BRAND_WITH_COLOR_WORD =
   /\b(?:old navy|red wing|golden goose|stone island|white stuff|white house black market|mint velvet|black diamond|orlebar brown|gold toe)\b/gi;
 
+function preferStatedColors(matches: PhraseMatch<ColorKey>[]): PhraseMatch<ColorKey>[] {
+  const statedMatches = matches.filter(({ key }) => !FABRIC_KEYS.has(key));
+  return statedMatches.length > 0 ? statedMatches : matches;
+}
+
 /** Drops a shade word that qualifies the next color: "slate blue" is blue only. */
 function findSegmentColors(segment: string): PhraseMatch<ColorKey>[] {
-  const matches = findPhrases(segment, COLOR_INDEX);
-  const statedMatches = matches.filter(({ key }) => !FABRIC_KEYS.has(key));
-  if (statedMatches.length === 0) return matches;
-  return statedMatches.filter(
+  const matches = preferStatedColors(findPhrases(segment, COLOR_INDEX));
+  return matches.filter(
     ({ key, endIndex }, index) =>
-      PALETTE_NAME_KEYS.has(key) || statedMatches[index + 1]?.startIndex !== endIndex,
+      PALETTE_NAME_KEYS.has(key) || matches[index + 1]?.startIndex !== endIndex,
   );
 }
 
 /** Returns the distinct palette colors that `text` names, in reading order. */
 export const findColors = memoizeByText((text): readonly ColorKey[] => {
   const matches = splitSegments(text.replace(BRAND_WITH_COLOR_WORD, '')).flatMap(findSegmentColors);
-  const statedMatches = matches.filter(({ key }) => !FABRIC_KEYS.has(key));
-  return [
-    ...new Set((statedMatches.length > 0 ? statedMatches : matches).map(({ value }) => value)),
-  ];
+  return [...new Set(preferStatedColors(matches).map(({ value }) => value))];
 });

@@ -8,10 +8,20 @@ interface ParsedDate {
   isPartial: boolean;
 }
 
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
+const MONTH_NAMES = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+];
 
 /** Day 0 of the serial numbers in Excel, Numbers and Google Sheets. */
 const SERIAL_EPOCH = '1899-12-30';
@@ -91,11 +101,21 @@ export function detectDateOrder(text: string): DateOrder | 'ambiguous' | null {
   return dayFirst ? 'dayFirst' : 'monthFirst';
 }
 
+function selectCandidateDate(
+  candidateDates: Record<DateOrder, LocalDate | null>,
+  defaultOrder: DateOrder | null,
+): LocalDate | null {
+  const { dayFirst, monthFirst } = candidateDates;
+  if (!dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
+  return defaultOrder === null ? null : candidateDates[defaultOrder];
+}
+
 /** `defaultOrder` applies only to an ambiguous date. When it is null, such a date gives null. */
 export function parseDate(text: string, defaultOrder: DateOrder | null): ParsedDate | null {
   const serial = SERIAL_PATTERN.exec(text)?.[1];
-  if (serial !== undefined)
+  if (serial !== undefined) {
     return { date: addDays(SERIAL_EPOCH, Number(serial)), isPartial: false };
+  }
 
   const [, month, shortYear] = MONTH_AND_SHORT_YEAR.exec(text.toLowerCase()) ?? [];
   const firstDayOfMonth = month && shortYear ? createDate(shortYear, month, '1') : null;
@@ -110,11 +130,6 @@ export function parseDate(text: string, defaultOrder: DateOrder | null): ParsedD
   return date === null ? null : { date, isPartial };
 }
 
-function selectCandidateDate(
-  candidateDates: Record<DateOrder, LocalDate | null>,
-  defaultOrder: DateOrder | null,
-): LocalDate | null {
-  const { dayFirst, monthFirst } = candidateDates;
-  if (!dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
-  return defaultOrder === null ? null : candidateDates[defaultOrder];
+export function isDate(text: string): boolean {
+  return parseDate(text, 'dayFirst') !== null;
 }
