@@ -1,16 +1,15 @@
-import Shirt from 'lucide-react-native/icons/shirt';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { selectMainItems, type BodySlot } from '../domain/flat-lay/body-slot';
 import { calculateFlatLayLayout, type FlatLayPlacement } from '../domain/flat-lay/flat-lay-layout';
-import { DEFAULT_TILE_ASPECT_RATIO, type PhotoAspectRatios } from '../domain/flat-lay/item-box';
-import { isTransparentFile } from '../domain/items/displayed-photo';
+import { PLACEHOLDER_ITEMS } from '../domain/flat-lay/placeholder-items';
+import { hasOpaquePhoto } from '../domain/items/displayed-photo';
 import { MAX_OUTFIT_ITEM_COUNT } from '../domain/outfits/outfit';
 import { AppText } from './app-text';
-import { Icon } from './icon';
 import { ItemImage, type ItemAppearance } from './item-image';
 import { getThumbnailRadius } from './item-thumbnail';
+import { usePhotoAspectRatios } from './photo-aspect-ratios';
 import { createThemedStyles, useTheme } from './theme/theme';
 import { RADII, type ThemeColorName } from './theme/tokens';
 
@@ -60,16 +59,10 @@ export function FlatLay<Entry extends ItemAppearance>({
   const hiddenItemCount = items.length - visibleItems.length;
   const hasBadge = hiddenItemCount > 0 && width >= MIN_WIDTH_FOR_BADGE;
   const layoutSize = { width, height: hasBadge ? height - BADGE_CLEARANCE : height };
-  // Records do not store a photo's dimensions, so a wide photo gets its tile after it loads.
-  const [aspectRatios, setAspectRatios] = useState<PhotoAspectRatios>({});
+  const { aspectRatios, isMeasuring, handleLoadEnd } = usePhotoAspectRatios(
+    visibleItems.filter(hasOpaquePhoto).flatMap((item) => item.photoFileName ?? []),
+  );
   const placements = calculateFlatLayLayout(visibleItems, layoutSize, aspectRatios);
-
-  function handleImageLoad(fileName: string, aspectRatio: number): void {
-    if (isTransparentFile(fileName) || aspectRatio <= DEFAULT_TILE_ASPECT_RATIO) return;
-    setAspectRatios((ratios) =>
-      fileName in ratios ? ratios : { ...ratios, [fileName]: aspectRatio },
-    );
-  }
 
   return (
     <View
@@ -81,20 +74,25 @@ export function FlatLay<Entry extends ItemAppearance>({
       {placements.map(({ item, slot, imageFrame }) => (
         <View
           key={items.indexOf(item)}
-          style={[styles.image, { left: imageFrame.x, top: imageFrame.y }]}
+          style={[
+            styles.image,
+            { left: imageFrame.x, top: imageFrame.y },
+            isMeasuring && styles.hidden,
+          ]}
         >
           <ItemImage
             item={item}
             width={imageFrame.width}
             height={imageFrame.height}
             verticalAlignment={items.length > 1 ? IMAGE_ALIGNMENTS[slot] : undefined}
-            onLoad={handleImageLoad}
+            onLoad={handleLoadEnd}
+            onLoadError={handleLoadEnd}
           />
         </View>
       ))}
       {items.length === 0 && (
         <View style={styles.placeholder}>
-          <Icon icon={Shirt} size={Math.min(width / 4, 56)} color="textSecondary" />
+          <FlatLay items={PLACEHOLDER_ITEMS} width={width} height={height} background={null} />
         </View>
       )}
       {hasBadge && !isBadgeExternal && <FlatLayBadge hiddenItemCount={hiddenItemCount} />}
@@ -117,7 +115,9 @@ export function FlatLayBadge({ hiddenItemCount }: { hiddenItemCount: number }): 
 
 const useStyles = createThemedStyles((colors) => ({
   image: { position: 'absolute', pointerEvents: 'none' },
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.5 },
+  // One photo's aspect ratio moves every placement, so no garment is visible before all are known.
+  hidden: { opacity: 0 },
+  placeholder: { opacity: 0.25 },
   badge: {
     position: 'absolute',
     right: 5,

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../tests/support/builders';
 import { ServicesContext } from '../services/services';
+import { FlatLay } from './flat-lay';
 import { ItemImage } from './item-image';
 
 const services = { photoStore: { getPhotoUri: (fileName) => `file:///photos/${fileName}` } };
@@ -34,4 +35,40 @@ it('shows the original when the cut-out file is missing', async () => {
   expect(queryImages().flatMap((node) => node.props.source)).toEqual([
     { uri: 'file:///photos/coat.jpg' },
   ]);
+});
+
+describe('in a flat lay', () => {
+  function renderFlatLay(...fileNames) {
+    const items = fileNames.map((photoFileName) => buildItem({ photoFileName }));
+    return render(
+      <ServicesContext value={services}>
+        <FlatLay items={items} width={200} />
+      </ServicesContext>,
+    );
+  }
+
+  function loadFirstImage() {
+    const source = { width: 400, height: 300 };
+    return fireEvent(queryImages()[0], 'load', { nativeEvent: { source } });
+  }
+
+  it('hides a loaded photo while the aspect ratio of another is unknown', async () => {
+    await renderFlatLay('loaded.jpg', 'pending.jpg');
+    await loadFirstImage();
+    expect(queryImages()[0]).not.toBeVisible();
+  });
+
+  it('shows the photos once each has loaded or failed', async () => {
+    await renderFlatLay('existing.jpg', 'missing.jpg');
+    await loadFirstImage();
+    await failImageLoad();
+    expect(queryImages()[0]).toBeVisible();
+  });
+
+  it('shows a photo at once when another view has loaded it', async () => {
+    await renderImage({ photoFileName: 'cached.jpg' });
+    await loadFirstImage();
+    await renderFlatLay('cached.jpg');
+    expect(queryImages()[0]).toBeVisible();
+  });
 });

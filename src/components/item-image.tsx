@@ -11,6 +11,7 @@ import type { Item } from '../domain/items/item';
 import { getItemTraits } from '../domain/templates/item-traits';
 import { useServices } from '../services/services';
 import { GarmentIllustration } from './garment-illustration';
+import { cachePhotoAspectRatio } from './photo-aspect-ratios';
 import { useTheme } from './theme/theme';
 import { RADII } from './theme/tokens';
 
@@ -25,7 +26,7 @@ interface ItemImageProps {
   item: ItemAppearance;
   width: number;
   height?: number;
-  onLoad?: (fileName: string, aspectRatio: number) => void;
+  onLoad?: (fileName: string) => void;
   onLoadError?: (fileName: string) => void;
   /** The position of an image that is shorter than `height`. */
   verticalAlignment?: 'flex-start' | 'center' | 'flex-end';
@@ -120,7 +121,8 @@ function Photo({ fileName, width, height, onLoad, onError }: PhotoProps): ReactN
         {...imageProps}
         onLoad={({ source }) => {
           setAspectRatio(source.width / source.height);
-          onLoad?.(fileName, source.width / source.height);
+          cachePhotoAspectRatio(fileName, source.width / source.height);
+          onLoad?.(fileName);
         }}
         onError={onError}
         style={{ width, height }}

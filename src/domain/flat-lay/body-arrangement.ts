@@ -66,7 +66,7 @@ function splitAtLength(
   return [boxes.slice(0, fittingCount), boxes.slice(fittingCount)];
 }
 
-/** Places `boxes` side by side on one baseline. */
+/** Positions `boxes` side by side on one baseline. */
 function createBaselineRow(boxes: BoxGroup): BoxGroup {
   const rowHeight = getGroupHeight(boxes);
   return createRow(

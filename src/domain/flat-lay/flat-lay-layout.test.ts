@@ -100,7 +100,7 @@ describe('calculateFlatLayLayout', () => {
     expect(landscape.frame.height).toBeCloseTo(portrait.frame.width);
   });
 
-  it('places every item once', () => {
+  it('returns one placement for each item', () => {
     assertForAllOutfits((placements, items) => {
       expect(placements.map(({ item }) => item.id).sort()).toEqual(
         items.map(({ id }) => id).sort(),

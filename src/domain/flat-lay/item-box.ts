@@ -7,6 +7,7 @@ import {
   type ItemPhotoFields,
 } from '../items/displayed-photo';
 import type { Item } from '../items/item';
+import { clampNumber } from '../numbers/clamp-number';
 import { getItemTraits } from '../templates/item-traits';
 import { getBodySlot, type BodySlot } from './body-slot';
 
@@ -84,7 +85,9 @@ function getIllustrationSize(item: FlatLayItem, slot: BodySlot): Size {
 /** Every `aspectRatio` gives a tile of the same area. */
 function getTileSize(slot: BodySlot, aspectRatio: number): Size {
   const area = (TILE_HEIGHTS[slot] ?? DEFAULT_TILE_HEIGHT) ** 2 * DEFAULT_TILE_ASPECT_RATIO;
-  const width = Math.sqrt(area * Math.min(aspectRatio, MAX_TILE_ASPECT_RATIO));
+  const width = Math.sqrt(
+    area * clampNumber(aspectRatio, DEFAULT_TILE_ASPECT_RATIO, MAX_TILE_ASPECT_RATIO),
+  );
   return { width, height: area / width };
 }
 
