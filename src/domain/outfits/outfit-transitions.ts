@@ -115,11 +115,11 @@ export function updateOutfit(
   if (rejection) return rejection;
 
   const outfit = { ...previousOutfit, ...changes, itemIds };
-  const previousItemsKey = previousOutfit.itemIds.join();
-  const hasNewItems = itemIds.join() !== previousItemsKey;
+  const hasNewItems = !haveSameIds(itemIds, previousOutfit.itemIds);
   const plannedOutfits = mapRecords(wardrobe.plannedOutfits, (plan) => {
     const isUpcoming = plan.outfitId === outfitId && plan.date >= context.today;
-    const isOutdated = hasNewItems && isUpcoming && plan.itemIds.join() === previousItemsKey;
+    const isOutdated =
+      hasNewItems && isUpcoming && haveSameIds(plan.itemIds, previousOutfit.itemIds);
     return isOutdated ? { ...plan, itemIds } : plan;
   });
   const outfits = replaceRecord(wardrobe.outfits, outfit);

@@ -1,4 +1,6 @@
-/** Compares two short lists of distinct ids, in any order. */
+/** Compares two lists of distinct ids, in any order. */
 export function haveSameIds(firstIds: readonly string[], secondIds: readonly string[]): boolean {
-  return firstIds.length === secondIds.length && firstIds.every((id) => secondIds.includes(id));
+  if (firstIds.length !== secondIds.length) return false;
+  const secondIdSet = new Set(secondIds);
+  return firstIds.every((id) => secondIdSet.has(id));
 }

@@ -33,6 +33,14 @@ describe('updateCalendarRecord', () => {
     expect(wardrobe.wearEntries[1].outfitId).toBeNull();
   });
 
+  it('links the outfit that has exactly the new items', () => {
+    const edit = { date: TEST_TODAY, itemIds: ['boots', 'dress'] };
+
+    const { wardrobe } = updateCalendarRecord(original, 'latest', edit, context);
+
+    expect(wardrobe.wearEntries[1].outfitId).toBe('dinner');
+  });
+
   it('rejects a move to a day that already has the outfit', () => {
     const edit = { date: '2027-01-04', itemIds: OFFICE_RECORD.itemIds };
 

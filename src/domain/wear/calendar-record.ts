@@ -1,6 +1,8 @@
 import type { LocalDate } from '../dates/local-date';
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
+import { findOutfitWithItems, type Outfit } from '../outfits/outfit';
 import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
+import { haveSameIds } from '../wardrobe/have-same-ids';
 import { indexRecords } from '../wardrobe/records';
 import {
   rejectTransition,
@@ -58,7 +60,19 @@ function createChangeRecords(record: CalendarRecord): CalendarChange['before'] {
   return isPlannedOutfit(record) ? { plannedOutfit: record } : { wearEntry: record };
 }
 
-/** Applies `edit`. The record stays linked to its outfit unless every item is replaced. */
+/** The outfit with exactly the changed `itemIds`, else `record.outfitId` while an item remains. */
+function findEditedOutfitId(
+  outfits: readonly Outfit[],
+  record: CalendarRecord,
+  itemIds: readonly string[],
+): string | null {
+  if (haveSameIds(record.itemIds, itemIds)) return record.outfitId;
+  const matchingOutfit = findOutfitWithItems(outfits, itemIds);
+  if (matchingOutfit) return matchingOutfit.id;
+  const previousItemIds = new Set(record.itemIds);
+  return itemIds.some((itemId) => previousItemIds.has(itemId)) ? record.outfitId : null;
+}
+
 export function updateCalendarRecord(
   wardrobe: Wardrobe,
   id: string,
@@ -71,8 +85,7 @@ export function updateCalendarRecord(
   if (isMovedToPast && isPlannedOutfit(record)) return PAST_DATE;
 
   const itemIds = filterExistingItemIds(wardrobe, edit.itemIds);
-  const previousItemIds = new Set(record.itemIds);
-  const outfitId = itemIds.some((itemId) => previousItemIds.has(itemId)) ? record.outfitId : null;
+  const outfitId = findEditedOutfitId(wardrobe.outfits, record, itemIds);
   const updatedRecord = { ...record, date: edit.date, itemIds, outfitId };
   const change = { before: createChangeRecords(record), after: createChangeRecords(updatedRecord) };
   return (

@@ -20,6 +20,14 @@ describe('planWear', () => {
     expect(wardrobe.wearEntries).toEqual([]);
   });
 
+  it('links loose items to the outfit that has exactly those items', () => {
+    const selection = { itemIds: ['boots', 'dress'] };
+
+    const { wardrobe } = planWear(buildOutfitWardrobe(), selection, PLAN_DATE, buildContext());
+
+    expect(wardrobe.plannedOutfits[0].outfitId).toBe('dinner');
+  });
+
   it.each([
     [PLAN_DATE, 'alreadyPlanned'],
     ['2027-01-21', 'pastDate'],
@@ -36,6 +44,18 @@ describe('confirmPlannedOutfit', () => {
 
     expect(wardrobe.wearEntries).toMatchObject([{ ...OFFICE_RECORD, date: PLAN_DATE }]);
     expect(wardrobe.plannedOutfits).toEqual([]);
+  });
+
+  it('links loose items to the outfit that has exactly those items', () => {
+    const plannedOutfits = [buildPlannedOutfit({ id: 'plan', itemIds: ['boots', 'dress'] })];
+
+    const result = confirmPlannedOutfit(
+      buildOutfitWardrobe({ plannedOutfits }),
+      'plan',
+      buildContext(),
+    );
+
+    expect(result.wardrobe.wearEntries[0].outfitId).toBe('dinner');
   });
 
   it('rejects a plan that is not due', () => {

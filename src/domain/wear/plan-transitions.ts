@@ -9,7 +9,12 @@ import {
   RECORD_NOT_FOUND,
   validateCalendarRecord,
 } from './calendar-record';
-import { createWearEntry, isDuplicateRecord, type WearSelection } from './wear-selection';
+import {
+  createWearEntry,
+  isDuplicateRecord,
+  linkMatchingOutfit,
+  type WearSelection,
+} from './wear-selection';
 
 /** Plans `selection` for today or a later `date`. */
 export function planWear(
@@ -22,7 +27,10 @@ export function planWear(
   const entry = createWearEntry(wardrobe, selection, date, context);
   if ('status' in entry) return entry;
 
-  const plannedOutfit = { ...entry, packingListId: null };
+  const plannedOutfit = {
+    ...linkMatchingOutfit(wardrobe.outfits, wardrobe.plannedOutfits, entry),
+    packingListId: null,
+  };
   return (
     validateCalendarRecord(wardrobe, plannedOutfit, context.today) ??
     applyCalendarChange(wardrobe, { before: {}, after: { plannedOutfit } })
@@ -40,7 +48,8 @@ export function confirmPlannedOutfit(
   const { date, itemIds, outfitId } = plannedOutfit;
   if (date > context.today) return FUTURE_DATE;
 
-  const wearEntry = { id: context.generateId(), date, itemIds, outfitId, createdAt: context.now };
+  const entry = { id: context.generateId(), date, itemIds, outfitId, createdAt: context.now };
+  const wearEntry = linkMatchingOutfit(wardrobe.outfits, wardrobe.wearEntries, entry);
   const after = isDuplicateRecord(wardrobe.wearEntries, wearEntry) ? {} : { wearEntry };
   return applyCalendarChange(wardrobe, { before: { plannedOutfit }, after });
 }

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../dates/local-date';
 import { ITEM_NOT_FOUND } from '../items/item-transitions';
-import { isIncomplete } from '../outfits/outfit';
+import { findOutfitWithItems, isIncomplete, type Outfit } from '../outfits/outfit';
 import { OUTFIT_NOT_FOUND } from '../outfits/outfit-transitions';
 import { filterExistingItemIds } from '../wardrobe/existing-item-ids';
 import { indexRecords } from '../wardrobe/records';
@@ -56,4 +56,17 @@ export function isDuplicateRecord(records: readonly WearEntry[], candidate: Wear
   const { id, date, itemIds, outfitId } = candidate;
   const sameDayRecords = records.filter((record) => record.date === date && record.id !== id);
   return containsSelection(sameDayRecords, outfitId === null ? { itemIds } : { outfitId });
+}
+
+/**
+ * Links the loose items of `candidate` to the outfit that has exactly those items. A duplicate of
+ * `records` stays unlinked, so that validation still rejects it.
+ */
+export function linkMatchingOutfit(
+  outfits: readonly Outfit[],
+  records: readonly WearEntry[],
+  candidate: WearEntry,
+): WearEntry {
+  if (candidate.outfitId !== null || isDuplicateRecord(records, candidate)) return candidate;
+  return { ...candidate, outfitId: findOutfitWithItems(outfits, candidate.itemIds)?.id ?? null };
 }

@@ -37,6 +37,24 @@ describe('logWear', () => {
     expect(wardrobe.wearEntries).toMatchObject([{ outfitId: null, itemIds: ['shirt'] }]);
   });
 
+  it.each([
+    [['boots', 'dress'], 'dinner'],
+    [['boots', 'dress', 'shirt'], null],
+    [['dress'], null],
+  ])('links the loose items %j to the outfit %s', (itemIds, expectedOutfitId) => {
+    const { wardrobe } = logWear(buildOutfitWardrobe(), { itemIds }, TEST_TODAY, context);
+
+    expect(wardrobe.wearEntries[0].outfitId).toBe(expectedOutfitId);
+  });
+
+  it('rejects an already logged item that is the only item of an outfit', () => {
+    const wardrobe = { ...wornWardrobe, outfits: [buildOutfit({ itemIds: ['boots'] })] };
+
+    expect(logWear(wardrobe, { itemIds: ['boots'] }, TEST_TODAY, context).reason).toBe(
+      'alreadyWorn',
+    );
+  });
+
   it('logs two outfits on one day', () => {
     const { wardrobe } = logWear(wornWardrobe, { outfitId: 'dinner' }, TEST_TODAY, context);
 
@@ -80,6 +98,7 @@ describe('logWear', () => {
 
   it.each([
     ['removes', { outfitId: 'office' }, 0],
+    ['removes', { itemIds: ['boots', 'jeans', 'shirt'] }, 0],
     ['keeps', { outfitId: 'dinner' }, 1],
     ['keeps', { itemIds: ['boots'] }, 1],
   ])('%s the plan for the office outfit when logging %j', (_, selection, expectedPlanCount) => {

@@ -3,7 +3,12 @@ import type { TransitionContext, TransitionResult } from '../wardrobe/transition
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { applyCalendarChange, type CalendarChange } from './calendar-change';
 import { validateCalendarRecord } from './calendar-record';
-import { createWearEntry, isDuplicateRecord, type WearSelection } from './wear-selection';
+import {
+  createWearEntry,
+  isDuplicateRecord,
+  linkMatchingOutfit,
+  type WearSelection,
+} from './wear-selection';
 
 /** Logs `selection` for `date`. A plan for the same clothes on that date is replaced by the entry. */
 export function logWear(
@@ -12,9 +17,10 @@ export function logWear(
   date: LocalDate,
   context: TransitionContext,
 ): TransitionResult<CalendarChange> {
-  const wearEntry = createWearEntry(wardrobe, selection, date, context);
-  if ('status' in wearEntry) return wearEntry;
+  const entry = createWearEntry(wardrobe, selection, date, context);
+  if ('status' in entry) return entry;
 
+  const wearEntry = linkMatchingOutfit(wardrobe.outfits, wardrobe.wearEntries, entry);
   const plannedOutfit = wardrobe.plannedOutfits.find((plan) =>
     isDuplicateRecord([wearEntry], plan),
   );
