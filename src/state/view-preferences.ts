@@ -12,6 +12,7 @@ const viewPreferencesSchema = v.object({
   closetSortOrder: v.fallback(v.picklist(ITEM_SORT_ORDERS), 'newest'),
   outfitsSegment: v.fallback(v.picklist(['saved', 'suggestions', 'calendar']), 'saved'),
   planSegment: v.fallback(v.picklist(['capsules', 'packing']), 'capsules'),
+  wearLogSource: v.fallback(v.picklist(['items', 'outfits']), 'items'),
 });
 
 type ViewPreferences = v.InferOutput<typeof viewPreferencesSchema>;

@@ -73,6 +73,12 @@ export const scenarios: Scenario[] = [
     steps: (page) => pressButtons(page, 'More actions', 'Delete outfit'),
   },
   {
+    name: 'outfit-detail-share-long-text',
+    path: DETAIL_PATH,
+    fixture: 'long-text',
+    steps: (page) => pressButtons(page, 'More actions', 'Share as image'),
+  },
+  {
     name: 'outfit-detail-add-day',
     path: DETAIL_PATH,
     steps: (page) => pressButtons(page, 'Add a day'),

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, pressDays, pressTab } from '../../browser/page-actions';
+import { reloadPreview } from '../../browser/open-preview';
+import { pressButtons, pressTab } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 /** Opens the calendar, then presses the buttons whose names contain `names`. */
@@ -17,33 +18,41 @@ async function selectFirstItem(page: Page): Promise<void> {
   await page.getByRole('checkbox').first().click();
 }
 
+async function logFirstItem(page: Page): Promise<void> {
+  await selectFirstItem(page);
+  await pressButtons(page, 'Log 1 item');
+}
+
 async function closeWithSelection(page: Page): Promise<void> {
   await selectFirstItem(page);
   await pressButtons(page, 'Close');
 }
 
-async function planOutfitForToday(page: Page): Promise<void> {
-  await pressButtons(page, 'Plan');
-  await pressDays(page, 'January 22');
-  await pressButtons(page, 'Back');
-  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+/** Restarts the app on the date of the second sample plan, one day after the first. */
+async function restartWithDuePlans(page: Page): Promise<void> {
+  await page.evaluate("history.replaceState(history.state, '', '?now=2027-01-26T09:41:00Z')");
+  await reloadPreview(page);
+}
+
+function createDuePlanSteps(tabName: string, ...buttonNames: string[]): Scenario['steps'] {
+  return async (page) => {
+    await restartWithDuePlans(page);
+    await pressTab(page, tabName);
+    await pressButtons(page, ...buttonNames);
+  };
 }
 
 async function logOutfitForToday(page: Page): Promise<void> {
-  await openCalendar(page, "Log today's outfit");
+  await openCalendar(page, 'Today, Log what you wore');
   await showSavedOutfits(page);
   await page.getByRole('button', { name: 'Market run' }).click();
+  await pressButtons(page, 'Dismiss message');
 }
 
-async function showDuePlanInCalendar(page: Page): Promise<void> {
-  await planOutfitForToday(page);
-  await pressTab(page, 'Outfits');
-  await openCalendar(page);
-}
-
-async function showDuePlanInWearLog(page: Page): Promise<void> {
-  await planOutfitForToday(page);
-  await page.getByRole('button', { name: 'Log what you wore' }).click();
+async function logSecondEntry(page: Page): Promise<void> {
+  await openCalendar(page, 'January 21', 'Add to this day');
+  await showSavedOutfits(page);
+  await pressButtons(page, 'Market run');
 }
 
 export const scenarios: Scenario[] = [
@@ -76,10 +85,32 @@ export const scenarios: Scenario[] = [
     fixture: 'long-text',
     steps: (page) => openCalendar(page, 'January 25'),
   },
+  { name: 'calendar-day-two-entries', path: '/outfits', steps: logSecondEntry },
+  { name: 'due-plans-saved', path: '/outfits', persist: true, steps: restartWithDuePlans },
   {
-    name: 'calendar-due-plan',
-    path: '/outfits/outfit-client-day',
-    steps: showDuePlanInCalendar,
+    name: 'due-plans-suggestions',
+    path: '/outfits',
+    persist: true,
+    steps: createDuePlanSteps('Ideas'),
+  },
+  {
+    name: 'due-plans-calendar-long-text',
+    path: '/outfits',
+    fixture: 'long-text',
+    persist: true,
+    steps: createDuePlanSteps('Calendar'),
+  },
+  {
+    name: 'due-plans-day',
+    path: '/outfits',
+    persist: true,
+    steps: createDuePlanSteps('Calendar', 'Planned for today'),
+  },
+  {
+    name: 'wear-log-long-text',
+    path: '/wear/log?date=2026-09-30',
+    fixture: 'long-text',
+    steps: showSavedOutfits,
   },
   { name: 'wear-log-start', path: '/wear/log' },
   { name: 'wear-log-selected', path: '/wear/log', steps: selectFirstItem },
@@ -99,11 +130,8 @@ export const scenarios: Scenario[] = [
   { name: 'wear-log-discard', path: '/wear/log', steps: closeWithSelection },
   { name: 'wear-log-no-outfits', path: '/wear/log', fixture: 'empty', steps: showSavedOutfits },
   { name: 'wear-log-empty-closet', path: '/wear/log', fixture: 'empty' },
-  {
-    name: 'wear-log-due-plan',
-    path: '/outfits/outfit-client-day',
-    steps: showDuePlanInWearLog,
-  },
+  { name: 'wear-log-due-plan', path: '/wear/log', persist: true, steps: restartWithDuePlans },
+  { name: 'wear-log-failed-save', path: '/wear/log', fault: 'failed-write', steps: logFirstItem },
   {
     name: 'wear-edit-entry',
     path: '/outfits',

@@ -1,6 +1,6 @@
 import { buildOutfit } from '../../../tests/support/builders';
 import { buildOutfitWardrobe } from '../../../tests/support/outfit-wardrobe';
-import { EMPTY_OUTFIT_FILTER, filterOutfits, groupOutfitsByOccasion } from './outfit-filter';
+import { EMPTY_OUTFIT_FILTER, filterOutfits } from './outfit-filter';
 
 describe('filterOutfits', () => {
   const { outfits, items } = buildOutfitWardrobe();
@@ -24,18 +24,5 @@ describe('filterOutfits', () => {
     const renamedItems = items.with(0, { ...items[0], name: 'Poplin shirt' });
 
     expect(filterOutfits(outfits, renamedItems, filter)).toMatchObject([{ id: 'office' }]);
-  });
-});
-
-describe('groupOutfitsByOccasion', () => {
-  it('lists an outfit under each of its occasions, or under "No occasion"', () => {
-    const tagged = buildOutfit({ occasions: ['evening', 'work'] });
-    const untagged = buildOutfit();
-
-    expect(groupOutfitsByOccasion([untagged, tagged])).toEqual([
-      { id: 'work', title: 'Work', outfits: [tagged] },
-      { id: 'evening', title: 'Evening', outfits: [tagged] },
-      { id: 'none', title: 'No occasion', outfits: [untagged] },
-    ]);
   });
 });

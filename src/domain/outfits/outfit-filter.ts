@@ -4,7 +4,7 @@ import { compareByNewest } from '../items/sort-items';
 import { containsAllWords, normalizeSearchText, splitSearchWords } from '../text/search-text';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
 import { filterRecords, selectRecords } from '../wardrobe/records';
-import { OCCASION_LABELS, OCCASIONS, type Occasion, type Outfit } from './outfit';
+import { OCCASION_LABELS, type Outfit } from './outfit';
 
 export interface OutfitFilter {
   query: string;
@@ -12,12 +12,6 @@ export interface OutfitFilter {
 }
 
 export const EMPTY_OUTFIT_FILTER: OutfitFilter = { query: '', isFavoriteOnly: false };
-
-export interface OutfitGroup {
-  id: Occasion | 'none';
-  title: string;
-  outfits: readonly Outfit[];
-}
 
 /** Returns the labels of the occasions and the season of `outfit`. */
 export function listOutfitLabels({ occasions, season }: Outfit): string[] {
@@ -53,18 +47,3 @@ export function filterOutfits(
 export const sortOutfitsByNewest = memoizeByReference(
   (outfits: readonly Outfit[]): readonly Outfit[] => [...outfits].sort(compareByNewest),
 );
-
-/** Lists an outfit under each of its occasions, or under "No occasion". Empty groups are omitted. */
-export function groupOutfitsByOccasion(outfits: readonly Outfit[]): OutfitGroup[] {
-  const groups: OutfitGroup[] = OCCASIONS.map((occasion) => ({
-    id: occasion,
-    title: OCCASION_LABELS[occasion],
-    outfits: outfits.filter((outfit) => outfit.occasions.includes(occasion)),
-  }));
-  groups.push({
-    id: 'none',
-    title: 'No occasion',
-    outfits: outfits.filter((outfit) => outfit.occasions.length === 0),
-  });
-  return groups.filter((group) => group.outfits.length > 0);
-}

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
-import type { LocalDate } from '../dates/local-date';
+import { addDays, countDaysBetween, type LocalDate } from '../dates/local-date';
 import { idSchema } from '../wardrobe/field-schemas';
 import { wearEntrySchema, type WearEntry } from './wear-entry';
+
+const MAX_DUE_PLAN_AGE_DAYS = 14;
 
 export const plannedOutfitSchema = v.object({
   ...wearEntrySchema.entries,
@@ -33,4 +35,15 @@ export function selectPlansOnDate(
   date: LocalDate,
 ): PlannedOutfit[] {
   return plannedOutfits.filter((plan) => plan.date === date);
+}
+
+/** Returns the plans for `today` and the `MAX_DUE_PLAN_AGE_DAYS` before it, latest date first. */
+export function selectDuePlans(
+  plannedOutfits: readonly PlannedOutfit[],
+  today: LocalDate,
+): PlannedOutfit[] {
+  const minDate = addDays(today, -MAX_DUE_PLAN_AGE_DAYS);
+  return plannedOutfits
+    .filter((plan) => plan.date >= minDate && plan.date <= today)
+    .sort((first, second) => countDaysBetween(first.date, second.date));
 }

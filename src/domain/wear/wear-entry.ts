@@ -13,9 +13,3 @@ export const wearEntrySchema = v.object({
 });
 
 export type WearEntry = v.InferOutput<typeof wearEntrySchema>;
-
-/** Returns the first of the `records` with the most items, which represents its day. */
-export function findLargestRecord(records: readonly WearEntry[]): WearEntry | undefined {
-  const maxItemCount = Math.max(...records.map((record) => record.itemIds.length));
-  return records.find((record) => record.itemIds.length === maxItemCount);
-}

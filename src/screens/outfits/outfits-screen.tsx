@@ -11,11 +11,14 @@ import { TabHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { formatDate } from '../../domain/dates/format-date';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { formatCount } from '../../domain/text/format-count';
+import { selectDuePlans } from '../../domain/wear/planned-outfit';
 import { todayAtom } from '../../state/app-store';
 import { useViewPreference } from '../../state/view-preferences';
-import { outfitsAtom } from '../../state/wardrobe-atoms';
+import { outfitsAtom, plannedOutfitsAtom } from '../../state/wardrobe-atoms';
 import { useToastClearance } from '../shared/use-toast-clearance';
+import { DaySheet } from './calendar/day-sheet';
 import { useCalendarMonth } from './calendar/use-calendar-month';
 import { WearCalendar } from './calendar/wear-calendar';
 import { SavedOutfits } from './saved-outfits';
@@ -30,14 +33,22 @@ export function OutfitsScreen(): ReactNode {
   const outfitCount = useAtomValue(outfitsAtom).length;
   const { monthStart, selectMonth, summary } = useCalendarMonth();
   const today = useAtomValue(todayAtom);
+  const [duePlan] = selectDuePlans(useAtomValue(plannedOutfitsAtom), today);
+  const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   // SuggestionView stays mounted, so a segment change keeps its suggestion and pinned items.
   const [hasOpenedSuggestions, setHasOpenedSuggestions] = useState(false);
   if (segment === 'suggestions' && !hasOpenedSuggestions) setHasOpenedSuggestions(true);
   useToastClearance(segment === 'suggestions' ? SUGGESTION_ACTIONS_HEIGHT : 0);
 
+  // A view that does not render DuePlanPrompts links to the plan from the subtitle.
+  const hasPlanPrompts = segment === 'calendar' || (segment === 'saved' && outfitCount > 0);
+  const duePlanAction = duePlan && {
+    label: duePlan.date === today ? "Today's plan" : 'Confirm a plan',
+    onPress: () => setOpenDate(duePlan.date),
+  };
   const subtitles = {
     saved: outfitCount === 0 ? 'Nothing saved yet' : formatCount(outfitCount, 'saved', 'saved'),
-    suggestions: formatDate(today, 'EEEE, MMMM d'),
+    suggestions: formatDate(today, duePlan ? 'MMM d' : 'EEEE, MMMM d'),
     calendar: summary,
   };
   const addAction =
@@ -47,7 +58,11 @@ export function OutfitsScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title="Outfits" subtitle={subtitles[segment]}>
+      <TabHeader
+        title="Outfits"
+        subtitle={subtitles[segment]}
+        subtitleAction={hasPlanPrompts ? undefined : duePlanAction}
+      >
         {segment !== 'calendar' && (
           <IconButton
             icon={Shuffle}
@@ -66,15 +81,16 @@ export function OutfitsScreen(): ReactNode {
           onChange={setSegment}
         />
       </View>
-      {segment === 'saved' && <SavedOutfits />}
+      {segment === 'saved' && <SavedOutfits onDayOpen={setOpenDate} />}
       {hasOpenedSuggestions && (
         <Activity mode={segment === 'suggestions' ? 'visible' : 'hidden'}>
           <SuggestionView key={today} />
         </Activity>
       )}
       {segment === 'calendar' && (
-        <WearCalendar monthStart={monthStart} onMonthChange={selectMonth} />
+        <WearCalendar monthStart={monthStart} onMonthChange={selectMonth} onDayOpen={setOpenDate} />
       )}
+      {openDate !== null && <DaySheet date={openDate} onClose={() => setOpenDate(null)} />}
     </Screen>
   );
 }

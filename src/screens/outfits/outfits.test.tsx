@@ -9,6 +9,17 @@ function renderRoute(initialUrl, overrides = {}) {
   return renderApp({ wardrobe: buildOutfitWardrobe(overrides), initialUrl });
 }
 
+describe('saved outfits', () => {
+  it('lists a favorite with two occasions once under "Favorites only"', async () => {
+    const fields = { name: 'Dinner', itemIds: ['dress'], occasions: ['work', 'party'] };
+    await renderRoute('/outfits', { outfits: [buildOutfit({ ...fields, favorite: true })] });
+
+    await pressControl('checkbox', 'Favorites only');
+
+    expect(await screen.findAllByRole('button', { name: /^Dinner/ })).toHaveLength(1);
+  });
+});
+
 describe('outfit builder', () => {
   it('saves the first outfit under its proposed name', async () => {
     const app = await renderRoute('/outfits', { outfits: [] });

@@ -8,48 +8,53 @@ import { ScreenList } from '../../components/layout/screen-list';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useBackButton } from '../../components/use-back-button';
 import type { Outfit } from '../../domain/outfits/outfit';
-import {
-  groupOutfitsByOccasion,
-  sortOutfitsByNewest,
-  type OutfitFilter,
-  type OutfitGroup,
-} from '../../domain/outfits/outfit-filter';
+import { sortOutfitsByNewest, type OutfitFilter } from '../../domain/outfits/outfit-filter';
+import { groupOutfitsByOccasion, type OutfitGroup } from '../../domain/outfits/outfit-groups';
 import { outfitsAtom } from '../../state/wardrobe-atoms';
 import { OutfitCarousel } from '../shared/outfits/outfit-carousel';
 import { OutfitGrid } from '../shared/outfits/outfit-grid';
 import { OutfitSearch } from '../shared/outfits/outfit-search';
-import { TodayPlans } from './today-plans';
+import { DuePlanPrompts, type DayOpenProps } from './due-plan-prompts';
 
 const COLUMN_COUNT = 2;
 const ESTIMATED_GROUP_HEIGHT = 276;
 
-export function SavedOutfits(): ReactNode {
+export function SavedOutfits({ onDayOpen }: DayOpenProps): ReactNode {
   return (
     <OutfitSearch
       outfits={sortOutfitsByNewest(useAtomValue(outfitsAtom))}
-      renderResults={(outfits, filter) => <OutfitResults outfits={outfits} filter={filter} />}
+      renderResults={(outfits, filter) => (
+        <OutfitResults outfits={outfits} filter={filter} onDayOpen={onDayOpen} />
+      )}
     />
   );
 }
 
-/** One carousel for each occasion. Search results and an expanded occasion are a grid. */
-function OutfitResults({
-  outfits,
-  filter,
-}: {
+interface OutfitResultsProps extends DayOpenProps {
   outfits: readonly Outfit[];
   filter: OutfitFilter;
-}): ReactNode {
+}
+
+/** One carousel for each occasion. Filtered outfits and an expanded occasion are a grid. */
+function OutfitResults({ outfits, filter, onDayOpen }: OutfitResultsProps): ReactNode {
   const router = useRouter();
   const [expandedGroupId, setExpandedGroupId] = useState<OutfitGroup['id'] | null>(null);
   const groups = groupOutfitsByOccasion(outfits);
-  const hasQuery = filter.query.trim() !== '';
-  const expandedGroup = hasQuery ? undefined : groups.find(({ id }) => id === expandedGroupId);
+  const isFiltered = filter.isFavoriteOnly || filter.query.trim() !== '';
+  const expandedGroup = isFiltered ? undefined : groups.find(({ id }) => id === expandedGroupId);
   const collapseGroup = (): void => setExpandedGroupId(null);
   useBackButton(useIsFocused() && expandedGroup !== undefined, collapseGroup);
 
-  if (!hasQuery && !expandedGroup)
-    return <GroupList groups={groups} filter={filter} onExpand={setExpandedGroupId} />;
+  if (!isFiltered && !expandedGroup) {
+    return (
+      <GroupList
+        groups={groups}
+        filter={filter}
+        onExpand={setExpandedGroupId}
+        onDayOpen={onDayOpen}
+      />
+    );
+  }
   return (
     <>
       {expandedGroup && (
@@ -70,13 +75,13 @@ function OutfitResults({
   );
 }
 
-interface GroupListProps {
+interface GroupListProps extends DayOpenProps {
   groups: readonly OutfitGroup[];
   filter: OutfitFilter;
   onExpand: (groupId: OutfitGroup['id']) => void;
 }
 
-function GroupList({ groups, filter, onExpand }: GroupListProps): ReactNode {
+function GroupList({ groups, filter, onExpand, onDayOpen }: GroupListProps): ReactNode {
   function renderGroup({ item: { id, title, outfits } }: { item: OutfitGroup }): ReactNode {
     const expandAction = {
       label: `See all ${outfits.length}`,
@@ -103,7 +108,7 @@ function GroupList({ groups, filter, onExpand }: GroupListProps): ReactNode {
       renderItem={renderGroup}
       estimatedItemSize={ESTIMATED_GROUP_HEIGHT}
       recycleItems={false}
-      ListHeaderComponent={TodayPlans}
+      ListHeaderComponent={<DuePlanPrompts onDayOpen={onDayOpen} />}
       ListHeaderComponentStyle={styles.margins}
     />
   );

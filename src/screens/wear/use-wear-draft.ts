@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useGoBack } from '../../components/use-go-back';
 import type { Item } from '../../domain/items/item';
+import { haveSameIds } from '../../domain/wardrobe/have-same-ids';
 import { toggleValue } from '../../domain/wardrobe/toggle-value';
 import { useAppActions } from '../../state/use-app-actions';
 import { useUnsavedChangesGuard } from '../shared/use-unsaved-changes-guard';
@@ -23,7 +24,7 @@ export function useWearDraft(
   const { playHaptic } = useAppActions();
   const [itemIds, setItemIds] = useState(initialItemIds);
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(
-    hasChangedDate || itemIds.join() !== initialItemIds.join(),
+    hasChangedDate || !haveSameIds(itemIds, initialItemIds),
   );
 
   function toggleItem(item: Item): void {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components/controls/segmented-control';
@@ -12,6 +12,7 @@ import type { Outfit } from '../../domain/outfits/outfit';
 import { formatCount } from '../../domain/text/format-count';
 import { selectPlansOnDate } from '../../domain/wear/planned-outfit';
 import { todayAtom } from '../../state/app-store';
+import { useViewPreference } from '../../state/view-preferences';
 import {
   activeItemsAtom,
   plannedOutfitsAtom,
@@ -19,7 +20,7 @@ import {
 } from '../../state/wardrobe-atoms';
 import { OutfitPicker } from '../shared/outfits/outfit-picker';
 import { useWearActions } from '../shared/use-wear-actions';
-import { DuePlanCard } from '../shared/wear/wear-summary-card';
+import { DuePlanCard } from '../shared/wear/due-plan-card';
 import { DayHeader } from './day-header';
 import { RecentItemPicker } from './recent-item-picker';
 import { SelectionFooter } from './selection-footer';
@@ -38,7 +39,7 @@ export function WearLogScreen(): ReactNode {
   const hasCandidates = useAtomValue(activeItemsAtom).length > 0;
   const { addToCalendar, confirmPlan } = useWearActions();
   const { itemIds, toggleItem, closeAfterCommit, discardSheet } = useWearDraft();
-  const [source, setSource] = useState<(typeof SOURCES)[number]>('items');
+  const [source, setSource] = useViewPreference('wearLogSource');
 
   // The route holds the selected day, so a reminder tap resets it while this screen is open.
   const date = isLocalDate(routeDate) ? routeDate : today;
@@ -62,8 +63,14 @@ export function WearLogScreen(): ReactNode {
 
   function renderFooter(): ReactNode {
     if (duePlan && itemIds.length === 0) {
-      const handleConfirm = (): Promise<void> => closeAfterCommit(confirmPlan(duePlan));
-      return <DuePlanCard record={duePlan} caption="You planned" onConfirm={handleConfirm} />;
+      return (
+        <DuePlanCard
+          plan={duePlan}
+          caption="You planned"
+          onPress={() => router.navigate(`/wear/${duePlan.id}/edit`)}
+          onConfirm={() => closeAfterCommit(confirmPlan(duePlan))}
+        />
+      );
     }
     if (source === 'outfits' || !hasCandidates) return null;
     return (

@@ -45,6 +45,16 @@ describe('wear calendar', () => {
     expect(await findDay('Monday, January 25, 1 planned')).toBeOnTheScreen();
   });
 
+  it('opens the log on "Saved outfits" after that segment was used', async () => {
+    await renderCalendar();
+    await pressButtons('Monday, January 25');
+    await pressControl('tab', 'Saved outfits');
+
+    await pressButtons('Close', 'Tuesday, January 26');
+
+    expect(await screen.findByRole('tab', { name: 'Saved outfits' })).toBeSelected();
+  });
+
   it('confirms a plan with one tap after midnight passes while the app is open', async () => {
     const plannedOutfits = [buildPlannedOutfit({ ...OFFICE_RECORD, date: '2027-02-01' })];
     const app = await renderCalendar({ plannedOutfits }, { now: '2027-01-31T23:59:30' });
@@ -74,6 +84,15 @@ describe('wear calendar', () => {
     await pressButtons(LOGGED_DAY_LABEL, 'Edit Oxford shirt and jeans', 'Next day', 'Close');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('closes without confirmation after an item is removed and added again', async () => {
+    await renderCalendar({ wearEntries });
+
+    await pressButtons(LOGGED_DAY_LABEL, 'Edit Oxford shirt and jeans', 'Remove Oxford shirt');
+    await pressButtons('Add Oxford shirt', 'Close');
+
+    expect(await screen.findByRole('button', { name: 'Add to this day' })).toBeOnTheScreen();
   });
 
   it('moves an overdue plan to today with "Next day"', async () => {
@@ -126,6 +145,38 @@ describe('wear calendar', () => {
     await pressButtons(LOGGED_DAY_LABEL, 'Save as outfit', 'Save outfit');
 
     expect(await screen.findByLabelText('January 2027: 4')).toBeOnTheScreen();
+  });
+});
+
+describe('overdue plan', () => {
+  let app;
+  beforeEach(async () => {
+    const plannedOutfits = [buildPlannedOutfit({ ...OFFICE_RECORD, date: '2027-01-08' })];
+    app = await renderApp({
+      wardrobe: buildOutfitWardrobe({ plannedOutfits }),
+      initialUrl: '/outfits',
+      now: '2027-01-09T08:00:00',
+    });
+  });
+
+  it.each([
+    ['Yes, wore it', [{ ...OFFICE_RECORD, date: '2027-01-08' }]],
+    ['No, remove the plan', []],
+  ])('is replaced on "%s" by the wear entries %j', async (buttonName, expectedEntries) => {
+    await pressButtons(buttonName);
+
+    expect(await app.readWardrobe()).toMatchObject({
+      wearEntries: expectedEntries,
+      plannedOutfits: [],
+    });
+  });
+
+  it('can be confirmed from the subtitle of Ideas', async () => {
+    await pressControl('tab', 'Ideas');
+
+    await pressButtons('Confirm a plan', 'Wore it');
+
+    expect(await screen.findByText('Logged for yesterday')).toBeOnTheScreen();
   });
 });
 

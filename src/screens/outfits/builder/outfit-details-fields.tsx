@@ -63,6 +63,7 @@ export function OutfitDetailsFields({
         control={control}
         name="notes"
         label="Notes"
+        placeholder="Where you wore it, what to change"
         multiline
         maxLength={MAX_NOTES_LENGTH}
       />

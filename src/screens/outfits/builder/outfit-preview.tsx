@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { FlatLay } from '../../../components/flat-lay';
 import { ItemButtonRow } from '../../../components/item-button-row';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { Item } from '../../../domain/items/item';
-import { MAX_OUTFIT_ITEM_COUNT } from '../../../domain/outfits/outfit';
-
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
+import { formatCount } from '../../../domain/text/format-count';
 
 interface OutfitPreviewProps {
   items: readonly Item[];
@@ -18,7 +17,7 @@ interface OutfitPreviewProps {
 
 /** The live flat lay above the item picker. */
 export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps): ReactNode {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useHasCompactHeight();
   const isEmpty = items.length === 0;
 
   return (
@@ -29,9 +28,7 @@ export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps)
           {isEmpty ? 'Pick an item' : name}
         </AppText>
         <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
-          {isEmpty
-            ? 'Your outfit takes shape here as you go.'
-            : `${items.length} of ${MAX_OUTFIT_ITEM_COUNT} items`}
+          {isEmpty ? 'Your outfit takes shape here as you go.' : formatCount(items.length, 'item')}
         </AppText>
         <View style={styles.thumbnails}>
           <ItemButtonRow

@@ -24,8 +24,8 @@ interface OutfitForm extends Pick<UseFormReturn<OutfitFormValues>, 'control' | '
   proposedName: string;
   /** The typed name, else `proposedName`. */
   name: string;
-  /** Refuses, with a toast, to add an item past the limit. */
   toggleItem: (item: Item) => void;
+  /** Rejects, with a toast, more than `MAX_OUTFIT_ITEM_COUNT` ids. */
   setItemIds: (itemIds: readonly string[]) => void;
 }
 
@@ -38,19 +38,22 @@ export function useOutfitForm(initialFields: OutfitFields): OutfitForm {
   const { isDirty } = useFormState({ control });
   const typedName = useWatch({ control, name: 'name' });
   const {
-    field: { value: itemIds, onChange: setItemIds },
+    field: { value: itemIds, onChange: onItemIdsChange },
   } = useController({ control, name: 'itemIds' });
 
   const items = selectRecords(useAtomValue(itemsAtom), itemIds);
   const otherOutfits = useAtomValue(outfitsAtom).filter(({ name }) => name !== initialFields.name);
   const proposedName = proposeOutfitName(items, otherOutfits);
 
+  function setItemIds(nextItemIds: readonly string[]): void {
+    if (nextItemIds.length <= MAX_OUTFIT_ITEM_COUNT) return onItemIdsChange(nextItemIds);
+    playHaptic('warning');
+    showToast({ message: TOO_MANY_ITEMS.message });
+  }
+
   function toggleItem(item: Item): void {
-    const nextItemIds = toggleValue(itemIds, item.id);
-    const isOverLimit = nextItemIds.length > MAX_OUTFIT_ITEM_COUNT;
-    playHaptic(isOverLimit ? 'warning' : 'selection');
-    if (isOverLimit) showToast({ message: TOO_MANY_ITEMS.message });
-    else setItemIds(nextItemIds);
+    playHaptic('selection');
+    setItemIds(toggleValue(itemIds, item.id));
   }
 
   const name = typedName.trim() || proposedName;

@@ -14,7 +14,7 @@ import { RADII } from '../../../components/theme/tokens';
 import { formatDate } from '../../../domain/dates/format-date';
 import { getDayOfMonth, type LocalDate } from '../../../domain/dates/local-date';
 import { selectRecords } from '../../../domain/wardrobe/records';
-import type { WearEntry } from '../../../domain/wear/wear-entry';
+import type { RecordContents } from '../../../domain/wear/day-summary';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
 
 /** The height of a week without flat lays. */
@@ -29,8 +29,8 @@ interface DayCellProps {
   isToday: boolean;
   wearEntryCount: number;
   planCount: number;
-  /** The entry or plan that the cell draws. */
-  displayedRecord: WearEntry | undefined;
+  /** What the cell draws. Undefined when `date` has no entry or plan. */
+  summary: RecordContents | undefined;
   onPress: (date: LocalDate, hasRecords: boolean) => void;
 }
 
@@ -40,11 +40,11 @@ export function DayCell({
   isToday,
   wearEntryCount,
   planCount,
-  displayedRecord,
+  summary,
   onPress,
 }: DayCellProps): ReactNode {
   const styles = useStyles();
-  const items = selectRecords(useAtomValue(itemsAtom), displayedRecord?.itemIds ?? []);
+  const items = selectRecords(useAtomValue(itemsAtom), summary?.itemIds ?? []);
   const flatLayWidth = width - 2 * (CELL_PADDING + FLAT_LAY_INSET);
   const flatLayHeight = Math.round(flatLayWidth * FLAT_LAY_HEIGHT_RATIO);
   const labelParts = [
@@ -57,7 +57,7 @@ export function DayCell({
   return (
     <Touchable
       aria-label={joinLabelParts(...labelParts)}
-      onPress={() => onPress(date, displayedRecord !== undefined)}
+      onPress={() => onPress(date, summary !== undefined)}
       style={styles.touchTarget}
     >
       <View style={[styles.cell, wearEntryCount > 0 && styles.loggedCell]}>
@@ -70,7 +70,7 @@ export function DayCell({
         >
           {getDayOfMonth(date)}
         </AppText>
-        {displayedRecord && (
+        {summary && (
           <View style={styles.flatLay}>
             <FlatLay
               items={items}
@@ -81,7 +81,7 @@ export function DayCell({
             />
           </View>
         )}
-        {isToday && !displayedRecord && (
+        {isToday && !summary && (
           <View style={styles.addIcon}>
             <Icon icon={Plus} size={16} color="accent" />
           </View>

@@ -24,16 +24,11 @@ const FLAT_LAY_WIDTH_FRACTION = 0.38;
 /** The age, in days, of the oldest wear entry that has a `LaundryButton`. */
 const MAX_LAUNDRY_AGE_DAYS = 7;
 
-interface DayRecordCardProps {
-  record: CalendarRecord;
-  onRemove: () => unknown;
-}
-
 /** One wear entry or plan in the day sheet, with its actions. */
-export function DayRecordCard({ record, onRemove }: DayRecordCardProps): ReactNode {
+export function DayRecordCard({ record }: { record: CalendarRecord }): ReactNode {
   const router = useRouter();
   const today = useAtomValue(todayAtom);
-  const { confirmPlan } = useWearActions();
+  const { confirmPlan, removeRecord } = useWearActions();
   const { items, outfit, title } = useRecordSummary(record);
   const flatLayWidth = Math.round(useColumnWidth(1) * FLAT_LAY_WIDTH_FRACTION);
 
@@ -85,7 +80,7 @@ export function DayRecordCard({ record, onRemove }: DayRecordCardProps): ReactNo
           label={`Edit ${title}`}
           onPress={() => router.navigate(`/wear/${record.id}/edit`)}
         />
-        <IconButton icon={Trash} label={`Remove ${title}`} onPress={onRemove} />
+        <IconButton icon={Trash} label={`Remove ${title}`} onPress={() => removeRecord(record)} />
       </View>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -14,20 +15,18 @@ import { formatDayTitle } from '../../../domain/wear/format-day';
 import { selectPlansOnDate } from '../../../domain/wear/planned-outfit';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
-import { useWearActions } from '../../shared/use-wear-actions';
 import { DayRecordCard } from './day-record-card';
 
 interface DaySheetProps {
   date: LocalDate;
-  onAdd: () => void;
   onClose: () => void;
 }
 
-export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
+export function DaySheet({ date, onClose }: DaySheetProps): ReactNode {
+  const router = useRouter();
   const today = useAtomValue(todayAtom);
   const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(date) ?? [];
   const plans = selectPlansOnDate(useAtomValue(plannedOutfitsAtom), date);
-  const { removeRecord } = useWearActions();
   const animations = useListAnimations();
   const records = [...plans, ...wearEntries];
   const hasDuePlan = plans.length > 0 && date <= today;
@@ -41,13 +40,13 @@ export function DaySheet({ date, onAdd, onClose }: DaySheetProps): ReactNode {
           icon={Plus}
           label="Add to this day"
           variant={hasDuePlan ? 'secondary' : 'primary'}
-          onPress={onAdd}
+          onPress={() => router.navigate({ pathname: '/wear/log', params: { date } })}
         />
       }
     >
       {records.map((record) => (
         <Animated.View key={record.id} {...animations}>
-          <DayRecordCard record={record} onRemove={() => removeRecord(record)} />
+          <DayRecordCard record={record} />
         </Animated.View>
       ))}
       {records.length === 0 && (

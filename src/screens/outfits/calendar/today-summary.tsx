@@ -1,43 +1,46 @@
 import { useAtomValue } from 'jotai';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/app-text';
-import { Button } from '../../../components/controls/button';
+import { summarizeDay, type RecordContents } from '../../../domain/wear/day-summary';
 import { selectPlansOnDate } from '../../../domain/wear/planned-outfit';
-import { findLargestRecord } from '../../../domain/wear/wear-entry';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
-import { LoggedWearCard } from '../../shared/wear/wear-summary-card';
+import { RecordSummaryCard } from '../../shared/wear/record-summary-card';
+
+const EMPTY_RECORD: RecordContents = { itemIds: [], outfitId: null };
 
 interface TodaySummaryProps {
   onOpen: () => void;
   onLog: () => void;
 }
 
-/** What was logged today, or the button that logs it when today has no plan to confirm. */
+/** What was logged today, or the card that logs it when today has no plan to confirm. */
 export function TodaySummary({ onOpen, onLog }: TodaySummaryProps): ReactNode {
   const today = useAtomValue(todayAtom);
   const hasPlan = selectPlansOnDate(useAtomValue(plannedOutfitsAtom), today).length > 0;
-  const wearEntries = useAtomValue(wearStatisticsAtom).entriesByDate.get(today) ?? [];
-  const displayedRecord = findLargestRecord(wearEntries);
+  const { entriesByDate, loggedDates } = useAtomValue(wearStatisticsAtom);
+  const wearEntries = entriesByDate.get(today) ?? [];
+  const summary = summarizeDay(wearEntries);
 
-  if (!displayedRecord && hasPlan) return null;
-  if (!displayedRecord) {
-    return (
-      <>
-        <Button icon={Plus} label="Log today's outfit" onPress={onLog} />
+  if (summary) {
+    const caption = wearEntries.length > 1 ? `Today · ${wearEntries.length} entries` : 'Today';
+    return <RecordSummaryCard record={summary} caption={caption} onPress={onOpen} />;
+  }
+  if (hasPlan) return null;
+  return (
+    <>
+      <RecordSummaryCard
+        record={EMPTY_RECORD}
+        caption="Today"
+        title="Log what you wore"
+        onPress={onLog}
+      />
+      {loggedDates.length === 0 && (
         <AppText variant="small" color="textSecondary" align="center">
           Or tap any day to fill it in or plan ahead.
         </AppText>
-      </>
-    );
-  }
-  return (
-    <LoggedWearCard
-      record={displayedRecord}
-      caption={wearEntries.length > 1 ? `Today · ${wearEntries.length} entries` : 'Today'}
-      onPress={onOpen}
-    />
+      )}
+    </>
   );
 }

@@ -28,9 +28,10 @@ export function useCalendarMonth(): CalendarMonth {
   const dayCount = countDatesInMonth(isFuture ? plannedDates : loggedDates, monthStart);
   const period =
     monthStart === currentMonthStart ? 'this month' : `in ${formatMonthTitle(monthStart, today)}`;
+  const countText = dayCount === 0 ? 'Nothing' : formatCount(dayCount, 'day');
   return {
     monthStart,
     selectMonth: (date) => setOtherMonthStart(date === currentMonthStart ? null : date),
-    summary: `${formatCount(dayCount, 'day')} ${isFuture ? 'planned' : 'logged'} ${period}`,
+    summary: `${countText} ${isFuture ? 'planned' : 'logged'} ${period}`,
   };
 }

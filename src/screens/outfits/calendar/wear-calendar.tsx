@@ -1,21 +1,23 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '../../../components/layout/screen';
 import type { LocalDate } from '../../../domain/dates/local-date';
 import { todayAtom } from '../../../state/app-store';
-import { TodayPlans } from '../today-plans';
-import { DaySheet } from './day-sheet';
+import { DuePlanPrompts, type DayOpenProps } from '../due-plan-prompts';
 import { MonthHeader, type MonthSelectionProps } from './month-header';
 import { TodaySummary } from './today-summary';
 import { WearMonthGrid } from './wear-month-grid';
 
-export function WearCalendar({ monthStart, onMonthChange }: MonthSelectionProps): ReactNode {
+export function WearCalendar({
+  monthStart,
+  onMonthChange,
+  onDayOpen,
+}: MonthSelectionProps & DayOpenProps): ReactNode {
   const router = useRouter();
   const today = useAtomValue(todayAtom);
-  const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   // The header responds to each press at once, and a further press interrupts the grid's render.
   const deferredMonthStart = useDeferredValue(monthStart);
 
@@ -24,25 +26,18 @@ export function WearCalendar({ monthStart, onMonthChange }: MonthSelectionProps)
   }
 
   function handleDayPress(date: LocalDate, hasRecords: boolean): void {
-    if (hasRecords) setOpenDate(date);
+    if (hasRecords) onDayOpen(date);
     else openWearLog(date);
   }
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
-      <TodayPlans />
+      <DuePlanPrompts onDayOpen={onDayOpen} />
       <View>
         <MonthHeader monthStart={monthStart} onMonthChange={onMonthChange} />
         <WearMonthGrid monthStart={deferredMonthStart} onDayPress={handleDayPress} />
       </View>
-      <TodaySummary onOpen={() => setOpenDate(today)} onLog={() => openWearLog(today)} />
-      {openDate !== null && (
-        <DaySheet
-          date={openDate}
-          onAdd={() => openWearLog(openDate)}
-          onClose={() => setOpenDate(null)}
-        />
-      )}
+      <TodaySummary onOpen={() => onDayOpen(today)} onLog={() => openWearLog(today)} />
     </ScreenScrollView>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { MonthGrid } from '../../../components/calendar/month-grid';
 import type { LocalDate } from '../../../domain/dates/local-date';
+import { summarizeDay } from '../../../domain/wear/day-summary';
 import { selectPlansOnDate } from '../../../domain/wear/planned-outfit';
-import { findLargestRecord } from '../../../domain/wear/wear-entry';
 import { todayAtom } from '../../../state/app-store';
 import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { DayCell } from './day-cell';
@@ -29,7 +29,7 @@ export function WearMonthGrid({ monthStart, onDayPress }: WearMonthGridProps): R
         isToday={date === today}
         wearEntryCount={wearEntries.length}
         planCount={plans.length}
-        displayedRecord={findLargestRecord(wearEntries) ?? findLargestRecord(plans)}
+        summary={summarizeDay(wearEntries) ?? summarizeDay(plans)}
         onPress={onDayPress}
       />
     );

@@ -42,7 +42,8 @@ export function OutfitOverview({ outfit }: { outfit: Outfit }): ReactNode {
     { value: formatLastWornOn(wearDates.at(-1) ?? null, today), label: 'last worn' },
   ];
   if (nextPlannedOn) {
-    statistics.push({ value: formatDate(nextPlannedOn, 'MMM d'), label: 'next planned' });
+    const value = nextPlannedOn === today ? 'Today' : formatDate(nextPlannedOn, 'MMM d');
+    statistics.push({ value, label: 'next planned' });
   }
 
   return (

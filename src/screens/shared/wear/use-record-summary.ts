@@ -4,7 +4,7 @@ import type { Item } from '../../../domain/items/item';
 import type { Outfit } from '../../../domain/outfits/outfit';
 import { proposeOutfitName } from '../../../domain/outfits/outfit-name';
 import { indexRecords, selectRecords } from '../../../domain/wardrobe/records';
-import type { WearEntry } from '../../../domain/wear/wear-entry';
+import type { RecordContents } from '../../../domain/wear/day-summary';
 import { itemsAtom, outfitsAtom } from '../../../state/wardrobe-atoms';
 
 interface RecordSummary {
@@ -15,7 +15,7 @@ interface RecordSummary {
 }
 
 /** Resolves the references of a wear entry or a planned outfit. */
-export function useRecordSummary({ itemIds, outfitId }: WearEntry): RecordSummary {
+export function useRecordSummary({ itemIds, outfitId }: RecordContents): RecordSummary {
   const items = selectRecords(useAtomValue(itemsAtom), itemIds);
   const outfitsById = indexRecords(useAtomValue(outfitsAtom));
   const outfit = outfitId === null ? undefined : outfitsById.get(outfitId);
