@@ -19,6 +19,8 @@ interface TileGridProps<Entry> {
   footer?: ReactElement;
   /** The default suits a square image above two lines of text. */
   estimatedRowHeight?: number;
+  /** The index in `records` that is centered on mount. */
+  initialIndex?: number;
 }
 
 /** A virtualized grid with screen margins. A tile re-renders when its record or `renderTile` changes. */
@@ -30,6 +32,7 @@ export function TileGrid<Entry extends { readonly id: string }>({
   header,
   footer,
   estimatedRowHeight,
+  initialIndex = 0,
 }: TileGridProps<Entry>): ReactNode {
   const size = useColumnWidth(columnCount);
   const renderCell = ({ item }: { item: Entry }): ReactNode => (
@@ -43,6 +46,7 @@ export function TileGrid<Entry extends { readonly id: string }>({
       keyExtractor={(record) => record.id}
       renderItem={renderCell}
       estimatedItemSize={estimatedRowHeight ?? size + ESTIMATED_LABEL_HEIGHT}
+      initialScrollIndex={initialIndex > 0 ? { index: initialIndex, viewPosition: 0.5 } : undefined}
       ListHeaderComponent={<View style={styles.section}>{header}</View>}
       ListFooterComponent={<View style={styles.section}>{footer}</View>}
       horizontalPadding={LIST_PADDING}

@@ -32,7 +32,7 @@ export function GarmentTypeField({ editor }: { editor: ItemEditor }): ReactNode 
       {isSheetOpen && (
         <FullScreenSheet title="Garment type" onClose={() => setIsSheetOpen(false)}>
           <TemplateBrowser
-            initialCategory={selectedTemplate?.category}
+            initialTemplate={selectedTemplate}
             renderTile={(template, size) => (
               <TemplateTile
                 template={template}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '../../../components/controls/search-field';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
-import { CATEGORIES, type Category } from '../../../domain/items/category';
+import { CATEGORIES } from '../../../domain/items/category';
 import { filterTemplatesByCategory } from '../../../domain/templates/filter-templates';
 import { searchTemplates } from '../../../domain/templates/search-templates';
 import type { Template } from '../../../domain/templates/template';
@@ -12,25 +12,29 @@ import { NoMatchingTemplates } from './no-matching-templates';
 import { TemplateGrid } from './template-grid';
 
 interface TemplateBrowserProps {
-  initialCategory?: Category;
+  /** The browser opens in its category, with its row in view. */
+  initialTemplate?: Template;
   /** Focuses the search field on mount. */
   autoFocus?: boolean;
+  onQueryChange?: (query: string) => void;
   renderTile: (template: Template, size: number) => ReactNode;
 }
 
 /** Search and category chips above the template grid. It fills a parent that has no side padding. */
 export function TemplateBrowser({
-  initialCategory,
+  initialTemplate,
   autoFocus,
+  onQueryChange,
   renderTile,
 }: TemplateBrowserProps): ReactNode {
   const [query, setQuery] = useState('');
-  const [categories, setCategories] = useState(initialCategory ? [initialCategory] : []);
+  const [categories, setCategories] = useState(initialTemplate ? [initialTemplate.category] : []);
   const templates = filterTemplatesByCategory(searchTemplates(query), categories);
 
   function handleQueryChange(newQuery: string): void {
     setQuery(newQuery);
     setCategories([]);
+    onQueryChange?.(newQuery);
   }
 
   return (
@@ -46,7 +50,11 @@ export function TemplateBrowser({
         <CategoryChips options={CATEGORIES} values={categories} onChange={setCategories} />
       </View>
       {templates.length > 0 ? (
-        <TemplateGrid templates={templates} renderTile={renderTile} />
+        <TemplateGrid
+          templates={templates}
+          initialTemplate={initialTemplate}
+          renderTile={renderTile}
+        />
       ) : (
         <NoMatchingTemplates onClearSearch={() => handleQueryChange('')} />
       )}

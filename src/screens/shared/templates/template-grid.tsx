@@ -34,16 +34,26 @@ function createTemplateRows(templates: readonly Template[]): TemplateRow[] {
 
 interface TemplateGridProps {
   templates: readonly Template[];
+  /** Its row is centered on mount. */
+  initialTemplate?: Template;
   renderTile: (template: Template, size: number) => ReactNode;
 }
 
 /** A virtualized grid of templates under category headings. */
-export function TemplateGrid({ templates, renderTile }: TemplateGridProps): ReactNode {
+export function TemplateGrid({
+  templates,
+  initialTemplate,
+  renderTile,
+}: TemplateGridProps): ReactNode {
   const size = useColumnWidth(COLUMN_COUNT);
+  const rows = createTemplateRows(templates);
+  const initialRowIndex =
+    initialTemplate && rows.findIndex((row) => row.templates.includes(initialTemplate));
   // Each cell is a whole row, so that a heading can span the columns.
   return (
     <TileGrid
-      records={createTemplateRows(templates)}
+      records={rows}
+      initialIndex={initialRowIndex}
       columnCount={1}
       estimatedRowHeight={size + ESTIMATED_LABEL_HEIGHT}
       scrollResetKey={templates}
