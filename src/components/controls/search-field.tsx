@@ -18,6 +18,8 @@ interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
   autoFocus?: boolean;
+  /** Selects all of `value`, so that the next keystroke replaces it. */
+  isTextSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function SearchField({
   value,
   onChange,
   autoFocus = false,
+  isTextSelected = false,
   style,
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
@@ -40,6 +43,8 @@ export function SearchField({
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}
+        selection={isTextSelected ? { start: 0, end: value.length } : undefined}
+        selectTextOnFocus={isTextSelected}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

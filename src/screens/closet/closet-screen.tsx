@@ -52,7 +52,12 @@ function PopulatedCloset({ items }: { items: readonly Item[] }): ReactNode {
           onStartSelection={() => selectItems([])}
         />
       )}
-      <ItemFilterBar items={items} filter={filter} onChange={setFilter} />
+      <ItemFilterBar
+        items={items}
+        filter={filter}
+        onChange={setFilter}
+        selectedCount={selectedItemIds?.size ?? 0}
+      />
       {matchingItems.length > 0 ? (
         <ClosetGrid items={matchingItems} filter={deferredFilter} selection={selection} />
       ) : (

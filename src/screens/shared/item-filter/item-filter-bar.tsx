@@ -8,7 +8,7 @@ import { RemovableChip } from '../../../components/controls/removable-chip';
 import { SearchField } from '../../../components/controls/search-field';
 import { TextButton } from '../../../components/controls/text-button';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
-import { CATEGORIES } from '../../../domain/items/category';
+import { CATEGORIES, type Category } from '../../../domain/items/category';
 import { listFilterCriteria } from '../../../domain/items/filter-criteria';
 import type { Item } from '../../../domain/items/item';
 import { EMPTY_ITEM_FILTER, type ItemFilter } from '../../../domain/items/item-filter';
@@ -20,15 +20,33 @@ interface ItemFilterBarProps {
   items: readonly Item[];
   filter: ItemFilter;
   onChange: (filter: ItemFilter) => void;
+  /** The number of selected items. After it grows, the next search or category replaces the query. */
+  selectedCount: number;
 }
 
 /** Search, category chips, the filter sheet and the active filters, for the Closet and pickers. */
-export function ItemFilterBar({ items, filter, onChange }: ItemFilterBarProps): ReactNode {
+export function ItemFilterBar({
+  items,
+  filter,
+  onChange,
+  selectedCount,
+}: ItemFilterBarProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [selectedCountAtLastInput, setSelectedCountAtLastInput] = useState(selectedCount);
+  const isQueryReplaceable = filter.query !== '' && selectedCount > selectedCountAtLastInput;
   const usedCategories = new Set([...items.map((item) => item.category), ...filter.categories]);
   const categoryOptions = CATEGORIES.filter((category) => usedCategories.has(category));
   // The category chips already show the selected categories.
   const criteria = listFilterCriteria(filter).filter(({ fieldName }) => fieldName !== 'categories');
+
+  function handleQueryChange(query: string): void {
+    setSelectedCountAtLastInput(selectedCount);
+    onChange({ ...filter, query });
+  }
+
+  function handleCategoriesChange(categories: Category[]): void {
+    onChange({ ...filter, categories, query: isQueryReplaceable ? '' : filter.query });
+  }
 
   return (
     <View style={styles.bar}>
@@ -36,7 +54,8 @@ export function ItemFilterBar({ items, filter, onChange }: ItemFilterBarProps): 
         <SearchField
           label="Search name or brand"
           value={filter.query}
-          onChange={(query) => onChange({ ...filter, query })}
+          onChange={handleQueryChange}
+          isTextSelected={isQueryReplaceable}
           style={styles.searchField}
         />
         <IconButton
@@ -49,7 +68,7 @@ export function ItemFilterBar({ items, filter, onChange }: ItemFilterBarProps): 
       <CategoryChips
         options={categoryOptions}
         values={filter.categories}
-        onChange={(categories) => onChange({ ...filter, categories })}
+        onChange={handleCategoriesChange}
       />
       {criteria.length > 0 && (
         <ChipRow>

@@ -11,6 +11,7 @@ import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
 import { EMPTY_ITEM_FILTER, filterItems, type ItemFilter } from '../../../domain/items/item-filter';
 import { sortItemsByNewest } from '../../../domain/items/sort-items';
+import { toggleValue } from '../../../domain/wardrobe/toggle-value';
 import { activeItemsAtom } from '../../../state/wardrobe-atoms';
 import { ItemFilterBar } from '../item-filter/item-filter-bar';
 import { NoMatchingItems } from '../item-filter/no-matching-items';
@@ -43,10 +44,24 @@ export function ItemPicker({
   const candidates = items ?? sortItemsByNewest(activeItems);
   const matchingItems = filterItems(candidates, deferredFilter);
 
+  /** Clears the query once the press leaves no unselected match. */
+  function handleItemPress(item: Item): unknown {
+    const selectedIds = new Set(toggleValue(selectedItemIds, item.id));
+    if (filter.query !== '' && matchingItems.every(({ id }) => selectedIds.has(id))) {
+      setFilter({ ...filter, query: '' });
+    }
+    return onItemPress(item);
+  }
+
   if (candidates.length === 0) return <NoCandidates />;
   return (
     <>
-      <ItemFilterBar items={candidates} filter={filter} onChange={setFilter} />
+      <ItemFilterBar
+        items={candidates}
+        filter={filter}
+        onChange={setFilter}
+        selectedCount={selectedItemIds.length}
+      />
       {matchingItems.length === 0 ? (
         <NoMatchingItems items={candidates} filter={deferredFilter} onChange={setFilter} />
       ) : (
@@ -61,7 +76,7 @@ export function ItemPicker({
               caption={getCaption?.(item)}
               badgeLabel={formatAvailabilityHint(item.availabilityStatus)}
               isChecked={selectedItemIds.includes(item.id)}
-              onPress={() => onItemPress(item)}
+              onPress={() => handleItemPress(item)}
             >
               <AvailabilityBadge status={item.availabilityStatus} />
             </ItemTile>
