@@ -10,6 +10,10 @@ import { consumePreviewOptions } from './preview/preview-options';
 async function startPreview(): Promise<void> {
   // expo-router reads the URL on import.
   const options = consumePreviewOptions();
+  if (__DEV__) {
+    const { installLogBox } = await import('./preview/log-box');
+    installLogBox();
+  }
   // Skia binds to the CanvasKit global on import, so the app is imported after CanvasKit loads.
   await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
   const { mountApp } = await import('./preview/mount-app');
