@@ -7,7 +7,7 @@ import sharp from 'sharp';
 
 import type { RgbaImage } from '../src/domain/colors/color-histogram';
 import { detectColors } from '../src/domain/colors/detect-colors';
-import { exitWithError, resolveFilePath } from './inspect/command-line';
+import { exitWithError, resolveFilePath } from './command-line';
 import { readDetectionPixels } from './inspect/read-detection-pixels';
 
 interface Label {

@@ -11,6 +11,7 @@ import type { ColorKey } from '../src/domain/colors/palette';
 import { VIEW_BOX_SIZE } from '../src/domain/illustrations/illustration';
 import { ILLUSTRATIONS, type IllustrationId } from '../src/domain/illustrations/illustrations';
 import { PATTERNS } from '../src/domain/items/item-attributes';
+import { exitWithError } from './command-line';
 import { writeContactSheets } from './contact-sheets';
 import { formatIllustration, type Garment } from './illustration-svg';
 
@@ -95,6 +96,10 @@ async function renderSheets(): Promise<void> {
       output: { type: 'string', default: 'build/illustrations' },
     },
   });
+  const sheetNames = Object.keys(SHEET_LAYOUTS);
+  if (values.sheet !== undefined && !sheetNames.includes(values.sheet)) {
+    exitWithError(`--sheet must be one of ${sheetNames.join(', ')}, received ${values.sheet}`);
+  }
   const idPattern = new RegExp(positionals[0] ?? '');
   const illustrationIds = (Object.keys(ILLUSTRATIONS) as IllustrationId[]).filter((id) =>
     idPattern.test(id),

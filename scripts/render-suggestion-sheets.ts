@@ -27,8 +27,18 @@ const TODAY = '2027-04-15';
 const CELL_SIZE = 300;
 const SHEET_LAYOUT = { cellWidth: CELL_SIZE, cellHeight: CELL_SIZE, columnCount: 6, rowCount: 5 };
 /** Each is shown in all three climates. */
-// prettier-ignore
-const SHEET_OCCASIONS: Occasion[] = ['casual', 'casual', 'work', 'work', 'evening', 'evening', 'travel', 'party', 'sport', 'seasonal'];
+const SHEET_OCCASIONS: Occasion[] = [
+  'casual',
+  'casual',
+  'work',
+  'work',
+  'evening',
+  'evening',
+  'travel',
+  'party',
+  'sport',
+  'seasonal',
+];
 
 function formatCell(items: Item[], caption: string, cellIndex: number): string {
   const garments = calculateFlatLayLayout(items, { width: CELL_SIZE, height: CELL_SIZE }).map(

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import { detectColors } from '../../src/domain/colors/detect-colors';
 import type { ColorKey } from '../../src/domain/colors/palette';
-import { exitWithError, resolveFilePath } from './command-line';
+import { exitWithError, resolveFilePath } from '../command-line';
 import { readDetectionPixels } from './read-detection-pixels';
 
 async function printColors(filePaths: readonly string[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { exitWithError } from './command-line';
+import { exitWithError } from '../command-line';
 import { readCsvFile } from './read-csv-file';
 
 const [filePath, ...extraArguments] = process.argv.slice(2);

@@ -6,7 +6,7 @@ import { chromium } from '@playwright/test';
 import type { SegmentationClient } from '../../src/services/segmentation/segmentation-client';
 import { getLaunchOptions } from '../browser/chromium';
 import { createChromiumSegmenter } from '../browser/chromium-segmenter';
-import { exitWithError, resolveArgumentPath, resolveFilePath } from './command-line';
+import { exitWithError, resolveArgumentPath, resolveFilePath } from '../command-line';
 
 /** Writes the cut-out when the app would apply it automatically, and returns the outcome. */
 async function inspectPhoto(

@@ -6,7 +6,7 @@ import { createSuggestionContext } from '../../src/domain/suggestions/suggestion
 import { startSession } from '../../src/domain/suggestions/suggestion-session';
 import { selectRecords } from '../../src/domain/wardrobe/records';
 import type { WearEntry } from '../../src/domain/wear/wear-entry';
-import { exitWithError } from './command-line';
+import { exitWithError } from '../command-line';
 import { readCsvFile } from './read-csv-file';
 
 const MAX_DAY_COUNT = 3650;

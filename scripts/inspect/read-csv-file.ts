@@ -6,7 +6,7 @@ import { REFUSALS } from '../../src/domain/csv/table/refusals';
 import type { ImportWarning } from '../../src/domain/csv/table/table';
 import { toLocalDate } from '../../src/domain/dates/local-date';
 import type { ItemFields } from '../../src/domain/items/item';
-import { exitWithError, resolveFilePath } from './command-line';
+import { exitWithError, resolveFilePath } from '../command-line';
 
 /** Converts a file with the default mapping. Exits with code 1 and the user's message when it is refused. */
 export function readCsvFile(filePath: string): { items: ItemFields[]; warnings: ImportWarning[] } {
