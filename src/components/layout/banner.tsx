@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../app-text';
 import { IconButton } from '../controls/icon-button';
@@ -11,6 +11,9 @@ import { createThemedStyles } from '../theme/theme';
 import { GRID_GAP, RADII } from '../theme/tokens';
 import { useAnnouncement } from '../use-announcement';
 import { useIsNarrowWindow } from '../use-is-narrow-window';
+
+/** With less width for the message at a font scale of 1, the action wraps below it. */
+const MIN_MESSAGE_WIDTH = 104;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -32,6 +35,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const styles = useStyles();
   const isNarrowWindow = useIsNarrowWindow();
+  const { fontScale } = useWindowDimensions();
   // Two buttons leave little width for the message.
   const hasTwoButtons = action !== undefined && onDismiss !== undefined;
   const hasIcon = !(hasTwoButtons && isNarrowWindow);
@@ -50,7 +54,7 @@ export function Banner({
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
           variant={hasTwoButtons || isNarrowWindow ? 'caption' : 'small'}
-          style={styles.message}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
         >
           {message}
         </AppText>
@@ -80,5 +84,5 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: 12,
   },
   contentAfterIcon: { marginLeft: 12 },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 104, paddingVertical: 12 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
 }));
