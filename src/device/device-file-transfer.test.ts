@@ -134,6 +134,15 @@ it('rejects appendBytes when the disk fills up during the write', async () => {
   await expect(exportFile.appendBytes(Uint8Array.of(1, 2))).rejects.toThrow('No space');
 });
 
+it('rejects appendBytes after the cached file was evicted and created again', async () => {
+  const exportFile = await createExportFile(Uint8Array.of(1, 2));
+  const [exportDirectory] = new Directory(Paths.cache, 'transfers').list();
+  new File(exportDirectory, 'backup.zip').create({ overwrite: true });
+  await expect(exportFile.appendBytes(Uint8Array.of(3))).rejects.toThrow(
+    'Expected 3 bytes in backup.zip, found 1',
+  );
+});
+
 it('shares an export file with its name and MIME type', async () => {
   await (await createExportFile()).shareFile();
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/backup\.zip$/), {

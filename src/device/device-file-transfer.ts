@@ -93,9 +93,17 @@ async function createExportFile(fileName: string, mimeType: string): Promise<Exp
   const exportDirectory = createUniqueDirectory(getTransferDirectory());
   const file = new File(exportDirectory, fileName);
   file.create();
+  let byteCount = 0;
 
   return {
-    appendBytes: (bytes) => appendFileBytes(file, bytes),
+    async appendBytes(bytes) {
+      await appendFileBytes(file, bytes);
+      byteCount += bytes.length;
+      // Android evicts cache files when storage is low, and opening one to append creates it again.
+      if (file.size !== byteCount) {
+        throw new Error(`Expected ${byteCount} bytes in ${fileName}, found ${file.size}`);
+      }
+    },
     async saveToDirectory(options = {}) {
       const directory = await pickDirectory();
       if (!directory) return 'cancelled';
