@@ -21,6 +21,7 @@ export interface FakeOperatingSystem extends OperatingSystem {
   setRegion: (overrides: Partial<Region>) => void;
   getAppliedTheme: () => AppliedTheme | null;
   getAppSettingsOpenCount: () => number;
+  isScreenKeptAwake: () => boolean;
   isSplashScreenVisible: () => boolean;
   showSplashScreen: () => void;
 }
@@ -66,6 +67,7 @@ export function createFakeOperatingSystem(): FakeOperatingSystem {
   };
   let appliedTheme: AppliedTheme | null = null;
   let appSettingsOpenCount = 0;
+  let isScreenKeptAwake = false;
   let isSplashScreenVisible = true;
 
   return {
@@ -77,6 +79,9 @@ export function createFakeOperatingSystem(): FakeOperatingSystem {
     hideSplashScreen() {
       isSplashScreenVisible = false;
     },
+    setScreenKeptAwake(isKeptAwake) {
+      isScreenKeptAwake = isKeptAwake;
+    },
     applyTheme(theme) {
       appliedTheme = theme;
     },
@@ -85,6 +90,7 @@ export function createFakeOperatingSystem(): FakeOperatingSystem {
     },
     getAppliedTheme: () => appliedTheme,
     getAppSettingsOpenCount: () => appSettingsOpenCount,
+    isScreenKeptAwake: () => isScreenKeptAwake,
     isSplashScreenVisible: () => isSplashScreenVisible,
     showSplashScreen() {
       isSplashScreenVisible = true;

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars } from 'expo-localization';
 import { NavigationBar } from 'expo-navigation-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -6,6 +7,10 @@ import { Appearance, Linking, Platform, StatusBar } from 'react-native';
 import { deviceOperatingSystem } from './device-operating-system';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'de-AT', regionCode: 'AT', currencyCode: 'EUR' }],
   getCalendars: jest.fn(() => [{ firstWeekday: 2, uses24hourClock: true }]),
@@ -70,6 +75,14 @@ describe('applyTheme', () => {
     deviceOperatingSystem.applyTheme(DARK_THEME);
     expect(setBackgroundColorAsync).toHaveBeenCalledWith('#131312');
   });
+});
+
+it.each([
+  [true, activateKeepAwakeAsync],
+  [false, deactivateKeepAwake],
+])('forwards isKeptAwake %s to expo-keep-awake', (isKeptAwake, expectedFunction) => {
+  deviceOperatingSystem.setScreenKeptAwake(isKeptAwake);
+  expect(expectedFunction).toHaveBeenCalledTimes(1);
 });
 
 it('reads the version from the app configuration', () => {

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
@@ -24,6 +25,10 @@ export const deviceOperatingSystem: OperatingSystem = {
   getAppVersion: () => Constants.expoConfig?.version ?? '',
   openAppSettings: () => Linking.openSettings(),
   hideSplashScreen: () => SplashScreen.hide(),
+  setScreenKeptAwake(isKeptAwake) {
+    // Both calls reject on Android while the app has no activity, and therefore no screen.
+    (isKeptAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(() => undefined);
+  },
   applyTheme({ preference, isDark, backgroundColor }) {
     const barContentStyle = isDark ? 'light' : 'dark';
     Appearance.setColorScheme(preference === 'system' ? 'auto' : preference);

@@ -27,6 +27,8 @@ export interface OperatingSystem {
   getAppVersion: () => string;
   openAppSettings: () => Promise<void>;
   hideSplashScreen: () => void;
+  /** Disables the automatic screen lock, which would suspend the app, while `isKeptAwake` is true. */
+  setScreenKeptAwake: (isKeptAwake: boolean) => void;
   /** Themes the status bar, the navigation bar, the keyboard and the root view. */
   applyTheme: (theme: {
     preference: 'system' | 'light' | 'dark';

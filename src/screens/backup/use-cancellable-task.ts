@@ -1,6 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
+import { useServices } from '../../services/services';
 import type { TaskOptions } from '../../services/task-options';
 
 interface CancellableTask {
@@ -11,8 +12,12 @@ interface CancellableTask {
   cancelTask: () => void;
 }
 
-/** Tracks one task at a time. Navigating back while it runs cancels it and keeps the screen open. */
+/**
+ * Tracks one task at a time, and keeps the screen awake while it runs. Navigating back cancels the
+ * task instead of leaving the route.
+ */
 export function useCancellableTask(): CancellableTask {
+  const { operatingSystem } = useServices();
   const abortControllerRef = useRef<AbortController | null>(null);
   const [percent, setPercent] = useState<number | null>(null);
 
@@ -28,10 +33,12 @@ export function useCancellableTask(): CancellableTask {
     runTask: async (task) => {
       abortControllerRef.current = new AbortController();
       setPercent(0);
+      operatingSystem.setScreenKeptAwake(true);
       await task({
         signal: abortControllerRef.current.signal,
         onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
       });
+      operatingSystem.setScreenKeptAwake(false);
       setPercent(null);
     },
     cancelTask,
