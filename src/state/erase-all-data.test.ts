@@ -137,9 +137,28 @@ it('keeps the records and their photos when the rows cannot be deleted', async (
   expect(await services.photoStore.listFileNames()).toEqual(['a.jpg']);
 });
 
-it('runs the remaining steps and returns "incomplete" when one step fails', async () => {
-  jest.spyOn(services.photoStore, 'deletePhoto').mockRejectedValue(new Error('I/O error'));
-  expect(await eraseAllData(store)).toBe('incomplete');
-  expect(isMarkerInDatabaseFile()).toBe(false);
-  expect(store.get(wardrobeAtom).items).toEqual([]);
+describe('when a photo cannot be deleted', () => {
+  beforeEach(() => {
+    services.photoStore.addPhoto('b.jpg');
+    jest.spyOn(services.photoStore, 'deletePhoto').mockRejectedValueOnce(new Error('I/O error'));
+  });
+
+  it('returns "incomplete"', async () => {
+    expect(await eraseAllData(store)).toBe('incomplete');
+  });
+
+  it('deletes the other photos', async () => {
+    await eraseAllData(store);
+    expect(await services.photoStore.listFileNames()).toEqual(['a.jpg']);
+  });
+
+  it('leaves no record text in the database file', async () => {
+    await eraseAllData(store);
+    expect(isMarkerInDatabaseFile()).toBe(false);
+  });
+
+  it('resets the wardrobe in memory', async () => {
+    await eraseAllData(store);
+    expect(store.get(wardrobeAtom).items).toEqual([]);
+  });
 });

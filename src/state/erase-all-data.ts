@@ -10,8 +10,10 @@ import { resetViewPreferences } from './view-preferences';
 /** `failed` changes nothing. `incomplete` deletes every record, but a later step failed. */
 export type EraseResult = 'erased' | 'incomplete' | 'failed';
 
+/** Attempts every deletion, and rejects when one of them failed. */
 async function deleteAllPhotos(photoStore: PhotoStore): Promise<void> {
-  for (const fileName of await photoStore.listFileNames()) await photoStore.deletePhoto(fileName);
+  const fileNames = await photoStore.listFileNames();
+  await Promise.all(fileNames.map((fileName) => photoStore.deletePhoto(fileName)));
 }
 
 /** Runs every step, also after one has failed. Returns true when all of them succeeded. */

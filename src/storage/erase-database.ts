@@ -13,9 +13,7 @@ export async function deleteAllRows(connection: DatabaseConnection): Promise<voi
   });
 }
 
-/** Drops the free pages and the write-ahead log, which retain the text of earlier writes. */
+/** Drops the free pages, which retain the text of earlier writes. */
 export async function compactDatabase(connection: DatabaseConnection): Promise<void> {
   await connection.executeScript('VACUUM');
-  // Has no effect outside WAL mode.
-  await connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -6,9 +6,9 @@ import { COLLECTION_NAMES, COLLECTION_SCHEMAS, type Wardrobe } from '../domain/w
 import type { DatabaseConnection } from '../services/database';
 import type { TaskOptions } from '../services/task-options';
 import { yieldToEventLoop } from '../services/yield-to-event-loop';
-import { processWithProgress } from './progress';
 import { diffRecords } from './diff-records';
 import { SETTINGS_COLLECTION } from './parse-record-rows';
+import { processWithProgress } from './progress';
 import {
   deleteRecordRows,
   splitIntoBatches,

@@ -8,6 +8,7 @@ import { assertBackup } from '../../domain/backup/refusal';
 import type { ReadableFile } from '../../services/file-transfer';
 import type { TaskOptions } from '../../services/task-options';
 import { upgradeRecordRows } from '../migrations';
+import { processWithProgress } from '../progress';
 import type { RecordRow } from '../record-rows';
 import { findRootPaths, hasUnexpectedDirectory, indexEntries } from './entry-paths';
 import {
@@ -16,7 +17,6 @@ import {
   PHOTO_ENTRY_PREFIX,
   RECORDS_ENTRY_NAME,
 } from './manifest';
-import { processWithProgress } from '../progress';
 import { parseRecordLines } from './record-lines';
 import { readZipDirectory, type ZipEntry } from './zip-directory';
 import { readEntry, readVerifiedEntry } from './zip-entry';

@@ -3,9 +3,9 @@ import type { Services } from '../../services/services';
 import type { TaskOptions } from '../../services/task-options';
 import { yieldToEventLoop } from '../../services/yield-to-event-loop';
 import { renamePhotoReferences } from '../photo-references';
+import { processWithProgress } from '../progress';
 import type { RecordRow } from '../record-rows';
 import { calculateChecksum } from './checksum';
-import { processWithProgress } from '../progress';
 import type { BackupPhoto, VerifiedBackup } from './read-backup';
 
 async function isPhotoStored(photoStore: PhotoStore, photo: BackupPhoto): Promise<boolean> {

@@ -4,6 +4,7 @@ import type { ExportFile } from '../../services/file-transfer';
 import type { PhotoStore } from '../../services/photo-store';
 import type { TaskOptions } from '../../services/task-options';
 import { findPhotoFileNames } from '../photo-references';
+import { processWithProgress } from '../progress';
 import type { RecordRow } from '../record-rows';
 import {
   MANIFEST_ENTRY_NAME,
@@ -12,7 +13,6 @@ import {
   serializeManifest,
   type Manifest,
 } from './manifest';
-import { processWithProgress } from '../progress';
 import { serializeRecordLines } from './record-lines';
 import { createZipWriter } from './zip-writer';
 
