@@ -3,18 +3,25 @@ import { atom } from 'jotai';
 import {
   getBackupPromptMessage,
   INITIAL_BACKUP_STATUS,
+  isBackupCurrent,
   type BackupStatus,
 } from '../domain/backup/backup-status';
+import { hasRecords } from '../domain/backup/wardrobe-summary';
 import type { Wardrobe } from '../domain/wardrobe/wardrobe';
 import { BACKUP_STATUS_FIELD } from '../storage/backup/device-state-fields';
 import { readDeviceStateRow, writeDeviceStateRow } from '../storage/device-state';
 import { getCurrentTimestamp, getServices, todayAtom, type AppStore } from './app-store';
 import { enqueueDatabaseTask } from './database-queue';
-import { itemsAtom, wardrobeAtom } from './wardrobe-atoms';
+import { invalidRecordCountAtom, itemsAtom, wardrobeAtom } from './wardrobe-atoms';
 
 const storedStatusAtom = atom(INITIAL_BACKUP_STATUS);
 
 export const backupStatusAtom = atom((get) => get(storedStatusAtom));
+
+/** A backup also preserves invalid records. */
+export const hasBackupContentAtom = atom(
+  (get) => hasRecords(get(wardrobeAtom)) || get(invalidRecordCountAtom) > 0,
+);
 
 export const backupPromptMessageAtom = atom((get) =>
   getBackupPromptMessage(get(itemsAtom), get(storedStatusAtom), get(todayAtom)),
@@ -37,8 +44,7 @@ async function updateBackupStatus(store: AppStore, changes: Partial<BackupStatus
 
 /** Records the first commit after a backup. Call it only inside a queued task. */
 export async function markBackupOutdated(store: AppStore, changedAt: string): Promise<void> {
-  const { lastBackupAt, firstChangeAt } = store.get(storedStatusAtom);
-  if (lastBackupAt !== null && firstChangeAt === null) {
+  if (isBackupCurrent(store.get(storedStatusAtom))) {
     await updateBackupStatus(store, { firstChangeAt: changedAt });
   }
 }

@@ -200,6 +200,13 @@ describe('revertRestore', () => {
     expect(listItemNames()).toEqual(['Coat']);
   });
 
+  it('is offered without the photos whose files are missing', async () => {
+    await restoreItems(['Scarf']);
+    await services.photoStore.deletePhoto('Coat.jpg');
+    const { wardrobe } = await readPreviousWardrobe(store);
+    expect(wardrobe.items).toMatchObject([{ name: 'Coat', photoFileName: null }]);
+  });
+
   it('is not offered after a restore on a fresh install', async () => {
     store = await loadStore(await createFakeServices());
     await restoreItems(['Scarf']);

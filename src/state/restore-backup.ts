@@ -1,4 +1,5 @@
 import { INITIAL_BACKUP_STATUS } from '../domain/backup/backup-status';
+import { removeMissingPhotos } from '../domain/backup/missing-photos';
 import { hasRecords } from '../domain/backup/wardrobe-summary';
 import type { Wardrobe } from '../domain/wardrobe/wardrobe';
 import type { TaskOptions } from '../services/task-options';
@@ -16,7 +17,7 @@ import { reloadWardrobe } from './load-wardrobe';
 import { isReminderDeniedAtom, synchronizeReminder } from './reminder';
 import { settingsAtom } from './wardrobe-atoms';
 
-/** The wardrobe that the last restore or revert replaced. */
+/** The wardrobe that the last restore or revert replaced, for display. */
 export interface PreviousWardrobe {
   wardrobe: Wardrobe;
   replacedAt: string;
@@ -72,14 +73,18 @@ export function revertRestore(store: AppStore): Promise<BackupTaskResult<void>> 
 
 /** Returns null when no wardrobe with records has been replaced. */
 export function readPreviousWardrobe(store: AppStore): Promise<PreviousWardrobe | null> {
+  const { database, photoStore } = getServices(store);
   return enqueueDatabaseTask(store, async () => {
     if (store.get(loadStateAtom).status !== 'loaded') return null;
-    const connection = await getServices(store).database.getConnection();
+    const connection = await database.getConnection();
     const state = await readDeviceStateRow(connection, PREVIOUS_WARDROBE_FIELD);
     if (state === null) return null;
     const rows = await readRecordRows(connection, 'previous_records');
     const { wardrobe, invalidRecordCount } = parseRecordRows(rows, store.get(settingsAtom));
     if (!hasRecords(wardrobe) && invalidRecordCount === 0) return null;
-    return { wardrobe, replacedAt: state.replacedAt };
+    return {
+      wardrobe: removeMissingPhotos(wardrobe, await photoStore.listFileNames()),
+      replacedAt: state.replacedAt,
+    };
   });
 }

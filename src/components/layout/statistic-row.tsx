@@ -25,7 +25,7 @@ function isLongValue(value: string): boolean {
   return value.length > MAX_SHORT_VALUE_LENGTH;
 }
 
-/** Two or three figures side by side, between horizontal rules. */
+/** Two to four figures side by side, between horizontal rules. */
 export function StatisticRow({ statistics }: { statistics: readonly Statistic[] }): ReactNode {
   const styles = useStyles();
   const valueVariant = statistics.some(({ value }) => isLongValue(value)) ? 'heading' : 'title';

@@ -25,6 +25,10 @@ export const INITIAL_BACKUP_STATUS: BackupStatus = {
   promptDismissedAt: null,
 };
 
+export function isBackupCurrent({ lastBackupAt, firstChangeAt }: BackupStatus): boolean {
+  return lastBackupAt !== null && firstChangeAt === null;
+}
+
 /** Counts every item when `timestamp` is null. */
 export function countItemsCreatedAfter(items: readonly Item[], timestamp: string | null): number {
   if (timestamp === null) return items.length;

@@ -5,6 +5,7 @@ import { buildPhotos, buildPhotoWardrobe } from '../../../tests/support/backup';
 import { buildItem, buildOutfit, buildWardrobe } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/render-app';
 import { enterText, pressButtons, pressControl } from '../../../tests/support/user-actions';
+import { writeDeviceStateRow } from '../../storage/device-state';
 
 let backupBytes;
 
@@ -75,6 +76,42 @@ describe('backup', () => {
     expect(await screen.findByText(/A photo couldn't be read for Coat\./)).toBeOnTheScreen();
   });
 
+  it('does not count a photo whose file is missing', async () => {
+    await renderApp({
+      wardrobe: buildPhotoWardrobe(['Coat', 'Hat']),
+      initialUrl: '/backup',
+      prepareServices: ({ photoStore }) => photoStore.addPhoto('Hat.jpg'),
+    });
+    expect(await screen.findByLabelText('1 photo')).toBeOnTheScreen();
+  });
+
+  it('warns that unreviewed photos are in no backup', async () => {
+    const photos = [{ fileName: 'new.jpg', detectedColors: [] }];
+    await renderApp({
+      wardrobe: buildPhotoWardrobe(['Coat']),
+      initialUrl: '/backup',
+      prepareServices: async ({ database }) =>
+        writeDeviceStateRow(await database.getConnection(), { key: 'batchPhotos' }, photos),
+    });
+    expect(
+      await screen.findByText("1 new photo won't be backed up until reviewed"),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake while the file is written', async () => {
+    const { services } = await renderWithCoat('/backup');
+    services.photoStore.readBytes = () => Promise.withResolvers().promise;
+    await pressButtons('Back up now');
+    expect(services.operatingSystem.isScreenKeptAwake()).toBe(true);
+  });
+
+  it('allows the screen lock after the file is written', async () => {
+    const { services } = await renderWithCoat('/backup');
+    await pressButtons('Back up now');
+    await expectHeading('Now choose where to keep it');
+    expect(services.operatingSystem.isScreenKeptAwake()).toBe(false);
+  });
+
   it('returns to the overview after Cancel', async () => {
     const app = await renderWithCoat('/backup');
     const { promise, resolve } = Promise.withResolvers();
@@ -121,6 +158,14 @@ describe('restore', () => {
     expect(await screen.findByText('Scarf')).toBeOnTheScreen();
   });
 
+  it('warns that an unreadable wardrobe cannot be brought back', async () => {
+    await pickBackup(
+      await renderApp({ prepareServices: ({ database }) => database.corruptFile() }),
+    );
+    await pressButtons('Restore this backup');
+    expect(await screen.findByText(/can't bring back the wardrobe/)).toBeOnTheScreen();
+  });
+
   it('clears the search of the Outfits tab', async () => {
     const app = await renderWithCoat('/outfits');
     await enterText(/^Search/, 'friday');
@@ -129,6 +174,19 @@ describe('restore', () => {
     await pressButtons('Restore this backup', 'Replace wardrobe', 'Open my closet');
     await pressControl('tab', 'Outfits');
     expect(await screen.findByText('Snow day')).toBeOnTheScreen();
+  });
+
+  it('updates the name field of a covered Settings screen after a revert', async () => {
+    const wardrobe = buildPhotoWardrobe(['Coat'], { displayName: 'Test user' });
+    const app = await renderApp({ wardrobe, initialUrl: '/backup' });
+    await pickBackup(app);
+    await pressButtons('Restore this backup', 'Replace wardrobe', 'Open my closet');
+    await app.navigate('/settings');
+    await app.navigate('/backup');
+    await pressButtons('Bring it back', 'Switch wardrobes');
+    await screen.findByText('Your previous wardrobe is back');
+    await pressButtons('Back');
+    expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Test user');
   });
 
   it('reverts to the replaced wardrobe', async () => {

@@ -2,11 +2,10 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
 import type { BackupRefusalCause } from '../../domain/backup/refusal';
-import { hasRecords } from '../../domain/backup/wardrobe-summary';
-import { loadStateAtom } from '../../state/app-store';
+import { hasBackupContentAtom } from '../../state/backup-status';
 import type { BackupTaskResult } from '../../state/backup-task';
 import { createBackup, type CreatedBackup } from '../../state/create-backup';
-import { wardrobeAtom } from '../../state/wardrobe-atoms';
+import { useWardrobeWithoutMissingPhotos } from '../shared/use-wardrobe-without-missing-photos';
 import { EmptyStep } from './empty-step';
 import { ItemMosaic } from './item-mosaic';
 import { OverviewStep } from './overview-step';
@@ -14,7 +13,7 @@ import { ProgressStep } from './progress-step';
 import { REFUSAL_TEXTS } from './refusal-texts';
 import { SaveStep } from './save-step';
 import { useCancellableTask } from './use-cancellable-task';
-import { WardrobeStatistics } from './wardrobe-statistics';
+import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 function formatFailureMessage(refusalCause: BackupRefusalCause | null): string {
   const recoveryHint =
@@ -26,9 +25,8 @@ function formatFailureMessage(refusalCause: BackupRefusalCause | null): string {
 
 export function BackupScreen(): ReactNode {
   const store = useStore();
-  const wardrobe = useAtomValue(wardrobeAtom);
-  const loadState = useAtomValue(loadStateAtom);
-  const hasInvalidRecords = loadState.status === 'loaded' && loadState.invalidRecordCount > 0;
+  const wardrobe = useWardrobeWithoutMissingPhotos();
+  const hasBackupContent = useAtomValue(hasBackupContentAtom);
   const { fraction, runTask, cancelTask } = useCancellableTask();
   const [result, setResult] = useState<BackupTaskResult<CreatedBackup> | null>(null);
 
@@ -47,9 +45,10 @@ export function BackupScreen(): ReactNode {
     );
   }
   if (result?.status === 'completed') return <SaveStep backup={result.value} />;
-  if (!hasRecords(wardrobe) && !hasInvalidRecords) return <EmptyStep />;
+  if (!hasBackupContent) return <EmptyStep wardrobe={wardrobe} />;
   return (
     <OverviewStep
+      wardrobe={wardrobe}
       failureMessage={
         result?.status === 'failed' ? formatFailureMessage(result.refusalCause) : null
       }

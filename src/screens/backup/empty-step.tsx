@@ -6,9 +6,10 @@ import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { EmptyState } from '../../components/layout/empty-state';
 import { NavigationHeader } from '../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
+import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { PreviousWardrobeCard } from './previous-wardrobe-card';
 
-export function EmptyStep(): ReactNode {
+export function EmptyStep({ wardrobe }: { wardrobe: Wardrobe }): ReactNode {
   const router = useRouter();
   return (
     <Screen>
@@ -24,7 +25,7 @@ export function EmptyStep(): ReactNode {
             onPress: () => router.navigate('/restore'),
           }}
         />
-        <PreviousWardrobeCard />
+        <PreviousWardrobeCard currentWardrobe={wardrobe} />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Images from 'lucide-react-native/icons/images';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -12,22 +13,24 @@ import { ListRow } from '../../components/layout/list-row';
 import {
   countItemsCreatedAfter,
   formatLastBackup,
+  isBackupCurrent,
   type BackupStatus,
 } from '../../domain/backup/backup-status';
 import type { Item } from '../../domain/items/item';
 import { formatCount } from '../../domain/text/format-count';
+import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { backupStatusAtom } from '../../state/backup-status';
-import { wardrobeAtom } from '../../state/wardrobe-atoms';
+import { batchPhotosAtom } from '../../state/photo-batch';
 import { ItemMosaic } from './item-mosaic';
 import { PreviousWardrobeCard } from './previous-wardrobe-card';
 import { StepScreen } from './step-screen';
-import { WardrobeStatistics } from './wardrobe-statistics';
+import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 function formatStatusMessage(items: readonly Item[], status: BackupStatus): string {
   if (status.lastBackupAt === null) {
-    return "Your wardrobe lives only on this phone, and the phone's own cloud backup leaves it out. One file keeps all of it safe, and moves it to a new phone.";
+    return "Your wardrobe lives only on this phone, and isn't in its cloud backup. One file keeps it safe and moves it to a new phone.";
   }
-  if (status.firstChangeAt === null) {
+  if (isBackupCurrent(status)) {
     return 'Nothing has changed since. Keep that file somewhere other than this phone.';
   }
   const newItemCount = countItemsCreatedAfter(items, status.lastBackupAt);
@@ -36,15 +39,15 @@ function formatStatusMessage(items: readonly Item[], status: BackupStatus): stri
 }
 
 interface OverviewStepProps {
+  wardrobe: Wardrobe;
   failureMessage: string | null;
   onBackUp: () => unknown;
 }
 
-export function OverviewStep({ failureMessage, onBackUp }: OverviewStepProps): ReactNode {
+export function OverviewStep({ wardrobe, failureMessage, onBackUp }: OverviewStepProps): ReactNode {
   const router = useRouter();
-  const wardrobe = useAtomValue(wardrobeAtom);
+  const batchPhotoCount = useAtomValue(batchPhotosAtom).length;
   const status = useAtomValue(backupStatusAtom);
-  const isUpToDate = status.lastBackupAt !== null && status.firstChangeAt === null;
   return (
     <StepScreen
       headerTitle="Backup"
@@ -53,7 +56,14 @@ export function OverviewStep({ failureMessage, onBackUp }: OverviewStepProps): R
           {failureMessage !== null && (
             <Banner icon={TriangleAlert} tone="error" message={failureMessage} />
           )}
-          <ItemMosaic items={wardrobe.items} checkedFraction={isUpToDate ? 1 : 0} />
+          {batchPhotoCount > 0 && (
+            <Banner
+              icon={Images}
+              message={`${formatCount(batchPhotoCount, 'new photo')} won't be backed up until reviewed`}
+              action={{ label: 'Review', onPress: () => router.navigate('/items/photo-batch') }}
+            />
+          )}
+          <ItemMosaic items={wardrobe.items} checkedFraction={isBackupCurrent(status) ? 1 : 0} />
         </>
       }
       title={formatLastBackup(status)}
@@ -65,11 +75,11 @@ export function OverviewStep({ failureMessage, onBackUp }: OverviewStepProps): R
         <ListRow
           leading={<IconTile icon={ArchiveRestore} />}
           label="Restore a backup"
-          description="iPhone or Android"
+          description="From iPhone or Android"
           onPress={() => router.navigate('/restore')}
         />
       </ListCard>
-      <PreviousWardrobeCard />
+      <PreviousWardrobeCard currentWardrobe={wardrobe} />
     </StepScreen>
   );
 }

@@ -1,22 +1,25 @@
-import { useAtomValue, useStore } from 'jotai';
+import { useStore } from 'jotai';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/controls/button';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
+import { formatItemCounts } from '../../domain/backup/wardrobe-summary';
 import { formatDate } from '../../domain/dates/format-date';
 import { toLocalDate } from '../../domain/dates/local-date';
-import { formatCount } from '../../domain/text/format-count';
+import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { revertRestore } from '../../state/restore-backup';
 import { showToast } from '../../state/toasts';
-import { wardrobeAtom } from '../../state/wardrobe-atoms';
 import { ItemGroupCard } from './item-group-card';
-import { usePreviousWardrobe } from './use-previous-wardrobe';
+import { usePreviousWardrobe } from '../shared/use-previous-wardrobe';
 import { WardrobeComparison } from './wardrobe-comparison';
 
-export function PreviousWardrobeCard(): ReactNode {
+export function PreviousWardrobeCard({
+  currentWardrobe,
+}: {
+  currentWardrobe: Wardrobe;
+}): ReactNode {
   const store = useStore();
-  const currentWardrobe = useAtomValue(wardrobeAtom);
   const previousWardrobe = usePreviousWardrobe();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (previousWardrobe === null) return null;
@@ -36,7 +39,7 @@ export function PreviousWardrobeCard(): ReactNode {
   return (
     <ItemGroupCard
       title="Your previous wardrobe"
-      message={`${formatCount(items.length, 'item')}, replaced on ${formatDate(toLocalDate(previousWardrobe.replacedAt))}. Kept until your next restore.`}
+      message={`${formatItemCounts(items)}, replaced on ${formatDate(toLocalDate(previousWardrobe.replacedAt))}. Kept until your next restore.`}
       items={items}
     >
       <Button
@@ -49,7 +52,7 @@ export function PreviousWardrobeCard(): ReactNode {
       {isSheetOpen && (
         <ConfirmationSheet
           title="Bring it back?"
-          message="The wardrobe you have now is kept, with everything you've added, so you can switch again."
+          message="The wardrobe you have now is kept just as it is, so you can switch again."
           actions={[{ label: 'Switch wardrobes', onPress: handleSwitchPress }]}
           onClose={() => setIsSheetOpen(false)}
         >

@@ -23,7 +23,7 @@ export const REFUSAL_TEXTS: Record<BackupRefusalCause, { title: string; message:
   },
   truncated: {
     title: 'This file is incomplete',
-    message: 'Its end is missing, usually because a download or copy stopped early. Copy it again.',
+    message: 'A download or copy probably stopped early. Get the file again, then choose it.',
   },
   malformed: {
     title: 'This backup is damaged',
@@ -39,7 +39,7 @@ export const REFUSAL_TEXTS: Record<BackupRefusalCause, { title: string; message:
   },
   foreignArchive: {
     title: "This ZIP isn't from this app",
-    message: `There's no wardrobe backup in it. ${FILE_NAME_HINT}`,
+    message: `There's no backup in it. ${FILE_NAME_HINT}`,
   },
   multipleBackups: {
     title: 'This ZIP holds several backups',

@@ -20,7 +20,7 @@ import { MissingPhotosCard } from './missing-photos-card';
 import { ProgressStep } from './progress-step';
 import { StepScreen } from './step-screen';
 import { useCancellableTask } from './use-cancellable-task';
-import { WardrobeStatistics } from './wardrobe-statistics';
+import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 const STATUS_TEXTS = {
   unsaved: {
@@ -55,7 +55,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
     status === 'unsaved' && fraction === null,
     DISCARD_TEXTS,
   );
-  const { file, wardrobe } = backup;
+  const { file, wardrobe, itemsWithMissingPhotos } = backup;
 
   useEffect(
     () => () => {
@@ -91,6 +91,13 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
     );
   }
 
+  const contentSummary =
+    itemsWithMissingPhotos.length > 0 ? (
+      <MissingPhotosCard items={itemsWithMissingPhotos} />
+    ) : (
+      <WardrobeStatistics wardrobe={wardrobe} />
+    );
+
   if (fraction !== null) {
     return (
       <ProgressStep
@@ -101,7 +108,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
         fraction={fraction}
         onCancel={cancelTask}
       >
-        <WardrobeStatistics wardrobe={wardrobe} />
+        {contentSummary}
       </ProgressStep>
     );
   }
@@ -126,8 +133,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
           description={`${formatByteCount(backup.byteCount)} · ${caption}`}
         />
       </ListCard>
-      <MissingPhotosCard items={backup.itemsWithMissingPhotos} />
-      {backup.itemsWithMissingPhotos.length === 0 && <WardrobeStatistics wardrobe={wardrobe} />}
+      {contentSummary}
       {isConfirmationOpen && (
         <ConfirmationSheet
           title="Was the file saved?"

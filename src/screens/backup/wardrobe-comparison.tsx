@@ -5,21 +5,21 @@ import { AppText } from '../../components/app-text';
 import { ListCard } from '../../components/layout/card';
 import type { TextVariant } from '../../components/theme/tokens';
 import { useHasCompactHeight } from '../../components/use-has-compact-height';
-import { countPhotos } from '../../domain/items/photo-files';
+import { summarizeWardrobe, type WardrobeSummary } from '../../domain/backup/wardrobe-summary';
 import { formatNumber } from '../../domain/text/format-count';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
-import { getWearStatistics } from '../../domain/wear/wear-statistics';
 
 const MAX_FONT_SCALE = 1.3;
 
-const COUNTERS: Record<string, (wardrobe: Wardrobe) => number> = {
-  Items: (wardrobe) => wardrobe.items.length,
-  Photos: (wardrobe) => countPhotos(wardrobe.items),
-  Outfits: (wardrobe) => wardrobe.outfits.length,
-  'Days logged': (wardrobe) => getWearStatistics(wardrobe.wearEntries).loggedDates.length,
-  Capsules: (wardrobe) => wardrobe.capsules.length,
-  Trips: (wardrobe) => wardrobe.packingLists.length,
-};
+const ROWS: readonly { rowLabel: string; countName: keyof WardrobeSummary }[] = [
+  { rowLabel: 'Items', countName: 'activeItemCount' },
+  { rowLabel: 'Archived', countName: 'archivedItemCount' },
+  { rowLabel: 'Photos', countName: 'photoCount' },
+  { rowLabel: 'Outfits', countName: 'outfitCount' },
+  { rowLabel: 'Days logged', countName: 'loggedDayCount' },
+  { rowLabel: 'Capsules', countName: 'capsuleCount' },
+  { rowLabel: 'Trips', countName: 'packingListCount' },
+];
 
 interface ComparisonColumn {
   label: string;
@@ -33,21 +33,26 @@ export function WardrobeComparison({
   columns: readonly ComparisonColumn[];
 }): ReactNode {
   const rowStyle = [styles.row, useHasCompactHeight() && styles.compactRow];
+  const summaries = columns.map(({ wardrobe }) => summarizeWardrobe(wardrobe));
+  const visibleRows = ROWS.filter(
+    ({ countName }) =>
+      countName === 'activeItemCount' || summaries.some((summary) => summary[countName] > 0),
+  );
   return (
     <ListCard>
       <View aria-hidden style={rowStyle}>
         <View style={styles.label} />
         <Cells variant="captionMedium" texts={columns.map((column) => column.label)} />
       </View>
-      {Object.entries(COUNTERS).map(([rowLabel, countRecords]) => {
-        const texts = columns.map(({ wardrobe }) => formatNumber(countRecords(wardrobe)));
-        const summary = columns.map(({ label }, index) => `${label} ${texts[index]}`).join(', ');
+      {visibleRows.map(({ rowLabel, countName }) => {
+        const texts = summaries.map((summary) => formatNumber(summary[countName]));
+        const cellLabels = columns.map(({ label }, index) => `${label} ${texts[index]}`);
         return (
           <View
             key={rowLabel}
             accessible
             role="group"
-            aria-label={`${rowLabel}: ${summary}`}
+            aria-label={`${rowLabel}: ${cellLabels.join(', ')}`}
             style={rowStyle}
           >
             <AppText variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>

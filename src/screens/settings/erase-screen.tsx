@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue, useStore } from 'jotai';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -9,15 +10,20 @@ import { Button } from '../../components/controls/button';
 import { TextField } from '../../components/forms/text-field';
 import { IconTile } from '../../components/icon-tile';
 import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
+import { Banner } from '../../components/layout/banner';
 import { ListCard } from '../../components/layout/card';
 import { NavigationHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
-import { createCountStatistic, StatisticRow } from '../../components/layout/statistic-row';
 import { useHasCompactHeight } from '../../components/use-has-compact-height';
+import { isBackupCurrent, type BackupStatus } from '../../domain/backup/backup-status';
+import { formatItemCounts } from '../../domain/backup/wardrobe-summary';
+import { backupStatusAtom, hasBackupContentAtom } from '../../state/backup-status';
 import { eraseAllData, type EraseResult } from '../../state/erase-all-data';
 import { showToast, type ToastContent } from '../../state/toasts';
-import { itemsAtom, outfitsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';
+import { usePreviousWardrobe } from '../shared/use-previous-wardrobe';
+import { useWardrobeWithoutMissingPhotos } from '../shared/use-wardrobe-without-missing-photos';
+import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 const CONFIRMATION_WORD = 'ERASE';
 
@@ -30,12 +36,20 @@ const RESULT_TOASTS: Record<EraseResult, ToastContent> = {
   failed: { message: "Couldn't erase, try again. Nothing was removed.", tone: 'error' },
 };
 
+function formatBackupAdvice(status: BackupStatus): string {
+  if (status.lastBackupAt === null) return "It's the only way to get your wardrobe back.";
+  return isBackupCurrent(status)
+    ? 'Nothing has changed since your last backup.'
+    : "Your last backup doesn't have your latest changes.";
+}
+
 export function EraseScreen(): ReactNode {
   const store = useStore();
   const router = useRouter();
-  const items = useAtomValue(itemsAtom);
-  const outfits = useAtomValue(outfitsAtom);
-  const { loggedDates } = useAtomValue(wearStatisticsAtom);
+  const wardrobe = useWardrobeWithoutMissingPhotos();
+  const previousWardrobe = usePreviousWardrobe();
+  const backupStatus = useAtomValue(backupStatusAtom);
+  const hasBackupContent = useAtomValue(hasBackupContentAtom);
   const hasCompactHeight = useHasCompactHeight();
   const [confirmationText, setConfirmationText] = useState('');
   const [isErasing, setIsErasing] = useState(false);
@@ -69,23 +83,28 @@ export function EraseScreen(): ReactNode {
             }
           </AppText>
         </View>
-        {!hasCompactHeight && items.length > 0 && <ItemThumbnailRow items={items} />}
-        <StatisticRow
-          statistics={[
-            createCountStatistic(items.length, 'item'),
-            createCountStatistic(outfits.length, 'outfit'),
-            createCountStatistic(loggedDates.length, 'day logged', 'days logged'),
-          ]}
-        />
-        <ListCard>
-          <ListRow
-            leading={<IconTile icon={HardDriveDownload} />}
-            label="Back up first"
-            description="It's the only way to get your wardrobe back."
-            isDisabled={isErasing}
-            onPress={() => router.navigate('/backup')}
+        {!hasCompactHeight && wardrobe.items.length > 0 && (
+          <ItemThumbnailRow items={wardrobe.items} />
+        )}
+        <WardrobeStatistics wardrobe={wardrobe} />
+        {hasBackupContent && (
+          <ListCard>
+            <ListRow
+              leading={<IconTile icon={HardDriveDownload} />}
+              label="Back up first"
+              description={formatBackupAdvice(backupStatus)}
+              isDisabled={isErasing}
+              onPress={() => router.navigate('/backup')}
+            />
+          </ListCard>
+        )}
+        {previousWardrobe && (
+          <Banner
+            icon={TriangleAlert}
+            tone="error"
+            message={`Your previous wardrobe, with ${formatItemCounts(previousWardrobe.wardrobe.items)}, is erased too. A new backup won't include it.`}
           />
-        </ListCard>
+        )}
         <TextField
           label={`Type ${CONFIRMATION_WORD} to confirm`}
           hint="Use capital letters"

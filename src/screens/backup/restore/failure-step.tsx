@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/controls/button';
 import { IconArtwork } from '../../../components/icon-artwork';
@@ -21,14 +22,16 @@ export function FailureStep({ title, message, action }: FailureStepProps): React
   return (
     <Screen footer={<Button {...action} />}>
       <NavigationHeader title="Restore" />
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <EmptyState
           artwork={<IconArtwork icon={FileX} tone="error" />}
           title={title}
           message={message}
         />
-        <Banner icon={ShieldCheck} message="Nothing on this phone was changed." />
+        <Banner icon={ShieldCheck} message="Nothing on this phone changed." />
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: 0, gap: 0 } });

@@ -12,7 +12,7 @@ import { formatCount } from '../../../domain/text/format-count';
 import { loadStateAtom } from '../../../state/app-store';
 import type { CheckedBackup } from '../../../state/check-backup';
 import type { PreviousWardrobe } from '../../../state/restore-backup';
-import { wardrobeAtom } from '../../../state/wardrobe-atoms';
+import { useWardrobeWithoutMissingPhotos } from '../../shared/use-wardrobe-without-missing-photos';
 import { MissingPhotosCard } from '../missing-photos-card';
 import { StepScreen } from '../step-screen';
 import { WardrobeComparison } from '../wardrobe-comparison';
@@ -32,23 +32,27 @@ export function PreviewStep({
   pickAction,
   onRestore,
 }: PreviewStepProps): ReactNode {
-  const currentWardrobe = useAtomValue(wardrobeAtom);
+  const currentWardrobe = useWardrobeWithoutMissingPhotos();
   const isLoaded = useAtomValue(loadStateAtom).status === 'loaded';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { wardrobe, invalidRecordCount } = backup;
+  const { wardrobe, invalidRecordCount, itemsWithMissingPhotos } = backup;
   const isComparable = isLoaded && hasRecords(currentWardrobe);
-  const needsConfirmation = isComparable || !isLoaded || previousWardrobe !== null;
+  const isReplacing = isComparable || !isLoaded;
+  const needsConfirmation = isReplacing || previousWardrobe !== null;
+  const contentText =
+    itemsWithMissingPhotos.length > 0
+      ? `A photo is missing for ${formatCount(itemsWithMissingPhotos.length, 'item')}.`
+      : 'The file is intact.';
+  const effectText = isReplacing
+    ? 'Restoring replaces the wardrobe on this phone.'
+    : 'The backup is ready to restore.';
 
   return (
     <StepScreen
       headerTitle="Restore"
       artwork={<BackupMosaic backup={backup} />}
       title={`Backup from ${formatDate(toLocalDate(backup.createdAt))}`}
-      message={
-        isComparable || !isLoaded
-          ? 'The file is intact. Restoring it replaces the wardrobe on this phone.'
-          : 'The file is intact and ready to restore.'
-      }
+      message={`${contentText} ${effectText}`}
       actions={[
         {
           icon: ArchiveRestore,
@@ -64,7 +68,7 @@ export function PreviewStep({
           { label: 'Backup', wardrobe },
         ]}
       />
-      <MissingPhotosCard items={backup.itemsWithMissingPhotos} />
+      <MissingPhotosCard items={itemsWithMissingPhotos} />
       {invalidRecordCount > 0 && (
         <Banner
           icon={Info}

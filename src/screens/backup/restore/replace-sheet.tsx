@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/layout/banner';
 import { ConfirmationSheet } from '../../../components/overlays/confirmation-sheet';
-import { findRemovedItems } from '../../../domain/backup/wardrobe-summary';
+import { findRemovedItems, formatItemCounts } from '../../../domain/backup/wardrobe-summary';
 import { formatDate } from '../../../domain/dates/format-date';
 import { toLocalDate } from '../../../domain/dates/local-date';
 import { formatCount } from '../../../domain/text/format-count';
@@ -18,9 +18,9 @@ const MESSAGES = {
   loaded:
     'The wardrobe you have now is set aside, not deleted. You can bring it back until your next restore.',
   unreadable:
-    "The wardrobe that won't open is set aside on this phone, but the app stops using it.",
+    "The app can't bring back the wardrobe that won't open. You'll have only what is in this backup.",
   newerSchemaVersion:
-    'Updating the app would open the wardrobe on this phone. If you restore now, it is set aside and the app stops using it.',
+    "Updating the app would open the wardrobe on this phone. If you restore now, the app can't bring it back, even after an update.",
 };
 
 interface ReplaceSheetProps {
@@ -38,6 +38,7 @@ export function ReplaceSheet({
 }: ReplaceSheetProps): ReactNode {
   const loadState = useAtomValue(loadStateAtom);
   const removedItems = findRemovedItems(useAtomValue(wardrobeAtom), replacement);
+  const isReversible = loadState.status === 'loaded' && previousWardrobe === null;
   return (
     <ConfirmationSheet
       title="Replace your wardrobe?"
@@ -45,7 +46,7 @@ export function ReplaceSheet({
       actions={[
         {
           label: 'Replace wardrobe',
-          variant: previousWardrobe ? 'destructive' : 'primary',
+          variant: isReversible ? 'primary' : 'destructive',
           onPress: onConfirm,
         },
       ]}
@@ -62,7 +63,7 @@ export function ReplaceSheet({
         <Banner
           icon={TriangleAlert}
           tone="error"
-          message={`Only one previous wardrobe is kept. The one replaced on ${formatDate(toLocalDate(previousWardrobe.replacedAt))}, with ${formatCount(previousWardrobe.wardrobe.items.length, 'item')}, will be deleted for good.`}
+          message={`Only one previous wardrobe is kept. The one replaced on ${formatDate(toLocalDate(previousWardrobe.replacedAt))}, with ${formatItemCounts(previousWardrobe.wardrobe.items)}, will be deleted for good.`}
         />
       )}
     </ConfirmationSheet>

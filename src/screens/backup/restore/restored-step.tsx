@@ -11,7 +11,7 @@ import type { CheckedBackup } from '../../../state/check-backup';
 import { wardrobeAtom } from '../../../state/wardrobe-atoms';
 import { ItemMosaic } from '../item-mosaic';
 import { StepScreen } from '../step-screen';
-import { WardrobeStatistics } from '../wardrobe-statistics';
+import { WardrobeStatistics } from '../../shared/wardrobe-statistics';
 
 interface RestoredStepProps {
   backup: CheckedBackup;
@@ -43,8 +43,8 @@ export function RestoredStep({ backup, canRevert }: RestoredStepProps): ReactNod
         <ListCard>
           <InfoRow
             icon={Undo2}
-            title="Your previous wardrobe is kept"
-            description="Find it in More, under Backup."
+            title="Previous wardrobe kept"
+            description="It's in More, under Backup."
           />
         </ListCard>
       )}
