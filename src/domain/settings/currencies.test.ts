@@ -21,6 +21,14 @@ it('ranks an exact code above other matches', () => {
   expect(searchCodes('ron')[0]).toBe('RON');
 });
 
+it.each([
+  ['CAD', 'Canada'],
+  ['CHF', 'Liechtenstein and Switzerland'],
+  ['GBP', '4 countries and territories'],
+])('describes %s as "%s"', (code, expectedDescription) => {
+  expect(searchCurrencies(code, 'USD')[0].description).toBe(expectedDescription);
+});
+
 it('omits precious metals', () => {
   expect(searchCodes('')).not.toContain('XAU');
 });

@@ -5,7 +5,7 @@ import { containsAllWords, normalizeSearchText, splitSearchWords } from '../text
 export interface Currency {
   code: string;
   name: string;
-  /** The country that uses the currency, or the number of them. */
+  /** The one or two countries that use the currency, or their count. */
   description: string | undefined;
 }
 
@@ -20,8 +20,9 @@ const RETAIL_RECORDS = ISO_4217_RECORDS.filter(({ code }) => !NON_RETAIL_CODES.i
 const RECORDS_BY_CODE = new Map(RETAIL_RECORDS.map((record) => [record.code, record]));
 
 function describeCountries(countries: readonly string[]): string | undefined {
-  if (countries.length > 1) return `${countries.length} countries and territories`;
-  return countries[0]?.replace(' (The)', '');
+  if (countries.length === 0) return undefined;
+  if (countries.length > 2) return `${countries.length} countries and territories`;
+  return countries.join(' and ').replaceAll(' (The)', '');
 }
 
 /**

@@ -32,8 +32,7 @@ const PRIVACY_ROWS = [
   {
     icon: Camera,
     title: 'Your photos stay here',
-    description:
-      'Location data is removed from each one. Colors and cut-outs are worked out on your phone.',
+    description: 'Location data is removed, and cut-outs are made on your phone.',
   },
   {
     icon: CloudOff,
@@ -45,7 +44,7 @@ const PRIVACY_ROWS = [
     icon: HardDriveDownload,
     title: 'You hold the backup',
     description:
-      "The backup file is how your wardrobe reaches a new phone. It isn't encrypted, so keep it somewhere you trust.",
+      "A backup file moves your wardrobe to a new phone. It isn't encrypted, so keep it somewhere you trust.",
   },
 ];
 
@@ -74,7 +73,7 @@ export function AboutScreen(): ReactNode {
           <ListRow
             leading={<IconTile icon={ScrollText} />}
             label="Licenses"
-            description="The U2-Netp cut-out model, the fonts and the open-source software"
+            description="Open-source credits"
             onPress={() => router.navigate('/about/licenses')}
           />
         </ListCard>

@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/app-text';
 import { SegmentedControl } from '../../components/controls/segmented-control';
-import { Icon } from '../../components/icon';
+import { StaticRow } from '../../components/layout/list-row';
 
 interface ChoiceRowProps<Option extends string> {
   icon: LucideIcon;
@@ -24,24 +23,10 @@ export function ChoiceRow<Option extends string>({
 }: ChoiceRowProps<Option>): ReactNode {
   return (
     <View style={styles.choiceRow}>
-      <View style={styles.choiceHeader}>
-        <Icon icon={icon} size={22} />
-        <View style={styles.choiceText}>
-          <AppText variant="bodyMedium">{controlProps.label}</AppText>
-          {description !== undefined && (
-            <AppText variant="small" color="textSecondary">
-              {description}
-            </AppText>
-          )}
-        </View>
-      </View>
+      <StaticRow icon={icon} label={controlProps.label} description={description} />
       <SegmentedControl {...controlProps} optionRole="radio" />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  choiceRow: { paddingVertical: 16, gap: 12 },
-  choiceHeader: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  choiceText: { flex: 1 },
-});
+const styles = StyleSheet.create({ choiceRow: { paddingBottom: 16 } });

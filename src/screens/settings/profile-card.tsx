@@ -10,6 +10,7 @@ import { HeadingGroup } from '../../components/layout/heading-group';
 import { createThemedStyles } from '../../components/theme/theme';
 import { formatCount } from '../../domain/text/format-count';
 import { rankItemsByRecentWear } from '../../domain/wear/wear-ranking';
+import { loadCountAtom } from '../../state/app-store';
 import { activeItemsAtom, settingsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';
 import { NameSetting } from './name-setting';
 
@@ -22,12 +23,13 @@ const DEFAULT_COVER_GARMENTS: readonly ArtworkGarment[] = [
   { illustrationId: 'sweater', colors: ['green'] },
 ];
 
-/** The items worn most lately, above the name of the wardrobe and the field that sets it. */
+/** The items with the most recent wear, above the name of the wardrobe and the field that sets it. */
 export function ProfileCard(): ReactNode {
   const styles = useStyles();
   const { displayName } = useAtomValue(settingsAtom);
   const items = useAtomValue(activeItemsAtom);
   const statistics = useAtomValue(wearStatisticsAtom);
+  const loadCount = useAtomValue(loadCountAtom);
   const imageWidth = Math.floor(useCardContentWidth() / COVER_ITEM_COUNT);
   const coverItems = rankItemsByRecentWear(items, statistics).slice(0, COVER_ITEM_COUNT);
   const hasItems = items.length > 0;
@@ -52,7 +54,8 @@ export function ProfileCard(): ReactNode {
           }
           titleVariant="title"
         />
-        <NameSetting />
+        {/* A restore or a revert replaces the name while this screen stays mounted below it. */}
+        <NameSetting key={loadCount} />
       </View>
     </Card>
   );

@@ -31,7 +31,9 @@ export function ReminderSection(): ReactNode {
 
   async function handleTimeSave(selectedTime: TimeOfDay): Promise<void> {
     const { status } = await commitSettings({ reminderTime: serializeReminderTime(selectedTime) });
-    if (status === 'committed') setIsSheetOpen(false);
+    if (status !== 'committed') return;
+    setIsSheetOpen(false);
+    if (!notificationsOn) await enableReminder(store);
   }
 
   const deniedBanner = (

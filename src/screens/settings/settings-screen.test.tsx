@@ -1,9 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createGarmentPixels } from '../../../dev/fakes/fake-image';
-import { buildItem, buildWardrobe } from '../../../tests/support/builders';
+import { buildItem, buildWardrobe, TEST_NOW } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/render-app';
 import { enterText, pressButtons, pressControl } from '../../../tests/support/user-actions';
+import { replaceStoredWardrobe } from '../../storage/backup/replace-wardrobe';
+import { readRecordRows } from '../../storage/record-rows';
 
 function renderSettings(wardrobeFields) {
   return renderApp({ wardrobe: buildWardrobe(wardrobeFields), initialUrl: '/settings' });
@@ -61,6 +63,43 @@ it('returns to Settings after a replay of the tutorial', async () => {
   expect(app.getPathname()).toBe('/settings');
 });
 
+describe('erase screen', () => {
+  it('warns that the previous wardrobe is in no backup', async () => {
+    await renderApp({
+      wardrobe: buildWardrobe({ items: [buildItem()] }),
+      initialUrl: '/settings/erase',
+      async prepareServices({ database }) {
+        const connection = await database.getConnection();
+        const rows = await readRecordRows(connection);
+        await replaceStoredWardrobe(connection, { rows, backupStatus: null }, TEST_NOW);
+      },
+    });
+    expect(
+      await screen.findByText(/previous wardrobe, with 1 item, is erased too/),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a current backup after "Back up first"', async () => {
+    await renderSettings({ items: [buildItem()] });
+    await pressButtons(
+      'Erase all data',
+      'Back up first',
+      'Back up now',
+      'Save to a folder',
+      'Done',
+    );
+    expect(
+      await screen.findByText('Nothing has changed since your last backup.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no backup of an empty wardrobe', async () => {
+    await renderApp({ initialUrl: '/settings/erase' });
+    await screen.findByRole('heading', { name: 'Erase all data?' });
+    expect(screen.queryByText('Back up first')).toBeNull();
+  });
+});
+
 describe('daily reminder', () => {
   it('schedules the selected time', async () => {
     const { services } = await renderSettings();
@@ -71,11 +110,17 @@ describe('daily reminder', () => {
     await waitFor(() => expect(services.reminderScheduler.getScheduledTime()).toBe('07:45'));
   });
 
+  it('turns on when a time is set', async () => {
+    const { services } = await renderSettings();
+    await pressButtons('Reminder time', 'Set to 8:00 PM');
+    await waitFor(() => expect(services.reminderScheduler.getScheduledTime()).toBe('20:00'));
+  });
+
   it('stays off when the permission is denied', async () => {
     const { services } = await renderSettings();
     services.reminderScheduler.setPermissionStatus('denied');
     await pressControl('switch', /^Daily reminder/);
-    await pressButtons('Open settings');
+    await screen.findByRole('button', { name: 'Open settings' });
     expect(screen.getByRole('switch', { name: /^Daily reminder/ })).not.toBeChecked();
   });
 

@@ -2,12 +2,11 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/app-text';
 import { ArtworkOption } from '../../components/controls/artwork-option';
 import type { ArtworkGarment } from '../../components/garment-artwork';
 import { GarmentIllustration } from '../../components/garment-illustration';
-import { Icon } from '../../components/icon';
 import { useCardContentWidth } from '../../components/layout/card';
+import { StaticRow } from '../../components/layout/list-row';
 import { createThemedStyles } from '../../components/theme/theme';
 import {
   DARK_COLORS,
@@ -36,10 +35,7 @@ export function ThemePicker({ value, onChange }: ThemePickerProps): ReactNode {
   const size = Math.floor((useCardContentWidth() + GRID_GAP) / THEME_PREFERENCES.length) - GRID_GAP;
   return (
     <View style={styles.picker}>
-      <View style={styles.header}>
-        <Icon icon={SunMoon} size={22} />
-        <AppText variant="bodyMedium">Theme</AppText>
-      </View>
+      <StaticRow icon={SunMoon} label="Theme" />
       <View role="radiogroup" aria-label="Theme" style={styles.options}>
         {THEME_PREFERENCES.map((theme) => (
           <ArtworkOption
@@ -89,8 +85,7 @@ function ThemePreview({ colors, size }: { colors: ThemeColors; size: number }): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  picker: { paddingVertical: 16, gap: 14 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  picker: { paddingBottom: 16 },
   options: { flexDirection: 'row', gap: GRID_GAP },
   leftHalf: { position: 'absolute', top: 0, left: 0, width: '50%', overflow: 'hidden' },
   outline: { borderRadius: RADII.image, borderWidth: 1, borderColor: colors.border },

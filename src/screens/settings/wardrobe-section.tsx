@@ -69,7 +69,7 @@ function BackgroundRemovalRow(): ReactNode {
     <SwitchRow
       icon={Scissors}
       label="Remove backgrounds automatically"
-      description="Done on your phone. Originals are kept."
+      description="Your originals are kept"
       value={removeBackgroundsAutomatically}
       onChange={(isEnabled) =>
         commitTransition((wardrobe) => setAutomaticRemoval(wardrobe, isEnabled))
