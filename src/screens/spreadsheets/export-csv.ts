@@ -1,5 +1,6 @@
 import { formatItemsCsv } from '../../domain/csv/export/item-export';
 import { formatWearLogCsv } from '../../domain/csv/export/wear-log-export';
+import type { LocalDate } from '../../domain/dates/local-date';
 import { getServices, todayAtom, type AppStore } from '../../state/app-store';
 import { showToast } from '../../state/toasts';
 import { wardrobeAtom } from '../../state/wardrobe-atoms';
@@ -10,15 +11,20 @@ const CSV_EXPORTS = {
 };
 
 export type ExportKind = keyof typeof CSV_EXPORTS;
+export type ExportDestination = 'directory' | 'shareSheet';
+
+export function formatExportFileName(kind: ExportKind, today: LocalDate): string {
+  return `${CSV_EXPORTS[kind].fileNamePrefix}-${today}.csv`;
+}
 
 /** Writes the CSV file to `destination`. It reports a failure in a toast and never rejects. */
 export async function exportCsv(
   store: AppStore,
   kind: ExportKind,
-  destination: 'directory' | 'shareSheet',
+  destination: ExportDestination,
 ): Promise<void> {
-  const { fileNamePrefix, formatContent } = CSV_EXPORTS[kind];
-  const fileName = `${fileNamePrefix}-${store.get(todayAtom)}.csv`;
+  const { formatContent } = CSV_EXPORTS[kind];
+  const fileName = formatExportFileName(kind, store.get(todayAtom));
   try {
     const file = await getServices(store).fileTransfer.createExportFile(fileName, 'text/csv');
     await file.appendBytes(new TextEncoder().encode(formatContent(store.get(wardrobeAtom))));

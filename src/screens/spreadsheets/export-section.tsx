@@ -1,7 +1,6 @@
-import { useAtomValue, useStore } from 'jotai';
+import { useAtomValue } from 'jotai';
+import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Share from 'lucide-react-native/icons/share';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,71 +8,59 @@ import { View } from 'react-native';
 import { IconTile } from '../../components/icon-tile';
 import { ListCard } from '../../components/layout/card';
 import { SectionHeader } from '../../components/layout/headers';
-import { InfoRow } from '../../components/layout/info-row';
-import { ListRow } from '../../components/layout/list-row';
-import { ActionSheet } from '../../components/overlays/action-sheet';
+import { ListRow, StaticRow } from '../../components/layout/list-row';
+import { formatItemCounts } from '../../domain/backup/wardrobe-summary';
 import { formatCount } from '../../domain/text/format-count';
 import { itemsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';
-import { exportCsv, type ExportKind } from './export-csv';
-
-const EXPORT_TITLES: Record<ExportKind, string> = {
-  items: 'Export items',
-  wearLog: 'Export wear log',
-};
+import type { ExportKind } from './export-csv';
+import { ExportSheet } from './export-sheet';
 
 export function ExportSection(): ReactNode {
-  const store = useStore();
-  const itemCount = useAtomValue(itemsAtom).length;
+  const items = useAtomValue(itemsAtom);
   const dayCount = useAtomValue(wearStatisticsAtom).loggedDates.length;
-  const [openKind, setOpenKind] = useState<ExportKind | null>(null);
-
   return (
     <View>
       <SectionHeader title="Take it with you" />
       <ListCard>
-        {itemCount === 0 ? (
-          <InfoRow icon={Shirt} title={EXPORT_TITLES.items} description="No items yet" />
-        ) : (
-          <ListRow
-            leading={<IconTile icon={Shirt} />}
-            label={EXPORT_TITLES.items}
-            description={`${formatCount(itemCount, 'item')}, text only`}
-            onPress={() => setOpenKind('items')}
-          />
-        )}
-        {dayCount === 0 ? (
-          <InfoRow
-            icon={CalendarDays}
-            title={EXPORT_TITLES.wearLog}
-            description="No days logged yet"
-          />
-        ) : (
-          <ListRow
-            leading={<IconTile icon={CalendarDays} />}
-            label={EXPORT_TITLES.wearLog}
-            description={`${formatCount(dayCount, 'day')} logged`}
-            onPress={() => setOpenKind('wearLog')}
-          />
-        )}
-      </ListCard>
-      {openKind && (
-        <ActionSheet
-          title={EXPORT_TITLES[openKind]}
-          actions={[
-            {
-              icon: FolderDown,
-              label: 'Save to a folder',
-              onPress: () => exportCsv(store, openKind, 'directory'),
-            },
-            {
-              icon: Share,
-              label: 'Share',
-              onPress: () => exportCsv(store, openKind, 'shareSheet'),
-            },
-          ]}
-          onClose={() => setOpenKind(null)}
+        <ExportRow
+          kind="items"
+          icon={Shirt}
+          label="Export items"
+          description={items.length > 0 ? formatItemCounts(items) : 'No items yet'}
+          hasContent={items.length > 0}
         />
-      )}
+        <ExportRow
+          kind="wearLog"
+          icon={CalendarDays}
+          label="Export wear log"
+          description={
+            dayCount > 0 ? `${formatCount(dayCount, 'day')} logged` : 'No days logged yet'
+          }
+          hasContent={dayCount > 0}
+        />
+      </ListCard>
     </View>
+  );
+}
+
+interface ExportRowProps {
+  kind: ExportKind;
+  icon: LucideIcon;
+  label: string;
+  description: string;
+  hasContent: boolean;
+}
+
+function ExportRow({ kind, icon, hasContent, ...texts }: ExportRowProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const leading = <IconTile icon={icon} />;
+  if (!hasContent) return <StaticRow leading={leading} {...texts} />;
+  return (
+    <>
+      <ListRow leading={leading} {...texts} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <ExportSheet kind={kind} title={texts.label} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
   );
 }

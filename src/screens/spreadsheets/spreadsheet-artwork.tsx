@@ -13,7 +13,8 @@ const TABLE_ROWS = [
   ['Dress', 'Wine'],
   ['Boots', 'Brown'],
 ];
-const HEIGHT = 184;
+const MAX_GARMENT_SIZE = 164;
+const VERTICAL_PADDING = 10;
 const TABLE_WIDTH = 132;
 const TABLE_MARGIN = 18;
 
@@ -21,9 +22,9 @@ const TABLE_MARGIN = 18;
 export function SpreadsheetArtwork(): ReactNode {
   const styles = useStyles();
   const width = useColumnWidth(1);
-  const garmentSize = Math.min(HEIGHT - 20, (width - TABLE_WIDTH - TABLE_MARGIN) * 0.85);
+  const garmentSize = Math.min(MAX_GARMENT_SIZE, (width - TABLE_WIDTH - TABLE_MARGIN) * 0.85);
   return (
-    <View aria-hidden style={[styles.frame, { width }]}>
+    <View aria-hidden style={[styles.frame, { width, height: garmentSize + 2 * VERTICAL_PADDING }]}>
       <View style={styles.table}>
         {TABLE_ROWS.map((cells, rowIndex) => (
           <View key={rowIndex} style={[styles.row, rowIndex === 0 && styles.headerRow]}>
@@ -71,7 +72,7 @@ export function SpreadsheetArtwork(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    height: HEIGHT,
+    minHeight: 152,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.card,

@@ -65,9 +65,7 @@ describe('import', () => {
 
   it('omits an excluded item', async () => {
     const app = await openPreview();
-    await pressButtons(/^Cardigan/);
-    await pressControl('switch', 'Import this item');
-    await pressButtons('Close');
+    await pressButtons('Cardigan', 'Leave this item out');
     await completeImport('1 item');
     expect(await readStoredValues(app, 'name')).toEqual(['Loafers']);
   });
@@ -84,6 +82,12 @@ describe('import', () => {
     await pressControl('radio', /^April 3, 2025/);
     await completeImport('1 item');
     expect(await readStoredValues(app, 'purchasedOn')).toEqual(['2025-04-03']);
+  });
+
+  it('does not repeat an unanswered date question as a warning', async () => {
+    await openPreview('Name,Purchased\nWrap dress,03/04/2025');
+    await screen.findByText('Which date is 03/04/2025?');
+    expect(screen.queryByRole('button', { name: 'Review warnings' })).toBeNull();
   });
 
   it('keeps the preview after a failed write', async () => {

@@ -35,8 +35,7 @@ export function SpreadsheetsScreen(): ReactNode {
           Turn a list into a closet
         </AppText>
         <AppText color="textSecondary">
-          Save your sheet from Excel, Google Sheets, Numbers or Notion as a CSV file. Any columns
-          work, and you see a preview first.
+          Save it from Excel, Google Sheets, Numbers or Notion as a CSV file. Any columns will do.
         </AppText>
       </View>
       <ExportSection />

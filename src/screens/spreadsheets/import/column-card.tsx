@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/controls/touchable';
 import { Icon } from '../../../components/icon';
 import { Card } from '../../../components/layout/card';
 import { createThemedStyles } from '../../../components/theme/theme';
-import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
+import { RADII } from '../../../components/theme/tokens';
 import { IMPORT_FIELD_LABELS, type ImportField } from '../../../domain/csv/mapping/import-field';
 import { formatColumnName, type Column } from '../../../domain/csv/table/table';
 import { truncateText } from '../../../domain/text/truncate-text';
@@ -33,49 +33,44 @@ export function ColumnCard({ column, field, onPress }: ColumnCardProps): ReactNo
   const hasOwnField = field !== 'notes' && field !== 'ignored';
   const color = hasOwnField ? 'accent' : 'textPrimary';
   return (
-    <Card style={styles.card}>
-      <View style={styles.source}>
-        <AppText variant="bodyMedium" numberOfLines={2}>
-          {formatColumnName(column)}
-        </AppText>
+    <Touchable
+      aria-label={`${formatColumnName(column)}: ${IMPORT_FIELD_LABELS[field]}`}
+      accessibilityHint="Changes where this column goes"
+      onPress={onPress}
+    >
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <AppText variant="bodyMedium" numberOfLines={2} style={styles.columnName}>
+            {formatColumnName(column)}
+          </AppText>
+          <View style={[styles.field, hasOwnField && styles.ownField]}>
+            <AppText variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
+              {IMPORT_FIELD_LABELS[field]}
+            </AppText>
+            <Icon icon={ChevronDown} size={16} color={color} />
+          </View>
+        </View>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {formatExamples(column)}
         </AppText>
-      </View>
-      <Touchable
-        aria-label={`${formatColumnName(column)}: ${IMPORT_FIELD_LABELS[field]}`}
-        accessibilityHint="Changes where this column goes"
-        onPress={onPress}
-        style={[styles.fieldButton, hasOwnField && styles.ownFieldButton]}
-      >
-        <AppText variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
-          {IMPORT_FIELD_LABELS[field]}
-        </AppText>
-        <Icon icon={ChevronDown} size={16} color={color} />
-      </Touchable>
-    </Card>
+      </Card>
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingVertical: 10,
-    paddingRight: 10,
-    gap: 8,
-  },
-  source: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
-  fieldButton: {
-    minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: 14,
-    paddingRight: 10,
+  card: { paddingTop: 10, paddingBottom: 12, paddingRight: 10, gap: 2 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  columnName: { flexGrow: 1, flexShrink: 1 },
+  field: {
+    paddingVertical: 5,
+    paddingLeft: 12,
+    paddingRight: 8,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
     borderRadius: RADII.pill,
     backgroundColor: colors.controlBackground,
   },
-  ownFieldButton: { backgroundColor: colors.accentBackground },
+  ownField: { backgroundColor: colors.accentBackground },
 }));

@@ -50,7 +50,7 @@ export function ColumnsSegment({ columns, mapping, onChange }: ColumnsSegmentPro
       />
       {openColumn && (
         <Sheet title={formatColumnName(openColumn)} onClose={() => setOpenColumn(null)}>
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          <AppText variant="small" color="textSecondary" numberOfLines={3}>
             {formatExamples(openColumn)}
           </AppText>
           <SingleChoiceField

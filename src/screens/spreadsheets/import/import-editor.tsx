@@ -23,8 +23,12 @@ import { WarningsSegment } from './warnings-segment';
 
 const SEGMENTS = ['items', 'columns', 'warnings'] as const;
 const SEGMENT_LABELS = { items: 'Items', columns: 'Columns', warnings: 'Warnings' };
+const DISCARD_TEXTS = {
+  title: 'Discard this import?',
+  message: "Nothing has been added to your closet yet, and your choices here won't be kept.",
+};
 
-/** Shows what importing `table` would add, and lets the user change it. Nothing is stored until then. */
+/** Shows what importing `table` would add, and lets the user change it before the commit. */
 export function ImportEditor({ fileName, table }: { fileName: string; table: Table }): ReactNode {
   const [proposedOptions] = useState(() => proposeOptions(table));
   const [options, setOptions] = useState(proposedOptions);
@@ -33,6 +37,7 @@ export function ImportEditor({ fileName, table }: { fileName: string; table: Tab
   const { preview, pendingFraction } = useImportPreview(table, options);
   const { discardSheet, disableGuard } = useUnsavedChangesGuard(
     options.mapping !== proposedOptions.mapping || excludedItemIds.length > 0,
+    DISCARD_TEXTS,
   );
   // Read once, so that this import's own batch does not count while the screen closes.
   const [pastImports] = useState(useAtomValue(pastImportsAtom));
@@ -40,8 +45,9 @@ export function ImportEditor({ fileName, table }: { fileName: string; table: Tab
     ({ batch }) => batch.contentHash === table.contentHash,
   )?.batch;
 
-  if (preview === null)
+  if (preview === null) {
     return <ReadingProgress fileName={fileName} fraction={pendingFraction ?? 0} />;
+  }
 
   const footer = (
     <ImportFooter

@@ -43,8 +43,10 @@ export function ImportFooter({
   if (savedFraction !== null) {
     return (
       <>
+        <FooterCaption text={`Adding ${formatCount(items.length, 'item')} to your closet`} />
         <ProgressBar label="Items saved" fraction={savedFraction} />
-        <Button label="Cancel import" variant="secondary" onPress={cancelCommit} />
+        {/* The key keeps this button from inheriting the press lock of the pending Import button. */}
+        <Button key="cancel" label="Cancel import" variant="secondary" onPress={cancelCommit} />
       </>
     );
   }
@@ -54,11 +56,7 @@ export function ImportFooter({
       {pendingFraction !== null && pendingFraction > 0 && (
         <ProgressBar label="Rows read" fraction={pendingFraction} />
       )}
-      {isFormatUnresolved && (
-        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-          Answer the question under Items first.
-        </AppText>
-      )}
+      {isFormatUnresolved && <FooterCaption text="Answer the question above the items first" />}
       <Button
         label={`Import ${formatCount(items.length, 'item')}`}
         isDisabled={pendingFraction !== null || isFormatUnresolved || items.length === 0}
@@ -72,5 +70,13 @@ export function ImportFooter({
         />
       )}
     </>
+  );
+}
+
+function FooterCaption({ text }: { text: string }): ReactNode {
+  return (
+    <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+      {text}
+    </AppText>
   );
 }

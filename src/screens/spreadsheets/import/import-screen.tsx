@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { Button } from '../../../components/controls/button';
 import { IconArtwork } from '../../../components/icon-artwork';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
@@ -60,12 +61,13 @@ function FilePrompt({ screenTitle, actionLabel, ...content }: FilePromptProps): 
   const store = useStore();
   useAnnouncement(content.title);
   return (
-    <Screen>
+    <Screen
+      footer={
+        <Button icon={FolderOpen} label={actionLabel} onPress={() => pickSpreadsheet(store)} />
+      }
+    >
       <NavigationHeader title={screenTitle} backButton="close" />
-      <ScrollingEmptyState
-        {...content}
-        action={{ icon: FolderOpen, label: actionLabel, onPress: () => pickSpreadsheet(store) }}
-      />
+      <ScrollingEmptyState {...content} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
 import type { ImportPreview, PreviewItem } from '../../../domain/csv/conversion/convert-table';
 import { groupWarningsByRow } from '../../../domain/csv/conversion/group-warnings';
+import { hasUnresolvedFormat } from '../../../domain/csv/mapping/value-formats';
 import { CATEGORY_LABELS } from '../../../domain/items/category';
 import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import { formatCount } from '../../../domain/text/format-count';
@@ -34,7 +35,9 @@ export function ItemsSegment({
 }: ItemsSegmentProps): ReactNode {
   const styles = useStyles();
   const [openItem, setOpenItem] = useState<PreviewItem | null>(null);
-  const { items, warnings } = preview;
+  const { items } = preview;
+  // An unanswered format question causes a warning for each of its values.
+  const warnings = hasUnresolvedFormat(preview.formats) ? [] : preview.warnings;
   const messagesByRow = groupWarningsByRow(warnings);
 
   function renderTile(item: PreviewItem, size: number): ReactNode {
@@ -96,7 +99,10 @@ export function ItemsSegment({
           item={openItem}
           warningMessages={messagesByRow.get(openItem.rowNumber) ?? []}
           isIncluded={!excludedItemIds.includes(openItem.id)}
-          onToggle={() => onToggleItem(openItem.id)}
+          onToggle={() => {
+            onToggleItem(openItem.id);
+            setOpenItem(null);
+          }}
           onClose={() => setOpenItem(null)}
         />
       )}

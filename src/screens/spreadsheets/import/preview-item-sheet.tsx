@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { Banner } from '../../../components/layout/banner';
 import { ListCard } from '../../../components/layout/card';
-import { SwitchRow } from '../../../components/layout/list-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import type { PreviewItem } from '../../../domain/csv/conversion/convert-table';
 import {
@@ -77,7 +77,13 @@ export function PreviewItemSheet({
     <Sheet
       title={fields.name}
       onClose={onClose}
-      footer={<SwitchRow label="Import this item" value={isIncluded} onChange={onToggle} />}
+      footer={
+        <Button
+          label={isIncluded ? 'Leave this item out' : 'Include this item'}
+          variant="secondary"
+          onPress={onToggle}
+        />
+      }
     >
       <View style={styles.summary}>
         <ItemThumbnail item={fields} size={THUMBNAIL_SIZE} />
