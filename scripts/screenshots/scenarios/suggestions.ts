@@ -1,34 +1,87 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, pressTab, scrollDown } from '../../browser/page-actions';
+import { createBackupBytes } from '../../../dev/fixtures/backup-file';
+import { createDescribedItem, createDescribedItems } from '../../../dev/fixtures/described-items';
+import { createFixtureWardrobe } from '../../../dev/fixtures/fixture-wardrobe';
+import type { Wardrobe } from '../../../src/domain/wardrobe/wardrobe';
+import { PREVIEW_TODAY } from '../../browser/open-preview';
+import { pickBackupFile, pressButtons, pressTab } from '../../browser/page-actions';
+import { createCutoutBackup } from '../cutout-backup';
 import type { Scenario } from '../scenario';
-import { fillBeachForm } from './packing';
 
 const PINNED_PATH = '/items/item-trench-coat/suggestions';
-const PROPOSAL_PATH = '/packing/packing-list-lisbon/proposal';
+const ONE_OUTFIT_ITEMS = createDescribedItems('green sweater, black jeans, blue denim-jacket');
 
 async function openSuggestions(page: Page): Promise<void> {
   await pressTab(page, 'Ideas');
-}
-
-async function createBeachPackingList(page: Page): Promise<void> {
-  await fillBeachForm(page);
-  await pressButtons(page, 'Generate list');
-}
-
-async function openBeachProposal(page: Page): Promise<void> {
-  await createBeachPackingList(page);
-  await page.getByRole('button', { name: 'Pack from my closet' }).click();
 }
 
 function createScenario(name: string, path: string, ...buttonNames: string[]): Scenario {
   return { name, path, steps: (page) => pressButtons(page, ...buttonNames) };
 }
 
+/** Restores the backup from `createBackup`, opens the suggestions and clicks `buttonNames`. */
+function createRestoredScenario(
+  name: string,
+  createBackup: () => Promise<Buffer>,
+  ...buttonNames: string[]
+): Scenario {
+  return {
+    name,
+    path: '/restore',
+    async steps(page) {
+      await pickBackupFile(page, await createBackup());
+      await pressButtons(page, 'Restore this backup', 'Replace wardrobe', 'Open my closet');
+      await pressTab(page, 'Outfits');
+      await openSuggestions(page);
+      for (const buttonName of buttonNames) {
+        await page.getByRole('button', { name: buttonName, exact: true }).click();
+      }
+    },
+  };
+}
+
+function createSmallClosetScenario(
+  name: string,
+  collections: Partial<Wardrobe>,
+  ...buttonNames: string[]
+): Scenario {
+  const createBackup = () => createBackupBytes(createFixtureWardrobe(PREVIEW_TODAY, collections));
+  return createRestoredScenario(name, createBackup, ...buttonNames);
+}
+
+function createPhotoBackup(): Promise<Buffer> {
+  return createCutoutBackup({
+    'item-jumpsuit': 'none',
+    'item-puffer-jacket': 'none',
+    'item-cargo-pants': 'none',
+    'item-white-sneakers': 'applied',
+  });
+}
+
 export const scenarios: Scenario[] = [
   { name: 'suggestion-full', path: '/outfits', steps: openSuggestions },
   { name: 'suggestion-empty', path: '/outfits', fixture: 'empty', steps: openSuggestions },
   { name: 'suggestion-long-text', path: '/outfits', fixture: 'long-text', steps: openSuggestions },
+  createRestoredScenario('suggestion-photos', createPhotoBackup),
+  createSmallClosetScenario('suggestion-closest-match', { items: ONE_OUTFIT_ITEMS }),
+  createSmallClosetScenario('suggestion-only-outfit', { items: ONE_OUTFIT_ITEMS }, 'Shuffle'),
+  createSmallClosetScenario('suggestion-swap-empty', { items: ONE_OUTFIT_ITEMS }, 'Black jeans'),
+  createSmallClosetScenario('suggestion-missing-top', { items: createDescribedItems('jeans') }),
+  createSmallClosetScenario('suggestion-missing-bottom', { items: createDescribedItems('shirt') }),
+  createSmallClosetScenario('suggestion-missing-layer', {
+    items: createDescribedItems('shirt, jeans'),
+  }),
+  createSmallClosetScenario('suggestion-unavailable', {
+    items: [createDescribedItem('shirt', { availabilityStatus: 'laundry' })],
+  }),
+  createSmallClosetScenario('suggestion-no-match', {
+    items: createDescribedItems('sundress, snow-boots, parka'),
+  }),
+  createSmallClosetScenario('suggestion-all-excluded', {
+    items: ONE_OUTFIT_ITEMS,
+    excludedItemPairs: [{ id: 'pair', itemIds: ['green sweater', 'black jeans'] }],
+  }),
   {
     name: 'suggestion-worn',
     path: '/outfits',
@@ -40,6 +93,18 @@ export const scenarios: Scenario[] = [
   { name: 'suggestion-pinned', path: PINNED_PATH },
   { name: 'suggestion-not-found', path: '/items/deleted/suggestions' },
   createScenario('suggestion-swap', PINNED_PATH, 'Trench coat, pinned'),
+  { name: 'suggestion-pinned-long-text', path: PINNED_PATH, fixture: 'long-text' },
+  {
+    name: 'suggestion-swap-long-text',
+    path: PINNED_PATH,
+    fixture: 'long-text',
+    steps: (page) => page.getByRole('button', { name: /, pinned$/ }).click(),
+  },
+  { name: 'suggestion-pinned-sport', path: '/items/item-workout-leggings/suggestions' },
+  {
+    ...createScenario('suggestion-failed-save', PINNED_PATH, 'Save outfit'),
+    fault: 'failed-write',
+  },
   {
     name: 'settings-excluded-pairs',
     path: PINNED_PATH,
@@ -52,14 +117,7 @@ export const scenarios: Scenario[] = [
       await page.getByText('Erase all data').scrollIntoViewIfNeeded();
     },
   },
-  {
-    name: 'suggestion-exclude-pair',
-    path: PINNED_PATH,
-    steps: async (page: Page): Promise<void> => {
-      await pressButtons(page, 'Trench coat, pinned');
-      await page.getByRole('button', { name: 'Not this pair' }).click();
-    },
-  },
+  createScenario('suggestion-exclude-pair', PINNED_PATH, 'Trench coat, pinned', 'Not this pair'),
   createScenario('suggestion-plan', PINNED_PATH, 'Plan it'),
   createScenario(
     'share-outfit-full',
@@ -77,37 +135,6 @@ export const scenarios: Scenario[] = [
   },
   { name: 'mixer-empty', path: '/outfits/mixer', fixture: 'empty' },
   { name: 'mixer-large', path: '/outfits/mixer', fixture: 'large' },
-  { name: 'capsule-outfit-count', path: '/capsules/capsule-spring' },
-  { name: 'capsule-outfits-full', path: '/capsules/capsule-spring/outfits' },
-  {
-    name: 'capsule-outfits-sheet',
-    path: '/capsules/capsule-spring/outfits',
-    steps: (page) => page.getByRole('button', { name: 'Breton sweater and' }).first().click(),
-  },
-  { name: 'capsule-fill-full', path: '/capsules/capsule-spring/fill' },
-  { name: 'capsule-fill-empty', path: '/capsules/capsule-workweek/fill' },
-  { name: 'packing-outfits-full', path: '/packing/packing-list-lisbon/outfits' },
-  { name: 'packing-proposal-link', path: '/packing/new', steps: createBeachPackingList },
-  { name: 'packing-proposal-full', path: '/packing/new', steps: openBeachProposal },
-  {
-    name: 'packing-proposal-empty',
-    path: '/packing/new',
-    fixture: 'empty',
-    steps: openBeachProposal,
-  },
-  {
-    name: 'packing-proposal-scrolled',
-    path: PROPOSAL_PATH,
-    steps: (page) => scrollDown(page, 400),
-  },
-  {
-    name: 'packing-proposal-swap',
-    path: PROPOSAL_PATH,
-    steps: (page) => page.getByRole('button', { name: 'Oxford shirt' }).click(),
-  },
-  {
-    name: 'packing-proposal-accepted',
-    path: PROPOSAL_PATH,
-    steps: (page) => page.getByRole('button', { name: /^Pack \d+ pieces/ }).click(),
-  },
+  createSmallClosetScenario('mixer-one', { items: ONE_OUTFIT_ITEMS }, 'Mixer'),
+  createRestoredScenario('mixer-photos', createPhotoBackup, 'Mixer'),
 ];

@@ -1,11 +1,10 @@
 import { PALETTE, type ColorKey } from '../colors/palette';
 import { formatDuration } from '../dates/format-date';
-import type { BodySlot } from '../flat-lay/body-slot';
 import { isAvailable } from '../items/item';
 import type { Pattern } from '../items/item-attributes';
-import { findItemTemplate } from '../templates/item-traits';
-import { suitsClimate } from './climate-rules';
 import { isLowContrastPair } from './color-rules';
+import { describeInexactMatch } from './describe-inexact-match';
+import { formatItemReference, formatItemSubject } from './format-item-reference';
 import {
   getItemProfile,
   isBagOrAccessory,
@@ -13,86 +12,25 @@ import {
   isLayer,
   type ItemProfile,
 } from './item-profile';
-import { suitsDressCode, type DressCode } from './occasion-rules';
 import type { Conditions } from './rank-items';
 import type { Suggestion } from './suggest-outfit';
 import type { SuggestionContext } from './suggestion-context';
 
 const MIN_NOTABLE_IDLE_DAY_COUNT = 21;
 
-type SlotNouns = Partial<Record<BodySlot, string>>;
-
-/** The slots that a reason may name as lacking for an occasion, and for a climate. */
-const OCCASION_SLOT_NOUNS: SlotNouns = { top: 'tops', bottom: 'bottoms', shoes: 'shoes' };
-const CLIMATE_SLOT_NOUNS: SlotNouns = {
-  ...OCCASION_SLOT_NOUNS,
-  onePiece: 'dresses',
-  outerwear: 'coats',
-};
-
-const OCCASION_PHRASES: Record<DressCode, string> = {
-  casual: 'a casual day',
-  seasonal: 'the season',
-  work: 'work',
-  travel: 'travel',
-  evening: 'an evening out',
-  party: 'a party',
-  sport: 'sport',
-  outdoor: 'the outdoors',
-};
-
 const PATTERN_NOUNS: Record<Pattern, string> = {
   solid: 'color',
   striped: 'stripes',
   checked: 'checks',
   dotted: 'dots',
-  floral: 'flowers',
+  floral: 'floral print',
   print: 'print',
 };
 
 type Outfit = readonly ItemProfile[];
 
-/** Returns "this sweater" or "these boots", and the item's name when it has no template. */
-function formatReference({ item }: ItemProfile): string {
-  const template = findItemTemplate(item);
-  if (!template) return `"${item.name}"`;
-  return `${template.isPlural ? 'these' : 'this'} ${template.inlineName}`;
-}
-
 function formatColor(color: ColorKey): string {
   return PALETTE[color].label.toLowerCase();
-}
-
-function describeInexactMatch(
-  outfit: Outfit,
-  { candidates }: SuggestionContext,
-  { occasion, climate }: Conditions,
-): string {
-  const requirements = [
-    {
-      nouns: CLIMATE_SLOT_NOUNS,
-      phrase: `${climate} weather`,
-      isMet: (profile: ItemProfile) => suitsClimate(profile, climate),
-    },
-    {
-      nouns: OCCASION_SLOT_NOUNS,
-      phrase: OCCASION_PHRASES[occasion],
-      isMet: (profile: ItemProfile) => suitsDressCode(profile, occasion),
-    },
-  ];
-  const profiles = [...outfit, ...candidates];
-  for (const { nouns, phrase, isMet } of requirements) {
-    for (const { slot } of outfit) {
-      // An item without a template may be what is needed, so its slot is never reported as missing.
-      const hasSuitableItem = profiles.some(
-        (profile) => profile.slot === slot && (isMet(profile) || !findItemTemplate(profile.item)),
-      );
-      if (nouns[slot] && !hasSuitableItem) {
-        return `The closest match: no ${nouns[slot]} for ${phrase} are available.`;
-      }
-    }
-  }
-  return `The closest match for ${OCCASION_PHRASES[occasion]} in ${climate} weather.`;
 }
 
 /** Returns undefined for several unlogged garments, which indicate an incomplete wear log. */
@@ -104,7 +42,7 @@ function describeUnloggedItem(
     ({ item }) => !idleDayCounts.has(item.id) && item.importedWearCount === 0,
   );
   return unloggedItem && otherItems.length === 0 && garments.length > 1
-    ? `You haven't logged a day in ${formatReference(unloggedItem)} yet.`
+    ? `${formatItemSubject(unloggedItem.item)} waiting to be worn.`
     : undefined;
 }
 
@@ -116,14 +54,14 @@ function describeIdleItem(
   const maxDayCount = Math.max(...garments.map(getIdleDayCount));
   const idleItem = garments.find((profile) => getIdleDayCount(profile) === maxDayCount);
   return idleItem && maxDayCount >= MIN_NOTABLE_IDLE_DAY_COUNT
-    ? `You haven't worn ${formatReference(idleItem)} in ${formatDuration(maxDayCount)}.`
+    ? `You haven't worn ${formatItemReference(idleItem.item)} in ${formatDuration(maxDayCount)}.`
     : undefined;
 }
 
 function describePattern(outfit: Outfit): string | undefined {
   const [patternedItem, ...otherPatternedItems] = outfit.filter((profile) => profile.hasPattern);
   return patternedItem && otherPatternedItems.length === 0 && outfit.length > 2
-    ? `Plain items let the ${PATTERN_NOUNS[patternedItem.item.pattern]} stand out.`
+    ? `Solid colors let the ${PATTERN_NOUNS[patternedItem.item.pattern]} stand out.`
     : undefined;
 }
 
@@ -157,11 +95,11 @@ function describeColors(outfit: Outfit): string | undefined {
 
 function describeSingleItem(outfit: Outfit, { climate }: Conditions): string | undefined {
   const favoriteItem = outfit.find(({ item }) => item.favorite);
-  if (favoriteItem) return `It has one of your favorites: ${formatReference(favoriteItem)}.`;
+  if (favoriteItem) return `${formatItemSubject(favoriteItem.item)} a favorite of yours.`;
   const layer = outfit.find(isLayer);
-  if (layer && climate !== 'hot') return `You get an extra layer from ${formatReference(layer)}.`;
+  if (layer && climate !== 'hot') return `${formatItemSubject(layer.item)} your extra layer.`;
   const unavailableItem = outfit.find(({ item }) => !isAvailable(item));
-  return unavailableItem && `Built around ${formatReference(unavailableItem)}.`;
+  return unavailableItem && `Built around ${formatItemReference(unavailableItem.item)}.`;
 }
 
 /** Returns the most informative sentence that is true of `suggestion`. */

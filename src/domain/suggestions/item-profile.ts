@@ -73,6 +73,10 @@ export function isLayer({ slot }: ItemProfile): boolean {
   return slot === 'outerwear' || slot === 'midLayer';
 }
 
+export function isClothing(profile: ItemProfile): boolean {
+  return isBaseItem(profile) || isLayer(profile);
+}
+
 export function isBagOrAccessory({ slot }: ItemProfile): boolean {
   return slot === 'bag' || slot === 'accessory';
 }

@@ -3,11 +3,16 @@ import { isArchived, isAvailable } from '../items/item';
 import type { Climate } from '../packing/packing-list';
 import { selectRecords } from '../wardrobe/records';
 import { getItemProfile, isBaseItem, isLayer } from './item-profile';
+import { createPairIndex } from './pair-index';
+import { createPairRules } from './pair-rules';
+import { suggestOutfit } from './suggest-outfit';
 import type { SuggestionContext } from './suggestion-context';
+
+type SlotCause = 'base' | 'top' | 'bottom' | 'layer';
 
 /** Why no outfit is possible. `title` and `message` are user text. */
 export interface MissingItems {
-  cause: 'base' | 'top' | 'bottom' | 'layer' | 'combination';
+  cause: SlotCause | 'excludedPair' | 'combination';
   /** True when the user owns what is missing, but it is in the laundry or in storage. */
   isUnavailable: boolean;
   title: string;
@@ -21,11 +26,11 @@ interface MissingSlotRule {
   message: string;
 }
 
-const MISSING_SLOT_RULES: Record<Exclude<MissingItems['cause'], 'combination'>, MissingSlotRule> = {
+const MISSING_SLOT_RULES: Record<SlotCause, MissingSlotRule> = {
   base: {
     slots: ['top', 'bottom', 'onePiece'],
-    pluralNoun: 'main items',
-    title: 'A few items are missing',
+    pluralNoun: 'tops, bottoms or dresses',
+    title: 'Nothing to combine yet',
     message: 'Add a top and a bottom, or a dress, to make an outfit.',
   },
   top: {
@@ -38,29 +43,36 @@ const MISSING_SLOT_RULES: Record<Exclude<MissingItems['cause'], 'combination'>, 
     slots: ['bottom'],
     pluralNoun: 'bottoms',
     title: 'A bottom is missing',
-    message: 'Add trousers, shorts or a skirt to complete an outfit.',
+    message: 'Add jeans, pants, shorts or a skirt to complete an outfit.',
   },
   layer: {
     slots: ['outerwear', 'midLayer'],
-    pluralNoun: 'coats and layers',
+    pluralNoun: 'coats or layers',
     title: 'A layer is missing',
     message: 'Add a coat, a jacket or a cardigan to dress for the cold.',
   },
 };
 
+const EXCLUDED_PAIR: MissingItems = {
+  cause: 'excludedPair',
+  isUnavailable: false,
+  title: 'No other match yet',
+  message: 'Every outfit left has a pair you ruled out. You can clear those pairs in Settings.',
+};
+
 const NO_COMBINATION: MissingItems = {
   cause: 'combination',
   isUnavailable: false,
-  title: 'A plain, all-year item is missing',
+  title: 'Nothing matches yet',
   message:
-    'Every outfit from your available items would mix two patterns, summer with winter, or a pair you ruled out.',
+    'Every outfit would mix two patterns, or summer with winter. Add a plain item that you wear all year.',
 };
 
-function findCause(
+function findSlotCause(
   context: SuggestionContext,
   climate: Climate,
   pinnedItemIds: readonly string[],
-): MissingItems['cause'] {
+): SlotCause | undefined {
   const pinnedItems = selectRecords(context.items, pinnedItemIds).map(getItemProfile);
   const profiles = [...pinnedItems, ...context.candidates];
   const slots = new Set(profiles.map((profile) => profile.slot));
@@ -69,7 +81,20 @@ function findCause(
 
   if (!canUseOnePiece && !slots.has('top')) return slots.has('bottom') ? 'top' : 'base';
   if (!canUseOnePiece && !slots.has('bottom')) return 'bottom';
-  return climate === 'cold' && !profiles.some(isLayer) ? 'layer' : 'combination';
+  return climate === 'cold' && !profiles.some(isLayer) ? 'layer' : undefined;
+}
+
+function hasOutfitWithExcludedPairs(
+  context: SuggestionContext,
+  climate: Climate,
+  pinnedItemIds: readonly string[],
+): boolean {
+  const excludedPairs = createPairIndex([]);
+  const suggestion = suggestOutfit(
+    { ...context, ...createPairRules(excludedPairs), excludedPairs },
+    { occasion: 'casual', climate, pinnedItemIds, seed: 0, shownOutfits: [] },
+  );
+  return suggestion !== null;
 }
 
 /** Explains why `suggestOutfit` returned null. */
@@ -78,8 +103,12 @@ export function describeMissingItems(
   climate: Climate,
   pinnedItemIds: readonly string[] = [],
 ): MissingItems {
-  const cause = findCause(context, climate, pinnedItemIds);
-  if (cause === 'combination') return NO_COMBINATION;
+  const cause = findSlotCause(context, climate, pinnedItemIds);
+  if (!cause) {
+    return hasOutfitWithExcludedPairs(context, climate, pinnedItemIds)
+      ? EXCLUDED_PAIR
+      : NO_COMBINATION;
+  }
 
   const { slots, pluralNoun, title, message } = MISSING_SLOT_RULES[cause];
   const isUnavailable = context.items
@@ -90,8 +119,8 @@ export function describeMissingItems(
     ? {
         cause,
         isUnavailable,
-        title: `No ${pluralNoun} are available`,
-        message: `Your ${pluralNoun} are all in the laundry or in storage.`,
+        title: 'In the laundry or storage',
+        message: `None of your ${pluralNoun} are available right now.`,
       }
     : { cause, isUnavailable, title, message };
 }

@@ -2,7 +2,7 @@ import { isArchived, type Item } from '../items/item';
 import type { Climate } from '../packing/packing-list';
 import { getItemProfile, getProfileItems, type ItemProfile } from './item-profile';
 import { addOptionalItems } from './optional-items';
-import type { PairRule, PairRules } from './pair-rules';
+import { memoizePairRule, type PairRule, type PairRules } from './pair-rules';
 import { createRandomScorer, groupIntoPools, type Pools, type RankedItem } from './rank-items';
 import { isCompatibleWithOutfit, searchOutfits } from './search-outfits';
 
@@ -25,18 +25,6 @@ export interface OutfitCombinations {
  */
 export function isCombinable(item: Item): boolean {
   return getItemProfile(item).isDaywear && !isArchived(item);
-}
-
-/** Caches `pairRule`, for callers that test the same pairs many times. */
-export function memoizePairRule(pairRule: PairRule): PairRule {
-  const cache = new Map<ItemProfile, Map<ItemProfile, boolean>>();
-  return (first, second) => {
-    const cachedResult = cache.get(first)?.get(second);
-    if (cachedResult !== undefined) return cachedResult;
-    const result = pairRule(first, second);
-    cache.set(first, (cache.get(first) ?? new Map<ItemProfile, boolean>()).set(second, result));
-    return result;
-  };
 }
 
 /** Returns the pools of the slots that each outfit must fill besides its base. */

@@ -12,7 +12,7 @@ function createProfiles(descriptions) {
   return createDescribedItems(descriptions).map(getItemProfile);
 }
 
-it.each([
+describe.each([
   ['two conflicting accent colors', 'red t-shirt, green chinos'],
   ['one accent color twice', 'red t-shirt, red chinos'],
   ['one shade of denim twice', 'blue denim-jacket, blue jeans'],
@@ -30,10 +30,16 @@ it.each([
   ['heels with a puffer jacket', 'block-heels, puffer-jacket'],
   ['a graphic with three colors', 'graphic-t-shirt, red white navy shorts'],
   ['tall boots with wide legs', 'knee-high-boots, wide-leg-jeans'],
-])('allows, but does not match, %s', (_rule, descriptions) => {
+])('%s', (_rule, descriptions) => {
   const [first, second] = createProfiles(descriptions);
-  expect(isAllowedPair(first, second)).toBe(true);
-  expect([isMatchingPair(first, second), isMatchingPair(second, first)]).toEqual([false, false]);
+
+  it('is an allowed pair', () => {
+    expect(isAllowedPair(first, second)).toBe(true);
+  });
+
+  it('is not a matching pair in either order', () => {
+    expect([isMatchingPair(first, second), isMatchingPair(second, first)]).toEqual([false, false]);
+  });
 });
 
 it.each([

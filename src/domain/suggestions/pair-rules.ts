@@ -34,3 +34,15 @@ export function createPairRules(excludedPairs: PairIndex): PairRules {
       isAllowedPair(first, second) && !hasStyleConflict(first, second),
   };
 }
+
+/** Caches `pairRule`, for callers that test the same pairs many times. */
+export function memoizePairRule(pairRule: PairRule): PairRule {
+  const cache = new Map<ItemProfile, Map<ItemProfile, boolean>>();
+  return (first, second) => {
+    const cachedResult = cache.get(first)?.get(second);
+    if (cachedResult !== undefined) return cachedResult;
+    const result = pairRule(first, second);
+    cache.set(first, (cache.get(first) ?? new Map<ItemProfile, boolean>()).set(second, result));
+    return result;
+  };
+}

@@ -1,11 +1,6 @@
 import { haveColorConflict } from './color-rules';
-import { isBaseItem, type ItemProfile } from './item-profile';
-import {
-  hasStyleConflict,
-  haveLowContrast,
-  isClothing,
-  MAX_FORMALITY_GAP,
-} from './style-conflicts';
+import { isBaseItem, isClothing, type ItemProfile } from './item-profile';
+import { hasStyleConflict, haveLowContrast, MAX_FORMALITY_GAP } from './style-conflicts';
 
 function scoreColors(first: ItemProfile, second: ItemProfile): number {
   if (first.mainColor === undefined || second.mainColor === undefined) return 0;

@@ -1,6 +1,5 @@
 import { isBaseItem, type ItemProfile } from './item-profile';
-import { memoizePairRule } from './outfit-combinations';
-import type { PairRule } from './pair-rules';
+import { memoizePairRule, type PairRule } from './pair-rules';
 import { sortByScore, type RankedItem } from './rank-items';
 import { isCompatibleWithOutfit } from './search-outfits';
 

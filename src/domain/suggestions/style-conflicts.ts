@@ -1,6 +1,6 @@
 import type { ColorKey } from '../colors/palette';
 import { haveColorConflict, isLowContrastPair } from './color-rules';
-import { coversTorso, isBaseItem, isLayer, type ItemProfile } from './item-profile';
+import { coversTorso, isBaseItem, isClothing, isLayer, type ItemProfile } from './item-profile';
 
 export const MAX_FORMALITY_GAP = 2;
 
@@ -14,10 +14,6 @@ function haveCommonSeason({ item: first }: ItemProfile, { item: second }: ItemPr
 
 function isMulticolored({ item, hasPattern }: ItemProfile): boolean {
   return hasPattern || item.colors.length > 2 || item.templateId === 'graphic-t-shirt';
-}
-
-export function isClothing(profile: ItemProfile): boolean {
-  return isBaseItem(profile) || isLayer(profile);
 }
 
 function isTooFormal(formal: ItemProfile, other: ItemProfile): boolean {

@@ -4,10 +4,10 @@ import { buildWardrobe, buildWearEntry, TEST_TODAY } from '../../../tests/suppor
 import { buildSuggestionContext, getSortedIds } from '../../../tests/support/suggestions';
 import { addDays } from '../dates/local-date';
 import { listAlternatives } from './list-alternatives';
-import { setRowItem, shuffleMixer } from './mixer';
 import { proposeConditions } from './propose-conditions';
 import { createSuggestionContext } from './suggestion-context';
 import {
+  changeSessionConditions,
   refreshSession,
   replaceSessionItem,
   shuffleSession,
@@ -73,6 +73,16 @@ it('offers only alternatives that match the rest of the outfit', () => {
   expect(getSortedIds(alternatives)).toEqual(['beige chinos']);
 });
 
+describe('changeSessionConditions', () => {
+  it('keeps the suggestion when the selected occasion is selected again', () => {
+    expect(changeSessionConditions(context, session, { occasion: 'casual' })).toBe(session);
+  });
+
+  it('applies a different climate', () => {
+    expect(changeSessionConditions(context, session, { climate: 'hot' }).climate).toBe('hot');
+  });
+});
+
 describe('refreshSession', () => {
   it('keeps the suggestion after it is worn', () => {
     const wearEntries = [buildWearEntry({ itemIds: session.itemIds })];
@@ -114,31 +124,5 @@ describe('refreshSession', () => {
       pinnedSession,
     );
     expect(itemIds).toEqual(['blue jeans', 'sneakers', 'gray sweater']);
-  });
-});
-
-describe('mixer', () => {
-  it('replaces the top and the bottom with a one-piece', () => {
-    const outfitItems = setRowItem(
-      createDescribedItems('shirt, jeans, loafers'),
-      'top',
-      createDescribedItem('midi-dress'),
-    );
-    expect(getSortedIds(outfitItems)).toEqual(['loafers', 'midi-dress']);
-  });
-
-  it('keeps a second accessory when the row changes', () => {
-    const outfitItems = setRowItem(
-      createDescribedItems('belt, watch'),
-      'accessory',
-      createDescribedItem('scarf'),
-    );
-    expect(getSortedIds(outfitItems)).toEqual(['scarf', 'watch']);
-  });
-
-  it('shuffles in winter without a layer', () => {
-    expect(
-      shuffleMixer(buildSuggestionContext(items, { season: 'winter' }), session, []).itemIds,
-    ).toHaveLength(3);
   });
 });

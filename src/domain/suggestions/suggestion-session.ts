@@ -21,9 +21,7 @@ export interface SuggestionSession extends SuggestionRequest {
   isExactMatch: boolean;
 }
 
-export type SessionChanges = Partial<
-  Pick<SuggestionSession, 'occasion' | 'climate' | 'pinnedItemIds'>
->;
+type SessionChanges = Partial<Pick<SuggestionSession, 'occasion' | 'climate' | 'pinnedItemIds'>>;
 
 function getItemIds(items: readonly Item[]): string[] {
   return items.map((item) => item.id);
@@ -68,6 +66,18 @@ export function shuffleSession(
     seed: session.seed + 1,
     shownOutfits: [...session.shownOutfits, session.itemIds].slice(-MAX_SHOWN_OUTFIT_COUNT),
   });
+}
+
+/** Like `shuffleSession`, but keeps the suggestion when `changes` equal the current conditions. */
+export function changeSessionConditions(
+  context: SuggestionContext,
+  session: SuggestionSession,
+  changes: Omit<SessionChanges, 'pinnedItemIds'>,
+): SuggestionSession {
+  const { occasion, climate } = { ...session, ...changes };
+  return occasion === session.occasion && climate === session.climate
+    ? session
+    : shuffleSession(context, session, changes);
 }
 
 /**

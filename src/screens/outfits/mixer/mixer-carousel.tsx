@@ -9,8 +9,8 @@ import { Icon } from '../../../components/icon';
 import { ItemImage } from '../../../components/item-image';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
-import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { Item } from '../../../domain/items/item';
+import { clampNumber } from '../../../domain/numbers/clamp-number';
 import {
   findRowItem,
   MIXER_SLOT_LABELS,
@@ -23,8 +23,10 @@ import type { MixerState } from './use-mixer';
 /** The distance of the highlighted middle column from each side of the screen. */
 export const OUTFIT_COLUMN_INSET = '32%';
 const VISIBLE_CELL_COUNT = 3;
-/** Keeps the rows down to the shoes visible in a compact window. */
-const COMPACT_IMAGE_SCALE = 0.8;
+/** The window height that `IMAGE_SIZES` fill. The images scale with the actual height. */
+const REFERENCE_WINDOW_HEIGHT = 844;
+const MIN_IMAGE_SCALE = 0.8;
+const MAX_IMAGE_SCALE = 1.2;
 const IMAGE_SIZES: Record<MixerSlot, number> = {
   outerwear: 104,
   midLayer: 76,
@@ -44,9 +46,13 @@ export function MixerCarousel({
   mixer: MixerState;
 }): ReactNode {
   const styles = useStyles();
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const cellWidth = Math.round(windowWidth / VISIBLE_CELL_COUNT);
-  const imageScale = useHasCompactHeight() ? COMPACT_IMAGE_SCALE : 1;
+  const imageScale = clampNumber(
+    windowHeight / REFERENCE_WINDOW_HEIGHT,
+    MIN_IMAGE_SCALE,
+    MAX_IMAGE_SCALE,
+  );
   const imageSize = Math.min(Math.round(IMAGE_SIZES[slot] * imageScale), cellWidth);
   const cells = [null, ...items];
   const selectedItem = findRowItem(mixer.outfitItems, slot) ?? null;

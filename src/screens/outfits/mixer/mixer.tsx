@@ -54,17 +54,20 @@ export function Mixer({ items, onChange, header, nextAction }: MixerProps): Reac
     <Screen footer={footer}>
       {header}
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.outfitColumn} />
-        {mixer.rows.map((row) => (
-          <MixerCarousel key={row.slot} row={row} mixer={mixer} />
-        ))}
+        <View style={styles.rows}>
+          <View style={styles.outfitColumn} />
+          {mixer.rows.map((row) => (
+            <MixerCarousel key={row.slot} row={row} mixer={mixer} />
+          ))}
+        </View>
       </ScrollView>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 2, paddingVertical: 10 },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  rows: { gap: 2, paddingVertical: 12 },
   outfitColumn: {
     position: 'absolute',
     top: 0,

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { FlatList, type ScrollEvent } from 'react-native';
+import type { FlatList, ScrollEvent } from 'react-native';
 
 import { useTheme } from '../../../components/theme/theme';
 

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/layout/list-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import type { Item } from '../../../domain/items/item';
 import { allowItemPair, excludeItemPair } from '../../../domain/suggestions/exclude-pair';
+import { formatItemReference } from '../../../domain/suggestions/format-item-reference';
 import { useAppActions } from '../../../state/use-app-actions';
 
 interface ExcludePairSheetProps {
@@ -29,7 +30,7 @@ export function ExcludePairSheet({ item, outfitItems, onClose }: ExcludePairShee
 
   return (
     <Sheet title="Not this pair" onClose={onClose}>
-      <AppText color="textSecondary">{`What doesn't go with ${item.name}? You can clear these pairs in Settings.`}</AppText>
+      <AppText color="textSecondary">{`What doesn't go with ${formatItemReference(item)}? You can clear these pairs in Settings.`}</AppText>
       <View>
         {outfitItems
           .filter((otherItem) => otherItem.id !== item.id)

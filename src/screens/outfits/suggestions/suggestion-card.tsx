@@ -46,6 +46,7 @@ export function SuggestionCard({
         role="heading"
         variant="heading"
         numberOfLines={isStacked ? 2 : 3}
+        maxFontSizeMultiplier={1.5}
         style={!isStacked && styles.sideName}
       >
         {outfit.name}

@@ -22,6 +22,8 @@ const EDGE_PADDING = 8;
 const MIN_GARMENT_WIDTH_FOR_NAME = 100;
 /** The fraction of a garment's height that its pin label may cover. */
 const PIN_OVERLAP_FRACTION = 0.2;
+/** Less than `PIN_LABEL_HEIGHT`, so that the label extends below the garment. */
+const MAX_PIN_OVERLAP = 18;
 
 interface SuggestionFlatLayProps {
   items: readonly Item[];
@@ -83,7 +85,7 @@ function ItemControls({
 
   function createPinStyle(frame: BoundingBox): ViewStyle {
     const centeredLeft = frame.x + (frame.width - PIN_LABEL_WIDTH) / 2;
-    const overlap = Math.min(frame.height * PIN_OVERLAP_FRACTION, PIN_LABEL_HEIGHT);
+    const overlap = Math.min(frame.height * PIN_OVERLAP_FRACTION, MAX_PIN_OVERLAP);
     return {
       left: hasPinName(frame)
         ? clampNumber(centeredLeft, EDGE_PADDING, width - PIN_LABEL_WIDTH - EDGE_PADDING)
@@ -132,6 +134,7 @@ function ItemControls({
 
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { position: 'absolute', borderRadius: RADII.thumbnail },
+  // A pressed Touchable is translucent, so this color fades the garment below it.
   pressedTarget: { backgroundColor: colors.imageBackground },
   pinAnchor: {
     position: 'absolute',

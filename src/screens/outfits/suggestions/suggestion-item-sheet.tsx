@@ -108,7 +108,7 @@ export function SuggestionItemSheet({
         )}
         <ListRow
           icon={Shirt}
-          label="View item"
+          label="View details"
           onPress={() => {
             onClose();
             router.navigate(`/items/${item.id}`);

@@ -10,9 +10,9 @@ import type { Item } from '../../../domain/items/item';
 import { formatReason } from '../../../domain/suggestions/format-reason';
 import { describeMissingItems } from '../../../domain/suggestions/missing-items';
 import {
+  changeSessionConditions,
   findFallbackRequest,
   shuffleSession,
-  type SessionChanges,
 } from '../../../domain/suggestions/suggestion-session';
 import { haveSameIds } from '../../../domain/wardrobe/have-same-ids';
 import { selectRecords } from '../../../domain/wardrobe/records';
@@ -29,8 +29,8 @@ import { SuggestionCard } from './suggestion-card';
 import { SuggestionItemSheet } from './suggestion-item-sheet';
 import { useSuggestionSession } from './use-suggestion-session';
 
-/** The height of the button row, which toasts must clear in a tab. */
-export const SUGGESTION_ACTIONS_HEIGHT = 60;
+/** The height of the buttons, which toasts must clear in a tab. */
+export const SUGGESTION_ACTIONS_HEIGHT = 54;
 
 /** One suggestion with its conditions and actions. It fills a parent that has no side padding. */
 export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode {
@@ -41,10 +41,6 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
   useChangeAnnouncement(outfit.name);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const selectedItem = items.find((item) => item.id === selectedItemId);
-
-  function changeRequest(changes: SessionChanges): void {
-    setSession(shuffleSession(context, session, changes));
-  }
 
   function handleShufflePress(): void {
     const nextSession = shuffleSession(context, session);
@@ -62,7 +58,7 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
     const fallback = findFallbackRequest(context, session);
     const secondaryAction = fallback && {
       label: fallback.label,
-      onPress: () => changeRequest(fallback.changes),
+      onPress: () => setSession(shuffleSession(context, session, fallback.changes)),
     };
     return <MissingItemsState missingItems={missingItems} secondaryAction={secondaryAction} />;
   }
@@ -71,7 +67,7 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
     <>
       <OccasionPicker
         value={session.occasion}
-        onChange={(occasion) => changeRequest({ occasion })}
+        onChange={(occasion) => setSession(changeSessionConditions(context, session, { occasion }))}
       />
       <SuggestionCard
         outfit={outfit}
@@ -81,7 +77,9 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
           <>
             <ClimatePicker
               value={session.climate}
-              onChange={(climate) => changeRequest({ climate })}
+              onChange={(climate) =>
+                setSession(changeSessionConditions(context, session, { climate }))
+              }
             />
             <PlanAndShareButtons outfit={outfit} />
           </>

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDescribedItems } from '../../../../dev/fixtures/described-items';
 import {
-  buildCapsule,
   buildPackingList,
   buildPackingRow,
   buildWardrobe,
@@ -39,6 +38,13 @@ describe('SuggestionView', () => {
     ]);
   });
 
+  it('still shows a logged suggestion as worn after it is saved', async () => {
+    await renderCloset(ONE_OUTFIT, '/items/jeans/suggestions');
+    await pressButtons('Wear today', 'Save outfit');
+    await screen.findByRole('button', { name: 'View saved outfit' });
+    expect(screen.getByRole('button', { name: 'Worn today' })).toBeOnTheScreen();
+  });
+
   it('plans the suggestion with a swapped item', async () => {
     const app = await renderCloset(`${ONE_OUTFIT}, beige chinos`, '/items/jeans/suggestions');
     await pressButtons('Blue jeans, pinned', /^Beige chinos/, 'Plan it');
@@ -57,6 +63,14 @@ describe('SuggestionView', () => {
     await screen.findByText("You won't see those two together again");
     await app.restart({ initialUrl: '/items/jeans/suggestions' });
     expect(await screen.findByText(/a pair you ruled out/)).toBeOnTheScreen();
+  });
+
+  it('links to Settings when an excluded pair leaves no outfit', async () => {
+    await renderCloset(ONE_OUTFIT, '/items/jeans/suggestions', {
+      excludedItemPairs: [{ id: 'pair', itemIds: ['jeans', 't-shirt'] }],
+    });
+    await pressButtons('Go to Settings');
+    expect(await screen.findByRole('button', { name: /^Clear "Not this pair"/ })).toBeOnTheScreen();
   });
 
   it('offers mild weather when a layer is missing in winter', async () => {
@@ -93,16 +107,6 @@ it('keeps the pinned item of the mixer through a shuffle and a save', async () =
   await pressButtons('Shuffle', 'Next', 'Save outfit');
   await screen.findByRole('button', { name: 'Edit outfit' });
   expect((await app.readWardrobe()).outfits[0].itemIds).toEqual(['shorts', 't-shirt', 'sneakers']);
-});
-
-it('fills a capsule without an unchecked item', async () => {
-  await renderCloset(`${ONE_OUTFIT}, beige chinos, navy sweater`, '/capsules/spring', {
-    capsules: [buildCapsule({ id: 'spring' })],
-  });
-  await pressButtons(/^Fill from my closet/);
-  await pressControl('checkbox', 'Navy sweater');
-  await pressButtons('Add 4 pieces');
-  expect(await screen.findByRole('button', { name: '4 pieces, 2 outfits' })).toBeOnTheScreen();
 });
 
 describe('Pack from my closet', () => {

@@ -29,6 +29,7 @@ const ARTWORKS: Record<
     center: { illustrationId: 'woolCoat', colors: ['tan'] },
     right: { illustrationId: 'peacoat', colors: ['navy'] },
   },
+  excludedPair: { left: SKIRT, center: SHIRT, right: JEANS },
   combination: { left: JEANS, center: T_SHIRT, right: SKIRT },
 };
 
@@ -37,7 +38,7 @@ interface MissingItemsStateProps {
   secondaryAction?: ButtonProps;
 }
 
-/** Shows `missingItems`, with a link to the unavailable items or to Quick add. */
+/** Shows `missingItems`, with a link to the screen that resolves its cause. */
 export function MissingItemsState({
   missingItems,
   secondaryAction,
@@ -45,18 +46,25 @@ export function MissingItemsState({
   const router = useRouter();
   const { cause, isUnavailable, title, message } = missingItems;
   const openFilteredCloset = useFilteredClosetLink();
-  const action = isUnavailable
-    ? {
+
+  function createAction(): ButtonProps {
+    if (isUnavailable) {
+      return {
         label: 'Show those items',
         onPress: () => openFilteredCloset({ availabilityStatuses: ['laundry', 'storage'] }),
-      }
-    : { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
+      };
+    }
+    return cause === 'excludedPair'
+      ? { label: 'Go to Settings', onPress: () => router.navigate('/settings') }
+      : { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
+  }
+
   return (
     <ScrollingEmptyState
       artwork={<GarmentArtwork {...ARTWORKS[cause]} />}
       title={title}
       message={message}
-      action={action}
+      action={createAction()}
       secondaryAction={secondaryAction}
     />
   );
