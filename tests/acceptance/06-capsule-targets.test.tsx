@@ -32,8 +32,12 @@ it('shows the balance flags after the targets are corrected to 100', async () =>
     'Add pieces',
   );
   await pressControl('checkbox', 'Linen shirt');
-  await pressButtons('Done · 1 item');
+  await pressButtons('Done · 1 of 20 pieces');
 
-  expect(await screen.findByRole('button', { name: /^1 of 6 tops,.* Over$/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^0 of 5 shoes,.* Under$/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: '1 of 6 tops, 100%, Over its 30% share for now' }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: '0 of 5 shoes, 0%, Under its 25% share' }),
+  ).toBeOnTheScreen();
 });

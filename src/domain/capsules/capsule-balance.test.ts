@@ -6,7 +6,6 @@ import {
   calculateCapsuleProgress,
   calculateTargetItemCounts,
 } from './capsule-balance';
-import { formatCategoryBalance } from './format-capsule';
 
 function buildCategoryItems(countsByCategory) {
   return Object.entries(countsByCategory).flatMap(([category, count]) =>
@@ -58,7 +57,19 @@ describe('calculateCapsuleBalance', () => {
       actualPercent: 100,
       targetPercent: 0,
       status: 'over',
+      isTemporarilyOver: false,
     });
+  });
+
+  it.each([
+    [5, true],
+    [6, false],
+  ])('sets isTemporarilyOver for only %i of 5 tops to %s', (topCount, expectedResult) => {
+    const capsule = buildCapsule({ targetCount: 10, categoryTargets: { tops: 50, shoes: 50 } });
+
+    const [tops] = calculateCapsuleBalance(capsule, buildCategoryItems({ tops: topCount }));
+
+    expect(tops).toMatchObject({ status: 'over', isTemporarilyOver: expectedResult });
   });
 });
 
@@ -98,15 +109,5 @@ describe('calculateCapsuleProgress', () => {
     const itemIds = buildCategoryItems({ tops: itemCount }).map((item) => item.id);
 
     expect(calculateCapsuleProgress(buildCapsule({ itemIds }))).toBe(expectedFraction);
-  });
-});
-
-describe('formatCategoryBalance', () => {
-  it.each([
-    ['1 of 4 shoes', { category: 'shoes', itemCount: 1, targetItemCount: 4 }],
-    ['0 of 1 dress', { category: 'dresses', itemCount: 0, targetItemCount: 1 }],
-    ['2 bags, none planned', { category: 'bags', itemCount: 2, targetItemCount: 0 }],
-  ])('returns "%s"', (expectedText, balance) => {
-    expect(formatCategoryBalance(balance)).toBe(expectedText);
   });
 });

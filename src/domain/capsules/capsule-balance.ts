@@ -15,6 +15,8 @@ export interface CategoryBalance {
   actualPercent: number;
   targetPercent: number;
   status: BalanceStatus;
+  /** True when `status` is `over` only because other categories are still below their targets. */
+  isTemporarilyOver: boolean;
 }
 
 type CapsuleTargets = Pick<Capsule, 'targetCount' | 'categoryTargets'>;
@@ -62,13 +64,18 @@ export function calculateCapsuleBalance(
   return CATEGORIES.map((category) => {
     const itemCount = capsuleItems.filter((item) => item.category === category).length;
     const targetPercent = capsule.categoryTargets[category] ?? 0;
+    const targetItemCount = targetItemCounts.get(category) ?? 0;
+    const status = getBalanceStatus(itemCount, totalCount, targetPercent);
+    const statusWhenFull = getBalanceStatus(itemCount, capsule.targetCount, targetPercent);
     return {
       category,
       itemCount,
-      targetItemCount: targetItemCounts.get(category) ?? 0,
+      targetItemCount,
       actualPercent: Math.round((itemCount * 100) / totalCount),
       targetPercent,
-      status: getBalanceStatus(itemCount, totalCount, targetPercent),
+      status,
+      isTemporarilyOver:
+        status === 'over' && statusWhenFull !== 'over' && itemCount <= targetItemCount,
     };
   }).filter(({ itemCount, targetPercent }) => itemCount > 0 || targetPercent > 0);
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../tests/support/builders';
 import {
   addItemsToCapsule,
+  createCapsule,
   deleteCapsule,
   removeCapsuleItem,
   restoreCapsule,
@@ -23,6 +24,28 @@ function buildCapsuleWardrobe(overrides = {}) {
     capsules: [buildCapsule({ id: 'capsule', targetCount: 5, ...overrides })],
   });
 }
+
+describe('createCapsule', () => {
+  const fields = { name: 'Basics', season: null, targetCount: 5, categoryTargets: { tops: 100 } };
+
+  it('skips repeated and unknown itemIds', () => {
+    const itemIds = ['a', 'a', 'unknown'];
+
+    const { wardrobe } = createCapsule(buildCapsuleWardrobe(), { ...fields, itemIds }, context);
+
+    expect(wardrobe.capsules[1].itemIds).toEqual(['a']);
+  });
+
+  it('sets completedAt when itemIds reach targetCount', () => {
+    const { wardrobe } = createCapsule(
+      buildCapsuleWardrobe(),
+      { ...fields, itemIds: ITEM_IDS },
+      context,
+    );
+
+    expect(wardrobe.capsules[1].completedAt).toBe(TEST_NOW);
+  });
+});
 
 describe('addItemsToCapsule', () => {
   it('skips repeated, present and unknown ids', () => {

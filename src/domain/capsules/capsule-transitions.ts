@@ -30,19 +30,21 @@ function saveCapsule(wardrobe: Wardrobe, capsule: Capsule, context: TransitionCo
   );
 }
 
+/** Returns the id of the new capsule. Unknown and repeated `itemIds` are skipped. */
 export function createCapsule(
   wardrobe: Wardrobe,
-  fields: CapsuleFields,
+  { itemIds = [], ...fields }: CapsuleFields & { itemIds?: readonly string[] },
   context: TransitionContext,
-): TransitionResult<Capsule> {
+): TransitionResult<Capsule['id']> {
   const capsule: Capsule = {
     ...fields,
     id: context.generateId(),
-    itemIds: [],
+    itemIds: filterExistingItemIds(wardrobe, itemIds),
     completedAt: null,
     createdAt: context.now,
   };
-  return acceptTransition({ ...wardrobe, capsules: [...wardrobe.capsules, capsule] }, capsule);
+  const capsules = [...wardrobe.capsules, capsule];
+  return acceptTransition(saveCapsule({ ...wardrobe, capsules }, capsule, context), capsule.id);
 }
 
 /** Merges `changes` into a capsule. Unknown and repeated `itemIds` are skipped. */

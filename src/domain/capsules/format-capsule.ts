@@ -28,6 +28,21 @@ export function formatCategoryBalance({
     : `${itemCount} of ${formatCount(targetItemCount, ...CATEGORY_NOUNS[category])}`;
 }
 
+/** States `status` in terms of the share, because the item count can be on target regardless. */
+export function formatBalanceStatus({
+  status,
+  targetPercent,
+  actualPercent,
+  isTemporarilyOver,
+}: CategoryBalance): string {
+  const shareText = `its ${targetPercent}% share`;
+  if (status === 'under') return `Under ${shareText}`;
+  if (status === 'over')
+    return isTemporarilyOver ? `Over ${shareText} for now` : `Over ${shareText}`;
+  if (targetPercent === 0) return 'No target set';
+  return actualPercent === targetPercent ? `Right at ${shareText}` : `Close to ${shareText}`;
+}
+
 export function formatCapsuleProgress({ itemIds, targetCount }: Capsule): string {
   return `${itemIds.length} of ${targetCount} pieces`;
 }

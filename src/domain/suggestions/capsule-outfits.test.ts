@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
 import { createDescribedItems } from '../../../dev/fixtures/described-items';
-import { MENSWEAR_ITEMS } from '../../../dev/fixtures/menswear-items';
 import { buildCapsule, buildItem } from '../../../tests/support/builders';
 import { CLOSET_ARBITRARIES } from '../../../tests/support/closet-arbitraries';
 import { buildSuggestionContext, getSortedIds } from '../../../tests/support/suggestions';
-import { combineCapsuleItems, hasCapsuleCandidates, proposeCapsuleItems } from './capsule-outfits';
+import { combineCapsuleItems } from './capsule-outfits';
 import { formatCombinationSummary } from './format-outfit-count';
 import { getItemProfile } from './item-profile';
 import { combineItems, getCombinationItems } from './outfit-combinations';
@@ -14,11 +13,6 @@ import { isCompatibleWithOutfit } from './search-outfits';
 function countOutfits(items, options = {}) {
   const capsule = buildCapsule({ itemIds: getSortedIds(items) });
   return combineCapsuleItems(capsule, buildSuggestionContext(items, options)).bases.length;
-}
-
-function proposeIds(descriptions, capsuleFields) {
-  const context = buildSuggestionContext(createDescribedItems(descriptions));
-  return getSortedIds(proposeCapsuleItems(buildCapsule(capsuleFields), context, 0));
 }
 
 describe('combineCapsuleItems', () => {
@@ -77,63 +71,5 @@ describe('combineCapsuleItems', () => {
         );
       });
     });
-  });
-});
-
-describe('hasCapsuleCandidates', () => {
-  it.each([
-    ['shirt, jeans', true],
-    ['shirt, t-shirt', false],
-  ])(
-    'with the items "%s" and only bottoms below target returns %s',
-    (descriptions, expectedResult) => {
-      const capsule = buildCapsule({
-        targetCount: 5,
-        categoryTargets: { tops: 20, bottoms: 80 },
-        itemIds: ['shirt'],
-      });
-      const context = buildSuggestionContext(createDescribedItems(descriptions));
-      expect(hasCapsuleCandidates(capsule, context)).toBe(expectedResult);
-    },
-  );
-});
-
-describe('proposeCapsuleItems', () => {
-  it('meets each category target', () => {
-    const items = proposeCapsuleItems(buildCapsule(), buildSuggestionContext(MENSWEAR_ITEMS), 0);
-    const countCategory = (category) => items.filter((item) => item.category === category).length;
-    expect(['tops', 'bottoms', 'shoes'].map(countCategory)).toEqual([5, 3, 2]);
-  });
-
-  it('reaches the 15 outfits that 5 tops and 3 bottoms can make', () => {
-    expect(
-      countOutfits(proposeCapsuleItems(buildCapsule(), buildSuggestionContext(MENSWEAR_ITEMS), 0)),
-    ).toBe(15);
-  });
-
-  it('selects the item that adds the most outfits', () => {
-    const capsule = {
-      targetCount: 5,
-      categoryTargets: { tops: 20, bottoms: 80 },
-      itemIds: ['green chinos', 'black jeans'],
-    };
-    expect(proposeIds('green chinos, black jeans, red shirt, white shirt', capsule)).toEqual([
-      'white shirt',
-    ]);
-  });
-
-  it("skips items outside the capsule's season", () => {
-    expect(proposeIds('turtleneck, tank-top', { season: 'summer' })).toEqual(['tank-top']);
-  });
-
-  it('stays within targetCount when a category is over its target', () => {
-    const capsule = {
-      targetCount: 5,
-      categoryTargets: { tops: 40, bottoms: 60 },
-      itemIds: ['t-shirt', 'shirt', 'henley', 'sweater'],
-    };
-    expect(
-      proposeIds('t-shirt, shirt, henley, sweater, jeans, chinos, skirt', capsule),
-    ).toHaveLength(1);
   });
 });

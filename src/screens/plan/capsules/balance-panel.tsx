@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { Icon } from '../../../components/icon';
@@ -11,22 +12,15 @@ import { ListCard } from '../../../components/layout/card';
 import { SectionHeader } from '../../../components/layout/headers';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
+import { TOLERANCE_PERCENT, type CategoryBalance } from '../../../domain/capsules/capsule-balance';
 import {
-  TOLERANCE_PERCENT,
-  type BalanceStatus,
-  type CategoryBalance,
-} from '../../../domain/capsules/capsule-balance';
-import { formatCategoryBalance } from '../../../domain/capsules/format-capsule';
+  formatBalanceStatus,
+  formatCategoryBalance,
+} from '../../../domain/capsules/format-capsule';
 import type { Category } from '../../../domain/items/category';
 import { CategoryIllustration } from './category-illustration';
 
-const STATUS_LABELS: Record<BalanceStatus, string> = {
-  over: 'Over',
-  under: 'Under',
-  balanced: 'On target',
-};
-
-const LEGEND_TEXT = `Each bar is a share of the pieces so far, and the mark is its target. More than ${TOLERANCE_PERCENT} percentage points away counts as over or under.`;
+const LEGEND_TEXT = `Each bar is a share of the pieces so far, so it shifts as you add more. Over and under mean more than ${TOLERANCE_PERCENT} points from the target mark.`;
 
 /** The largest share fills this percentage of a track. */
 const MAX_BAR_PERCENT = 92;
@@ -69,76 +63,72 @@ interface BalanceRowProps {
 
 function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode {
   const styles = useStyles();
-  const { category, actualPercent, targetPercent, status } = balance;
+  const { category, actualPercent, targetPercent, status, isTemporarilyOver } = balance;
   const countText = formatCategoryBalance(balance);
-  const shareText = `${actualPercent}% now · ${targetPercent}% target`;
+  const statusText = formatBalanceStatus(balance);
+  const isFlagged = status !== 'balanced';
+  const hasExcessItems = status === 'over' && !isTemporarilyOver;
+  const flagColor = hasExcessItems ? 'error' : 'textPrimary';
   return (
     <Touchable
-      aria-label={`${countText}, ${shareText}, ${STATUS_LABELS[status]}`}
+      aria-label={joinLabelParts(countText, `${actualPercent}%`, statusText)}
       onPress={onPress}
       style={styles.row}
     >
-      <CategoryIllustration category={category} />
+      <View>
+        <CategoryIllustration category={category} />
+        {isFlagged && (
+          <View style={[styles.flag, hasExcessItems && styles.excess]}>
+            <Icon icon={status === 'over' ? ArrowUp : ArrowDown} size={13} color="textInverse" />
+          </View>
+        )}
+      </View>
       <View style={styles.details}>
         <View style={styles.heading}>
-          <View style={styles.text}>
-            <AppText variant="smallStrong">{countText}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {shareText}
-            </AppText>
-          </View>
-          {status !== 'balanced' && <StatusBadge balance={balance} />}
+          <AppText variant="smallStrong" style={styles.count}>
+            {countText}
+          </AppText>
+          <AppText variant="small" color="textSecondary">{`${actualPercent}%`}</AppText>
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
         </View>
         <View style={styles.track}>
-          <View style={[styles.bar, { width: `${actualPercent * barScale}%` }]} />
+          <View
+            style={[
+              styles.bar,
+              hasExcessItems && styles.excess,
+              { width: `${actualPercent * barScale}%` },
+            ]}
+          />
           <View style={[styles.targetMark, { left: `${targetPercent * barScale}%` }]} />
         </View>
+        <AppText
+          variant={isFlagged ? 'captionMedium' : 'caption'}
+          color={isFlagged ? flagColor : 'textSecondary'}
+        >
+          {statusText}
+        </AppText>
       </View>
-      <Icon icon={ChevronRight} size={18} color="textSecondary" />
     </Touchable>
-  );
-}
-
-function StatusBadge({ balance }: { balance: CategoryBalance }): ReactNode {
-  const styles = useStyles();
-  const { status, itemCount, targetItemCount } = balance;
-  const isOver = status === 'over';
-  // A high share within `targetItemCount` needs no action: it falls as the capsule fills.
-  const hasExcessItems = isOver && itemCount > targetItemCount;
-  const color = hasExcessItems ? 'error' : 'textPrimary';
-  return (
-    <View style={[styles.badge, hasExcessItems && styles.excessBadge]}>
-      <Icon icon={isOver ? ArrowUp : ArrowDown} size={13} color={color} />
-      <AppText variant="captionMedium" color={color}>
-        {STATUS_LABELS[status]}
-      </AppText>
-    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   legend: { paddingTop: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
-  details: { flex: 1, gap: 7, paddingBottom: 3 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 4,
-  },
-  text: { flexShrink: 1 },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: 3,
-    paddingLeft: 6,
-    paddingRight: 9,
+  details: { flex: 1, gap: 6 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 4, marginRight: -4 },
+  count: { flex: 1 },
+  flag: {
+    position: 'absolute',
+    top: -7,
+    left: -7,
+    padding: 3,
     borderRadius: RADII.pill,
-    backgroundColor: colors.imageBackground,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.textPrimary,
   },
-  excessBadge: { backgroundColor: colors.errorBackground },
+  excess: { backgroundColor: colors.error },
   track: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
   bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.accent },
   targetMark: {

@@ -6,7 +6,7 @@ export function CapsuleArtwork({ size }: { size?: number }): ReactNode {
   return (
     <GarmentArtwork
       size={size}
-      left={{ illustrationId: 'blazer', colors: ['tan'] }}
+      left={{ illustrationId: 'trench', colors: ['tan'] }}
       center={{ illustrationId: 'sweater', colors: ['cream', 'navy'], pattern: 'striped' }}
       right={{ illustrationId: 'jeans', colors: ['blue'] }}
     />

@@ -1,24 +1,16 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/button';
-import { Chip, ChipGroup } from '../../../components/controls/chip';
-import { Stepper } from '../../../components/controls/stepper';
 import { ControlledSingleChoiceField } from '../../../components/forms/controlled-choice-fields';
-import { FormField } from '../../../components/forms/form-field';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
-import {
-  MAX_CAPSULE_TARGET_COUNT,
-  MIN_CAPSULE_TARGET_COUNT,
-  type Capsule,
-} from '../../../domain/capsules/capsule';
+import type { Capsule } from '../../../domain/capsules/capsule';
 import { capsuleFieldsSchema, type CapsuleFields } from '../../../domain/capsules/capsule-fields';
 import { getPresetTargets } from '../../../domain/capsules/capsule-presets';
 import { createCapsule, updateCapsule } from '../../../domain/capsules/capsule-transitions';
@@ -31,16 +23,19 @@ import { useRouteRecord } from '../../shared/use-route-record';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { CategoryTargetsField } from './category-targets-field';
 import { PresetField } from './preset-field';
+import { TargetCountField } from './target-count-field';
 import { TargetRemainder } from './target-remainder';
 
 const DEFAULT_TARGET_COUNT = 20;
-const COMMON_TARGET_COUNTS = [10, 20, 30];
 
+/** The route parameter `itemIds`, comma-separated, has the items that the capsule starts with. */
 export function NewCapsuleScreen(): ReactNode {
+  const { itemIds } = useLocalSearchParams<{ itemIds?: string }>();
   const hasDresses = useAtomValue(activeItemsAtom).some((item) => item.category === 'dresses');
   const categoryTargets = getPresetTargets('everyday', hasDresses);
   return (
     <CapsuleEditor
+      initialItemIds={itemIds?.split(',')}
       defaultValues={{ name: '', season: null, targetCount: DEFAULT_TARGET_COUNT, categoryTargets }}
     />
   );
@@ -54,10 +49,15 @@ export function EditCapsuleScreen(): ReactNode {
 
 interface CapsuleEditorProps {
   capsuleId?: Capsule['id'];
+  initialItemIds?: readonly string[];
   defaultValues: CapsuleFields;
 }
 
-function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactNode {
+function CapsuleEditor({
+  capsuleId,
+  initialItemIds,
+  defaultValues,
+}: CapsuleEditorProps): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const { commitTransition } = useAppActions();
@@ -74,15 +74,15 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
   });
 
   async function saveCapsule(fields: CapsuleFields): Promise<void> {
-    const result = await commitTransition<Capsule | undefined>((wardrobe, context) =>
+    const result = await commitTransition<Capsule['id'] | undefined>((wardrobe, context) =>
       capsuleId === undefined
-        ? createCapsule(wardrobe, fields, context)
+        ? createCapsule(wardrobe, { ...fields, itemIds: initialItemIds }, context)
         : updateCapsule(wardrobe, capsuleId, fields, context),
     );
     if (result.status !== 'committed') return;
     disableGuard();
-    const createdCapsule = result.value;
-    if (createdCapsule) router.replace(`/capsules/${createdCapsule.id}`);
+    const createdCapsuleId = result.value;
+    if (createdCapsuleId) router.replace(`/capsules/${createdCapsuleId}`);
     else goBack();
   }
 
@@ -107,7 +107,7 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
           control={control}
           name="name"
           label="Name"
-          placeholder="For example, Spring essentials"
+          placeholder="For example, Basics"
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
         />
@@ -119,29 +119,7 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
           optionLabels={SEASON_LABELS}
           nullLabel="All year"
         />
-        <FormField label="Number of pieces">
-          <View style={styles.targetCountRow}>
-            <ChipGroup>
-              {COMMON_TARGET_COUNTS.map((count) => (
-                <Chip
-                  key={count}
-                  role="radio"
-                  label={String(count)}
-                  accessibilityLabel={`${count} pieces`}
-                  isSelected={count === targetCount.value}
-                  onPress={() => targetCount.onChange(count)}
-                />
-              ))}
-            </ChipGroup>
-            <Stepper
-              label="number of pieces"
-              value={targetCount.value}
-              minValue={MIN_CAPSULE_TARGET_COUNT}
-              maxValue={MAX_CAPSULE_TARGET_COUNT}
-              onChange={targetCount.onChange}
-            />
-          </View>
-        </FormField>
+        <TargetCountField targetCount={targetCount.value} onChange={targetCount.onChange} />
         <PresetField categoryTargets={targets.value} onChange={targets.onChange} />
         <CategoryTargetsField
           targetCount={targetCount.value}
@@ -153,12 +131,3 @@ function CapsuleEditor({ capsuleId, defaultValues }: CapsuleEditorProps): ReactN
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  targetCountRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
-});

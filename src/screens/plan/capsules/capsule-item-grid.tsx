@@ -69,7 +69,7 @@ export function CapsuleItemGrid({
           onClose={() => setMenuItem(null)}
           actions={[
             {
-              label: 'View item',
+              label: 'View details',
               icon: Shirt,
               onPress: () => router.navigate(`/items/${menuItem.id}`),
             },

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDescribedItems } from '../../../../dev/fixtures/described-items';
 import { buildCapsule, buildItem, buildWardrobe } from '../../../../tests/support/builders';
 import { renderApp } from '../../../../tests/support/render-app';
 import { enterText, pressButtons, pressControl } from '../../../../tests/support/user-actions';
 
-async function openCapsule() {
+async function openCapsule(itemIds = ['shirt']) {
   const wardrobe = buildWardrobe({
     items: [
       buildItem({ id: 'shirt', name: 'Linen shirt' }),
-      buildItem({ name: 'Loafers', category: 'shoes' }),
+      buildItem({ id: 'loafers', name: 'Loafers', category: 'shoes' }),
     ],
-    capsules: [buildCapsule({ name: 'Spring capsule', itemIds: ['shirt'] })],
+    capsules: [buildCapsule({ name: 'Spring capsule', itemIds })],
   });
   const app = await renderApp({ wardrobe, initialUrl: '/plan' });
   await pressButtons(/^Spring capsule/);
@@ -35,6 +36,26 @@ describe('CapsuleScreen', () => {
     await pressButtons('Close');
 
     expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  });
+
+  it('closes the item picker without confirmation when only the selection order changed', async () => {
+    await openCapsule(['shirt', 'loafers']);
+
+    await pressButtons('Add pieces');
+    await pressControl('checkbox', 'Linen shirt');
+    await pressControl('checkbox', 'Linen shirt');
+    await pressButtons('Close');
+
+    expect(await screen.findByRole('button', { name: 'Add pieces' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Discard changes?' })).not.toBeOnTheScreen();
+  });
+
+  it('has no link to the outfits while the items make none', async () => {
+    await openCapsule();
+
+    await screen.findByText('1 piece, 0 outfits');
+
+    expect(screen.queryByRole('button', { name: '1 piece, 0 outfits' })).not.toBeOnTheScreen();
   });
 
   it('updates the progress after an item is removed', async () => {
@@ -74,5 +95,49 @@ describe('CapsuleScreen', () => {
     await pressButtons('Capsule options', 'Delete capsule', 'Delete');
 
     expect(await screen.findByRole('heading', { name: 'No capsules yet' })).toBeOnTheScreen();
+  });
+});
+
+describe('NewCapsuleScreen', () => {
+  it('creates the capsule with the items of the itemIds parameter', async () => {
+    const wardrobe = buildWardrobe({ items: createDescribedItems('shirt, jeans, loafers') });
+    await renderApp({ wardrobe, initialUrl: '/capsules/new?itemIds=shirt,jeans' });
+
+    await enterText('Name', 'Basics');
+    await pressButtons('Save capsule');
+
+    expect(await screen.findByRole('button', { name: '2 pieces, 1 outfit' })).toBeOnTheScreen();
+  });
+});
+
+describe('CapsuleFillScreen', () => {
+  /** Opens a proposal of the jeans and one of two tops, and unchecks that top. */
+  async function declineProposedTop() {
+    const wardrobe = buildWardrobe({
+      items: createDescribedItems('shirt, cardigan, jeans'),
+      capsules: [
+        buildCapsule({ id: 'spring', targetCount: 5, categoryTargets: { tops: 20, bottoms: 80 } }),
+      ],
+    });
+    const app = await renderApp({ wardrobe, initialUrl: '/capsules/spring' });
+    await pressButtons(/^Fill from my closet/);
+    await pressControl('checkbox', 'Shirt');
+    return app;
+  }
+
+  it('adds only the checked items', async () => {
+    const app = await declineProposedTop();
+
+    await pressButtons('Add 1 piece');
+
+    expect((await app.readWardrobe()).capsules[0].itemIds).toEqual(['jeans']);
+  });
+
+  it('replaces an unchecked item and keeps the checked ones', async () => {
+    const app = await declineProposedTop();
+
+    await pressButtons('Try other pieces', 'Add 2 pieces');
+
+    expect((await app.readWardrobe()).capsules[0].itemIds).toEqual(['jeans', 'cardigan']);
   });
 });

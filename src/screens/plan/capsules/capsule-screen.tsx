@@ -70,7 +70,7 @@ function CapsuleDetail({ capsule }: { capsule: Capsule }): ReactNode {
         <View style={styles.emptyState}>
           <CapsuleArtwork size={hasCompactHeight ? 96 : 140} />
           <AppText color="textSecondary" align="center">
-            Start with the pieces you reach for most.
+            Start with what you wear most.
           </AppText>
         </View>
       )}
@@ -110,9 +110,10 @@ function CapsuleDetail({ capsule }: { capsule: Capsule }): ReactNode {
       />
       {pickerFilter && (
         <ItemPickerSheet
-          title={`Choose ${capsule.targetCount} pieces`}
+          title="Choose pieces"
           initialItemIds={capsule.itemIds}
           initialFilter={pickerFilter}
+          formatSelection={(itemIds) => formatCapsuleProgress({ ...capsule, itemIds })}
           onConfirm={handlePickerConfirm}
           onClose={() => setPickerFilter(null)}
         />

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
+import { AvailabilityBadge } from '../../../components/availability-badge';
 import { ItemTile } from '../../../components/item-tile';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
@@ -13,11 +14,13 @@ import { useGoBack } from '../../../components/use-go-back';
 import type { Capsule } from '../../../domain/capsules/capsule';
 import { isCapsuleFull } from '../../../domain/capsules/capsule-balance';
 import { addItemsToCapsule } from '../../../domain/capsules/capsule-transitions';
+import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import { sortItemsByCategory } from '../../../domain/items/sort-items-by-category';
+import { combineCapsuleItems } from '../../../domain/suggestions/capsule-outfits';
 import {
-  combineCapsuleItems,
   proposeCapsuleItems,
-} from '../../../domain/suggestions/capsule-outfits';
+  proposeReplacementItems,
+} from '../../../domain/suggestions/propose-capsule-items';
 import { formatCount } from '../../../domain/text/format-count';
 import { toggleValue } from '../../../domain/wardrobe/toggle-value';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
@@ -43,9 +46,9 @@ export function CapsuleFillScreen(): ReactNode {
 
 function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
   const goBack = useGoBack();
-  const { commitTransition } = useAppActions();
+  const { commitTransition, showToast } = useAppActions();
   const context = useAtomValue(suggestionContextAtom);
-  const { items, shuffleProposal } = useProposal((seed) =>
+  const { items, setItemIds, shuffleProposal } = useProposal((seed) =>
     proposeCapsuleItems(capsule, context, seed),
   );
   const [declinedItemIds, setDeclinedItemIds] = useState<string[]>([]);
@@ -62,6 +65,12 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
     if (result.status === 'committed') goBack();
   }
 
+  function replaceDeclinedItems(): void {
+    const replacements = proposeReplacementItems(filledCapsule, context, declinedItemIds);
+    if (replacements.length === 0) showToast({ message: 'No other piece fits those targets' });
+    else setItemIds([...addedItemIds, ...replacements.map((item) => item.id)]);
+  }
+
   if (items.length === 0) return <NoCapsuleCandidates capsule={capsule} />;
 
   const isBelowTargetCount =
@@ -74,8 +83,8 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
       />
       <AppText variant="small" color="textSecondary">
         {isBelowTargetCount
-          ? 'Your available pieces for this season meet only some of the targets. Tap one to leave it out.'
-          : 'Chosen to meet your targets and add the most outfits. Tap a piece to leave it out.'}
+          ? 'Your closet meets only some of the targets. Tap a piece to leave it out.'
+          : 'These add the most outfits. Tap a piece to leave it out, then the arrows to replace it.'}
       </AppText>
     </View>
   );
@@ -84,7 +93,7 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
       label={`Add ${formatCount(addedItemIds.length, 'piece')}`}
       isDisabled={addedItemIds.length === 0}
       onPress={handleAddPress}
-      onShuffle={shuffleProposal}
+      onShuffle={addedItemIds.length < items.length ? replaceDeclinedItems : shuffleProposal}
     />
   );
 
@@ -99,9 +108,12 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
           <ItemTile
             item={item}
             size={size}
+            badgeLabel={formatAvailabilityHint(item.availabilityStatus)}
             isChecked={!declinedItemIds.includes(item.id)}
             onPress={() => setDeclinedItemIds(toggleValue(declinedItemIds, item.id))}
-          />
+          >
+            <AvailabilityBadge status={item.availabilityStatus} />
+          </ItemTile>
         )}
       />
     </Screen>

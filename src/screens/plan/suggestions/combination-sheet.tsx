@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { FlatLay } from '../../../components/flat-lay';
 import { ButtonRow } from '../../../components/layout/button-row';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { Sheet } from '../../../components/overlays/sheet';
+import { createThemedStyles } from '../../../components/theme/theme';
+import { RADII } from '../../../components/theme/tokens';
 import type { Item } from '../../../domain/items/item';
 import {
   PlanAndShareButtons,
@@ -13,7 +15,7 @@ import {
 } from '../../shared/suggestions/suggested-outfit-actions';
 import { useSuggestedOutfit } from '../../shared/suggestions/use-suggested-outfit';
 
-const MAX_FLAT_LAY_HEIGHT = 300;
+const HEIGHT_TO_WIDTH_RATIO = 0.8;
 
 /** One outfit of a capsule or a packing list, with the actions of a suggestion. */
 export function CombinationSheet({
@@ -23,6 +25,7 @@ export function CombinationSheet({
   items: readonly Item[];
   onClose: () => void;
 }): ReactNode {
+  const styles = useStyles();
   const outfit = useSuggestedOutfit(items);
   const width = useColumnWidth(1);
   const footer = (
@@ -32,15 +35,22 @@ export function CombinationSheet({
   );
   return (
     <Sheet title={outfit.name} onClose={onClose} footer={footer}>
-      <FlatLay items={items} width={width} height={Math.min(width, MAX_FLAT_LAY_HEIGHT)} />
-      <ButtonRow>
-        <AppText variant="small" color="textSecondary" style={styles.itemNames}>
-          {items.map((item) => item.name).join(', ')}
-        </AppText>
+      <View style={styles.card}>
         <PlanAndShareButtons outfit={outfit} />
-      </ButtonRow>
+        <FlatLay
+          items={items}
+          width={width}
+          height={Math.round(width * HEIGHT_TO_WIDTH_RATIO)}
+          background={null}
+        />
+      </View>
+      <AppText variant="small" color="textSecondary">
+        {items.map((item) => item.name).join(' · ')}
+      </AppText>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ itemNames: { flex: 1 } });
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingBottom: 12, borderRadius: RADII.card, backgroundColor: colors.imageBackground },
+}));

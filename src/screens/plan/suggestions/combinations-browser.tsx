@@ -44,7 +44,7 @@ export function CombinationsBrowser({
       <HeadingGroup
         title={formatCombinationSummary(itemCount, tiles.length)}
         titleVariant="title"
-        subtitle="Each top and bottom that go together counts once, and so does each dress."
+        subtitle="One outfit for each matching top and bottom, and one for each dress."
       />
     </View>
   );
@@ -70,7 +70,7 @@ export function CombinationsBrowser({
         <ScrollingEmptyState
           artwork={<EmptyClosetArtwork />}
           title="No outfits yet"
-          message="Add a top and a bottom that go together, or a dress."
+          message="Add a matching top and bottom, or a dress."
           action={{ label: 'Go back', variant: 'secondary', onPress: goBack }}
         />
       )}

@@ -1,20 +1,15 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
-import { Touchable } from '../../../components/controls/touchable';
 import { FlatLay } from '../../../components/flat-lay';
-import { Icon } from '../../../components/icon';
-import { Card, useCardContentWidth } from '../../../components/layout/card';
+import { PlaceholderTile } from '../../../components/placeholder-tile';
 import { formatCombinationSummary } from '../../../domain/suggestions/format-outfit-count';
 import {
   getCombinationItems,
   type OutfitCombinations,
 } from '../../../domain/suggestions/outfit-combinations';
-
-const PREVIEW_COUNT = 4;
-const PREVIEW_GAP = 8;
+import { PREVIEW_COUNT, PreviewCard, usePreviewSize } from './preview-card';
 
 interface CombinationsCardProps {
   itemCount: number;
@@ -29,49 +24,33 @@ export function CombinationsCard({
   combinations,
   onPress,
 }: CombinationsCardProps): ReactNode {
-  const title = formatCombinationSummary(itemCount, combinations.bases.length);
-  const rowWidth = useCardContentWidth();
-  const previewWidth = Math.floor((rowWidth - (PREVIEW_COUNT - 1) * PREVIEW_GAP) / PREVIEW_COUNT);
-  const previews = combinations.bases
-    .slice(0, PREVIEW_COUNT)
-    .map((_base, index) => getCombinationItems(combinations, index));
+  const previewSize = usePreviewSize();
+  const outfitCount = combinations.bases.length;
 
-  const card = (
-    <Card tone="accent" style={styles.card}>
-      <View style={styles.titleRow}>
-        <AppText variant="heading" style={styles.title}>
-          {title}
+  function renderPreview(index: number): ReactNode {
+    if (index >= outfitCount) return <PlaceholderTile key={index} {...previewSize} />;
+    return (
+      <FlatLay
+        key={index}
+        {...previewSize}
+        items={getCombinationItems(combinations, index)}
+        background="raisedSurface"
+        isSummary
+      />
+    );
+  }
+
+  return (
+    <PreviewCard title={formatCombinationSummary(itemCount, outfitCount)} onPress={onPress}>
+      {outfitCount > 0 ? (
+        Array.from({ length: PREVIEW_COUNT }, (_value, index) => renderPreview(index))
+      ) : (
+        <AppText variant="small" style={styles.hint}>
+          Add a matching top and bottom, or a dress.
         </AppText>
-        {onPress && <Icon icon={ChevronRight} />}
-      </View>
-      {previews.length > 0 && (
-        <View style={styles.previews}>
-          {previews.map((items, index) => (
-            <FlatLay
-              key={index}
-              items={items}
-              width={previewWidth}
-              height={previewWidth + 6}
-              background="raisedSurface"
-              isSummary
-            />
-          ))}
-        </View>
       )}
-    </Card>
-  );
-  return onPress ? (
-    <Touchable aria-label={title} onPress={onPress}>
-      {card}
-    </Touchable>
-  ) : (
-    card
+    </PreviewCard>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 8 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
-  previews: { flexDirection: 'row', gap: PREVIEW_GAP },
-});
+const styles = StyleSheet.create({ hint: { flex: 1 } });

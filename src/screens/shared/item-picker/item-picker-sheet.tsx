@@ -5,6 +5,7 @@ import { DiscardSheet } from '../../../components/overlays/discard-sheet';
 import { FullScreenSheet } from '../../../components/overlays/full-screen-sheet';
 import type { Item } from '../../../domain/items/item';
 import { formatCount } from '../../../domain/text/format-count';
+import { haveSameIds } from '../../../domain/wardrobe/have-same-ids';
 import { toggleValue } from '../../../domain/wardrobe/toggle-value';
 import { ItemPicker, type ItemPickerOptions } from './item-picker';
 
@@ -15,6 +16,8 @@ interface PickerSheetProps extends ItemPickerOptions {
 
 interface ItemPickerSheetProps extends PickerSheetProps {
   initialItemIds?: readonly string[];
+  /** Returns the count on the confirm button. The default has the form "3 items". */
+  formatSelection?: (itemIds: string[]) => string;
   /** Receives the whole selection, and closes the sheet when it succeeds. */
   onConfirm: (itemIds: string[]) => unknown;
 }
@@ -23,21 +26,21 @@ export function ItemPickerSheet({
   title,
   onClose,
   initialItemIds = [],
+  formatSelection = (itemIds) => formatCount(itemIds.length, 'item'),
   onConfirm,
   ...pickerOptions
 }: ItemPickerSheetProps): ReactNode {
   const [selectedItemIds, setSelectedItemIds] = useState([...initialItemIds]);
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
-  const selectedCount = selectedItemIds.length;
 
   function handleClose(): void {
-    if (selectedItemIds.join() === initialItemIds.join()) onClose();
+    if (haveSameIds(selectedItemIds, initialItemIds)) onClose();
     else setIsDiscardSheetOpen(true);
   }
 
   const footer = (
     <Button
-      label={selectedCount === 0 ? 'Done' : `Done · ${formatCount(selectedCount, 'item')}`}
+      label={selectedItemIds.length === 0 ? 'Done' : `Done · ${formatSelection(selectedItemIds)}`}
       onPress={() => onConfirm(selectedItemIds)}
     />
   );
