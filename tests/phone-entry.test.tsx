@@ -15,6 +15,7 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@expo/metro-runtime', () => ({}));
 
 let PhoneApp;
+/** Read on import, because Jest clears the recorded calls before each test. */
 let preventAutoHideCallCount;
 
 beforeAll(async () => {
@@ -32,8 +33,13 @@ it('prevents the splash screen from hiding on import', () => {
   expect(preventAutoHideCallCount).toBe(1);
 });
 
-it("hides the splash screen and shows the wardrobe in the device's database", async () => {
+it("shows the wardrobe in the device's database", async () => {
   await render(<PhoneApp />);
   expect(await screen.findByText('Trench coat')).toBeOnTheScreen();
+});
+
+it('hides the splash screen once the wardrobe has loaded', async () => {
+  await render(<PhoneApp />);
+  await screen.findByText('Trench coat');
   expect(SplashScreen.hide).toHaveBeenCalled();
 });

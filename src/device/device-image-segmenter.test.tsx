@@ -22,6 +22,11 @@ jest.mock('react-native-webview', () => {
 
 const SEGMENTED_RESULT = { status: 'segmented', pngBase64: 'AQID', isConfident: true };
 const RUNTIME_CONTENT = 'runtime'.repeat(100_000);
+const ASSET_CONTENTS = {
+  'page.html': '<page>',
+  'runtime.wasm': RUNTIME_CONTENT,
+  'model.onnx': 'model',
+};
 
 let segmenter;
 let photoUri;
@@ -30,20 +35,10 @@ beforeEach(async () => {
   jest.useFakeTimers();
   resetFileSystem();
   mockRequests.length = 0;
-  const contents = {
-    'page.html': '<page>',
-    'runtime.wasm': RUNTIME_CONTENT,
-    'model.onnx': 'model',
-  };
-  Asset.fromModule.mockImplementation((name) => ({
-    downloadAsync: async () => ({ localUri: assetUris[name] }),
-  }));
-  const assetUris = Object.fromEntries(
-    Object.entries(contents).map(([name, content]) => [
-      name,
-      writeFile(Paths.cache, name, content).uri,
-    ]),
-  );
+  Asset.fromModule.mockImplementation((fileName) => {
+    const { uri } = writeFile(Paths.cache, fileName, ASSET_CONTENTS[fileName]);
+    return { downloadAsync: async () => ({ localUri: uri }) };
+  });
   photoUri = writeFile(Paths.document, 'photo.jpg', 'photo').uri;
   segmenter = createDeviceImageSegmenter();
   await render(<segmenter.Host />);
@@ -76,8 +71,11 @@ async function loadPage() {
   }
 }
 
-it('mounts no WebView and reads no asset before the first request', () => {
+it('mounts no WebView before the first request', () => {
   expect(queryWebView()).toBeNull();
+});
+
+it('reads no asset before the first request', () => {
   expect(Asset.fromModule).not.toHaveBeenCalled();
 });
 

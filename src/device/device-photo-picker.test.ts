@@ -17,7 +17,6 @@ function buildResult(...uris) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
 

@@ -185,7 +185,6 @@ describe('clearCaches', () => {
   });
 
   it("clears expo-image's caches", async () => {
-    jest.clearAllMocks();
     await photoStore.clearCaches();
     expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
     expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);

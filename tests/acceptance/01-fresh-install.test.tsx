@@ -10,11 +10,16 @@ it('shows the five tutorial cards, then the empty Closet', async () => {
     expect(await screen.findByText(tabLabel)).toBeOnTheScreen();
     await pressButtons('Next');
   }
+  await pressButtons('Open my closet');
+  expect(await screen.findByText('Your closet is empty')).toBeOnTheScreen();
+});
+
+it('explains the backup file on the last tutorial card', async () => {
+  await renderApp({ wardrobe: null });
+  await pressButtons('Get started', 'Next', 'Next', 'Next', 'Next');
   expect(
     screen.getByText(/backup file is how your wardrobe reaches a new phone/),
   ).toBeOnTheScreen();
-  await pressButtons('Open my closet');
-  expect(await screen.findByText('Your closet is empty')).toBeOnTheScreen();
 });
 
 it('shows the empty Insights after the tutorial', async () => {

@@ -15,7 +15,6 @@ const networkSpy = jest.fn(() => {
 
 // The first `renderApp` loads the screens, so a request at import time also reaches the spy.
 beforeEach(() => {
-  networkSpy.mockClear();
   for (const apiName of NETWORK_API_NAMES) {
     Object.defineProperty(globalThis, apiName, { value: networkSpy, configurable: true });
   }

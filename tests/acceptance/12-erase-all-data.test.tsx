@@ -32,10 +32,16 @@ it('deletes every record', async () => {
   expect(await readRows(app.services)).toEqual([]);
 });
 
-it('keeps the bundled templates and guides', async () => {
-  const app = await eraseSampleWardrobe();
+it('keeps the bundled templates', async () => {
+  await eraseSampleWardrobe();
   await pressButtons('Get started', 'Skip', 'Add first item');
   expect(await screen.findByRole('button', { name: 'T-shirt' })).toBeOnTheScreen();
+});
+
+it('keeps the bundled guides', async () => {
+  const app = await eraseSampleWardrobe();
+  await pressButtons('Get started', 'Skip');
+  await screen.findByText('Your closet is empty');
   await app.navigate('/guides');
   expect(await screen.findByText(/first capsule/i)).toBeOnTheScreen();
 });
