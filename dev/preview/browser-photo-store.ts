@@ -64,6 +64,7 @@ export async function createBrowserPhotoStore({
 
   async function writeFile(fileName: string, file: Blob): Promise<void> {
     if (isWriteFailing) throw new Error(`No space left on device to write ${fileName}`);
+    if (files.has(fileName)) throw new Error(`Photo file ${fileName} already exists`);
     if (indexedDbStore) await set(fileName, file, indexedDbStore);
     files.set(fileName, file);
   }

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
 import type { ColorKey } from '../../src/domain/colors/palette';
@@ -53,8 +55,9 @@ export function suspendPhotoImports(page: Page): Promise<unknown> {
 
 /** Scrolls the list or sheet that lies just below the center of the screen. */
 export async function scrollDown(page: Page, distancePixels: number): Promise<void> {
-  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
-  await page.mouse.move(width / 2, height * 0.65);
+  const viewport = page.viewportSize();
+  assert(viewport, 'page must have a fixed viewport');
+  await page.mouse.move(viewport.width / 2, viewport.height * 0.65);
   await page.mouse.wheel(0, distancePixels);
 }
 

@@ -23,6 +23,7 @@ export function createDevicePhotoStore(): PhotoStore {
   const photoDirectory = new Directory(Paths.document, 'photos');
   const photoUriPrefix = photoDirectory.uri.replace(/\/?$/, '/');
 
+  // A list calls this for each cell, and `new File` would allocate a native object each time.
   function getPhotoUri(fileName: string): string {
     return photoUriPrefix + fileName;
   }

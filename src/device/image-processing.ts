@@ -127,7 +127,8 @@ export async function isImageTransparent(uri: string): Promise<boolean> {
 export async function findVisibleFractions(uri: string): Promise<EdgeFractions> {
   const pixels = await readImagePixels(uri, BOUNDS_SAMPLE_EDGE_PIXELS);
   const bounds = findVisibleBounds(pixels);
-  if (!bounds) throw new Error('The image has no visible pixel');
+  if (!bounds)
+    throw new Error(`A ${pixels.width}×${pixels.height} sample of uri has no visible pixel`);
   return {
     left: bounds.x / pixels.width,
     top: bounds.y / pixels.height,

@@ -42,8 +42,9 @@ async function applyTransition<Value>(
   options: TaskOptions,
 ): Promise<CommitResult<Value>> {
   const { status } = store.get(loadStateAtom);
-  if (status !== 'loaded')
+  if (status !== 'loaded') {
     throw new Error(`A commit requires load status "loaded", received "${status}"`);
+  }
 
   const context = createTransitionContext(store);
   const previousWardrobe = store.get(committedWardrobeAtom);

@@ -5,8 +5,9 @@ import { TEST_TODAY } from './builders';
 /** Converts CSV `text` with the proposed mapping. `options` overrides the proposed options. */
 export function convertCsv(text, options = {}) {
   const result = readTable(new TextEncoder().encode(text));
-  if (result.status === 'refused')
+  if (result.status === 'refused') {
     throw new Error(`readTable refused text with cause ${result.cause}`);
+  }
 
   const { table } = result;
   const importOptions = { ...proposeOptions(table), ...options };
