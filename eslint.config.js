@@ -40,9 +40,9 @@ const IMPORT_ZONES = [
 
 const DEVICE_PACKAGES = {
   regex:
-    '^(expo-(clipboard|constants|device|file-system|haptics|image-manipulator|image-picker|keep-awake|' +
-    'localization|navigation-bar|notifications|sharing|splash-screen|sqlite|status-bar|system-ui)|' +
-    'react-native-(view-shot|webview)|uuid)(/|$)',
+    '^(expo-(asset|clipboard|constants|device|file-system|haptics|image-manipulator|' +
+    'image-picker|keep-awake|localization|navigation-bar|notifications|sharing|splash-screen|' +
+    'sqlite|status-bar|system-ui)|react-native-(view-shot|webview)|uuid)(/|$)',
   message: 'Only src/device imports device packages. Use a service.',
 };
 const REACT_PACKAGES = {
