@@ -51,6 +51,14 @@ describe('filterItems', () => {
   });
 
   it.each([
+    ['shirts', 'Oxford shirt'],
+    ['dresses', 'Midi dress'],
+    ['tshirt', 'Navy T-shirt'],
+  ])('matches the spelling %s to the name %s', (query, name) => {
+    expect(filterItems([buildItem({ name })], { ...EMPTY_ITEM_FILTER, query })).toHaveLength(1);
+  });
+
+  it.each([
     [{ isFavoriteOnly: true }, ['shirt']],
     [{ isWithoutPhotoOnly: true }, ['shirt', 'jeans']],
     [{ colors: ['gray'] }, ['coat']],

@@ -1,6 +1,6 @@
 import { PALETTE, type ColorKey } from '../colors/palette';
 import type { Season } from '../dates/season';
-import { containsAllWords, normalizeSearchText, splitSearchWords } from '../text/search-text';
+import { normalizeSearchText, splitSearchWords } from '../text/search-text';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
 import type { Category } from './category';
 import { isArchived, isInSeason, type Item } from './item';
@@ -40,10 +40,22 @@ const getSearchText = memoizeByReference((item: Item) => {
     [item.name, item.brand ?? '', ...colorLabels, ...item.tags, item.notes].join(' '),
   );
 });
+/** For the name "Navy T-shirt", returns `['t-shirts', 'tshirts']`. */
+const getPluralNouns = memoizeByReference((item: Item) => {
+  const noun = splitSearchWords(item.name).at(-1) ?? '';
+  const plural = noun + (/(ss|ch|sh)$/.test(noun) ? 'es' : 's');
+  return [plural, plural.replaceAll('-', '')];
+});
 const getNormalizedFibers = memoizeByReference((item: Item) =>
   splitFibers(item.material).map(normalizeSearchText),
 );
 const getNormalizedTags = memoizeByReference((item: Item) => item.tags.map(normalizeSearchText));
+
+function matchesWord(item: Item, word: string): boolean {
+  return (
+    getSearchText(item).includes(word) || getPluralNouns(item).some((noun) => noun.startsWith(word))
+  );
+}
 
 export function filterItems(items: readonly Item[], filter: ItemFilter): Item[] {
   const { categories, colors, seasons, availabilityStatuses: statuses } = filter;
@@ -60,6 +72,6 @@ export function filterItems(items: readonly Item[], filter: ItemFilter): Item[] 
       (seasons.length === 0 || seasons.some((season) => isInSeason(item, season))) &&
       (fibers.length === 0 || fibers.some((fiber) => getNormalizedFibers(item).includes(fiber))) &&
       (tags.length === 0 || tags.some((tag) => getNormalizedTags(item).includes(tag))) &&
-      (words.length === 0 || containsAllWords(getSearchText(item), words)),
+      words.every((word) => matchesWord(item, word)),
   );
 }
