@@ -69,3 +69,14 @@ test('drags a row after another row was deleted', async ({ page }) => {
 
   await expect(page.getByRole('checkbox').first()).toContainText('Trench coat');
 });
+
+test('keeps the first heading in position when deleted rows leave no outfit', async ({ page }) => {
+  const heading = page.getByRole('heading', { name: 'Clothes' });
+  await pressButtons(page, 'Edit clothes');
+  const initialCenter = await getCenter(heading);
+
+  await pressButtons(page, 'Delete Pleated skirt', 'Delete Midi dress', 'Delete Wide-leg pants');
+  await expect(page.getByRole('button', { name: /pieces/ })).toBeHidden();
+
+  expect(await getCenter(heading)).toEqual(initialCenter);
+});

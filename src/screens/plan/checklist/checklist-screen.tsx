@@ -62,7 +62,9 @@ function PackingListDetail({ packingList }: { packingList: PackingList }): React
         )}
         header={
           <ChecklistHeader packingList={packingList} rows={rows}>
-            <PackingSuggestions packingList={packingList} packedOutfits={packedOutfits} />
+            {rows.length > 0 && (
+              <PackingSuggestions packingList={packingList} packedOutfits={packedOutfits} />
+            )}
           </ChecklistHeader>
         }
         isEditing={isEditing}

@@ -1,45 +1,60 @@
 import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import type { ArtworkGarment } from '../../../components/garment-artwork';
+import { PlaceholderTile } from '../../../components/placeholder-tile';
 import type { PackingList } from '../../../domain/packing/packing-list';
-import { countRequiredOutfits } from '../../../domain/suggestions/packing-outfits';
+import { getScheduleStatus } from '../../../domain/packing/packing-schedule';
 import { todayAtom } from '../../../state/app-store';
 import { CombinationsCard } from './combinations-card';
-import { ProposalLink } from './proposal-link';
-import { usePackedOutfits } from './use-packed-outfits';
+import { PreviewCard, usePreviewSize } from './preview-card';
+import type { PackedOutfits } from './use-packed-outfits';
+
+const PLACEHOLDER_GARMENTS: readonly ArtworkGarment[] = [
+  { illustrationId: 'tshirt', colors: ['pink'] },
+  { illustrationId: 'jeans', colors: ['blue'] },
+  { illustrationId: 'trench', colors: ['beige'] },
+  { illustrationId: 'chelseaBoot', colors: ['tan'] },
+];
 
 interface PackingSuggestionsProps {
   packingList: PackingList;
-  packedOutfits: ReturnType<typeof usePackedOutfits>;
+  packedOutfits: PackedOutfits;
 }
 
-/** The outfit count of a packing list and, until each day has an outfit, the link that proposes clothes. */
+/**
+ * The outfits of a packing list or, without any, the link that proposes clothes. Both cards have
+ * the same height, so deleting a linked row does not shift the checklist.
+ */
 export function PackingSuggestions({
   packingList,
-  packedOutfits,
+  packedOutfits: { items, combinations },
 }: PackingSuggestionsProps): ReactNode {
   const router = useRouter();
-  const today = useAtomValue(todayAtom);
-  const { items, combinations, dailyOutfits } = packedOutfits;
-  const needsOutfits =
-    packingList.endDate >= today && dailyOutfits.length < countRequiredOutfits(packingList);
+  const previewSize = usePreviewSize();
+  const isPast = getScheduleStatus(packingList, useAtomValue(todayAtom)) === 'past';
+  const hasOutfits = combinations.bases.length > 0;
+  const [hadOutfitsOnMount] = useState(hasOutfits);
+
+  if (hasOutfits) {
+    return (
+      <CombinationsCard
+        itemCount={items.length}
+        combinations={combinations}
+        onPress={() => router.navigate(`/packing/${packingList.id}/outfits`)}
+      />
+    );
+  }
+  if (isPast && !hadOutfitsOnMount) return null;
   return (
-    <>
-      {combinations.bases.length > 0 && (
-        <CombinationsCard
-          itemCount={items.length}
-          combinations={combinations}
-          onPress={() => router.navigate(`/packing/${packingList.id}/outfits`)}
-        />
-      )}
-      {needsOutfits && (
-        <ProposalLink
-          label="Pack from my closet"
-          description="An outfit for every day"
-          onPress={() => router.navigate(`/packing/${packingList.id}/proposal`)}
-        />
-      )}
-    </>
+    <PreviewCard
+      title="Pack from my closet"
+      onPress={() => router.navigate(`/packing/${packingList.id}/proposal`)}
+    >
+      {PLACEHOLDER_GARMENTS.map((garment) => (
+        <PlaceholderTile key={garment.illustrationId} {...previewSize} garment={garment} />
+      ))}
+    </PreviewCard>
   );
 }

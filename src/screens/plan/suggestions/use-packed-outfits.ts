@@ -11,6 +11,10 @@ import {
 } from '../../../domain/suggestions/packing-outfits';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 
+export interface PackedOutfits extends PackingOutfits {
+  items: Item[];
+}
+
 /** Returns the outfits of the daywear that is linked to `packingList`. */
 export function usePackedOutfits({
   rows,
@@ -18,7 +22,7 @@ export function usePackedOutfits({
   climate,
   startDate,
   endDate,
-}: PackingList): PackingOutfits & { items: Item[] } {
+}: PackingList): PackedOutfits {
   const context = useAtomValue(suggestionContextAtom);
   // Checking a row changes `rows`. The ids keep their reference then, so nothing is recomputed.
   const [itemIds, setItemIds] = useState(() => getLinkedItemIds(rows));
