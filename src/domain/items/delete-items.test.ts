@@ -12,7 +12,7 @@ import {
 } from '../../../tests/support/builders';
 import { COLLECTION_NAMES } from '../wardrobe/wardrobe';
 import { deleteItems } from './delete-items';
-import { formatDeletionWarning } from './format-deletion-warning';
+import { formatDeletionWarning, listItemUsages } from './format-deletion-warning';
 import { restoreItems } from './restore-items';
 
 const ITEM_IDS = ['shirt', 'jeans', 'coat', 'boots'];
@@ -140,17 +140,25 @@ describe('restoreItems', () => {
   });
 });
 
-describe('formatDeletionWarning', () => {
-  it('names every kind of affected record', () => {
-    expect(formatDeletionWarning(wardrobe, ['shirt'])).toBe(
-      'It will be removed from 1 outfit (Easy Friday), 1 capsule (Spring), 1 packing list (Lisbon) and your wear calendar.',
-    );
+describe('listItemUsages', () => {
+  it('names the records that reference the item', () => {
+    expect(listItemUsages(wardrobe, ['shirt']).flatMap(({ names }) => names)).toEqual([
+      'Easy Friday',
+      'Spring',
+      'Lisbon',
+    ]);
   });
 
-  it('names the first four outfits and counts the others', () => {
-    const outfits = [...'ABCDEF'].map((name) => buildOutfit({ name, itemIds: ['boots'] }));
-    expect(formatDeletionWarning({ ...wardrobe, outfits }, ['boots'])).toBe(
-      'It will be removed from 6 outfits (A, B, C, D and 2 more).',
+  it('counts a date with two wear entries once', () => {
+    const usages = listItemUsages({ ...wardrobe, plannedOutfits: [] }, ['shirt']);
+    expect(usages.at(-1).countText).toBe('1 calendar day');
+  });
+});
+
+describe('formatDeletionWarning', () => {
+  it('counts every kind of affected record', () => {
+    expect(formatDeletionWarning(wardrobe, ['shirt'])).toBe(
+      'It will be removed from 1 outfit, 1 capsule, 1 trip and 1 calendar day.',
     );
   });
 

@@ -2,29 +2,42 @@ import { formatCount } from '../text/format-count';
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { deleteItems } from './delete-items';
 
-const MAX_NAMED_RECORD_COUNT = 4;
+const NAMED_COLLECTIONS = [
+  { kind: 'outfits', noun: 'outfit' },
+  { kind: 'capsules', noun: 'capsule' },
+  { kind: 'packingLists', noun: 'trip' },
+] as const;
 
-/** Returns `['2 outfits (Client day, Easy Friday)']`, or no element when `records` is empty. */
-function describeRecords(records: readonly { name: string }[], noun: string): string[] {
-  if (records.length === 0) return [];
-  const names = records.slice(0, MAX_NAMED_RECORD_COUNT).map(({ name }) => name);
-  const unnamedCount = records.length - names.length;
-  const suffix = unnamedCount > 0 ? ` and ${unnamedCount} more` : '';
-  return [`${formatCount(records.length, noun)} (${names.join(', ')}${suffix})`];
+/** The records of one kind that reference the items to delete. */
+export interface ItemUsage {
+  kind: 'outfits' | 'capsules' | 'packingLists' | 'calendar';
+  /** Has the form "2 outfits". */
+  countText: string;
+  /** Empty for the calendar. */
+  names: string[];
 }
 
-/** Returns a sentence that names what `deleteItems` would change. */
-export function formatDeletionWarning(wardrobe: Wardrobe, itemIds: readonly string[]): string {
+/** Lists what `deleteItems` would change. */
+export function listItemUsages(wardrobe: Wardrobe, itemIds: readonly string[]): ItemUsage[] {
   const result = deleteItems(wardrobe, itemIds);
-  if (result.status === 'rejected') return result.message;
+  if (result.status === 'rejected') return [];
 
-  const { outfits, capsules, packingLists, wearEntries, plannedOutfits } = result.value;
-  const locations = [
-    ...describeRecords(outfits, 'outfit'),
-    ...describeRecords(capsules, 'capsule'),
-    ...describeRecords(packingLists, 'packing list'),
-    ...(wearEntries.length + plannedOutfits.length > 0 ? ['your wear calendar'] : []),
-  ];
+  const usages: ItemUsage[] = [];
+  for (const { kind, noun } of NAMED_COLLECTIONS) {
+    const names = result.value[kind].map(({ name }) => name);
+    if (names.length > 0) usages.push({ kind, countText: formatCount(names.length, noun), names });
+  }
+  const { wearEntries, plannedOutfits } = result.value;
+  const dayCount = new Set([...wearEntries, ...plannedOutfits].map(({ date }) => date)).size;
+  if (dayCount > 0) {
+    usages.push({ kind: 'calendar', countText: formatCount(dayCount, 'calendar day'), names: [] });
+  }
+  return usages;
+}
+
+/** Returns the counts of `listItemUsages` as a sentence. */
+export function formatDeletionWarning(wardrobe: Wardrobe, itemIds: readonly string[]): string {
+  const locations = listItemUsages(wardrobe, itemIds).map(({ countText }) => countText);
   const lastLocation = locations.pop() ?? 'your closet';
   const locationList =
     locations.length > 0 ? `${locations.join(', ')} and ${lastLocation}` : lastLocation;

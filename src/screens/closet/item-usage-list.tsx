@@ -1,0 +1,49 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Layers from 'lucide-react-native/icons/layers';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Luggage from 'lucide-react-native/icons/luggage';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/app-text';
+import { Icon } from '../../components/icon';
+import { Card } from '../../components/layout/card';
+import { useHasLargeText } from '../../components/use-has-large-text';
+import type { ItemUsage } from '../../domain/items/format-deletion-warning';
+
+const USAGE_ICONS = {
+  outfits: Layers,
+  capsules: LayoutGrid,
+  packingLists: Luggage,
+  calendar: CalendarDays,
+};
+/** Limits the text that a screen reader reads from a truncated row. */
+const MAX_NAME_COUNT = 10;
+
+/** One row for each of `usages`: its count, then as many names as fit. */
+export function ItemUsageList({ usages }: { usages: readonly ItemUsage[] }): ReactNode {
+  const lineCount = useHasLargeText() ? 2 : 1;
+  return (
+    <Card style={styles.card}>
+      {usages.map(({ kind, countText, names }) => (
+        <View key={kind} style={styles.row}>
+          <Icon icon={USAGE_ICONS[kind]} size={18} />
+          <AppText variant="smallMedium" numberOfLines={lineCount} style={styles.text}>
+            {countText}
+            {names.length > 0 && (
+              <AppText variant="small" color="textSecondary">
+                {` · ${names.slice(0, MAX_NAME_COUNT).join(', ')}`}
+              </AppText>
+            )}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12, gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { flex: 1 },
+});
