@@ -3,7 +3,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '../../domain/dates/local-date';
 import { FieldError } from '../forms/form-field';
+import { Sheet } from '../overlays/sheet';
 import { GRID_GAP } from '../theme/tokens';
+import { useHasCompactHeight } from '../use-has-compact-height';
+import { useHasLargeText } from '../use-has-large-text';
 import { DateButton } from './date-button';
 import { DatePicker } from './date-picker';
 
@@ -16,30 +19,36 @@ const BOUNDS = ['startDate', 'endDate'] as const;
 const BOUND_LABELS = { startDate: 'Start date', endDate: 'End date' };
 
 interface DateRangeFieldProps {
+  sheetTitle: string;
   today: LocalDate;
   value: DateRangeInput;
   /** Can receive an `endDate` before `startDate`; the form validates the order. */
   onChange: (value: DateRangeInput) => void;
-  /** Called when one of the two dates is pressed, so the parent can scroll to the calendar. */
-  onActivate: () => void;
   errorMessage?: string;
 }
 
-/** Two dates above one calendar. A pressed day sets the active date and activates the other. */
+/**
+ * Two dates above one calendar. A pressed day sets the active date and activates the other. In a
+ * window of compact height, the calendar opens in a sheet, which a valid `endDate` closes.
+ */
 export function DateRangeField({
+  sheetTitle,
   today,
   value,
   onChange,
-  onActivate,
   errorMessage,
 }: DateRangeFieldProps): ReactNode {
+  const hasCompactHeight = useHasCompactHeight();
+  const hasLargeText = useHasLargeText();
   const [activeBound, setActiveBound] = useState<keyof DateRangeInput>('startDate');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCalendarVisible = !hasCompactHeight || isSheetOpen;
   const { startDate, endDate } = value;
 
   function handleBoundPress(bound: keyof DateRangeInput): void {
     Keyboard.dismiss();
     setActiveBound(bound);
-    onActivate();
+    setIsSheetOpen(hasCompactHeight);
   }
 
   function handleDatePress(date: LocalDate): void {
@@ -47,22 +56,24 @@ export function DateRangeField({
     if (activeBound === 'startDate') {
       onChange({ startDate: date, endDate: endDate !== null && endDate < date ? null : endDate });
       setActiveBound('endDate');
-    } else {
-      onChange({ startDate, endDate: date });
-      if (startDate === null || startDate <= date) setActiveBound('startDate');
+      return;
     }
+    onChange({ startDate, endDate: date });
+    const isComplete = startDate !== null && startDate <= date;
+    if (isComplete) setIsSheetOpen(false);
+    if (isComplete || startDate === null) setActiveBound('startDate');
   }
 
-  return (
+  const bounds = (
     <View style={styles.field}>
-      <View style={styles.bounds}>
+      <View style={hasLargeText ? styles.field : styles.boundRow}>
         {BOUNDS.map((bound) => (
-          <View key={bound} style={styles.bound}>
+          <View key={bound} style={!hasLargeText && styles.halfBound}>
             <DateButton
               label={BOUND_LABELS[bound]}
               hasInlineLabel
               value={value[bound]}
-              isActive={bound === activeBound}
+              isActive={isCalendarVisible && bound === activeBound}
               isInvalid={bound === 'endDate' && errorMessage !== undefined}
               onPress={() => handleBoundPress(bound)}
             />
@@ -70,13 +81,30 @@ export function DateRangeField({
         ))}
       </View>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
+    </View>
+  );
+  const boundsWithCalendar = (
+    <View style={styles.field}>
+      {bounds}
       <DatePicker today={today} {...value} onDatePress={handleDatePress} />
     </View>
+  );
+
+  if (!hasCompactHeight) return boundsWithCalendar;
+  return (
+    <>
+      {bounds}
+      {isSheetOpen && (
+        <Sheet title={sheetTitle} onClose={() => setIsSheetOpen(false)}>
+          {boundsWithCalendar}
+        </Sheet>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 8 },
-  bounds: { flexDirection: 'row', gap: GRID_GAP },
-  bound: { flex: 1 },
+  boundRow: { flexDirection: 'row', gap: GRID_GAP },
+  halfBound: { flex: 1 },
 });

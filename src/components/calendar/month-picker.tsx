@@ -61,7 +61,7 @@ export function MonthPicker({
       />
       <PickerCellGrid
         cells={listMonthStarts(year).map((monthStart) => ({
-          text: formatDate(monthStart, 'MMMM'),
+          text: formatDate(monthStart, 'MMM'),
           accessibilityLabel: formatDate(monthStart, 'MMMM yyyy'),
           isSelected: monthStart === selectedMonthStart,
           isCurrent: monthStart === getMonthStart(today),

@@ -42,12 +42,7 @@ export function PeriodHeader({
         onPress={titleAction.onPress}
         style={styles.titleButton}
       >
-        <AppText
-          variant="heading"
-
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
+        <AppText variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </AppText>
         <Icon icon={ChevronDown} size={16} color="textSecondary" />

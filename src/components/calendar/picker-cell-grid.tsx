@@ -17,5 +17,5 @@ export function PickerCellGrid({ cells }: { cells: readonly PickerCellProps[] })
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '33.3%', paddingVertical: 12 },
+  cell: { width: '33.3%', paddingVertical: 12, paddingHorizontal: 4 },
 });

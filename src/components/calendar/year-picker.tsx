@@ -5,6 +5,8 @@ import { PeriodHeader } from './period-header';
 import { PickerCellGrid } from './picker-cell-grid';
 
 const YEARS_PER_PAGE = 12;
+/** The index of `selectedYear` on the initial page, unless that page would pass `maxYear`. */
+const SELECTED_YEAR_INDEX = 4;
 
 interface YearPickerProps {
   currentYear: number;
@@ -21,7 +23,9 @@ export function YearPicker({
   selectedYear,
   onSelect,
 }: YearPickerProps): ReactNode {
-  const [firstYear, setFirstYear] = useState(selectedYear - (selectedYear % YEARS_PER_PAGE));
+  const [firstYear, setFirstYear] = useState(
+    Math.min(selectedYear - SELECTED_YEAR_INDEX, maxYear - YEARS_PER_PAGE + 1),
+  );
   const lastYear = firstYear + YEARS_PER_PAGE - 1;
   const years = Array.from({ length: YEARS_PER_PAGE }, (_year, index) => firstYear + index);
 

@@ -1,9 +1,8 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../../components/app-text';
 import { DateRangeField } from '../../../components/calendar/date-range-field';
@@ -13,7 +12,6 @@ import { FormField } from '../../../components/forms/form-field';
 import { ControlledTextField } from '../../../components/forms/text-field';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
-import { useTheme } from '../../../components/theme/theme';
 import { GRID_GAP } from '../../../components/theme/tokens';
 import { useHasLargeText } from '../../../components/use-has-large-text';
 import { useIsNarrowWindow } from '../../../components/use-is-narrow-window';
@@ -54,11 +52,9 @@ export function PackingListForm({
   onSaved,
   children,
 }: PackingListFormProps): ReactNode {
-  const { animationDuration } = useTheme();
   const hasLargeText = useHasLargeText();
   const fieldStyle = useIsNarrowWindow() || hasLargeText ? styles.fullField : styles.halfField;
   const today = useAtomValue(todayAtom);
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { commitTransition } = useAppActions();
   const { control, handleSubmit } = useForm({
     defaultValues,
@@ -76,6 +72,7 @@ export function PackingListForm({
       ? { startDate: startDate.value, endDate: endDate.value }
       : null;
   const hasValidDates = dates !== null && isDateOrderValid(dates);
+  const hasDateError = dates !== null && !hasValidDates;
 
   async function saveFields(fields: PackingListFields): Promise<void> {
     const result = await commitTransition(createTransition(fields));
@@ -86,11 +83,13 @@ export function PackingListForm({
 
   const footer = (
     <>
-      <AppText variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-        {hasValidDates
-          ? `${formatDateRange(dates, today)} · ${formatNightCount(dates)}`
-          : 'Pick the first and last day of your trip'}
-      </AppText>
+      {!hasDateError && (
+        <AppText variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          {hasValidDates
+            ? `${formatDateRange(dates, today)} · ${formatNightCount(dates)}`
+            : 'Pick the first and last day of your trip'}
+        </AppText>
+      )}
       <Button label={submitLabel} isDisabled={!hasValidDates} onPress={handleSubmit(saveFields)} />
     </>
   );
@@ -98,7 +97,7 @@ export function PackingListForm({
   return (
     <Screen footer={footer}>
       <NavigationHeader title={title} backButton="close" />
-      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.fields}>
+      <ScreenScrollView contentContainerStyle={styles.fields}>
         {children}
         {hasTemplateFields && <TripTypeField value={tripType.value} onChange={tripType.onChange} />}
         <View style={styles.fieldRow}>
@@ -130,10 +129,10 @@ export function PackingListForm({
           )}
         </View>
         <DateRangeField
+          sheetTitle="Trip dates"
           today={today}
           value={{ startDate: startDate.value, endDate: endDate.value }}
-          errorMessage={dates !== null && !hasValidDates ? DATE_ORDER_MESSAGE : undefined}
-          onActivate={() => scrollViewRef.current?.scrollToEnd({ animated: animationDuration > 0 })}
+          errorMessage={hasDateError ? DATE_ORDER_MESSAGE : undefined}
           onChange={(range) => {
             startDate.onChange(range.startDate);
             endDate.onChange(range.endDate);
