@@ -47,8 +47,7 @@ function createScenario(
 }
 
 async function openCoatPhoto(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Trench coat/ }).click();
-  await pressButtons(page, 'View photo');
+  await pressButtons(page, 'Trench coat', 'View photo');
 }
 
 /** Opens the photo screen of an item with `cutoutStatus`, then presses `buttonNames`. */
@@ -77,10 +76,13 @@ export const scenarios: Scenario[] = [
   createScenario(
     'closet-cutout-crash',
     MIXED_STATUSES,
-    (page) => page.getByText(/^The app closed twice/).waitFor(),
+    (page) => page.getByText(/closed the app twice/).waitFor(),
     RECORD_CRASHES_SCRIPT,
   ),
   createScenario('cutout-review-full', REVIEW_STATUSES, (page) => pressButtons(page, 'Review')),
+  createScenario('item-detail-cutout-review', REVIEW_STATUSES, (page) =>
+    pressButtons(page, 'Trench coat'),
+  ),
   { name: 'cutout-review-empty', path: '/items/cutouts' },
   createPhotoScenario('original', 'none'),
   createPhotoScenario('pending', 'pending'),
@@ -93,6 +95,7 @@ export const scenarios: Scenario[] = [
     openCoatPhoto,
     INVALIDATE_PHOTO_URIS_SCRIPT,
   ),
+  createPhotoScenario('replace', 'none', 'Replace photo'),
   createPhotoScenario('paste-help', 'none', 'Paste cut-out'),
   { ...createPhotoScenario('unsupported', 'pending'), fault: 'unsupported-device' },
   {

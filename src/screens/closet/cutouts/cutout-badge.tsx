@@ -18,7 +18,7 @@ interface CutoutBadgeProps {
   hasLabel: boolean;
 }
 
-/** The progress or review notice in the top left corner of an item's card. Taps pass through it. */
+/** The progress or review notice in the top left corner of its parent. Taps pass through it. */
 export function CutoutBadge({ item, hasLabel }: CutoutBadgeProps): ReactNode {
   if (isCutoutPending(item)) return <ProgressBadge item={item} hasLabel={hasLabel} />;
   if (!needsCutoutReview(item)) return null;

@@ -3,10 +3,8 @@ import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import Scissors from 'lucide-react-native/icons/scissors';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/layout/banner';
-import { GRID_GAP } from '../../../components/theme/tokens';
 import { cancelCutouts, retryFailedCutouts } from '../../../domain/cutouts/cutout-transitions';
 import { formatCount } from '../../../domain/text/format-count';
 import { useServices } from '../../../services/services';
@@ -18,7 +16,7 @@ import {
 } from '../../../state/cutouts/cutout-atoms';
 import { useAppActions } from '../../../state/use-app-actions';
 
-export function HaltedQueueBanner(): ReactNode {
+export function HaltedQueueBanner({ hasBottomMargin }: { hasBottomMargin?: boolean }): ReactNode {
   const setIsHalted = useSetAtom(isCutoutQueueHaltedAtom);
   const { commitTransition } = useAppActions();
 
@@ -29,9 +27,10 @@ export function HaltedQueueBanner(): ReactNode {
 
   return (
     <Banner
+      hasBottomMargin={hasBottomMargin}
       icon={TriangleAlert}
       tone="error"
-      message="Cut-outs are paused. Your phone may be low on space or memory."
+      message="Cut-outs paused. Free up some space."
       action={{ label: 'Try again', onPress: handleRetryPress }}
     />
   );
@@ -47,43 +46,39 @@ export function ClosetCutoutBanner(): ReactNode {
   const pendingCount = useAtomValue(pendingCutoutCountAtom);
   const reviewCount = useAtomValue(cutoutReviewItemsAtom).length;
 
-  function renderBanner(): ReactNode {
-    if (hasCrashNotice) {
-      return (
-        <Banner
-          icon={TriangleAlert}
-          tone="error"
-          message="The app closed twice while removing a background, so automatic removal is off. Turn it back on in Settings."
-          onDismiss={() => setHasCrashNotice(false)}
-        />
-      );
-    }
-    if (isHalted && pendingCount > 0) return <HaltedQueueBanner />;
-    // One photo shows its progress on its card only, so the grid does not shift after each save.
-    if (pendingCount > 1 && imageSegmenter.isSupported()) {
-      return (
-        <Banner
-          icon={Scissors}
-          message={`Removing ${formatCount(pendingCount, 'background')}`}
-          action={{
-            label: 'Stop',
-            onPress: () => commitTransition((wardrobe) => cancelCutouts(wardrobe)),
-          }}
-        />
-      );
-    }
-    if (reviewCount === 0) return null;
+  if (hasCrashNotice) {
     return (
       <Banner
-        icon={Scissors}
-        message={`${formatCount(reviewCount, 'cut-out')} to review`}
-        action={{ label: 'Review', onPress: () => router.navigate('/items/cutouts') }}
+        hasBottomMargin
+        icon={TriangleAlert}
+        tone="error"
+        message="Automatic cut-outs closed the app twice, so they're now off in Settings."
+        onDismiss={() => setHasCrashNotice(false)}
       />
     );
   }
-
-  const banner = renderBanner();
-  return banner && <View style={styles.banner}>{banner}</View>;
+  if (isHalted && pendingCount > 0) return <HaltedQueueBanner hasBottomMargin />;
+  // One photo shows its progress on its card only, so the grid does not shift after each save.
+  if (pendingCount > 1 && imageSegmenter.isSupported()) {
+    return (
+      <Banner
+        hasBottomMargin
+        icon={Scissors}
+        message={`Removing ${formatCount(pendingCount, 'background')}`}
+        action={{
+          label: 'Stop',
+          onPress: () => commitTransition((wardrobe) => cancelCutouts(wardrobe)),
+        }}
+      />
+    );
+  }
+  if (reviewCount === 0) return null;
+  return (
+    <Banner
+      hasBottomMargin
+      icon={Scissors}
+      message={`${formatCount(reviewCount, 'cut-out')} to review`}
+      action={{ label: 'Review', onPress: () => router.navigate('/items/cutouts') }}
+    />
+  );
 }
-
-const styles = StyleSheet.create({ banner: { marginBottom: GRID_GAP } });

@@ -18,8 +18,13 @@ import { useCutoutProgress } from './use-cutout-progress';
 const PHOTO_VERSIONS = ['original', 'cutout'] as const;
 const PHOTO_VERSION_LABELS = { original: 'Original', cutout: 'Cut-out' };
 
+interface CutoutControlsProps {
+  item: Item;
+  isPhotoMissing: boolean;
+}
+
 /** The switch between an item's original and its cut-out, or the step that leads to a cut-out. */
-export function CutoutControls({ item }: { item: Item }): ReactNode {
+export function CutoutControls({ item, isPhotoMissing }: CutoutControlsProps): ReactNode {
   const { commitTransition } = useAppActions();
   const { isSupported, removeBackgrounds } = useBackgroundRemoval();
 
@@ -37,10 +42,11 @@ export function CutoutControls({ item }: { item: Item }): ReactNode {
       />
     );
   }
+  if (isPhotoMissing) return null;
   if (!isSupported) {
     return (
       <AppText variant="small" color="textSecondary" align="center">
-        {"This phone can't remove backgrounds in the app, but you can paste a cut-out."}
+        {"This phone can't remove backgrounds, but you can paste a cut-out."}
       </AppText>
     );
   }
@@ -51,17 +57,11 @@ export function CutoutControls({ item }: { item: Item }): ReactNode {
     <Banner
       icon={TriangleAlert}
       tone="error"
-      message="Couldn't cut this one out"
+      message="Couldn't cut it out"
       action={{ label: 'Try again', onPress: removeBackground }}
     />
   ) : (
-    <Button
-      icon={Scissors}
-      label="Remove background"
-      variant="secondary"
-      isCompact
-      onPress={removeBackground}
-    />
+    <Button icon={Scissors} label="Remove background" isCompact onPress={removeBackground} />
   );
 }
 

@@ -9,8 +9,9 @@ import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { setCutoutApplied } from '../../../domain/cutouts/cutout-transitions';
 import type { Item } from '../../../domain/items/item';
+import { formatNumber } from '../../../domain/text/format-count';
 import { useAppActions } from '../../../state/use-app-actions';
-import { ItemPreview } from '../item-preview';
+import { ItemPreview } from '../photo/item-preview';
 
 interface CutoutReviewProps {
   item: Item;
@@ -42,16 +43,15 @@ export function CutoutReview({ item, followingCount = 0 }: CutoutReviewProps): R
           <ItemThumbnail item={item} size={originalSize} />
           <View style={styles.question}>
             <AppText role="heading" variant="heading">
-              Review this one
+              Is it all there?
             </AppText>
             <AppText variant="small" color="textSecondary">
-              It was hard to cut out. Is anything missing?
+              This photo was hard to cut out.
             </AppText>
             {followingCount > 0 && (
-              <AppText
-                variant="smallMedium"
-                color="accent"
-              >{`${followingCount} more to review`}</AppText>
+              <AppText variant="smallMedium" color="accent">
+                {formatNumber(followingCount)} more to review
+              </AppText>
             )}
           </View>
         </View>
@@ -62,6 +62,6 @@ export function CutoutReview({ item, followingCount = 0 }: CutoutReviewProps): R
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 4, gap: 16 },
-  comparison: { flexDirection: 'row', gap: 16 },
-  question: { flex: 1, justifyContent: 'center', gap: 4 },
+  comparison: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  question: { flex: 1, gap: 4 },
 });

@@ -26,11 +26,16 @@ it('shows progress on the card until the cut-out is applied', async () => {
   expect(screen.queryByRole('img', { name: 'Cutting out Coat' })).toBeNull();
 });
 
-it('holds a session only in the foreground', async () => {
+it('releases the session in the background', async () => {
   const app = await renderCoat(PENDING);
   await app.advanceTime(2000);
   await app.setAppState('background');
   expect(app.services.imageSegmenter.hasSession()).toBe(false);
+});
+
+it('opens a session again in the foreground', async () => {
+  const app = await renderCoat(PENDING);
+  await app.setAppState('background');
   await app.setAppState('active');
   await app.advanceTime(2000);
   expect(app.services.imageSegmenter.hasSession()).toBe(true);
@@ -54,6 +59,12 @@ it('applies an uncertain cut-out after a review from the Closet', async () => {
   await pressButtons('Review', 'Use cut-out');
   expect(await screen.findByText('All cut-outs reviewed')).toBeOnTheScreen();
   expect((await readCoat(app)).cutoutStatus).toBe('applied');
+});
+
+it('marks an uncertain cut-out on Item detail', async () => {
+  const fields = { cutoutFileName: 'coat.png', cutoutStatus: 'needsReview' };
+  await renderCoat(fields, { initialUrl: '/items/coat' });
+  expect(await screen.findByRole('img', { name: 'Cut-out of Coat to review' })).toBeOnTheScreen();
 });
 
 it('switches to the original in one tap', async () => {
@@ -81,7 +92,7 @@ it('keeps the unsaved photo of a new item as the original of a pasted cut-out', 
   const app = await renderApp({ initialUrl: '/items/new?templateId=shirt' });
   app.services.photoPicker.queuePhotos([createGarmentPixels()]);
   app.services.clipboard.setImage(CUTOUT_PIXELS);
-  await pressButtons('Add photo', 'Choose from library', 'Replace photo', /^Paste cut-out/, 'Save');
+  await pressButtons('Add photo', 'Choose from library', 'Paste cut-out', 'Save');
   expect((await app.readWardrobe()).items).toMatchObject([
     { photoFileName: expect.stringMatching(/\.jpg$/), cutoutStatus: 'applied' },
   ]);
@@ -89,7 +100,7 @@ it('keeps the unsaved photo of a new item as the original of a pasted cut-out', 
 
 it.each([
   [PHOTO_URL, ['Paste cut-out']],
-  ['/items/coat/edit', ['Replace photo', /^Paste cut-out/, 'Save']],
+  ['/items/coat/edit', ['Paste cut-out', 'Save']],
 ])('pastes a cut-out beside the original at %s', async (initialUrl, buttonNames) => {
   const app = await renderCoat({}, { initialUrl });
   app.services.clipboard.setImage(CUTOUT_PIXELS);
@@ -116,6 +127,25 @@ it('turns automatic removal off in Settings', async () => {
   const app = await renderCoat({}, { initialUrl: '/settings' });
   await pressControl('switch', /^Remove backgrounds automatically/);
   expect((await app.readWardrobe()).settings.removeBackgroundsAutomatically).toBe(false);
+});
+
+describe('with a missing photo file', () => {
+  async function renderMissingPhoto() {
+    await renderCoat({}, { initialUrl: PHOTO_URL });
+    await screen.findByRole('button', { name: 'Remove background' });
+    const image = screen.container.queryAll((node) => node.props.source !== undefined).at(-1);
+    await fireEvent(image, 'error', { nativeEvent: { error: 'File not found' } });
+  }
+
+  it('offers no background removal', async () => {
+    await renderMissingPhoto();
+    expect(screen.queryByRole('button', { name: 'Remove background' })).toBeNull();
+  });
+
+  it('disables rotation', async () => {
+    await renderMissingPhoto();
+    expect(screen.getByRole('button', { name: 'Rotate photo' })).toBeDisabled();
+  });
 });
 
 describe('on an unsupported device', () => {

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { replacePhoto } from '../../../domain/items/item-photo';
-import { ItemPreview } from '../item-preview';
-import { PhotoActions } from '../photo-actions';
+import { ItemPreview } from '../photo/item-preview';
+import { PhotoActions } from '../photo/photo-actions';
+import { useMissingPhoto } from '../photo/use-missing-photo';
 import { useIllustrationFields } from './use-illustration-fields';
 import type { ItemEditor } from './use-item-editor';
 import { usePhotoFields } from './use-photo-fields';
@@ -18,6 +19,8 @@ export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
   const previewHeight = useHasCompactHeight() ? COMPACT_PREVIEW_HEIGHT : PREVIEW_HEIGHT;
   const photoFields = usePhotoFields(editor.control);
   const previewItem = { ...useIllustrationFields(editor.control), ...photoFields };
+  const hasPhoto = photoFields.photoFileName !== null;
+  const { isPhotoMissing, onLoadError } = useMissingPhoto(photoFields.photoFileName);
 
   function handlePhotoChange(fileName: string | null): void {
     editor.updateValues((values) => ({ ...values, ...replacePhoto(values, fileName) }));
@@ -29,20 +32,28 @@ export function PhotoField({ editor }: { editor: ItemEditor }): ReactNode {
   }
 
   return (
-    <View style={[styles.field, photoFields.photoFileName === null && styles.fieldWithoutPhoto]}>
-      <ItemPreview item={previewItem} height={previewHeight} />
+    <View style={[styles.field, !hasPhoto && styles.fieldWithoutPhoto]}>
+      <ItemPreview
+        item={previewItem}
+        height={previewHeight}
+        isPhotoMissing={isPhotoMissing}
+        onLoadError={onLoadError}
+      />
       <PhotoActions
-        photoFileName={photoFields.photoFileName}
+        hasPhoto={hasPhoto}
+        isPhotoMissing={isPhotoMissing}
         photoPicker={editor.photoPicker}
         onChange={handlePhotoChange}
         onRotate={handleRotate}
       />
+      {editor.photoPicker.permissionSheet}
+      {editor.photoPicker.pasteHelpSheet}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 8 },
+  field: { gap: 4 },
   // The single centered button needs less clearance from the next label.
   fieldWithoutPhoto: { marginBottom: -12 },
 });

@@ -2,6 +2,8 @@ import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
+import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
+import { GarmentArtwork } from '../../../components/garment-artwork';
 import { addItemsToCapsule } from '../../../domain/capsules/capsule-transitions';
 import { formatCapsuleProgress } from '../../../domain/capsules/format-capsule';
 import { compareByNewest } from '../../../domain/items/sort-items';
@@ -59,6 +61,12 @@ export function AddToCapsuleSheet(props: ItemsSheetProps): ReactNode {
   const router = useRouter();
   const capsules = [...useAtomValue(capsulesAtom)].sort(compareByNewest);
   const addToCapsule = useAddToDestination(props, addItemsToCapsule, '/capsules');
+
+  function handleCreatePress(): void {
+    props.onFinish();
+    router.navigate(`/capsules/new?itemIds=${props.items.map(({ id }) => id).join()}`);
+  }
+
   return (
     <DestinationSheet
       title="Add to a capsule"
@@ -67,10 +75,11 @@ export function AddToCapsuleSheet(props: ItemsSheetProps): ReactNode {
         description: formatCapsuleProgress(capsule),
       }))}
       emptyState={{
+        artwork: <EmptyClosetArtwork />,
         title: 'No capsules yet',
-        message: 'Create one and come back. Your selection will be waiting.',
-        action: { label: 'Create a capsule', onPress: () => router.navigate('/capsules/new') },
+        message: 'Start your first one with the pieces you selected.',
       }}
+      createAction={{ label: 'Create a capsule', onPress: handleCreatePress }}
       onSelect={addToCapsule}
       onClose={props.onClose}
     />
@@ -94,10 +103,17 @@ export function AddToPackingListSheet(props: ItemsSheetProps): ReactNode {
       title="Add to a trip"
       destinations={destinations}
       emptyState={{
+        artwork: (
+          <GarmentArtwork
+            left={{ illustrationId: 'tshirt', colors: ['white'] }}
+            center={{ illustrationId: 'suitcase', colors: ['green'] }}
+            right={{ illustrationId: 'jeans', colors: ['blue'] }}
+          />
+        ),
         title: 'No trips yet',
         message: 'Plan one and come back. Your selection will be waiting.',
-        action: { label: 'Plan a trip', onPress: () => router.navigate('/packing/new') },
       }}
+      createAction={{ label: 'Plan a trip', onPress: () => router.navigate('/packing/new') }}
       onSelect={addToPackingList}
       onClose={props.onClose}
     />

@@ -5,8 +5,8 @@ import { MultipleChoiceField } from '../../../components/forms/choice-fields';
 import { ItemThumbnailRow } from '../../../components/item-thumbnail-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import { SEASON_LABELS, SEASONS } from '../../../domain/dates/season';
-import type { ItemsSheetProps } from '../items-sheet-props';
 import { useBulkEdit } from '../../shared/use-bulk-edit';
+import type { ItemsSheetProps } from '../items-sheet-props';
 
 export function SeasonsSheet({ items, onFinish, onClose }: ItemsSheetProps): ReactNode {
   const commitEdit = useBulkEdit(items);

@@ -37,9 +37,10 @@ async function readItemIds(app, isIncluded = () => true) {
     .sort();
 }
 
-it('applies seasons, tags and favorite to one selection', async () => {
+it('keeps the selection between edits of favorite, seasons and tags', async () => {
   const app = await renderSelection();
-  await pressButtons('Favorite', 'Edit', 'Set seasons');
+  await pressControl('checkbox', 'Favorite');
+  await pressButtons('Edit', 'Set seasons');
   await pressControl('checkbox', 'Winter');
   await pressButtons('Save', 'Edit', 'Set tags');
   await enterText('Tags', 'Work');
@@ -49,7 +50,7 @@ it('applies seasons, tags and favorite to one selection', async () => {
   expect(await readItemIds(app, isEdited)).toEqual(['coat', 'jeans']);
 });
 
-it('sets the status of all items without a long press', async () => {
+it('sets the availability of all items without a long press', async () => {
   await renderApp({ wardrobe });
   await pressButtons('Select items', 'Select all', 'Edit', /^Set availability/);
   await pressControl('radio', /^In laundry/);
@@ -72,18 +73,32 @@ it.each([
     ['Add to', 'A trip', /^Lisbon/],
     { packingLists: [{ rows: [{ itemId: 'coat' }, { itemId: 'jeans' }] }] },
   ],
-  ['the wear log', ['Worn today'], { wearEntries: [{ itemIds: ['coat', 'jeans'] }] }],
+  ['the wear log', ['Log wear'], { wearEntries: [{ itemIds: ['coat', 'jeans'] }] }],
 ])('adds the selection to %s', async (_, buttonNames, expectedCollections) => {
   const app = await renderSelection();
   await pressButtons(...buttonNames);
   expect(await app.readWardrobe()).toMatchObject(expectedCollections);
 });
 
-it('restores the deleted selection from the toast', async () => {
+it('creates a capsule with the selected items', async () => {
+  const app = await renderSelection();
+  await pressButtons('Add to', 'A capsule', 'Create a capsule');
+  await enterText('Name', 'Weekend');
+  await pressButtons('Save capsule');
+  expect((await app.readWardrobe()).capsules).toContainEqual(
+    expect.objectContaining({ name: 'Weekend', itemIds: ['coat', 'jeans'] }),
+  );
+});
+
+it('deletes the selection', async () => {
   const app = await renderSelection();
   await pressButtons('Delete', 'Delete');
   expect(await readItemIds(app)).toEqual(['shirt']);
-  await pressButtons('Undo');
+});
+
+it('restores the deleted selection from the toast', async () => {
+  const app = await renderSelection();
+  await pressButtons('Delete', 'Delete', 'Undo');
   expect(await readItemIds(app)).toEqual(['coat', 'jeans', 'shirt']);
 });
 

@@ -14,7 +14,7 @@ export function CameraDeniedSheet({ onClose }: { onClose: () => void }): ReactNo
   return (
     <ConfirmationSheet
       title="Camera access is off"
-      message="To photograph your clothes, allow the camera in your phone's settings. Photos stay on this phone. You can also choose one from your library, or save without a photo."
+      message="Allow the camera in your phone's settings, choose a photo from your library, or save without one."
       actions={[{ label: 'Open settings', onPress: handleSettingsPress }]}
       cancelLabel="Not now"
       onClose={onClose}

@@ -33,7 +33,7 @@ export function PasteHelpSheet({ failure, onClose }: PasteHelpSheetProps): React
         <InfoRow
           icon={Pointer}
           title="Touch and hold the garment"
-          description="In your phone's photos or gallery app"
+          description="In your phone's photos app"
         />
         <InfoRow icon={Copy} title="Tap Copy" description="Once the garment is outlined" />
         <InfoRow

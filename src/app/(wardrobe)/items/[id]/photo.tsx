@@ -1,1 +1,1 @@
-export { ItemPhotoScreen as default } from '../../../../screens/closet/item-photo-screen';
+export { ItemPhotoScreen as default } from '../../../../screens/closet/photo/item-photo-screen';

@@ -2,33 +2,38 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ItemImage, type ItemAppearance } from '../../components/item-image';
-import { Banner } from '../../components/layout/banner';
-import { useColumnWidth } from '../../components/layout/use-column-width';
-import { createThemedStyles } from '../../components/theme/theme';
-import { RADII } from '../../components/theme/tokens';
-import { isDisplayedAsCutout } from '../../domain/items/displayed-photo';
+import { ItemImage, type ItemAppearance } from '../../../components/item-image';
+import { Banner } from '../../../components/layout/banner';
+import { useColumnWidth } from '../../../components/layout/use-column-width';
+import { createThemedStyles } from '../../../components/theme/theme';
+import { RADII } from '../../../components/theme/tokens';
+import { isDisplayedAsCutout } from '../../../domain/items/displayed-photo';
+import type { MissingPhotoState } from './use-missing-photo';
 
 const FRAME_PADDING = 12;
 const CUTOUT_PADDING = 24;
 const MIN_HEIGHT = 160;
 
-interface ItemPreviewProps {
+interface ItemPreviewProps extends Partial<MissingPhotoState> {
   item: ItemAppearance;
   /** By default, the picture fills the free height of its parent. */
   height?: number;
 }
 
 /** A full-width picture of the item, with a notice when its photo file is missing. */
-export function ItemPreview({ item, height }: ItemPreviewProps): ReactNode {
+export function ItemPreview({
+  item,
+  height,
+  isPhotoMissing,
+  onLoadError,
+}: ItemPreviewProps): ReactNode {
   const styles = useStyles();
   const width = useColumnWidth(1);
   const [frameHeight, setFrameHeight] = useState(height ?? MIN_HEIGHT);
-  const [failedFileName, setFailedFileName] = useState<string>();
   const padding = isDisplayedAsCutout(item) ? CUTOUT_PADDING : FRAME_PADDING;
   return (
     <>
-      {failedFileName === item.photoFileName && (
+      {isPhotoMissing && (
         <Banner
           icon={ImageOff}
           tone="error"
@@ -46,7 +51,7 @@ export function ItemPreview({ item, height }: ItemPreviewProps): ReactNode {
             item={item}
             width={width - 2 * padding}
             height={frameHeight - 2 * padding}
-            onLoadError={setFailedFileName}
+            onLoadError={onLoadError}
           />
         </View>
       </View>

@@ -1,10 +1,10 @@
-import type { Item } from '../../domain/items/item';
-import { restoreItemPhoto, setItemPhoto } from '../../domain/items/item-photo';
-import { updateItems } from '../../domain/items/item-transitions';
-import type { Transition } from '../../domain/wardrobe/transition';
-import { useAppActions } from '../../state/use-app-actions';
-import type { PhotoPickerControls } from '../shared/photos/use-photo-picker';
-import { useSaveItemPhoto } from '../shared/photos/use-save-item-photo';
+import type { Item } from '../../../domain/items/item';
+import { restoreItemPhoto, setItemPhoto } from '../../../domain/items/item-photo';
+import { updateItems } from '../../../domain/items/item-transitions';
+import type { Transition } from '../../../domain/wardrobe/transition';
+import { useAppActions } from '../../../state/use-app-actions';
+import type { PhotoPickerControls } from '../../shared/photos/use-photo-picker';
+import { useSaveItemPhoto } from '../../shared/photos/use-save-item-photo';
 
 interface ItemPhotoActions {
   /** Null removes the photo and its cut-out. */
