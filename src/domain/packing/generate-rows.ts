@@ -34,14 +34,6 @@ export function calculateDailyQuantity({ startDate, endDate }: PackingDates): nu
   return Math.min(nightCount + 1, MAX_DAILY_QUANTITY);
 }
 
-export function generatesSameRows(first: GenerationInput, second: GenerationInput): boolean {
-  return (
-    first.tripType === second.tripType &&
-    first.climate === second.climate &&
-    calculateDailyQuantity(first) === calculateDailyQuantity(second)
-  );
-}
-
 function expandTemplate(template: PackingTemplate, dailyQuantity: number): RowDefinition[] {
   return PACKING_SECTIONS.flatMap((section) =>
     (template[section] ?? []).map((templateRow) => {

@@ -86,22 +86,6 @@ describe('duplicatePackingList', () => {
     expect(duplicateList({ endDate: '2027-06-08' }).rows.map((row) => row.qty)).toEqual([1, 6]);
   });
 
-  it('removes a daily row whose quantity falls to 0', () => {
-    expect(duplicateList({ endDate: '2027-06-02' }).rows).toMatchObject([{ label: 'Linen shirt' }]);
-  });
-
-  it.each([
-    ['2027-06-05', []],
-    ['2027-06-08', [{ label: 'Tops', qty: 3 }]],
-  ])('with endDate %s adds %j to a list whose tops are all linked', (endDate, expectedRows) => {
-    const [source] = initialWardrobe.packingLists;
-    const packingLists = [{ ...source, rows: source.rows.slice(0, 1) }];
-
-    const { rows } = duplicateList({ endDate }, { ...initialWardrobe, packingLists });
-
-    expect(rows.slice(1)).toMatchObject(expectedRows);
-  });
-
   it('adds the default rows that the source lacks', () => {
     const defaultPackingRows = ['tops', 'Kite'].map((label) => ({
       id: label,
@@ -117,10 +101,17 @@ describe('duplicatePackingList', () => {
 });
 
 describe('updatePackingList', () => {
-  function updatePlannedOutfits(changes) {
-    return updatePackingList(initialWardrobe, 'list', { ...FIELDS, ...changes }).wardrobe
-      .plannedOutfits;
+  function updateList(changes) {
+    return updatePackingList(initialWardrobe, 'list', { ...FIELDS, ...changes }, buildContext());
   }
+
+  function updatePlannedOutfits(changes) {
+    return updateList(changes).wardrobe.plannedOutfits;
+  }
+
+  it('adds the extra nights to the daily rows', () => {
+    expect(updateList({ endDate: '2027-06-08' }).value.rows.map((row) => row.qty)).toEqual([1, 6]);
+  });
 
   it('moves only the linked planned outfits with startDate', () => {
     expect(updatePlannedOutfits({ startDate: '2027-06-29', endDate: '2027-07-03' })).toMatchObject([

@@ -16,7 +16,7 @@ import { rescaleDailyRows } from './rescale-daily-rows';
 import {
   findPackingList,
   PACKING_LIST_NOT_FOUND,
-  replacePackingList,
+  savePackingList,
   unlinkMissingItem,
 } from './save-packing-list';
 
@@ -81,13 +81,14 @@ export function duplicatePackingList(
 }
 
 /**
- * Changes no row. The list's planned outfits move by as many days as `startDate`; one that then
- * falls after `endDate` stays on the calendar with a `packingListId` of null.
+ * Rescales the daily rows. The list's planned outfits move by as many days as `startDate`; one that
+ * then falls after `endDate` stays on the calendar with a `packingListId` of null.
  */
 export function updatePackingList(
   wardrobe: Wardrobe,
   packingListId: string,
   fields: PackingListFields,
+  context: TransitionContext,
 ): TransitionResult<PackingList> {
   const packingList = findPackingList(wardrobe, packingListId);
   if (!packingList) return PACKING_LIST_NOT_FOUND;
@@ -98,9 +99,10 @@ export function updatePackingList(
     if (date > fields.endDate) return { ...plannedOutfit, date, packingListId: null };
     return dayOffset === 0 ? plannedOutfit : { ...plannedOutfit, date };
   });
-  const updatedList = { ...packingList, ...fields };
+  const rows = renumberRows(rescaleDailyRows(packingList, fields, wardrobe.items, context));
+  const updatedList = { ...packingList, ...fields, rows };
   return acceptTransition(
-    replacePackingList({ ...wardrobe, plannedOutfits }, updatedList),
+    savePackingList({ ...wardrobe, plannedOutfits }, updatedList, context),
     updatedList,
   );
 }

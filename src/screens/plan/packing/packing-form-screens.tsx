@@ -4,13 +4,15 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/layout/banner';
 import { useGoBack } from '../../../components/use-go-back';
-import { generatesSameRows } from '../../../domain/packing/generate-rows';
+import { calculateDailyQuantity } from '../../../domain/packing/generate-rows';
 import type { PackingListInput } from '../../../domain/packing/packing-fields';
+import type { PackingList } from '../../../domain/packing/packing-list';
 import {
   createPackingList,
   duplicatePackingList,
   updatePackingList,
 } from '../../../domain/packing/packing-list-transitions';
+import { useAppActions } from '../../../state/use-app-actions';
 import { packingListsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { useRouteRecord } from '../../shared/use-route-record';
@@ -59,7 +61,7 @@ export function DuplicatePackingListScreen(): ReactNode {
     >
       <Banner
         icon={Copy}
-        message="Every row is copied unchecked. Tops, underwear and socks adjust to the new dates."
+        message="Every row is copied unchecked, and quantities adjust to the new dates."
       />
     </PackingListForm>
   );
@@ -67,22 +69,34 @@ export function DuplicatePackingListScreen(): ReactNode {
 
 export function EditPackingListScreen(): ReactNode {
   const goBack = useGoBack();
+  const { showToast } = useAppActions();
   const packingList = useRouteRecord(packingListsAtom);
   const [isRegenerateSheetOpen, setIsRegenerateSheetOpen] = useState(false);
   if (!packingList) return <NotFoundScreen subject="Trip" />;
 
   const { id, name, tripType, climate, startDate, endDate } = packingList;
+
+  function handleSaved(updatedList: PackingList): void {
+    if (updatedList.tripType !== tripType || updatedList.climate !== climate) {
+      setIsRegenerateSheetOpen(true);
+      return;
+    }
+    if (calculateDailyQuantity(updatedList) !== calculateDailyQuantity({ startDate, endDate })) {
+      showToast({ message: 'Quantities adjusted to the new dates' });
+    }
+    goBack();
+  }
+
   return (
     <>
       <PackingListForm
         title="Edit trip"
         submitLabel="Save trip"
         defaultValues={{ name, tripType, climate, startDate, endDate }}
-        createTransition={(fields) => (wardrobe) => updatePackingList(wardrobe, id, fields)}
-        onSaved={(updatedList) => {
-          if (generatesSameRows(packingList, updatedList)) goBack();
-          else setIsRegenerateSheetOpen(true);
-        }}
+        createTransition={(fields) => (wardrobe, context) =>
+          updatePackingList(wardrobe, id, fields, context)
+        }
+        onSaved={handleSaved}
       />
       {isRegenerateSheetOpen && (
         <RegenerateSheet packingListId={id} title="Update the list too?" onClose={goBack} />
