@@ -3,6 +3,7 @@ import {
   formatDateRange,
   formatNightCount,
   formatPackingListText,
+  formatPackingProgress,
   formatSchedule,
 } from './format-packing-list';
 
@@ -36,6 +37,14 @@ describe('formatSchedule for June 1 to 5', () => {
   ])('on %s returns "%s"', (today, expectedText) => {
     expect(formatSchedule(buildPackingList(), today)).toBe(expectedText);
   });
+});
+
+it('formats the schedule of a day trip on its date as "Today"', () => {
+  expect(formatSchedule({ startDate: TEST_TODAY, endDate: TEST_TODAY }, TEST_TODAY)).toBe('Today');
+});
+
+it('formats the progress of a list without rows as "Empty list"', () => {
+  expect(formatPackingProgress([])).toBe('Empty list');
 });
 
 describe('formatPackingListText', () => {

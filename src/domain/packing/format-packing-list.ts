@@ -39,14 +39,16 @@ export function formatPackingSummary(packingList: PackingList, today: LocalDate)
   ].join(' · ');
 }
 
-/** Returns "In 10 days", "Tomorrow" or "Day 2 of 5". `today` must not be after `endDate`. */
+/** Returns "In 10 days", "Tomorrow", "Today" or "Day 2 of 5". `today` must not be after `endDate`. */
 export function formatSchedule({ startDate, endDate }: PackingDates, today: LocalDate): string {
+  if (startDate === today && endDate === today) return 'Today';
   const dayIndex = countDaysBetween(startDate, today);
   if (dayIndex >= 0) return `Day ${dayIndex + 1} of ${countDaysBetween(startDate, endDate) + 1}`;
   return dayIndex === -1 ? 'Tomorrow' : `In ${formatDuration(-dayIndex)}`;
 }
 
 export function formatPackingProgress(rows: readonly PackingRow[]): string {
+  if (rows.length === 0) return 'Empty list';
   return `${countCheckedRows(rows)} of ${rows.length} packed`;
 }
 
