@@ -20,6 +20,7 @@ import { itemsAtom } from '../../../state/wardrobe-atoms';
 import { GarmentTypeField } from './garment-type-field';
 import { ItemColorsField } from './item-colors-field';
 import { MoreDetailsSection } from './more-details-section';
+import { NameField } from './name-field';
 import { PhotoField } from './photo-field';
 import { SuggestedTextField } from './suggested-text-field';
 import type { ItemEditor } from './use-item-editor';
@@ -46,13 +47,7 @@ export function ItemFormFields({ editor, savedItem, children }: ItemFormFieldsPr
   return (
     <ScreenScrollView ref={scrollViewRef}>
       <PhotoField editor={editor} />
-      <ControlledTextField
-        control={control}
-        name="name"
-        label="Name"
-        selectTextOnFocus={!savedItem}
-        enterKeyHint="done"
-      />
+      <NameField control={control} />
       <ItemColorsField editor={editor} savedItem={savedItem} />
       <ListCard>
         <GarmentTypeField editor={editor} />

@@ -8,6 +8,7 @@ import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/screen';
 import { useHasLargeText } from '../../../components/use-has-large-text';
 import { BLANK_ITEM_FIELDS, type ItemFields } from '../../../domain/items/item';
+import type { EditableItemFields } from '../../../domain/items/item-form';
 import { saveNewItem } from '../../../domain/items/save-item';
 import { createItemFields } from '../../../domain/templates/item-fields';
 import { findTemplate } from '../../../domain/templates/templates';
@@ -16,16 +17,17 @@ import { itemsByIdAtom } from '../../../state/wardrobe-atoms';
 import { ItemFormFields } from './item-form-fields';
 import { useItemEditor } from './use-item-editor';
 
-/** Starts from the item `sourceItemId` (a duplicate), else from `templateId`, else blank. */
+/** Starts from the item `sourceItemId` (a duplicate), else from `templateId`, else from `name`. */
 function useInitialFields(): ItemFields {
-  const { templateId, sourceItemId } = useLocalSearchParams<{
+  const { templateId, sourceItemId, name } = useLocalSearchParams<{
     templateId?: string;
     sourceItemId?: string;
+    name?: string;
   }>();
   const sourceItem = useAtomValue(itemsByIdAtom).get(sourceItemId ?? '');
   if (sourceItem) return { ...sourceItem, availabilityStatus: 'available' };
   const template = findTemplate(templateId ?? null);
-  return template ? createItemFields(template, null) : BLANK_ITEM_FIELDS;
+  return template ? createItemFields(template, null) : { ...BLANK_ITEM_FIELDS, name: name ?? '' };
 }
 
 export function NewItemScreen(): ReactNode {
@@ -36,15 +38,15 @@ export function NewItemScreen(): ReactNode {
   // With large text, two footer buttons would cover the form while the keyboard is open.
   const hasLargeText = useHasLargeText();
 
-  function saveItem(onSave: (itemId: string) => void): Promise<void> {
+  function saveItem(onSave: (itemId: string, fields: EditableItemFields) => void): Promise<void> {
     return editor.submitForm(
       (fields) => (wardrobe, context) => saveNewItem(wardrobe, fields, context),
       onSave,
     );
   }
 
-  function startNextItem(): void {
-    showToast({ message: 'Added to your closet' });
+  function startNextItem(_itemId: string, { name }: EditableItemFields): void {
+    showToast({ message: `Added ${name}` });
     router.replace('/items/templates');
   }
 

@@ -14,26 +14,19 @@ import {
   WARMTH_LABELS,
   WARMTH_LEVELS,
 } from '../../../domain/items/item-attributes';
+import { getItemTraits } from '../../../domain/templates/item-traits';
 import { todayAtom } from '../../../state/app-store';
 import { settingsAtom } from '../../../state/wardrobe-atoms';
 import { PatternField } from './pattern-field';
 import { TagsField } from './tags-field';
+import { useIllustrationFields } from './use-illustration-fields';
 import type { ItemFormControl } from './use-item-editor';
-
-const LEVEL_FIELDS = [
-  { name: 'warmthLevel', label: 'Warmth', options: WARMTH_LEVELS, optionLabels: WARMTH_LABELS },
-  {
-    name: 'formalityLevel',
-    label: 'Formality',
-    options: FORMALITY_LEVELS,
-    optionLabels: FORMALITY_LABELS,
-  },
-] as const;
 
 /** The fields behind "More details". */
 export function OptionalFields({ control }: { control: ItemFormControl }): ReactNode {
   const { currency } = useAtomValue(settingsAtom);
   const today = useAtomValue(todayAtom);
+  const defaultTraits = getItemTraits(useIllustrationFields(control));
   return (
     <>
       <View style={styles.row}>
@@ -84,15 +77,22 @@ export function OptionalFields({ control }: { control: ItemFormControl }): React
         options={AVAILABILITY_STATUSES}
         optionLabels={AVAILABILITY_LABELS}
       />
-      {LEVEL_FIELDS.map(({ name, ...choiceProps }) => (
-        <ControlledSingleChoiceField
-          key={name}
-          control={control}
-          name={name}
-          {...choiceProps}
-          nullLabel="Automatic"
-        />
-      ))}
+      <ControlledSingleChoiceField
+        control={control}
+        name="warmthLevel"
+        label="Warmth"
+        options={WARMTH_LEVELS}
+        optionLabels={WARMTH_LABELS}
+        nullLabel={`Auto · ${WARMTH_LABELS[defaultTraits.warmthLevel]}`}
+      />
+      <ControlledSingleChoiceField
+        control={control}
+        name="formalityLevel"
+        label="Formality"
+        options={FORMALITY_LEVELS}
+        optionLabels={FORMALITY_LABELS}
+        nullLabel={`Auto · ${FORMALITY_LABELS[defaultTraits.formalityLevel]}`}
+      />
     </>
   );
 }

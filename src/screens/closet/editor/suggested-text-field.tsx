@@ -32,6 +32,7 @@ export function SuggestedTextField({
         value={value}
         onChangeText={onChange}
         errorMessage={error?.message}
+        autoCapitalize={name === 'brand' ? 'words' : 'sentences'}
         autoCorrect={false}
         enterKeyHint="done"
       />

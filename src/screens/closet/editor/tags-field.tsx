@@ -36,6 +36,8 @@ export function TagsField({ value, onChange, errorMessage, ref }: TagsFieldProps
         value={pendingText}
         onChangeText={(text) => onChange({ addedTags, pendingText: text })}
         onSubmitEditing={() => addTags(pendingText)}
+        // The keyboard stays open for the next tag.
+        submitBehavior={pendingText === '' ? 'blurAndSubmit' : 'submit'}
         errorMessage={errorMessage}
         enterKeyHint="done"
       />

@@ -28,7 +28,7 @@ export interface ItemEditor {
   /** Validates the form and commits it. `onSave` must leave the screen. */
   submitForm: <Value>(
     createTransition: (fields: EditableItemFields) => Transition<Value>,
-    onSave: (value: Value) => void,
+    onSave: (value: Value, fields: EditableItemFields) => void,
   ) => Promise<void>;
   photoPicker: PhotoPickerControls;
   discardSheet: ReactNode;
@@ -62,7 +62,7 @@ export function useItemEditor(initialFields: ItemFields, itemId: string | null):
       const result = await commitTransition(createTransition(fields));
       if (result.status === 'committed') {
         disableGuard();
-        onSave(result.value);
+        onSave(result.value, fields);
       } else {
         isSaveLocked.current = false;
       }

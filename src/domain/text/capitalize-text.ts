@@ -1,0 +1,4 @@
+/** Converts the first character to uppercase and keeps the others. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
