@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../app-text';
-import { Touchable } from './touchable';
 import { createThemedStyles } from '../theme/theme';
 import { RADII } from '../theme/tokens';
+import { Touchable } from './touchable';
+
+/** The width of the longest label at a font scale of 1. */
+const MAX_LABEL_WIDTH = 72;
 
 interface ArtworkOptionProps {
   label: string;
@@ -45,7 +48,7 @@ export function ArtworkOption({
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={Math.max(1, width / MAX_LABEL_WIDTH)}
       >
         {label}
       </AppText>

@@ -8,6 +8,8 @@ import { ProgressBar } from '../../components/progress-bar';
 import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
 
 const MAX_DISPLAY_TITLE_LENGTH = 28;
+/** Keeps `progressText` on one line beside `action`, so the height does not depend on `action`. */
+const MAX_FONT_SCALE = 1.5;
 
 interface ProgressHeaderProps {
   title: string;
@@ -31,6 +33,7 @@ export function ProgressHeader({
       <AppText
         role="heading"
         variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        maxFontSizeMultiplier={1.3}
       >
         {title}
       </AppText>
@@ -42,11 +45,12 @@ export function ProgressHeader({
         <AppText
           variant="smallStrong"
           color={isComplete ? 'accent' : 'textPrimary'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.progressText}
         >
           {progressText}
         </AppText>
-        {action && <TextButton {...action} />}
+        {action && <TextButton {...action} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
       </View>
       <ProgressBar label={progressText} fraction={fraction} />
     </View>

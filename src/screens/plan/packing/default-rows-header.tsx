@@ -14,7 +14,7 @@ import {
   type DefaultRowFields,
 } from '../../../domain/packing/default-row-transitions';
 import type { DefaultPackingRow } from '../../../domain/packing/packing-list';
-import { OptionStrip, STRIP_OPTION_SIZE } from '../artwork/option-strip';
+import { OptionStrip, useStripOptionSize } from '../artwork/option-strip';
 import { CommonRowArtwork } from './common-row-artwork';
 import { PackingArtwork } from './packing-artwork';
 
@@ -27,6 +27,7 @@ interface DefaultRowsHeaderProps {
 /** The introduction, and a checkbox for each common row. Its height does not depend on `rows`. */
 export function DefaultRowsHeader({ rows, onAdd, onDelete }: DefaultRowsHeaderProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const optionSize = useStripOptionSize();
   const artworkSize = useIsNarrowWindow() ? 64 : 100;
   return (
     <View style={styles.header}>
@@ -51,7 +52,7 @@ export function DefaultRowsHeader({ rows, onAdd, onDelete }: DefaultRowsHeaderPr
             return (
               <ArtworkOption
                 key={fields.label}
-                {...STRIP_OPTION_SIZE}
+                {...optionSize}
                 role="checkbox"
                 label={fields.label}
                 isSelected={row !== undefined}

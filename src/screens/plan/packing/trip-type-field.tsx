@@ -5,7 +5,7 @@ import { ArtworkOption } from '../../../components/controls/artwork-option';
 import { FormField } from '../../../components/forms/form-field';
 import { RADII } from '../../../components/theme/tokens';
 import { TRIP_TYPE_LABELS, TRIP_TYPES, type TripType } from '../../../domain/packing/packing-list';
-import { OptionStrip, STRIP_OPTION_SIZE } from '../artwork/option-strip';
+import { OptionStrip, useStripOptionSize } from '../artwork/option-strip';
 import { TripTypeArtwork } from '../artwork/trip-type-artwork';
 
 interface TripTypeFieldProps {
@@ -14,6 +14,7 @@ interface TripTypeFieldProps {
 }
 
 export function TripTypeField({ value, onChange }: TripTypeFieldProps): ReactNode {
+  const optionSize = useStripOptionSize();
   return (
     <FormField label="Type of trip">
       <View role="radiogroup" aria-label="Type of trip">
@@ -21,16 +22,12 @@ export function TripTypeField({ value, onChange }: TripTypeFieldProps): ReactNod
           {TRIP_TYPES.map((tripType) => (
             <ArtworkOption
               key={tripType}
-              {...STRIP_OPTION_SIZE}
+              {...optionSize}
               label={TRIP_TYPE_LABELS[tripType]}
               isSelected={tripType === value}
               onPress={() => onChange(tripType)}
             >
-              <TripTypeArtwork
-                {...STRIP_OPTION_SIZE}
-                tripType={tripType}
-                borderRadius={RADII.image}
-              />
+              <TripTypeArtwork {...optionSize} tripType={tripType} borderRadius={RADII.image} />
             </ArtworkOption>
           ))}
         </OptionStrip>
