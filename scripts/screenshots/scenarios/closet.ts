@@ -5,6 +5,7 @@ import {
   pickLibraryPhotos,
   pressButtons,
   scrollDown,
+  scrollToEnd,
   suspendPhotoImports,
 } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
@@ -35,6 +36,7 @@ async function addPhoto(page: Page): Promise<void> {
 const gridScenarios: Scenario[] = [
   { name: 'closet-empty', fixture: 'empty' },
   { name: 'closet-full' },
+  { name: 'closet-large', fixture: 'large' },
   { name: 'closet-long-text', fixture: 'long-text' },
   {
     name: 'closet-one-item',
@@ -55,6 +57,14 @@ const gridScenarios: Scenario[] = [
   { name: 'closet-sort-sheet', steps: (page) => pressButtons(page, 'Sort and view') },
   { name: 'closet-filter-sheet', steps: selectFilters },
   {
+    name: 'closet-filter-sheet-long-text',
+    fixture: 'long-text',
+    steps: async (page) => {
+      await pressButtons(page, 'Filters');
+      await scrollDown(page, 480);
+    },
+  },
+  {
     name: 'closet-filtered',
     steps: async (page) => {
       await selectFilters(page);
@@ -71,6 +81,12 @@ const gridScenarios: Scenario[] = [
 
 const editorScenarios: Scenario[] = [
   { name: 'template-picker-full', path: TEMPLATES_PATH, fixture: 'empty' },
+  {
+    name: 'template-picker-search',
+    path: TEMPLATES_PATH,
+    fixture: 'empty',
+    steps: (page) => page.getByRole('searchbox').fill('shorts'),
+  },
   {
     name: 'template-picker-no-results',
     path: TEMPLATES_PATH,
@@ -90,7 +106,7 @@ const editorScenarios: Scenario[] = [
     path: EDIT_PATH,
     steps: async (page) => {
       await pressButtons(page, 'More details');
-      await scrollDown(page, 2000);
+      await scrollToEnd(page);
     },
   },
   {
@@ -99,6 +115,23 @@ const editorScenarios: Scenario[] = [
     steps: (page) => pressButtons(page, 'More details', 'Purchased on'),
   },
   { name: 'item-editor-long-text', path: EDIT_PATH, fixture: 'long-text' },
+  {
+    name: 'item-editor-more-details-long-text',
+    path: EDIT_PATH,
+    fixture: 'long-text',
+    steps: (page) => pressButtons(page, 'More details'),
+  },
+  {
+    name: 'item-editor-more-details-error',
+    path: EDIT_PATH,
+    steps: async (page) => {
+      await pressButtons(page, 'More details');
+      await page.getByRole('textbox', { name: 'Size' }).fill('Between medium and large');
+      await page.getByRole('textbox', { name: 'Price' }).fill('1.2.3');
+      await pressButtons(page, 'Save');
+    },
+  },
+  { name: 'item-editor-suggestions', path: NEW_ITEM.path, steps: scrollToEnd },
   {
     name: 'item-editor-garment-type',
     path: EDIT_PATH,
@@ -145,8 +178,14 @@ const editorScenarios: Scenario[] = [
 
 const detailScenarios: Scenario[] = [
   { name: 'item-detail-full', path: DETAIL_PATH },
-  { name: 'item-detail-scrolled', path: DETAIL_PATH, steps: (page) => scrollDown(page, 2000) },
+  { name: 'item-detail-scrolled', path: DETAIL_PATH, steps: scrollToEnd },
   { name: 'item-detail-long-text', path: DETAIL_PATH, fixture: 'long-text' },
+  {
+    name: 'item-detail-fields-long-text',
+    path: DETAIL_PATH,
+    fixture: 'long-text',
+    steps: (page) => page.getByRole('group', { name: /^Size/ }).scrollIntoViewIfNeeded(),
+  },
   { name: 'item-detail-archived', path: '/items/item-mini-skirt' },
   {
     name: 'item-detail-photo',
@@ -167,13 +206,47 @@ const detailScenarios: Scenario[] = [
     steps: (page) => pressButtons(page, 'Delete item'),
   },
   {
+    name: 'item-detail-delete-long-text',
+    path: DETAIL_PATH,
+    fixture: 'long-text',
+    steps: (page) => pressButtons(page, 'Delete item'),
+  },
+  {
+    name: 'item-detail-delete-unused',
+    path: NEW_ITEM.path,
+    steps: (page) => pressButtons(page, 'Save', 'Delete item'),
+  },
+  {
     name: 'item-detail-worn-today',
     path: DETAIL_PATH,
     steps: (page) => pressButtons(page, 'Mark worn today'),
   },
   { name: 'item-detail-not-found', path: '/items/deleted', fixture: 'empty' },
+  { name: 'item-photo-not-found', path: '/items/deleted/photo', fixture: 'empty' },
   { name: 'item-photo-empty', path: PHOTO_PATH },
   { name: 'item-photo-full', path: PHOTO_PATH, steps: pickItemPhoto },
 ];
 
-export const scenarios: Scenario[] = [...gridScenarios, ...editorScenarios, ...detailScenarios];
+const pickerScenarios: Scenario[] = [
+  {
+    name: 'item-picker-search',
+    path: '/outfits/new',
+    steps: async (page) => {
+      await page.getByRole('searchbox').fill('jeans');
+      await page.getByRole('checkbox', { name: /^Wide-leg jeans/ }).click();
+      await page.getByRole('searchbox').focus();
+    },
+  },
+  {
+    name: 'item-picker-no-results',
+    path: '/outfits/new',
+    steps: (page) => page.getByRole('searchbox').fill('spacesuit'),
+  },
+];
+
+export const scenarios: Scenario[] = [
+  ...gridScenarios,
+  ...editorScenarios,
+  ...detailScenarios,
+  ...pickerScenarios,
+];

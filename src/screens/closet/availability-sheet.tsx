@@ -10,8 +10,8 @@ import {
   AVAILABILITY_STATUSES,
   type AvailabilityStatus,
 } from '../../domain/items/item-attributes';
-import type { ItemsSheetProps } from './items-sheet-props';
 import { useBulkEdit } from '../shared/use-bulk-edit';
+import type { ItemsSheetProps } from './items-sheet-props';
 
 const DESCRIPTIONS: Record<AvailabilityStatus, string> = {
   available: 'Ready to wear',

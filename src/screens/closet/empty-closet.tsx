@@ -33,7 +33,7 @@ export function EmptyCloset({ archivedCount }: { archivedCount: number }): React
         <EmptyState
           artwork={<EmptyClosetArtwork />}
           title="Everything is archived"
-          message="Archived items keep their history, and you can bring them back any time."
+          message="Archived items keep their history. Bring them back any time."
           action={{
             label: `Show ${formatCount(archivedCount, 'archived item')}`,
             onPress: () => setFilter({ ...EMPTY_ITEM_FILTER, availabilityStatuses: ['archived'] }),

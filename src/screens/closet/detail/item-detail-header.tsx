@@ -13,6 +13,7 @@ import { createThemedStyles, useTheme } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Item } from '../../../domain/items/item';
+import { CutoutBadge } from '../cutouts/cutout-badge';
 import { useFavoriteToggle } from '../use-favorite-toggle';
 
 interface ItemDetailHeaderProps {
@@ -38,13 +39,16 @@ export function ItemDetailHeader({ item, isOpaque }: ItemDetailHeaderProps): Rea
     <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <IconButton icon={ChevronLeft} label="Back" variant="surface" onPress={goBack} />
-      <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
-        {isOpaque && (
-          <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {item.name}
-          </AppText>
-        )}
-      </Animated.View>
+      <View style={styles.title}>
+        {!isOpaque && <CutoutBadge item={item} hasLabel />}
+        <Animated.View aria-hidden style={fadeStyle}>
+          {isOpaque && (
+            <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {item.name}
+            </AppText>
+          )}
+        </Animated.View>
+      </View>
       <IconButton
         icon={Heart}
         label="Favorite"
@@ -76,5 +80,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 8,
   },
   background: { backgroundColor: colors.imageBackground },
-  title: { flex: 1, paddingLeft: 4 },
+  title: { flex: 1, minHeight: 40, justifyContent: 'center', paddingLeft: 4 },
 }));

@@ -9,11 +9,11 @@ import { Icon } from '../../../components/icon';
 import { ItemImage } from '../../../components/item-image';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII, SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { useIsNarrowWindow } from '../../../components/use-is-narrow-window';
 import type { Item } from '../../../domain/items/item';
 
 const IMAGE_HEIGHT_FRACTION = 0.34;
-/** A photo can fill its corners, so it starts below the header buttons. An illustration cannot. */
-const TOP_PADDINGS = { photo: 56, illustration: 28 };
+const TOP_PADDINGS = { belowButtons: 56, betweenButtons: 28 };
 
 /** The picture at the top of Item detail. It extends behind the status bar and opens the photo screen. */
 export function ItemDetailImage({ item }: { item: Item }): ReactNode {
@@ -22,7 +22,10 @@ export function ItemDetailImage({ item }: { item: Item }): ReactNode {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const hasPhoto = item.photoFileName !== null;
-  const paddingTop = insets.top + (hasPhoto ? TOP_PADDINGS.photo : TOP_PADDINGS.illustration);
+  // Unlike a photo, an illustration has empty corners.
+  const fitsBetweenButtons = !useIsNarrowWindow() && !hasPhoto;
+  const paddingTop =
+    insets.top + (fitsBetweenButtons ? TOP_PADDINGS.betweenButtons : TOP_PADDINGS.belowButtons);
   return (
     <View style={[styles.frame, { paddingTop }]}>
       <Touchable

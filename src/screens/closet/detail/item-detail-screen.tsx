@@ -53,7 +53,7 @@ export function ItemDetailScreen(): ReactNode {
           <ListRow
             icon={Copy}
             label="Duplicate"
-            description="Add it in another color"
+            description="Add a similar item"
             onPress={() => router.navigate(`/items/new?sourceItemId=${item.id}`)}
           />
           <ListRow

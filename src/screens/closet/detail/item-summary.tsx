@@ -1,10 +1,11 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { ColorDot } from '../../../components/color-dot';
 import { createCountStatistic, StatisticRow } from '../../../components/layout/statistic-row';
+import { TEXT_VARIANTS } from '../../../components/theme/tokens';
 import { calculateCostPerWear } from '../../../domain/items/cost-per-wear';
 import { formatColors, formatLastWornOn, formatSeasons } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
@@ -14,30 +15,40 @@ import { wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { useMoneyFormatter } from '../../shared/use-money-formatter';
 import { AvailabilityChip } from './availability-chip';
 
-/** The name, availability, colors, material, seasons and wear figures of an item. */
+/** With less width for the attributes at a font scale of 1, the chip wraps below them. */
+const MIN_ATTRIBUTES_WIDTH = 190;
+
+/** The name, availability, colors, material, seasons and wear statistics of an item. */
 export function ItemSummary({ item }: { item: Item }): ReactNode {
-  const attributes = [formatColors(item.colors), item.material, formatSeasons(item.seasons)];
   return (
     <View>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" style={styles.text}>
-          {item.name}
-        </AppText>
+      <AppText role="heading" variant="title" style={styles.title}>
+        {item.name}
+      </AppText>
+      <View style={styles.subtitleRow}>
+        <ItemAttributes item={item} />
         <AvailabilityChip item={item} />
       </View>
-      <View style={styles.attributeRow}>
-        {item.colors.length > 0 && (
-          <View style={styles.dots}>
-            {item.colors.map((colorKey) => (
-              <ColorDot key={colorKey} colorKey={colorKey} size={14} />
-            ))}
-          </View>
-        )}
-        <AppText variant="small" color="textSecondary" style={styles.text}>
-          {attributes.filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
       <ItemStatistics item={item} />
+    </View>
+  );
+}
+
+function ItemAttributes({ item }: { item: Item }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const attributes = [formatColors(item.colors), item.material, formatSeasons(item.seasons)];
+  return (
+    <View style={[styles.attributes, { flexBasis: MIN_ATTRIBUTES_WIDTH * fontScale }]}>
+      {item.colors.length > 0 && (
+        <View style={[styles.dots, { height: TEXT_VARIANTS.small.lineHeight * fontScale }]}>
+          {item.colors.map((colorKey) => (
+            <ColorDot key={colorKey} colorKey={colorKey} size={14} />
+          ))}
+        </View>
+      )}
+      <AppText variant="small" color="textSecondary" style={styles.attributeText}>
+        {attributes.filter(Boolean).join(' · ')}
+      </AppText>
     </View>
   );
 }
@@ -60,15 +71,17 @@ function ItemStatistics({ item }: { item: Item }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  titleRow: {
+  title: { marginTop: 4 },
+  subtitleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    rowGap: 6,
+    columnGap: 8,
+    rowGap: 4,
+    marginTop: 2,
+    marginBottom: 10,
   },
-  attributeRow: { flexDirection: 'row', gap: 6, marginTop: 4, marginBottom: 14 },
-  dots: { flexDirection: 'row', gap: 2, paddingTop: 3 },
-  text: { flexShrink: 1 },
+  attributes: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 6 },
+  dots: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  attributeText: { flex: 1 },
 });

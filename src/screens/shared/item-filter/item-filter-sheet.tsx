@@ -89,12 +89,12 @@ export function ItemFilterSheet({
         values={filter.availabilityStatuses}
         onChange={(availabilityStatuses) => onChange({ ...filter, availabilityStatuses })}
       />
-      <MultipleChoiceField
-        label="Category"
-        options={categoryOptions}
-        optionLabels={CATEGORY_LABELS}
-        values={filter.categories}
-        onChange={(categories) => onChange({ ...filter, categories })}
+      <UsedValueFilterField
+        label="Tag"
+        searchLabel="Find a tag"
+        usedValues={listTags(items)}
+        values={filter.tags}
+        onChange={(tags) => onChange({ ...filter, tags })}
       />
       <UsedValueFilterField
         label="Material"
@@ -103,12 +103,12 @@ export function ItemFilterSheet({
         values={filter.materials}
         onChange={(materials) => onChange({ ...filter, materials })}
       />
-      <UsedValueFilterField
-        label="Tag"
-        searchLabel="Find a tag"
-        usedValues={listTags(items)}
-        values={filter.tags}
-        onChange={(tags) => onChange({ ...filter, tags })}
+      <MultipleChoiceField
+        label="Category"
+        options={categoryOptions}
+        optionLabels={CATEGORY_LABELS}
+        values={filter.categories}
+        onChange={(categories) => onChange({ ...filter, categories })}
       />
     </Sheet>
   );

@@ -92,7 +92,7 @@ function NoCandidates(): ReactNode {
   return (
     <ScrollingEmptyState
       artwork={<EmptyClosetArtwork />}
-      title="No items to choose from"
+      title="No items yet"
       message="Add some clothes to your closet and they'll show up here."
       action={{
         label: 'Quick add the basics',
