@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, TextInput } from 'react-native';
 
+import { createDescribedItems } from '../../../../dev/fixtures/described-items';
 import {
   buildCapsule,
   buildItem,
@@ -7,6 +9,7 @@ import {
   buildPackingList,
   buildPackingRow,
   buildWardrobe,
+  TEST_NOW,
 } from '../../../../tests/support/builders';
 import { renderApp } from '../../../../tests/support/render-app';
 import {
@@ -15,15 +18,15 @@ import {
   pressControl,
   pressDays,
 } from '../../../../tests/support/user-actions';
+import { ACHIEVEMENTS } from '../../../domain/rewards/achievements';
 
 const ROWS = [
   buildPackingRow({ label: 'Tops', order: 0, qty: 5, origin: 'generated', category: 'tops' }),
   buildPackingRow({ label: 'Kite', order: 1, checked: true }),
 ];
 
-function renderChecklist({ rows = ROWS, settings = {} } = {}) {
+function renderChecklist({ rows = ROWS } = {}) {
   const wardrobe = buildWardrobe({
-    settings,
     items: [buildItem({ id: 'shirt', name: 'Linen shirt' })],
     outfits: [buildOutfit({ name: 'Easy Friday', itemIds: ['shirt'] })],
     capsules: [buildCapsule({ name: 'Spring capsule', itemIds: ['shirt'] })],
@@ -66,20 +69,48 @@ describe('checking rows', () => {
     expect(await screen.findByText("Couldn't save, try again")).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Tops, ×5' })).not.toBeChecked();
   });
+});
 
-  it.each([
-    [{ animationSpeed: 'normal', haptics: true }, true],
-    [{ animationSpeed: 'off', haptics: false }, false],
-  ])('with settings %j, completion plays confetti and a haptic: %s', async (settings, expected) => {
-    const app = await renderChecklist({ settings });
+describe('checking the last row', () => {
+  /** Completes a list that has earned its points, so no achievement unlocks. */
+  async function completeListAgain(settings) {
+    const wardrobe = buildWardrobe({
+      settings,
+      packingLists: [buildPackingList({ id: 'list', rows: ROWS, completedAt: TEST_NOW })],
+      unlocks: ACHIEVEMENTS.map(({ id }) => ({ id, achievementId: id, unlockedAt: TEST_NOW })),
+    });
+    const app = await renderApp({ wardrobe, initialUrl: '/packing/list' });
+    await pressControl('checkbox', 'Tops, ×5');
+    await screen.findByText('All packed. Have a good trip!');
+    return app;
+  }
+
+  it('shows the points of the first completion', async () => {
+    await renderChecklist();
 
     await pressControl('checkbox', 'Tops, ×5');
-    await screen.findByText('All packed. Have a good trip! +5 points');
 
-    expect(screen.queryByTestId('confetti', { includeHiddenElements: true }) !== null).toBe(
-      expected,
+    expect(await screen.findByText('All packed. Have a good trip! +5 points')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['normal', 1],
+    ['off', 0],
+  ])('with animationSpeed %s renders %i confetti', async (animationSpeed, expectedCount) => {
+    await completeListAgain({ animationSpeed });
+
+    expect(screen.queryAllByTestId('confetti', { includeHiddenElements: true })).toHaveLength(
+      expectedCount,
     );
-    expect(app.services.haptics.playedEffects.includes('success')).toBe(expected);
+  });
+
+  it.each([
+    [true, ['selection', 'success']],
+    [false, []],
+  ])('with haptics %s plays %j', async (haptics, expectedEffects) => {
+    const app = await completeListAgain({ haptics });
+
+    expect(app.services.haptics.playedEffects).toEqual(expectedEffects);
   });
 });
 
@@ -96,12 +127,33 @@ describe('editing rows', () => {
     expect((await readRows(app))[2]).toMatchObject({ label: 'Dinner shirt', itemId: 'shirt' });
   });
 
+  it('focuses the label input after "Add another"', async () => {
+    await renderChecklist();
+    await pressButtons('Add to list', 'Type a row');
+    await enterText('What to pack', 'Map');
+    TextInput.prototype.focus.mockClear();
+
+    await pressButtons('Add another');
+
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
+  });
+
   it('restores a deleted row with Undo', async () => {
     const app = await renderChecklist();
 
     await pressButtons('Edit clothes', 'Delete Kite', 'Undo');
 
     expect(await readRows(app)).toEqual(ROWS);
+  });
+
+  it('opens the item of a linked row', async () => {
+    const app = await renderChecklist({
+      rows: [buildPackingRow({ label: 'Shirt', itemId: 'shirt' })],
+    });
+
+    await pressButtons('Options for Shirt', 'View closet item');
+
+    expect(app.getPathname()).toBe('/items/shirt');
   });
 
   it('moves a row without dragging', async () => {
@@ -139,6 +191,16 @@ describe('packing list menu', () => {
     expect(app.getPathname()).toBe('/packing/list');
   });
 
+  it('rescales the daily rows without a confirmation after the dates change', async () => {
+    await renderChecklist();
+
+    await pressButtons('Trip options', 'Edit trip', 'End date');
+    await pressDays('June 7');
+    await pressButtons('Save trip');
+
+    expect(await screen.findByRole('checkbox', { name: 'Tops, ×7' })).toBeOnTheScreen();
+  });
+
   it('opens a duplicate with the new dates', async () => {
     await renderChecklist();
 
@@ -158,6 +220,54 @@ describe('packing list menu', () => {
       expect.stringContaining('[ ] Tops ×5\n[x] Kite'),
     ]);
   });
+});
+
+describe('date range in a window of compact height', () => {
+  const regularWindow = Dimensions.get('window');
+
+  beforeEach(async () => {
+    Dimensions.set({ window: { ...regularWindow, height: 568 } });
+    await renderApp({ initialUrl: '/packing/new' });
+    await pressButtons('Start date');
+  });
+
+  afterEach(() => act(() => Dimensions.set({ window: regularWindow })));
+
+  it('opens the calendar in a sheet', async () => {
+    expect(await screen.findByRole('heading', { name: 'Trip dates' })).toBeOnTheScreen();
+  });
+
+  it('closes the sheet once both dates are valid', async () => {
+    await pressDays('January 23', 'January 25');
+
+    expect(screen.queryByRole('heading', { name: 'Trip dates' })).toBeNull();
+  });
+
+  it('lists the next year on the first page of years', async () => {
+    await pressButtons('January 2027, choose a month', '2027, choose a year');
+
+    expect(screen.getByRole('checkbox', { name: '2028' })).toBeOnTheScreen();
+  });
+});
+
+it('asks before closing a proposal in which an item was swapped', async () => {
+  const wardrobe = buildWardrobe({
+    items: createDescribedItems('shirt, jeans, chinos, sneakers'),
+    packingLists: [
+      buildPackingList({
+        id: 'list',
+        endDate: '2027-06-01',
+        rows: [buildPackingRow({ itemId: 'jeans' })],
+      }),
+    ],
+  });
+  await renderApp({ wardrobe, initialUrl: '/packing/list' });
+
+  await pressButtons('Pack from my closet', 'Jeans');
+  await pressControl('checkbox', 'Chinos');
+  await pressButtons('Close');
+
+  expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
 });
 
 describe('common default rows', () => {

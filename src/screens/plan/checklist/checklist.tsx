@@ -12,6 +12,7 @@ import { SectionHeader } from '../../../components/layout/headers';
 import { useTheme } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
+import { useHasLargeText } from '../../../components/use-has-large-text';
 import { useListAnimations } from '../../../components/use-list-animations';
 import {
   createChecklistEntries,
@@ -25,7 +26,6 @@ import { PackingArtwork } from '../packing/packing-artwork';
 import { ChecklistRow } from './checklist-row';
 import type { RowActions } from './use-row-actions';
 
-const INITIAL_ENTRY_COUNT = 24;
 const DRAG_AREA_WIDTH = 80;
 
 // Disables the library's scale and opacity animations, which ignore the speed setting.
@@ -68,6 +68,7 @@ export function Checklist({
 }: ChecklistProps): ReactNode {
   const { animationDuration } = useTheme();
   const { layout } = useListAnimations();
+  const hasLargeText = useHasLargeText();
   const itemsById = useAtomValue(itemsByIdAtom);
   const entries = createChecklistEntries(rows);
   // A drop re-renders every cell, which resets the translation of a heading that kept its index.
@@ -88,7 +89,7 @@ export function Checklist({
         onPress: () => onEditingChange(true),
       };
       return (
-        <View style={styles.sectionHeader}>
+        <View style={[styles.sectionHeader, !hasLargeText && styles.narrowActionInset]}>
           <SectionHeader
             title={PACKING_SECTION_LABELS[entry]}
             action={isEditing ? undefined : action}
@@ -117,7 +118,6 @@ export function Checklist({
       shouldUpdateActiveItem
       keyExtractor={getEntryKey}
       renderItem={renderEntry}
-      initialNumToRender={INITIAL_ENTRY_COUNT}
       onReorder={handleReorder}
       panGesture={panGesture}
       animationDuration={animationDuration}
@@ -148,6 +148,8 @@ function EmptyChecklist(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: 64 },
-  sectionHeader: { paddingLeft: SCREEN_MARGIN, paddingRight: 12, paddingTop: 12 },
+  sectionHeader: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  // Aligns a label that is narrower than its touch target with the screen margin.
+  narrowActionInset: { paddingRight: 12 },
   emptyState: { flexGrow: 1, padding: SCREEN_MARGIN },
 });

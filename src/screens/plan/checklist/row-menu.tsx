@@ -1,9 +1,11 @@
+import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
@@ -30,6 +32,7 @@ interface RowMenuProps {
 
 /** Its move actions are the alternative to dragging. */
 export function RowMenu({ row, rows, actions, onClose }: RowMenuProps): ReactNode {
+  const router = useRouter();
   const { commitTransition, showToast } = useAppActions();
   const defaultRow = findDefaultRow(useAtomValue(defaultPackingRowsAtom), row.label);
   const { section } = row;
@@ -61,6 +64,12 @@ export function RowMenu({ row, rows, actions, onClose }: RowMenuProps): ReactNod
           ),
       };
 
+  const itemAction: ListRowProps = {
+    label: 'View closet item',
+    icon: Shirt,
+    onPress: () => router.navigate(`/items/${row.itemId}`),
+  };
+
   return (
     <ActionSheet
       title={row.label}
@@ -68,10 +77,10 @@ export function RowMenu({ row, rows, actions, onClose }: RowMenuProps): ReactNod
       actions={[
         {
           label: 'Edit row',
-          description: 'Name, quantity and closet item',
           icon: Pencil,
           onPress: () => actions.editRow(row),
         },
+        ...(row.itemId === null ? [] : [itemAction]),
         {
           label: 'Move up',
           icon: ArrowUp,

@@ -44,7 +44,7 @@ export function PackingRowForm({
 }: PackingRowFormProps): ReactNode {
   const goBack = useGoBack();
   const { commitTransition, showToast } = useAppActions();
-  const { control, handleSubmit, reset, getValues, setValue } = useForm({
+  const { control, handleSubmit, reset, getValues, setValue, setFocus } = useForm({
     defaultValues: row ?? BLANK_FIELDS,
     resolver: valibotResolver(packingRowFieldsSchema),
   });
@@ -65,7 +65,8 @@ export function PackingRowForm({
     const result = await commitTransition(createTransition(fields));
     if (result.status !== 'committed') return;
     showToast({ message: `Added ${fields.label}` });
-    reset({ ...BLANK_FIELDS, section: fields.section });
+    reset({ ...BLANK_FIELDS, section: fields.section }, { keepFieldsRef: true });
+    setFocus('label');
   }
 
   function handleLink(item: Item, previousItem: Item | undefined): void {
@@ -98,7 +99,7 @@ export function PackingRowForm({
           control={control}
           name="label"
           label="What to pack"
-          placeholder="For example, Contact lenses"
+          placeholder="For example, Scarf"
           autoFocus={!row}
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
@@ -133,6 +134,6 @@ export function PackingRowForm({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, paddingHorizontal: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 12 },
 });

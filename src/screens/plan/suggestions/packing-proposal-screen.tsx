@@ -44,6 +44,7 @@ import { SingleItemPickerSheet } from '../../shared/item-picker/item-picker-shee
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { MissingItemsState } from '../../shared/suggestions/missing-items-state';
 import { useRouteRecord } from '../../shared/use-route-record';
+import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { DailyOutfits } from './daily-outfits';
 import { ProposalFooter } from './proposal-footer';
 import { useProposal } from './use-proposal';
@@ -72,11 +73,14 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
     proposePackingItems(context, packingList, packedItems, seed),
   );
   const [swappedItem, setSwappedItem] = useState<Item | null>(null);
+  const [hasSwaps, setHasSwaps] = useState(false);
+  const { discardSheet, disableGuard } = useUnsavedChangesGuard(hasSwaps);
   const [shouldPlanDays, setShouldPlanDays] = useState(true);
   const { combinations, dailyOutfits } = createPackingOutfits(items, packingList, context);
 
   function handleSwap(replacement: Item): void {
     setItemIds(items.map((item) => (item === swappedItem ? replacement.id : item.id)));
+    if (replacement !== swappedItem) setHasSwaps(true);
     setSwappedItem(null);
   }
 
@@ -91,7 +95,9 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
       (wardrobe, transitionContext) => acceptPackingProposal(wardrobe, proposal, transitionContext),
       { message: 'Your clothes are on the list', undo: revertPackingProposal },
     );
-    if (result.status === 'committed') router.dismissTo(`/packing/${packingList.id}`);
+    if (result.status !== 'committed') return;
+    disableGuard();
+    router.dismissTo(`/packing/${packingList.id}`);
   }
 
   if (combinations.bases.length === 0 && items.every((item) => packedItems.includes(item))) {
@@ -162,6 +168,7 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
           onClose={() => setSwappedItem(null)}
         />
       )}
+      {discardSheet}
     </Screen>
   );
 }
