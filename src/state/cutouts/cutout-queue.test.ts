@@ -100,9 +100,14 @@ it('resumes the interrupted job after a restart', async () => {
   expect(getStatuses()).toEqual(['applied', 'applied']);
 });
 
-it('releases the session while the camera is open, and then repeats the job', async () => {
+it('releases the session while the camera is open', async () => {
   await launchWithPendingItems(1);
   expect(await runWithCameraDraft(store, null, async () => segmenter.hasSession())).toBe(false);
+});
+
+it('repeats the interrupted job after the camera closes', async () => {
+  await launchWithPendingItems(1);
+  await runWithCameraDraft(store, null, async () => null);
   await advanceTimers();
   expect(segmenter.requestedUris).toEqual(['file:///photos/0.jpg', 'file:///photos/0.jpg']);
 });
@@ -196,18 +201,26 @@ describe('replacing the wardrobe', () => {
 });
 
 describe('a late result', () => {
-  it.each([
+  describe.each([
     ['its item is deleted', (wardrobe) => deleteItems(wardrobe, ['item-0'])],
     [
       'its photo is replaced',
       (wardrobe, context) => setItemPhoto(wardrobe, 'item-0', 'b.jpg', context),
     ],
-  ])('is discarded after %s', async (_description, transition) => {
-    await launchWithPendingItems(2);
-    await commitTransition(store, transition);
-    await finishRequest();
-    expect(getStatuses()).not.toContain('applied');
-    expect(await listCutoutFileNames()).toEqual([]);
+  ])('after %s', (_description, transition) => {
+    beforeEach(async () => {
+      await launchWithPendingItems(2);
+      await commitTransition(store, transition);
+      await finishRequest();
+    });
+
+    it('is not applied', () => {
+      expect(getStatuses()).not.toContain('applied');
+    });
+
+    it('leaves no file', async () => {
+      expect(await listCutoutFileNames()).toEqual([]);
+    });
   });
 
   it('leaves no file when an erase precedes its write', async () => {
