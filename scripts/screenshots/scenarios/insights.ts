@@ -64,6 +64,16 @@ export const scenarios: Scenario[] = [
       await scrollToSection(page, 'Your colors');
     },
   },
+  {
+    name: 'insights-three-items-end',
+    path: INSIGHTS_PATH,
+    fixture: 'empty',
+    steps: async (page: Page): Promise<void> => {
+      await addItems(page, 3);
+      await page.getByText('Achievement unlocked').waitFor({ state: 'hidden' });
+      await scrollToSection(page, 'Closet value');
+    },
+  },
   { name: 'insights-large', path: INSIGHTS_PATH, fixture: 'large' },
   {
     name: 'insights-long-text',

@@ -1,10 +1,12 @@
 import { Paint } from '@shopify/react-native-skia';
+import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 
 import { AppText } from '../../components/app-text';
 import { Touchable } from '../../components/controls/touchable';
+import { Banner } from '../../components/layout/banner';
 import { useCardContentWidth } from '../../components/layout/card';
 import { useTheme } from '../../components/theme/theme';
 import { PALETTE } from '../../domain/colors/palette';
@@ -20,6 +22,7 @@ import {
   useChartFontScale,
 } from './chart-options';
 import { InsightCard } from './insight-card';
+import { InsightSection } from './insight-section';
 
 const CHART_HEIGHT = 100;
 /** The width of the longest color name. */
@@ -37,11 +40,13 @@ export function ColorChart({ colorCounts }: { colorCounts: readonly ColorCount[]
 
   if (visibleCounts.length === 0) {
     return (
-      <InsightCard title="Your colors">
-        <AppText variant="small" color="textSecondary">
-          Choose colors when you add or edit an item, and your palette appears here.
-        </AppText>
-      </InsightCard>
+      <InsightSection title="Your colors">
+        <Banner
+          icon={Palette}
+          message="Give your items colors to see your palette."
+          action={{ label: 'Open closet', onPress: () => openFilteredCloset({}) }}
+        />
+      </InsightSection>
     );
   }
   return (

@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ArtworkGarment } from '../../components/garment-artwork';
-import { GarmentIllustration } from '../../components/garment-illustration';
 import { ItemThumbnail } from '../../components/item-thumbnail';
 import { EmptyState } from '../../components/layout/empty-state';
-import { createThemedStyles } from '../../components/theme/theme';
-import { GRID_GAP, RADII } from '../../components/theme/tokens';
+import { PlaceholderTile } from '../../components/placeholder-tile';
+import { GRID_GAP } from '../../components/theme/tokens';
+import { useHasCompactHeight } from '../../components/use-has-compact-height';
 import { MIN_SCORED_ITEM_COUNT } from '../../domain/insights/style-score';
 import type { Item } from '../../domain/items/item';
 import { formatCount } from '../../domain/text/format-count';
@@ -15,6 +15,9 @@ import { ScoreGauge } from './score-gauge';
 
 const GAUGE_HEIGHT_FRACTION = 0.17;
 const SLOT_SIZE = 68;
+const COMPACT_SLOT_SIZE = 46;
+/** Keeps the button above the toast of the first item's achievement. */
+const TOAST_CLEARANCE = 64;
 const PLACEHOLDER_GARMENTS: readonly ArtworkGarment[] = [
   { illustrationId: 'shirt', colors: ['lightBlue'] },
   { illustrationId: 'jeans', colors: ['blue'] },
@@ -23,52 +26,44 @@ const PLACEHOLDER_GARMENTS: readonly ArtworkGarment[] = [
 
 /** Shown below MIN_SCORED_ITEM_COUNT items. Each of `items` fills one slot. */
 export function EmptyInsights({ items }: { items: readonly Item[] }): ReactNode {
-  const styles = useStyles();
   const router = useRouter();
   const { height } = useWindowDimensions();
+  const hasCompactHeight = useHasCompactHeight();
+  const slotSize = hasCompactHeight ? COMPACT_SLOT_SIZE : SLOT_SIZE;
   const missingItemCount = MIN_SCORED_ITEM_COUNT - items.length;
 
   const artwork = (
-    <View style={styles.artwork}>
+    <View style={[styles.artwork, hasCompactHeight && styles.compactArtwork]}>
       <ScoreGauge total={null} size={height * GAUGE_HEIGHT_FRACTION} />
       <View style={styles.slots}>
         {items.map((item) => (
-          <ItemThumbnail key={item.id} item={item} size={SLOT_SIZE} />
+          <ItemThumbnail key={item.id} item={item} size={slotSize} />
         ))}
         {PLACEHOLDER_GARMENTS.slice(items.length).map((garment) => (
-          <View key={garment.illustrationId} style={styles.emptySlot}>
-            <GarmentIllustration {...garment} size={SLOT_SIZE - 16} />
-          </View>
+          <PlaceholderTile key={garment.illustrationId} width={slotSize} garment={garment} />
         ))}
       </View>
     </View>
   );
   return (
-    <EmptyState
-      artwork={artwork}
-      title={
-        items.length === 0
-          ? 'Meet your closet'
-          : `${formatCount(missingItemCount, 'more item')} to go`
-      }
-      message={`Just add ${MIN_SCORED_ITEM_COUNT} items to see your style score, your colors and more.`}
-      action={{ label: 'Add an item', onPress: () => router.navigate('/items/templates') }}
-    />
+    <View style={styles.container}>
+      <EmptyState
+        artwork={artwork}
+        title={
+          items.length === 0
+            ? 'Meet your closet'
+            : `${formatCount(missingItemCount, 'more item')} to go`
+        }
+        message={`Once you add ${MIN_SCORED_ITEM_COUNT} items, your style score and colors appear here.`}
+        action={{ label: 'Add an item', onPress: () => router.navigate('/items/templates') }}
+      />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  artwork: { gap: 16 },
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingBottom: TOAST_CLEARANCE },
+  artwork: { alignItems: 'center', gap: 16 },
+  compactArtwork: { flexDirection: 'row' },
   slots: { flexDirection: 'row', gap: GRID_GAP },
-  emptySlot: {
-    width: SLOT_SIZE,
-    height: SLOT_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    opacity: 0.5,
-    borderRadius: RADII.thumbnail,
-    borderWidth: 1.25,
-    borderStyle: 'dashed',
-    borderColor: colors.textSecondary,
-  },
-}));
+});

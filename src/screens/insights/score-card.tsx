@@ -37,7 +37,10 @@ function formatPartPoints(score: StyleScore, part: ScorePart): string {
 function describeParts(counts: ScoreCounts): Record<ScorePart, string> {
   const itemsText = formatCount(counts.itemCount, 'item');
   return {
-    variety: `You have items in ${counts.categoryCount} of the ${CATEGORIES.length} categories. Nobody needs them all.`,
+    variety:
+      counts.categoryCount === CATEGORIES.length
+        ? `You have items in all ${CATEGORIES.length} categories.`
+        : `You have items in ${counts.categoryCount} of the ${CATEGORIES.length} categories. Nobody needs them all.`,
     rotation: `You've worn or added ${formatNumber(counts.inRotationCount)} of your ${itemsText} in the last ${ROTATION_THRESHOLD_DAYS} days.`,
     outfits: `You've saved ${formatCount(counts.outfitCount, 'outfit')} for ${itemsText}. One outfit for each item fills this bar.`,
   };

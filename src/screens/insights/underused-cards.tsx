@@ -10,13 +10,13 @@ import { ItemThumbnail } from '../../components/item-thumbnail';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import { createThemedStyles } from '../../components/theme/theme';
 import { MIN_TOUCH_SIZE, RADII, type TextVariant } from '../../components/theme/tokens';
-import { useTileTextProps } from '../../components/use-tile-text-props';
 import { formatDuration } from '../../domain/dates/format-date';
 import { formatLastWear, isNeverWorn, type ItemUsage } from '../../domain/insights/item-usage';
 import { formatWearCount } from '../../domain/items/format-item';
 import type { Item } from '../../domain/items/item';
 
 export const UNDERUSED_COLUMN_COUNT = 2;
+const MAX_FONT_SCALE = 1.5;
 const BUTTON_INSET = 8;
 const BUTTON_AREA_HEIGHT = MIN_TOUCH_SIZE + BUTTON_INSET;
 
@@ -90,17 +90,12 @@ function UsageText({
   nameVariant: TextVariant;
 }): ReactNode {
   const styles = useStyles();
-  const { maxFontSizeMultiplier } = useTileTextProps(useColumnWidth(UNDERUSED_COLUMN_COUNT));
   return (
     <View style={styles.text}>
-      <AppText variant={nameVariant} numberOfLines={3} maxFontSizeMultiplier={1.5}>
+      <AppText variant={nameVariant} numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {usage.item.name}
       </AppText>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-      >
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {describeUsage(usage)}
       </AppText>
     </View>
@@ -116,7 +111,7 @@ function SuggestionsButton({ item, style }: { item: Item; style: ViewStyle }): R
       <TextButton
         label="Style this"
         accessibilityLabel={`Style this: ${item.name}`}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onPress={() => router.navigate(`/items/${item.id}/suggestions`)}
       />
     </View>

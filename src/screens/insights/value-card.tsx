@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { ItemThumbnail } from '../../components/item-thumbnail';
+import { Banner } from '../../components/layout/banner';
 import { Card } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
 import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
@@ -12,6 +14,10 @@ import { formatWearCount } from '../../domain/items/format-item';
 import { formatCount } from '../../domain/text/format-count';
 import { useMoneyFormatter } from '../shared/use-money-formatter';
 import { InsightCard } from './insight-card';
+import { InsightSection } from './insight-section';
+
+/** A longer total does not fit a narrow window in the `display` variant. */
+const MAX_DISPLAY_TOTAL_LENGTH = 8;
 
 export function ValueCard({ closetValue }: { closetValue: ClosetValue }): ReactNode {
   const formatAmount = useMoneyFormatter();
@@ -20,14 +26,16 @@ export function ValueCard({ closetValue }: { closetValue: ClosetValue }): ReactN
 
   if (pricedItemCount === 0) {
     return (
-      <InsightCard title="Closet value">
-        <AppText variant="small" color="textSecondary">
-          {`None of your ${unpricedText} has a price yet. Add one under "More details" when you edit an item, and see what each wear costs.`}
-        </AppText>
-      </InsightCard>
+      <InsightSection title="Closet value">
+        <Banner
+          icon={Tag}
+          message='Edit an item and add its price under "More details" to see what each wear costs.'
+        />
+      </InsightSection>
     );
   }
 
+  const totalPriceText = formatAmount(Math.round(totalPrice));
   const averagePriceText = formatAmount(Math.round(totalPrice / pricedItemCount));
   return (
     <InsightCard
@@ -36,8 +44,13 @@ export function ValueCard({ closetValue }: { closetValue: ClosetValue }): ReactN
     >
       <Card tone="accent">
         <View>
-          <AppText variant="title" color="accent" align="center" maxFontSizeMultiplier={1.2}>
-            {formatAmount(Math.round(totalPrice))}
+          <AppText
+            variant={totalPriceText.length > MAX_DISPLAY_TOTAL_LENGTH ? 'title' : 'display'}
+            color="accent"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+          >
+            {totalPriceText}
           </AppText>
           <AppText variant="small" align="center">
             {`${formatCount(pricedItemCount, 'item')} · ${averagePriceText} on average`}

@@ -2,16 +2,15 @@ import { useRouter } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/layout/banner';
-import { SectionHeader } from '../../components/layout/headers';
 import { formatLastWear, type ItemUsage } from '../../domain/insights/item-usage';
 import {
   selectFirstUnderusedItems,
   type UnderusedGroups,
 } from '../../domain/insights/underused-items';
 import { formatCount, formatNumber } from '../../domain/text/format-count';
+import { InsightSection } from './insight-section';
 import { ItemCarousel } from './item-carousel';
 
 const MAX_PREVIEW_ITEM_COUNT = 10;
@@ -26,11 +25,7 @@ export function UnderusedSection({ groups }: { groups: UnderusedGroups }): React
     onPress: () => router.navigate('/insights/underused'),
   };
   return (
-    <View style={styles.section}>
-      <SectionHeader
-        title="Waiting to be worn"
-        action={usages.length > 0 ? listAction : undefined}
-      />
+    <InsightSection title="Waiting to be worn" action={usages.length > 0 ? listAction : undefined}>
       {usages.length > 0 ? (
         <ItemCarousel usages={usages} formatCaption={formatLastWear} />
       ) : (
@@ -39,15 +34,14 @@ export function UnderusedSection({ groups }: { groups: UnderusedGroups }): React
           message="Nothing is underused. Items that go unworn for a while will show up here."
         />
       )}
-    </View>
+    </InsightSection>
   );
 }
 
 export function MostWornSection({ usages }: { usages: readonly ItemUsage[] }): ReactNode {
   const router = useRouter();
   return (
-    <View style={styles.section}>
-      <SectionHeader title="Most worn" />
+    <InsightSection title="Most worn">
       {usages.length > 0 ? (
         <ItemCarousel
           usages={usages}
@@ -60,9 +54,6 @@ export function MostWornSection({ usages }: { usages: readonly ItemUsage[] }): R
           action={{ label: 'Log today', onPress: () => router.navigate('/wear/log') }}
         />
       )}
-    </View>
+    </InsightSection>
   );
 }
-
-// The negative margin offsets the touch padding of `SectionHeader`.
-const styles = StyleSheet.create({ section: { marginTop: -6, marginBottom: 4, gap: 2 } });
