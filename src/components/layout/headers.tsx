@@ -107,7 +107,7 @@ export function SectionHeader({
 }): ReactNode {
   return (
     <View style={styles.sectionHeader}>
-      <AppText role="heading" variant="heading" style={styles.title}>
+      <AppText role="heading" variant="heading" style={styles.sectionTitle}>
         {title}
       </AppText>
       {action && <TextButton {...action} />}
@@ -137,6 +137,7 @@ const styles = StyleSheet.create({
     paddingBottom: 8,
   },
   sectionHeader: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  sectionTitle: { flex: 1, paddingVertical: 8 },
   title: { flex: 1 },
   actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', justifyContent: 'flex-end', gap: 8 },
 });
