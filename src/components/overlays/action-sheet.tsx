@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { ListCard } from '../layout/card';
 import { ListRow, type ListRowProps } from '../layout/list-row';
 import { Sheet } from './sheet';
 
@@ -14,7 +14,7 @@ interface ActionSheetProps {
 export function ActionSheet({ title, actions, onClose }: ActionSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View>
+      <ListCard>
         {actions.map((action) => (
           <ListRow
             key={action.label}
@@ -26,7 +26,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
             }}
           />
         ))}
-      </View>
+      </ListCard>
     </Sheet>
   );
 }

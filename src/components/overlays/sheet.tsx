@@ -17,11 +17,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../app-text';
 import { IconButton } from '../controls/icon-button';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { RADII, SCREEN_MARGIN } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme/tokens';
 import { useIsNarrowWindow } from '../use-is-narrow-window';
+import { useLayoutAnimation } from '../use-layout-animation';
 import { ModalPortal } from './modal-portal';
 
 const EDGE_PADDING = 12;
+/** Leaves room above a tall sheet for a press on the backdrop, and for a toast. */
+const TOP_MARGIN = MIN_TOUCH_SIZE;
 /** A downward drag closes the sheet past this distance in points, or this speed in points a second. */
 const CLOSING_DISTANCE = 96;
 const CLOSING_VELOCITY = 800;
@@ -42,15 +45,12 @@ export interface SheetProps {
  */
 export function Sheet(props: SheetProps): ReactNode {
   const styles = useStyles();
-  const { animationDuration } = useTheme();
   const insets = useSafeAreaInsets();
-  const isAnimated = animationDuration > 0;
+  const backdropEntering = useLayoutAnimation(FadeIn);
+  const panelEntering = useLayoutAnimation(SlideInDown);
   return (
     <ModalPortal title={props.title} onClose={props.onClose}>
-      <Animated.View
-        entering={isAnimated ? FadeIn.duration(animationDuration) : undefined}
-        style={StyleSheet.absoluteFill}
-      >
+      <Animated.View entering={backdropEntering} style={StyleSheet.absoluteFill}>
         <Pressable
           role="button"
           aria-label="Dismiss sheet"
@@ -62,12 +62,9 @@ export function Sheet(props: SheetProps): ReactNode {
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        style={[styles.container, { paddingTop: insets.top + EDGE_PADDING }]}
+        style={[styles.container, { paddingTop: insets.top + TOP_MARGIN }]}
       >
-        <Animated.View
-          entering={isAnimated ? SlideInDown.duration(animationDuration) : undefined}
-          style={styles.shrinkable}
-        >
+        <Animated.View entering={panelEntering} style={styles.shrinkable}>
           <SheetPanel {...props} />
         </Animated.View>
       </KeyboardAvoidingView>
