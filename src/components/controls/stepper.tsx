@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../app-text';
 import { useChangeAnnouncement } from '../use-announcement';
+import { useHasLargeText } from '../use-has-large-text';
 import { IconButton } from './icon-button';
 
 interface StepperProps {
@@ -28,6 +29,7 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactNode {
   const valueText = `${value}${unit}`;
+  const hasLargeText = useHasLargeText();
   useChangeAnnouncement(valueText);
   return (
     <View style={styles.stepper}>
@@ -42,8 +44,7 @@ export function Stepper({
         variant="bodyStrong"
         align="center"
         maxFontSizeMultiplier={1.5}
-
-        style={styles.value}
+        style={[styles.value, hasLargeText && styles.largeValue]}
       >
         {valueText}
       </AppText>
@@ -61,4 +62,5 @@ export function Stepper({
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 52, paddingHorizontal: 4 },
+  largeValue: { minWidth: 68 },
 });
