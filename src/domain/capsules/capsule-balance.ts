@@ -5,7 +5,7 @@ import type { Capsule } from './capsule';
 
 export const TOLERANCE_PERCENT = 10;
 
-export type BalanceStatus = 'over' | 'under' | 'balanced';
+type BalanceStatus = 'over' | 'under' | 'balanced';
 
 export interface CategoryBalance {
   category: Category;

@@ -2,6 +2,7 @@ import { createDescribedItem, createDescribedItems } from '../../../dev/fixtures
 import { MENSWEAR_ITEMS } from '../../../dev/fixtures/menswear-items';
 import { buildCapsule } from '../../../tests/support/builders';
 import { buildSuggestionContext, getSortedIds } from '../../../tests/support/suggestions';
+import { getPresetTargets } from '../capsules/capsule-presets';
 import { combineItems } from './outfit-combinations';
 import {
   hasCapsuleCandidates,
@@ -79,6 +80,14 @@ describe('proposeCapsuleItems', () => {
       createDescribedItem('t-shirt', { availabilityStatus, favorite: true }),
     ]);
     expect(getSortedIds(proposeCapsuleItems(capsule, context, 0))).toEqual(expectedIds);
+  });
+
+  it('selects work clothes for the targets of the work preset', () => {
+    const capsule = { targetCount: 5, categoryTargets: getPresetTargets('work', false) };
+    expect(proposeIds('t-shirt, tank-top, dress-shirt, blouse', capsule)).toEqual([
+      'blouse',
+      'dress-shirt',
+    ]);
   });
 
   it('stays within targetCount when a category is over its target', () => {

@@ -1,10 +1,11 @@
 import type { Capsule } from '../capsules/capsule';
 import { calculateCapsuleBalance, isCapsuleFull } from '../capsules/capsule-balance';
+import { findPreset } from '../capsules/capsule-presets';
 import { sumValues } from '../collections/sum-values';
 import { isArchived, isAvailable, isInSeason, type Item } from '../items/item';
 import { selectRecords } from '../wardrobe/records';
 import { getItemProfile, getProfileItems } from './item-profile';
-import { scoreForDressCode } from './occasion-rules';
+import { scoreForDressCode, suitsDressCode, type DressCode } from './occasion-rules';
 import { createRandomScorer, sortByScore } from './rank-items';
 import {
   scoreVersatility,
@@ -36,26 +37,24 @@ function listCategoryDeficits(capsule: Capsule, items: readonly Item[]): Categor
     }));
 }
 
-/** Items in the laundry or in storage are candidates only as far as the available ones are too few. */
+/** Prefers the available items that suit `dressCode`, and adds others only to reach `missingCount`. */
 function createSelectionGroup(
   { missingCount, eligibleItems }: CategoryDeficit,
+  dressCode: DressCode,
   getRandomScore: () => number,
 ): SelectionGroup {
-  const rankCandidates = (items: readonly Item[]): SelectionGroup['candidates'] =>
-    sortByScore(
-      items.map(getItemProfile).map((profile) => ({
-        profile,
-        score: scoreVersatility(profile) + scoreForDressCode(profile, 'casual') + getRandomScore(),
-      })),
-    );
-
-  const availableCandidates = rankCandidates(eligibleItems.filter(isAvailable));
-  if (availableCandidates.length >= missingCount) {
-    return { candidates: availableCandidates, count: missingCount };
-  }
-  const otherCandidates = rankCandidates(eligibleItems.filter((item) => !isAvailable(item)));
-  const candidates = [...availableCandidates, ...otherCandidates].slice(0, missingCount);
-  return { candidates, count: candidates.length };
+  const rankedItems = sortByScore(
+    eligibleItems.map(getItemProfile).map((profile) => ({
+      profile,
+      score: scoreVersatility(profile) + scoreForDressCode(profile, dressCode) + getRandomScore(),
+      isPreferred: isAvailable(profile.item) && suitsDressCode(profile, dressCode),
+    })),
+  );
+  const preferredItems = rankedItems.filter(({ isPreferred }) => isPreferred);
+  const otherItems = rankedItems.filter(({ isPreferred }) => !isPreferred);
+  const otherCount = Math.max(missingCount - preferredItems.length, 0);
+  const candidates = [...preferredItems, ...otherItems.slice(0, otherCount)];
+  return { candidates, count: Math.min(missingCount, candidates.length) };
 }
 
 /** Decrements the largest counts until their sum is at most `maxTotalCount`. */
@@ -95,9 +94,10 @@ export function proposeCapsuleItems(
 ): Item[] {
   if (isCapsuleFull(capsule)) return [];
   const capsuleItems = selectRecords(context.items, capsule.itemIds);
+  const dressCode = findPreset(capsule.categoryTargets) === 'work' ? 'work' : 'casual';
   const getRandomScore = createRandomScorer(seed);
   const groups = listCategoryDeficits(capsule, context.items).map((deficit) =>
-    createSelectionGroup(deficit, getRandomScore),
+    createSelectionGroup(deficit, dressCode, getRandomScore),
   );
   return getProfileItems(
     selectVersatileItems(

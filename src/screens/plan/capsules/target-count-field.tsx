@@ -9,7 +9,7 @@ import {
   MIN_CAPSULE_TARGET_COUNT,
 } from '../../../domain/capsules/capsule';
 
-const COMMON_TARGET_COUNTS = [10, 15, 20, 30, 40];
+const COMMON_TARGET_COUNTS = [10, 20, 30, 40];
 
 interface TargetCountFieldProps {
   targetCount: number;

@@ -136,8 +136,8 @@ function NoCapsuleCandidates({ capsule }: { capsule: Capsule }): ReactNode {
         title="Nothing to add"
         message={
           isFull
-            ? 'This capsule already has all its pieces.'
-            : "No other available piece fits this capsule's season and targets."
+            ? 'This capsule is already full.'
+            : "No other piece fits this capsule's season and targets."
         }
         action={isFull ? editAction : addAction}
         secondaryAction={isFull ? undefined : editAction}

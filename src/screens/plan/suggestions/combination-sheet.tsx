@@ -45,7 +45,7 @@ export function CombinationSheet({
         />
       </View>
       <AppText variant="small" color="textSecondary">
-        {items.map((item) => item.name).join(' · ')}
+        {items.map((item) => item.name).join(', ')}
       </AppText>
     </Sheet>
   );
