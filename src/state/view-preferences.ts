@@ -4,6 +4,7 @@ import { atomWithStorage, RESET, unwrap } from 'jotai/utils';
 import * as v from 'valibot';
 
 import { ITEM_SORT_ORDERS } from '../domain/items/sort-items';
+import { OCCASIONS } from '../domain/outfits/outfit';
 import { parseJson } from '../storage/parse-json';
 import type { AppStore } from './app-store';
 
@@ -12,6 +13,7 @@ const viewPreferencesSchema = v.object({
   closetSortOrder: v.fallback(v.picklist(ITEM_SORT_ORDERS), 'newest'),
   outfitsSegment: v.fallback(v.picklist(['saved', 'suggestions', 'calendar']), 'saved'),
   planSegment: v.fallback(v.picklist(['capsules', 'packing']), 'capsules'),
+  suggestionOccasion: v.fallback(v.picklist(OCCASIONS), 'casual'),
   wearLogSource: v.fallback(v.picklist(['items', 'outfits']), 'items'),
 });
 

@@ -30,7 +30,7 @@ const MISSING_SLOT_RULES: Record<SlotCause, MissingSlotRule> = {
   base: {
     slots: ['top', 'bottom', 'onePiece'],
     pluralNoun: 'tops, bottoms or dresses',
-    title: 'Nothing to combine yet',
+    title: 'Nothing to mix yet',
     message: 'Add a top and a bottom, or a dress, to make an outfit.',
   },
   top: {
@@ -65,7 +65,7 @@ const NO_COMBINATION: MissingItems = {
   isUnavailable: false,
   title: 'Nothing matches yet',
   message:
-    'Every outfit would mix two patterns, or summer with winter. Add a plain item that you wear all year.',
+    'Every outfit would mix two patterns, or summer with winter. Try adding a plain, all-year item.',
 };
 
 function findSlotCause(
@@ -119,7 +119,7 @@ export function describeMissingItems(
     ? {
         cause,
         isUnavailable,
-        title: 'In the laundry or storage',
+        title: 'In laundry or storage',
         message: `None of your ${pluralNoun} are available right now.`,
       }
     : { cause, isUnavailable, title, message };

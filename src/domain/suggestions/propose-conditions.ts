@@ -7,11 +7,13 @@ import { getItemProfile } from './item-profile';
 import { suitsDressCode } from './occasion-rules';
 
 /**
- * Returns `casual` and the climate of `season`, unless `pinnedItems` suit only other conditions.
+ * Returns `preferredOccasion` and the climate of `season`, unless `pinnedItems` suit only other
+ * conditions.
  */
 export function proposeConditions(
   pinnedItems: readonly Item[],
   season: Season,
+  preferredOccasion: Occasion = 'casual',
 ): { occasion: Occasion; climate: Climate } {
   const profiles = pinnedItems.map(getItemProfile);
   const climates: Climate[] = [SEASON_CLIMATES[season], 'mild', 'hot', 'cold'];
@@ -22,11 +24,11 @@ export function proposeConditions(
         isInSeason(profile.item, getClothingSeason(climate, season)),
     ),
   );
-  const suitableOccasion = OCCASIONS.find((occasion) =>
+  const suitableOccasion = [preferredOccasion, ...OCCASIONS].find((occasion) =>
     profiles.every((profile) => suitsDressCode(profile, occasion)),
   );
   return {
-    occasion: suitableOccasion ?? 'casual',
+    occasion: suitableOccasion ?? preferredOccasion,
     climate: suitableClimate ?? SEASON_CLIMATES[season],
   };
 }

@@ -53,6 +53,12 @@ it.each([
   },
 );
 
+it('ignores a preferredOccasion that the pinned item does not suit', () => {
+  expect(proposeConditions([createDescribedItem('hoodie')], 'winter', 'work').occasion).toBe(
+    'casual',
+  );
+});
+
 it('passes the pin to a replacement', () => {
   const pinnedSession = { ...session, pinnedItemIds: ['blue jeans'] };
   expect(replaceSessionItem(pinnedSession, 'blue jeans', 'beige chinos').pinnedItemIds).toEqual([

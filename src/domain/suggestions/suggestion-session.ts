@@ -45,9 +45,10 @@ export function startSession(
   context: SuggestionContext,
   today: LocalDate,
   pinnedItems: readonly Item[] = [],
+  preferredOccasion?: Occasion,
 ): SuggestionSession {
   return runRequest(context, {
-    ...proposeConditions(pinnedItems, context.season),
+    ...proposeConditions(pinnedItems, context.season, preferredOccasion),
     seed: countDaysBetween('1970-01-01', today) * SEEDS_PER_DAY,
     pinnedItemIds: getItemIds(pinnedItems),
     shownOutfits: [],

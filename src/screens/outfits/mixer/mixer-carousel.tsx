@@ -25,7 +25,7 @@ export const OUTFIT_COLUMN_INSET = '32%';
 const VISIBLE_CELL_COUNT = 3;
 /** The window height that `IMAGE_SIZES` fill. The images scale with the actual height. */
 const REFERENCE_WINDOW_HEIGHT = 844;
-const MIN_IMAGE_SCALE = 0.8;
+const MIN_IMAGE_SCALE = 0.75;
 const MAX_IMAGE_SCALE = 1.2;
 const IMAGE_SIZES: Record<MixerSlot, number> = {
   outerwear: 104,
@@ -53,7 +53,11 @@ export function MixerCarousel({
     MIN_IMAGE_SCALE,
     MAX_IMAGE_SCALE,
   );
-  const imageSize = Math.min(Math.round(IMAGE_SIZES[slot] * imageScale), cellWidth);
+  const imageSize = clampNumber(
+    Math.round(IMAGE_SIZES[slot] * imageScale),
+    MIN_TOUCH_SIZE,
+    cellWidth,
+  );
   const cells = [null, ...items];
   const selectedItem = findRowItem(mixer.outfitItems, slot) ?? null;
   const selectedIndex = Math.max(cells.indexOf(selectedItem), 0);

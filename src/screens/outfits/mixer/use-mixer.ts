@@ -9,6 +9,7 @@ import {
   type MixerRow,
   type MixerSlot,
 } from '../../../domain/suggestions/mixer';
+import { haveSameIds } from '../../../domain/wardrobe/have-same-ids';
 import { selectRecords } from '../../../domain/wardrobe/records';
 import { toggleValue } from '../../../domain/wardrobe/toggle-value';
 import { useAppActions } from '../../../state/use-app-actions';
@@ -40,12 +41,19 @@ export function useMixer(
     const itemIds = outfitItems.map((item) => item.id);
     const nextSession = shuffleMixer(context, { ...session, itemIds }, pinnedItems);
     setSession(nextSession);
-    if (nextSession.itemIds.length > 0) onChange(nextSession.itemIds);
-    else
-      showToast({
-        message: describeMissingItems(context, nextSession.climate, nextSession.pinnedItemIds)
-          .message,
-      });
+    if (nextSession.itemIds.length === 0) {
+      const { message } = describeMissingItems(
+        context,
+        nextSession.climate,
+        nextSession.pinnedItemIds,
+      );
+      showToast({ message });
+    } else if (haveSameIds(nextSession.itemIds, itemIds)) {
+      const hint = pinnedItems.length > 0 ? 'Unpin an item' : 'Swipe a row';
+      showToast({ message: `That's the best match. ${hint} for more.` });
+    } else {
+      onChange(nextSession.itemIds);
+    }
   }
 
   function togglePin(item: Item): void {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
+import { ListCard } from '../../../components/layout/card';
 import { ListRow } from '../../../components/layout/list-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import type { Item } from '../../../domain/items/item';
@@ -31,7 +31,7 @@ export function ExcludePairSheet({ item, outfitItems, onClose }: ExcludePairShee
   return (
     <Sheet title="Not this pair" onClose={onClose}>
       <AppText color="textSecondary">{`What doesn't go with ${formatItemReference(item)}? You can clear these pairs in Settings.`}</AppText>
-      <View>
+      <ListCard>
         {outfitItems
           .filter((otherItem) => otherItem.id !== item.id)
           .map((otherItem) => (
@@ -43,7 +43,7 @@ export function ExcludePairSheet({ item, outfitItems, onClose }: ExcludePairShee
               onPress={() => handleItemPress(otherItem)}
             />
           ))}
-      </View>
+      </ListCard>
     </Sheet>
   );
 }

@@ -5,11 +5,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
 import { AppText } from '../../../components/app-text';
 import { ItemTile } from '../../../components/item-tile';
+import { ListCard } from '../../../components/layout/card';
 import { ListRow } from '../../../components/layout/list-row';
 import { Sheet } from '../../../components/overlays/sheet';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
@@ -59,9 +60,7 @@ export function SuggestionItemSheet({
   return (
     <Sheet title={item.name} onClose={onClose}>
       <AppText variant="small" color="textSecondary">
-        {alternatives.length > 0
-          ? 'Swap it for'
-          : 'No other available item can take its place here.'}
+        {alternatives.length > 0 ? 'Swap it for' : 'Nothing available can take its place.'}
       </AppText>
       {alternatives.length > 0 && (
         <FlatList
@@ -80,11 +79,11 @@ export function SuggestionItemSheet({
           contentContainerStyle={styles.alternativesContent}
         />
       )}
-      <View>
+      <ListCard>
         <ListRow
           icon={isPinned ? LockOpen : Lock}
           label={isPinned ? 'Unpin' : 'Pin'}
-          description={isPinned ? 'Let it change when you shuffle' : 'Keep it when you shuffle'}
+          description={isPinned ? 'Let Shuffle change it' : 'Keep it when you shuffle'}
           hasChevron={false}
           onPress={() =>
             applySession({ ...session, pinnedItemIds: toggleValue(session.pinnedItemIds, item.id) })
@@ -94,7 +93,7 @@ export function SuggestionItemSheet({
           <ListRow
             icon={Unlink}
             label="Not this pair"
-            description="Keep it apart from another item"
+            description="Keep two items apart"
             onPress={() => setIsPairSheetOpen(true)}
           />
         )}
@@ -114,7 +113,7 @@ export function SuggestionItemSheet({
             router.navigate(`/items/${item.id}`);
           }}
         />
-      </View>
+      </ListCard>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { ButtonRow } from '../../../components/layout/button-row';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useChangeAnnouncement } from '../../../components/use-announcement';
 import type { Item } from '../../../domain/items/item';
+import type { Occasion } from '../../../domain/outfits/outfit';
 import { formatReason } from '../../../domain/suggestions/format-reason';
 import { describeMissingItems } from '../../../domain/suggestions/missing-items';
 import {
@@ -17,6 +18,7 @@ import {
 import { haveSameIds } from '../../../domain/wardrobe/have-same-ids';
 import { selectRecords } from '../../../domain/wardrobe/records';
 import { useAppActions } from '../../../state/use-app-actions';
+import { useViewPreference } from '../../../state/view-preferences';
 import { MissingItemsState } from '../../shared/suggestions/missing-items-state';
 import {
   PlanAndShareButtons,
@@ -35,12 +37,21 @@ export const SUGGESTION_ACTIONS_HEIGHT = 54;
 /** One suggestion with its conditions and actions. It fills a parent that has no side padding. */
 export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode {
   const { playHaptic, showToast } = useAppActions();
-  const { context, session, setSession } = useSuggestionSession(pinnedItem ? [pinnedItem] : []);
+  const [lastOccasion, setLastOccasion] = useViewPreference('suggestionOccasion');
+  const { context, session, setSession } = useSuggestionSession(
+    pinnedItem ? [pinnedItem] : [],
+    lastOccasion,
+  );
   const items = selectRecords(context.items, session.itemIds);
   const outfit = useSuggestedOutfit(items);
   useChangeAnnouncement(outfit.name);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const selectedItem = items.find((item) => item.id === selectedItemId);
+
+  function handleOccasionChange(occasion: Occasion): void {
+    setSession(changeSessionConditions(context, session, { occasion }));
+    setLastOccasion(occasion);
+  }
 
   function handleShufflePress(): void {
     const nextSession = shuffleSession(context, session);
@@ -65,10 +76,7 @@ export function SuggestionView({ pinnedItem }: { pinnedItem?: Item }): ReactNode
 
   return (
     <>
-      <OccasionPicker
-        value={session.occasion}
-        onChange={(occasion) => setSession(changeSessionConditions(context, session, { occasion }))}
-      />
+      <OccasionPicker value={session.occasion} onChange={handleOccasionChange} />
       <SuggestionCard
         outfit={outfit}
         reason={formatReason({ items, isExactMatch: session.isExactMatch }, context, session)}

@@ -57,6 +57,14 @@ describe('SuggestionView', () => {
     ]);
   });
 
+  it('starts with the last selected occasion after a restart', async () => {
+    const app = await renderCloset(ONE_OUTFIT, '/items/jeans/suggestions');
+    await pressControl('radio', 'Work');
+    await app.restart({ initialUrl: '/outfits' });
+    await pressControl('tab', 'Ideas');
+    expect(await screen.findByRole('radio', { name: 'Work' })).toBeChecked();
+  });
+
   it('persists an excluded pair across a restart', async () => {
     const app = await renderCloset(ONE_OUTFIT, '/items/jeans/suggestions');
     await pressButtons('Blue jeans, pinned', /^Not this pair/, 'White T-shirt');
@@ -98,6 +106,12 @@ describe('sharing', () => {
     await pressButtons('Share as image', 'Share image');
     expect(await screen.findByText("Couldn't share, try again")).toBeOnTheScreen();
   });
+});
+
+it('shows a toast when a shuffle of the mixer changes no item', async () => {
+  await renderCloset(ONE_OUTFIT, '/outfits/mixer');
+  await pressButtons('Shuffle');
+  expect(await screen.findByText("That's the best match. Swipe a row for more.")).toBeOnTheScreen();
 });
 
 it('keeps the pinned item of the mixer through a shuffle and a save', async () => {

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
 import type { Item } from '../../../domain/items/item';
+import type { Occasion } from '../../../domain/outfits/outfit';
 import type { SuggestionContext } from '../../../domain/suggestions/suggestion-context';
 import {
   refreshSession,
@@ -19,12 +20,13 @@ interface SessionState {
 /** Holds a session that starts with `initialPinnedItems`, and refreshes it when the wardrobe changes. */
 export function useSuggestionSession(
   initialPinnedItems: readonly Item[],
+  preferredOccasion?: Occasion,
 ): SessionState & { setSession: (session: SuggestionSession) => void } {
   const context = useAtomValue(suggestionContextAtom);
   const today = useAtomValue(todayAtom);
   const [state, setState] = useState<SessionState>(() => ({
     context,
-    session: startSession(context, today, initialPinnedItems),
+    session: startSession(context, today, initialPinnedItems, preferredOccasion),
   }));
   if (state.context !== context)
     setState({ context, session: refreshSession(context, state.session) });

@@ -4,8 +4,12 @@ import type { ReactNode } from 'react';
 import type { ButtonProps } from '../../../components/controls/button';
 import { GarmentArtwork, type ArtworkGarment } from '../../../components/garment-artwork';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { MissingItems } from '../../../domain/suggestions/missing-items';
 import { useFilteredClosetLink } from '../use-filtered-closet-link';
+
+/** Leaves room for two buttons in a compact window. */
+const COMPACT_ARTWORK_SIZE = 100;
 
 const SHIRT: ArtworkGarment = { illustrationId: 'shirt', colors: ['lightBlue'] };
 const JEANS: ArtworkGarment = { illustrationId: 'jeans', colors: ['blue'] };
@@ -46,6 +50,7 @@ export function MissingItemsState({
   const router = useRouter();
   const { cause, isUnavailable, title, message } = missingItems;
   const openFilteredCloset = useFilteredClosetLink();
+  const artworkSize = useHasCompactHeight() ? COMPACT_ARTWORK_SIZE : undefined;
 
   function createAction(): ButtonProps {
     if (isUnavailable) {
@@ -61,7 +66,7 @@ export function MissingItemsState({
 
   return (
     <ScrollingEmptyState
-      artwork={<GarmentArtwork {...ARTWORKS[cause]} />}
+      artwork={<GarmentArtwork {...ARTWORKS[cause]} size={artworkSize} />}
       title={title}
       message={message}
       action={createAction()}
