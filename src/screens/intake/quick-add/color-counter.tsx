@@ -1,17 +1,17 @@
 import Minus from 'lucide-react-native/icons/minus';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { ColorSwatch } from '../../../components/controls/color-swatch';
 import { RemovableChip } from '../../../components/controls/removable-chip';
 import { CountBadge } from '../../../components/count-badge';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { PALETTE, type ColorKey } from '../../../domain/colors/palette';
+import { formatColors } from '../../../domain/items/format-item';
 import { formatItemName } from '../../../domain/templates/item-fields';
 import type { Template } from '../../../domain/templates/template';
-import { useToastClearance } from '../../shared/use-toast-clearance';
 
 /** Each column has a cool and a warm color. The rarest colors need scrolling. */
 const SWATCH_COLUMNS: readonly (readonly ColorKey[])[] = [
@@ -34,18 +34,24 @@ interface ColorCounterProps {
   template: Template;
   /** The number of unsaved items of `template` in each color. */
   counts: ReadonlyMap<ColorKey, number>;
+  /** The colors of the saved items of `template`. */
+  ownedColors: readonly ColorKey[];
   onAdd: (colorKey: ColorKey) => void;
   onRemove: (colorKey: ColorKey) => void;
 }
 
 /** Each press of a swatch adds one item, and each press of a chip above the swatches removes one. */
-export function ColorCounter({ template, counts, onAdd, onRemove }: ColorCounterProps): ReactNode {
+export function ColorCounter({
+  template,
+  counts,
+  ownedColors,
+  onAdd,
+  onRemove,
+}: ColorCounterProps): ReactNode {
   const hasCompactHeight = useHasCompactHeight();
   const chipRowRef = useRef<ScrollViewInstance>(null);
-  const [height, setHeight] = useState(0);
-  useToastClearance(height);
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View>
       <View style={styles.header}>
         <AppText
           variant="bodyStrong"
@@ -64,7 +70,9 @@ export function ColorCounter({ template, counts, onAdd, onRemove }: ColorCounter
             maxFontSizeMultiplier={1.2}
             style={styles.hint}
           >
-            Tap a color for each one
+            {ownedColors.length > 0
+              ? `In your closet: ${formatColors(ownedColors).toLowerCase()}`
+              : 'Tap a color for each one'}
           </AppText>
         ) : (
           <ScrollView
@@ -72,6 +80,7 @@ export function ColorCounter({ template, counts, onAdd, onRemove }: ColorCounter
             horizontal
             showsHorizontalScrollIndicator={false}
             onContentSizeChange={() => chipRowRef.current?.scrollToEnd({ animated: false })}
+            style={styles.chipRow}
             contentContainerStyle={styles.chips}
           >
             {[...counts].map(([colorKey, count]) => (
@@ -128,6 +137,7 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 0, maxWidth: '50%' },
   hint: { flex: 1, paddingRight: SCREEN_MARGIN },
+  chipRow: { borderTopLeftRadius: RADII.pill, borderBottomLeftRadius: RADII.pill },
   chips: { flexGrow: 1, justifyContent: 'flex-end', gap: 6, paddingRight: SCREEN_MARGIN },
   swatches: { paddingHorizontal: SCREEN_MARGIN - 4, paddingTop: 4, gap: SWATCH_GAP },
   column: { gap: SWATCH_GAP },

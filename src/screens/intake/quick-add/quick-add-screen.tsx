@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -7,14 +8,16 @@ import { IconButton } from '../../../components/controls/icon-button';
 import { SearchField } from '../../../components/controls/search-field';
 import { TextButton } from '../../../components/controls/text-button';
 import { BottomPanel } from '../../../components/layout/bottom-panel';
+import { MeasuredFooter } from '../../../components/layout/footer-height';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { HeadingGroup } from '../../../components/layout/heading-group';
 import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { useBackButton } from '../../../components/use-back-button';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { countValues } from '../../../domain/collections/count-values';
-import { listEntryColors } from '../../../domain/intake/quick-add';
+import { listEntryColors, listOwnedColors } from '../../../domain/intake/quick-add';
 import { CATEGORIES, type Category } from '../../../domain/items/category';
 import { filterTemplatesByCategory } from '../../../domain/templates/filter-templates';
 import { searchTemplates } from '../../../domain/templates/search-templates';
@@ -22,6 +25,7 @@ import type { Template } from '../../../domain/templates/template';
 import { BASIC_TEMPLATE_IDS, TEMPLATES } from '../../../domain/templates/templates';
 import { formatCount } from '../../../domain/text/format-count';
 import { selectRecords } from '../../../domain/wardrobe/records';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
 import { CategoryChips } from '../../shared/item-filter/category-chips';
 import { NoMatchingTemplates } from '../../shared/templates/no-matching-templates';
 import { TemplateTile } from '../../shared/templates/template-tile';
@@ -38,6 +42,7 @@ function listTemplates(query: string | null, categories: readonly Category[]): r
 
 export function QuickAddScreen(): ReactNode {
   const { entries, addEntry, removeEntry, saveEntries, canSave, discardSheet } = useQuickAdd();
+  const items = useAtomValue(itemsAtom);
   const hasCompactHeight = useHasCompactHeight();
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
@@ -46,6 +51,7 @@ export function QuickAddScreen(): ReactNode {
   const templates = listTemplates(query, categories);
   const selectedTemplate =
     templates.find((template) => template === pressedTemplate) ?? templates[0];
+  useBackButton(query !== null, () => setQuery(null));
 
   function renderTile(template: Template, size: number): ReactNode {
     const colorKeys = listEntryColors(entries, template);
@@ -103,31 +109,38 @@ export function QuickAddScreen(): ReactNode {
       )}
       {templates.length > 0 ? (
         <TileGrid
+          // LegendList sizes its cell pool for its initial data, so a longer list needs a remount.
+          key={query === null ? categories.join() : 'search'}
           records={templates}
           columnCount={3}
-          scrollResetKey={query ?? categories}
+          scrollResetKey={query}
           renderTile={renderTile}
         />
       ) : (
         <NoMatchingTemplates onClearSearch={() => setQuery('')} />
       )}
-      <BottomPanel>
-        {selectedTemplate && (
-          <ColorCounter
-            key={selectedTemplate.id}
-            template={selectedTemplate}
-            counts={countValues(listEntryColors(entries, selectedTemplate))}
-            onAdd={(colorKey) => addEntry({ template: selectedTemplate, colorKey })}
-            onRemove={(colorKey) => removeEntry({ template: selectedTemplate, colorKey })}
+      <MeasuredFooter>
+        <BottomPanel>
+          {selectedTemplate && (
+            <ColorCounter
+              key={selectedTemplate.id}
+              template={selectedTemplate}
+              counts={countValues(listEntryColors(entries, selectedTemplate))}
+              ownedColors={listOwnedColors(items, selectedTemplate)}
+              onAdd={(colorKey) => addEntry({ template: selectedTemplate, colorKey })}
+              onRemove={(colorKey) => removeEntry({ template: selectedTemplate, colorKey })}
+            />
+          )}
+          <Button
+            label={
+              entries.length === 0 ? 'Add items' : `Add ${formatCount(entries.length, 'item')}`
+            }
+            isDisabled={!canSave}
+            onPress={saveEntries}
+            style={styles.saveButton}
           />
-        )}
-        <Button
-          label={entries.length === 0 ? 'Add items' : `Add ${formatCount(entries.length, 'item')}`}
-          isDisabled={!canSave}
-          onPress={saveEntries}
-          style={styles.saveButton}
-        />
-      </BottomPanel>
+        </BottomPanel>
+      </MeasuredFooter>
       {discardSheet}
     </Screen>
   );
