@@ -47,6 +47,11 @@ function createPhotoSteps(colorKeys: ColorKey[], ...buttonNames: string[]): Scen
   };
 }
 
+async function startPendingImport(page: Page): Promise<void> {
+  await suspendPhotoImports(page);
+  await pickLibraryPhotos(page, 'navy');
+}
+
 /** Starts in Quick add, and opens Add photos for a closet of one item. */
 async function openAddPhotos(page: Page): Promise<void> {
   await addFirstItem(page);
@@ -58,6 +63,7 @@ const PHOTO_COLOR_KEYS: ColorKey[] = ['olive', 'navy', 'red', 'white', 'teal'];
 export const scenarios: Scenario[] = [
   { name: 'quick-add-empty', ...QUICK_ADD },
   { name: 'quick-add-full', ...QUICK_ADD, steps: addEntries },
+  { name: 'quick-add-owned-colors', path: QUICK_ADD.path },
   { name: 'quick-add-search', ...QUICK_ADD, steps: (page) => searchTemplates(page, 'boots') },
   { name: 'quick-add-no-results', ...QUICK_ADD, steps: (page) => searchTemplates(page, 'zzz') },
   {
@@ -81,10 +87,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'photo-batch-importing',
     ...BATCH,
-    steps: async (page: Page): Promise<void> => {
-      await suspendPhotoImports(page);
-      await pickLibraryPhotos(page, ...PHOTO_COLOR_KEYS);
-    },
+    steps: startPendingImport,
   },
   { name: 'photo-batch-first', ...BATCH, steps: createPhotoSteps(PHOTO_COLOR_KEYS) },
   {
@@ -93,13 +96,30 @@ export const scenarios: Scenario[] = [
     steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'T-shirt'),
   },
   {
+    name: 'photo-batch-long-text',
+    path: BATCH.path,
+    fixture: 'long-text',
+    steps: async (page: Page): Promise<void> => {
+      await pickLibraryPhotos(page, 'navy', 'olive');
+      await page.getByRole('button', { name: /^Attach to Navy peacoat/ }).click();
+    },
+  },
+  {
+    name: 'photo-batch-skipped-no-match',
+    ...QUICK_ADD,
+    steps: async (page: Page): Promise<void> => {
+      await addFirstItem(page);
+      await pressButtons(page, 'Add items');
+      const photos = await Promise.all([createGarmentPhoto('teal'), createGarmentPhoto('red')]);
+      await pickFiles(getButton(page, 'Photos from library'), photos);
+      await pressButtons(page, 'Skip');
+      await getButton(page, 'Attach to a closet item').waitFor();
+    },
+  },
+  {
     name: 'photo-batch-attach-sheet',
     path: BATCH.path,
-    fixture: 'large',
-    steps: async (page: Page): Promise<void> => {
-      await pickLibraryPhotos(page, 'navy');
-      await page.getByRole('button', { name: /^See all/ }).click();
-    },
+    steps: createPhotoSteps(['olive'], 'See all items without a photo'),
   },
   {
     name: 'photo-batch-color-sheet',
@@ -133,6 +153,13 @@ export const scenarios: Scenario[] = [
     ...BATCH,
     steps: createPhotoSteps(PHOTO_COLOR_KEYS, ...PHOTO_COLOR_KEYS.map(() => 'T-shirt')),
   },
+  { name: 'photo-batch-all-skipped', ...BATCH, steps: createPhotoSteps(['navy'], 'Skip') },
+  {
+    name: 'photo-batch-failed-import',
+    ...BATCH,
+    fault: 'failed-write',
+    steps: (page) => pickLibraryPhotos(page, 'navy'),
+  },
   {
     name: 'closet-unreviewed-photos',
     ...BATCH,
@@ -140,6 +167,11 @@ export const scenarios: Scenario[] = [
   },
   { name: 'add-photos-full', path: ADD_PHOTOS_PATH },
   { name: 'add-photos-long-text', path: ADD_PHOTOS_PATH, fixture: 'long-text' },
+  {
+    name: 'add-photos-saving',
+    path: ADD_PHOTOS_PATH,
+    steps: startPendingImport,
+  },
   { name: 'add-photos-saved', path: ADD_PHOTOS_PATH, steps: createPhotoSteps(['navy']) },
   {
     name: 'add-photos-picker',

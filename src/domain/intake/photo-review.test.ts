@@ -1,6 +1,6 @@
 import { buildContext, buildItem, buildWardrobe } from '../../../tests/support/builders';
 import { findTemplate } from '../templates/templates';
-import { assignPhoto, listPhotoCandidates, revertPhotoAssignment } from './photo-review';
+import { assignPhoto, revertPhotoAssignment } from './photo-review';
 
 const context = buildContext();
 const photo = { fileName: 'photo.jpg', colorKey: 'navy' };
@@ -65,24 +65,5 @@ describe('revertPhotoAssignment', () => {
     expect(revertAssignment(assignToItem([])).items).toMatchObject([
       { id: 'shirt', colors: [], photoFileName: null },
     ]);
-  });
-});
-
-describe('listPhotoCandidates', () => {
-  it('excludes items with a photo, archived items and other colors', () => {
-    const items = [
-      buildItem({ colors: ['navy'], photoFileName: 'photo.jpg' }),
-      buildItem({ colors: ['navy'], availabilityStatus: 'archived' }),
-      buildItem({ colors: ['red'] }),
-    ];
-    expect(listPhotoCandidates(items, 'navy')).toEqual([]);
-  });
-
-  it('lists a main color before a secondary color', () => {
-    const items = [
-      buildItem({ id: 'a', colors: ['white', 'navy'] }),
-      buildItem({ id: 'b', colors: ['navy'] }),
-    ];
-    expect(listPhotoCandidates(items, 'navy').map(({ id }) => id)).toEqual(['b', 'a']);
   });
 });

@@ -1,9 +1,6 @@
-import type { ColorKey } from '../colors/palette';
 import { deleteItems } from '../items/delete-items';
 import type { Item } from '../items/item';
-import { EMPTY_ITEM_FILTER, filterItems } from '../items/item-filter';
 import { saveNewItem } from '../items/save-item';
-import { sortItemsByNewest } from '../items/sort-items';
 import { createItemFields } from '../templates/item-fields';
 import type { Template } from '../templates/template';
 import {
@@ -59,16 +56,4 @@ export function revertPhotoAssignment(
   return previousItem
     ? detachPhoto(wardrobe, previousItem, context)
     : deleteItems(wardrobe, [itemId]);
-}
-
-/** Lists the items that are not archived and have no photo, newest first. */
-export function listItemsWithoutPhoto(items: readonly Item[]): Item[] {
-  return filterItems(sortItemsByNewest(items), { ...EMPTY_ITEM_FILTER, isWithoutPhotoOnly: true });
-}
-
-/** Lists the items that a photo of `colorKey` can show. Those with that main color come first. */
-export function listPhotoCandidates(items: readonly Item[], colorKey: ColorKey): Item[] {
-  return listItemsWithoutPhoto(items)
-    .filter((item) => item.colors.includes(colorKey))
-    .sort((first, second) => first.colors.indexOf(colorKey) - second.colors.indexOf(colorKey));
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createFakeImageUri, createGarmentPixels } from '../../../dev/fakes/fake-image';
 import { buildItem, buildWardrobe } from '../../../tests/support/builders';
@@ -39,6 +40,19 @@ describe('Quick add', () => {
     expect(await screen.findByText("Couldn't save, try again")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add 1 item' })).toBeEnabled();
   });
+
+  it('names the colors that the closet already has of the selected garment', async () => {
+    const items = [buildItem({ templateId: 't-shirt', colors: ['olive'] })];
+    await renderRoute('/items/quick-add', { items });
+    expect(screen.getByText('In your closet: olive')).toBeOnTheScreen();
+  });
+
+  it('returns from the search to the basics', async () => {
+    const app = await renderRoute('/items/quick-add');
+    await pressButtons('Search garments');
+    await (Platform.OS === 'android' ? app.pressBack() : pressButtons('Cancel'));
+    expect(screen.getByRole('radio', { name: 'Basics' })).toBeOnTheScreen();
+  });
 });
 
 describe('a photo batch', () => {
@@ -50,6 +64,29 @@ describe('a photo batch', () => {
     expect((await app.readWardrobe()).items).toMatchObject([
       { id: 'blazer', photoFileName: expect.stringMatching(/\.jpg$/) },
     ]);
+  });
+
+  it('attaches a photo to an existing item of another color', async () => {
+    const app = await renderRoute(LIBRARY_URL, { picks: [[redPhoto]], items: [navyBlazer] });
+    await pressButtons('Attach to a closet item');
+    await pressControl('checkbox', /^Wool blazer/);
+    expect((await app.readWardrobe()).items).toMatchObject([
+      { id: 'blazer', photoFileName: expect.stringMatching(/\.jpg$/) },
+    ]);
+  });
+
+  it('keeps a corrected color after Undo', async () => {
+    await renderRoute(LIBRARY_URL, { picks: [[navyPhoto, redPhoto]] });
+    await pressButtons('Other color');
+    await pressControl('radio', 'Gold');
+    await pressButtons('Sweater', 'Undo');
+    expect(await screen.findByRole('radio', { name: 'Gold' })).toBeChecked();
+  });
+
+  it('discards the remaining photos after a confirmation', async () => {
+    await renderRoute(LIBRARY_URL, { picks: [[navyPhoto, redPhoto]] });
+    await pressButtons('Sweater', 'More options', 'Discard 1 remaining photo', 'Discard');
+    expect(await screen.findByText('1 photo added')).toBeOnTheScreen();
   });
 
   it('returns to the photo after Undo', async () => {

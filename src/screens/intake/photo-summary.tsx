@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/controls/button';
+import { IconTile } from '../../components/icon-tile';
 import { ItemTile } from '../../components/item-tile';
 import { NavigationHeader } from '../../components/layout/headers';
 import { HeadingGroup } from '../../components/layout/heading-group';
@@ -13,8 +15,7 @@ import { useGoBack } from '../../components/use-go-back';
 import type { Item } from '../../domain/items/item';
 import { formatCount } from '../../domain/text/format-count';
 
-/** Up to this many items are shown in two columns instead of three. */
-const MAX_TWO_COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = 3;
 
 interface PhotoSummaryProps {
   /** The items that received a photo. */
@@ -45,11 +46,14 @@ export function PhotoSummary({
   const header = (
     <>
       <View style={styles.heading}>
-        <HeadingGroup
-          title={title}
-          titleVariant="display"
-          subtitle="All saved. Tap an item to add its details."
-        />
+        <IconTile icon={Check} />
+        <View style={styles.headingText}>
+          <HeadingGroup
+            title={title}
+            titleVariant="title"
+            subtitle="Tap an item to add its details."
+          />
+        </View>
       </View>
       {banner}
     </>
@@ -59,7 +63,7 @@ export function PhotoSummary({
       <NavigationHeader backButton="close">{headerButton}</NavigationHeader>
       <TileGrid
         records={items}
-        columnCount={items.length > MAX_TWO_COLUMN_COUNT ? 3 : 2}
+        columnCount={Math.min(Math.ceil(Math.sqrt(items.length)), MAX_COLUMN_COUNT)}
         header={header}
         renderTile={(item, size) => (
           <ItemTile item={item} size={size} onPress={() => router.navigate(`/items/${item.id}`)} />
@@ -70,7 +74,14 @@ export function PhotoSummary({
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: 4, paddingBottom: 20 },
+  heading: {
+    paddingTop: 4,
+    paddingBottom: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  headingText: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1, minWidth: 136 },
 });

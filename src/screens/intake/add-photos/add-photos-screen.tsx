@@ -7,7 +7,7 @@ import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
-import { listItemsWithoutPhoto } from '../../../domain/intake/photo-review';
+import { listItemsWithoutPhoto } from '../../../domain/intake/photo-candidates';
 import { selectRecords } from '../../../domain/wardrobe/records';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
 import { SingleItemPickerSheet } from '../../shared/item-picker/item-picker-sheet';
@@ -15,6 +15,15 @@ import { PhotoStackArtwork } from '../photo-stack-artwork';
 import { PhotoSummary } from '../photo-summary';
 import { StepHeader } from '../step-header';
 import { PhotoStep } from './photo-step';
+
+const ALL_SKIPPED_TEXTS = {
+  title: 'That was the last one',
+  message: 'The items you skipped keep their drawings until you add a photo.',
+};
+const NO_ITEMS_TEXTS = {
+  title: 'No photos missing',
+  message: 'Items that you add without a photo will wait for one here.',
+};
 
 /** The steps are derived from the wardrobe, so undoing a photo returns to its item. */
 export function AddPhotosScreen(): ReactNode {
@@ -85,8 +94,7 @@ export function AddPhotosScreen(): ReactNode {
       <NavigationHeader title="Add photos" backButton="close" />
       <ScrollingEmptyState
         artwork={<PhotoStackArtwork />}
-        title={hasSkippedItems ? 'That was the last one' : 'No photos missing'}
-        message="Items without a photo wait here, and keep their drawing until they get one."
+        {...(hasSkippedItems ? ALL_SKIPPED_TEXTS : NO_ITEMS_TEXTS)}
         action={{ label: 'Done', onPress: goBack }}
         secondaryAction={resetSkippedAction}
       />

@@ -5,21 +5,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
-import { Chip } from '../../../components/controls/chip';
+import { IconButton } from '../../../components/controls/icon-button';
+import { TextButton } from '../../../components/controls/text-button';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { ItemThumbnailRow } from '../../../components/item-thumbnail-row';
 import { ButtonRow } from '../../../components/layout/button-row';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
-import { useHasLargeText } from '../../../components/use-has-large-text';
 import { formatColors } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
 import { usePhotoPicker, type PhotoSource } from '../../shared/photos/use-photo-picker';
 import { useSaveItemPhoto } from '../../shared/photos/use-save-item-photo';
 
-/** Each keeps the library button above the toast of the previous photo, and so clear of its Undo. */
-const IMAGE_HEIGHT_FRACTIONS = { regular: 0.42, compact: 0.36, largeText: 0.26 };
+const MAX_IMAGE_HEIGHT_FRACTION = 0.42;
 
 interface PhotoStepProps {
   header: ReactNode;
@@ -31,9 +30,8 @@ interface PhotoStepProps {
 
 export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStepProps): ReactNode {
   const hasCompactHeight = useHasCompactHeight();
-  const heightClass = hasCompactHeight ? 'compact' : 'regular';
-  const heightFraction = IMAGE_HEIGHT_FRACTIONS[useHasLargeText() ? 'largeText' : heightClass];
-  const imageSize = Math.min(useColumnWidth(1), useWindowDimensions().height * heightFraction);
+  const { height } = useWindowDimensions();
+  const imageSize = Math.min(useColumnWidth(1), height * MAX_IMAGE_HEIGHT_FRACTION);
   const saveItemPhoto = useSaveItemPhoto();
   const { pickPhoto, isWritingPhoto, permissionSheet } = usePhotoPicker(() => ({
     itemId: item.id,
@@ -44,7 +42,6 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
   const description = [formatColors(item.colors), item.brand].filter(Boolean).join(' · ');
 
   async function addPhoto(source: PhotoSource): Promise<void> {
-    if (isSaving) return;
     const fileName = await pickPhoto(source);
     if (fileName === null) return;
     setIsCommitting(true);
@@ -54,20 +51,21 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
 
   const footer = (
     <ButtonRow>
-      <Button
-        label="Skip"
-        variant="secondary"
+      <IconButton
+        icon={Images}
+        label="Choose from library"
+        isLarge
         isDisabled={isSaving}
-        onPress={onSkip}
-        style={styles.skipButton}
+        onPress={() => addPhoto('library')}
       />
       <Button
         icon={Camera}
-        label={isSaving ? 'Saving photo' : 'Take photo'}
+        label={isSaving ? 'Saving' : 'Take photo'}
         isDisabled={isSaving}
         onPress={() => addPhoto('camera')}
         style={styles.cameraButton}
       />
+      <TextButton label="Skip" isDisabled={isSaving} onPress={onSkip} />
     </ButtonRow>
   );
   return (
@@ -77,16 +75,15 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
         <View style={styles.item}>
           <ItemThumbnail item={item} size={imageSize} />
           <View style={styles.text}>
-            <AppText role="heading" variant="title" align="center" numberOfLines={2}>
+            <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.4}>
               {item.name}
             </AppText>
             {description !== '' && (
-              <AppText variant="small" color="textSecondary" align="center" numberOfLines={1}>
+              <AppText variant="small" color="textSecondary" align="center">
                 {description}
               </AppText>
             )}
           </View>
-          <Chip icon={Images} label="Choose from library" onPress={() => addPhoto('library')} />
         </View>
         {nextItems.length > 0 && !hasCompactHeight && (
           <View aria-hidden style={styles.nextItems}>
@@ -102,9 +99,8 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingBottom: 8 },
-  item: { flexGrow: 1, alignItems: 'center', gap: 12 },
-  text: { alignSelf: 'stretch' },
+  item: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
+  text: { alignSelf: 'stretch', gap: 2 },
   nextItems: { gap: 8 },
-  skipButton: { minWidth: 96 },
   cameraButton: { flex: 1 },
 });

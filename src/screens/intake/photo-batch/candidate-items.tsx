@@ -1,82 +1,103 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
-import { Chip, ChipRow } from '../../../components/controls/chip';
+import { Button } from '../../../components/controls/button';
+import { ChipRow } from '../../../components/controls/chip';
+import { TextButton } from '../../../components/controls/text-button';
 import { Touchable } from '../../../components/controls/touchable';
 import { ItemImage } from '../../../components/item-image';
 import { createThemedStyles } from '../../../components/theme/theme';
-import { RADII, SCREEN_MARGIN } from '../../../components/theme/tokens';
+import { MIN_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
+import type { ColorKey } from '../../../domain/colors/palette';
+import { listColorMatches } from '../../../domain/intake/photo-candidates';
 import type { Item } from '../../../domain/items/item';
-import { formatNumber } from '../../../domain/text/format-count';
 import { SingleItemPickerSheet } from '../../shared/item-picker/item-picker-sheet';
+import { ScrollingRow } from './scrolling-row';
 
 const MAX_ROW_ITEM_COUNT = 12;
-const IMAGE_SIZE = 48;
+const IMAGE_SIZE = 40;
 
 interface CandidateItemsProps {
-  /** The existing items that the photo can show. */
+  /** The saved items that can receive the photo. */
   items: readonly Item[];
+  colorKey: ColorKey | null;
   onSelect: (item: Item) => unknown;
 }
 
-/** A scrolling row of buttons. Its parent has the screen margins as side padding. */
-export function CandidateItems({ items, onSelect }: CandidateItemsProps): ReactNode {
-  const styles = useStyles();
+/** A row of the `items` that have `colorKey`, and a sheet with all of them. */
+export function CandidateItems({ items, colorKey, onSelect }: CandidateItemsProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
+  const matchingItems = colorKey === null ? [] : listColorMatches(items, colorKey);
+
+  const seeAllButton = (
+    <TextButton
+      label="See all"
+      accessibilityLabel="See all items without a photo"
+      maxFontSizeMultiplier={1.3}
+      onPress={openSheet}
+    />
+  );
   return (
-    <View style={styles.row}>
-      <ChipRow>
-        {items.slice(0, MAX_ROW_ITEM_COUNT).map((item) => (
-          <Touchable
-            key={item.id}
-            aria-label={`Attach to ${item.name}`}
-            onPress={() => onSelect(item)}
-            style={styles.button}
-          >
-            <ItemImage item={item} width={IMAGE_SIZE} />
-            <AppText
-              variant="captionMedium"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-              style={styles.name}
-            >
-              {item.name}
-            </AppText>
-          </Touchable>
-        ))}
-        {items.length > MAX_ROW_ITEM_COUNT && (
-          <View style={styles.lastCell}>
-            <Chip
-              label={`See all ${formatNumber(items.length)}`}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          </View>
-        )}
-      </ChipRow>
+    <>
+      {matchingItems.length > 0 ? (
+        <ScrollingRow trailingButton={seeAllButton}>
+          <ChipRow key={colorKey}>
+            {matchingItems.slice(0, MAX_ROW_ITEM_COUNT).map((item) => (
+              <AttachButton key={item.id} item={item} onPress={() => onSelect(item)} />
+            ))}
+          </ChipRow>
+        </ScrollingRow>
+      ) : (
+        <Button
+          icon={Paperclip}
+          label="Attach to a closet item"
+          variant="secondary"
+          isCompact
+          onPress={openSheet}
+        />
+      )}
       {isSheetOpen && (
         <SingleItemPickerSheet
           title="Attach the photo to"
-          items={items}
+          items={[...new Set([...matchingItems, ...items])]}
           onSelect={onSelect}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </>
+  );
+}
+
+function AttachButton({ item, onPress }: { item: Item; onPress: () => unknown }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={`Attach to ${item.name}`} onPress={onPress} style={styles.button}>
+      <ItemImage item={item} width={IMAGE_SIZE} />
+      <View style={styles.text}>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          Attach to
+        </AppText>
+        <AppText variant="captionMedium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {item.name}
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { marginHorizontal: -SCREEN_MARGIN },
   button: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: 4,
+    paddingRight: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    padding: 6,
-    paddingRight: 12,
-    borderRadius: RADII.field,
+    borderRadius: RADII.thumbnail,
     backgroundColor: colors.imageBackground,
   },
-  name: { maxWidth: 76 },
-  lastCell: { justifyContent: 'center' },
+  text: { maxWidth: 148 },
 }));

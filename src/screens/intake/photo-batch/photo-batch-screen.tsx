@@ -44,18 +44,20 @@ export function PhotoBatchScreen(): ReactNode {
       );
     }
     const undoButton = batchReview.reviews.length > 0 && (
-      <TextButton label="Undo last" onPress={batchReview.undoLastReview} />
+      <TextButton
+        label={savedItems.length > 0 ? 'Undo last' : 'Undo'}
+        onPress={batchReview.undoLastReview}
+      />
     );
+    const headerButton = isPicking ? <PhotoSpinner /> : undoButton;
     if (savedItems.length === 0) {
-      return (
-        <BatchStart headerButton={isPicking ? <PhotoSpinner /> : undoButton} onPick={pickPhotos} />
-      );
+      return <BatchStart headerButton={headerButton} onPick={pickPhotos} />;
     }
     return (
       <PhotoSummary
         items={savedItems}
         banner={<ImportFailureBanner />}
-        headerButton={isPicking ? <PhotoSpinner /> : undoButton}
+        headerButton={headerButton}
         secondaryAction={{ label: 'Add more', onPress: openMenu }}
       />
     );
@@ -64,13 +66,12 @@ export function PhotoBatchScreen(): ReactNode {
   return (
     <>
       {renderStep()}
-      {isMenuOpen && (
-        <BatchMenu
-          remainingCount={remainingCount}
-          onPick={pickPhotos}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      <BatchMenu
+        isOpen={isMenuOpen}
+        remainingCount={remainingCount}
+        onPick={pickPhotos}
+        onClose={() => setIsMenuOpen(false)}
+      />
       {permissionSheet}
     </>
   );
