@@ -17,31 +17,31 @@ export const TUTORIAL_CARDS: readonly TutorialCard[] = [
   {
     tabLabel: 'Closet',
     title: 'Fill it in minutes',
-    text: 'Tap what you own, add photos or import a spreadsheet. Photos become cut-outs, and the rest is drawn in its own colors.',
+    text: 'Tap what you own, add photos or import a spreadsheet. Most phones cut out photo backgrounds for you.',
     Picture: ClosetPicture,
   },
   {
     tabLabel: 'Outfits',
     title: 'Know what to wear',
-    text: 'Build outfits, or shuffle through ideas made from your clothes. Log what you wore in seconds, and plan the days ahead.',
+    text: 'Build outfits, or shuffle through ideas made from your clothes. Log what you wore, and plan ahead.',
     Picture: OutfitsPicture,
   },
   {
     tabLabel: 'Plan',
     title: 'Do more with less',
-    text: 'Build a capsule where everything goes together. Traveling? Get a checklist that packs from your own closet.',
+    text: 'Build a capsule where everything goes together. Traveling? Pack from your own closet with a checklist.',
     Picture: PlanPicture,
   },
   {
     tabLabel: 'Insights',
     title: 'See what works',
-    text: 'Learn your colors, what you wear most and what each wear costs. Then rediscover the items at the back of the closet.',
+    text: 'Learn your colors, what you wear most and what each wear costs. Then rediscover what you forgot.',
     Picture: InsightsPicture,
   },
   {
     tabLabel: 'More',
     title: 'Yours to keep',
-    text: "Find guides, achievements and backups here. There's no cloud, so the backup file is how your wardrobe reaches a new phone.",
+    text: 'Guides, badges and backups. With no cloud, the backup file is how your wardrobe reaches a new phone.',
     Picture: MorePicture,
   },
 ];

@@ -63,8 +63,8 @@ export function TutorialPager({ finishLabel, onFinish, onExit }: TutorialPagerPr
   );
   return (
     <Screen footer={footer}>
-      <NavigationHeader onBack={handleBackPress}>
-        {!isLastPage && <TextButton label="Skip" onPress={onFinish} />}
+      <NavigationHeader title={TUTORIAL_CARDS[pageIndex]?.tabLabel} onBack={handleBackPress}>
+        {!isLastPage && <TextButton label="Skip" maxFontSizeMultiplier={1.4} onPress={onFinish} />}
       </NavigationHeader>
       <ScrollView
         ref={scrollViewRef}

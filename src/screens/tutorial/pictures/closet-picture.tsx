@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CheckMark } from '../../../components/check-mark';
 import { ColorDot } from '../../../components/color-dot';
+import { CountBadge } from '../../../components/count-badge';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
@@ -23,11 +23,7 @@ export function ClosetPicture(): ReactNode {
         {GRID_ITEMS.map((item) => (
           <View key={item.name}>
             <ItemThumbnail item={item} size={88} />
-            {item === greenSweater && (
-              <View style={styles.checkMark}>
-                <CheckMark isChecked />
-              </View>
-            )}
+            {item === greenSweater && <CountBadge count={1} style={styles.count} />}
           </View>
         ))}
       </PictureCard>
@@ -48,13 +44,13 @@ export function ClosetPicture(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { top: 44, left: 21, width: 308, flexDirection: 'row', flexWrap: 'wrap' },
-  checkMark: { position: 'absolute', top: 4, right: 4 },
-  swatches: { top: 246, alignSelf: 'center', paddingHorizontal: 16 },
+  count: { position: 'absolute', top: 4, right: 4 },
+  swatches: { top: 244, alignSelf: 'center', paddingHorizontal: 16 },
   selectedSwatch: {
     padding: 2,
     borderWidth: 2,
     borderRadius: RADII.pill,
     borderColor: colors.textPrimary,
   },
-  badge: { top: 18, right: 12, transform: [{ rotate: '4deg' }] },
+  badge: { top: 16, right: 12, transform: [{ rotate: '4deg' }] },
 }));

@@ -50,8 +50,8 @@ export function InsightsPicture(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  score: { top: 20, left: 22, padding: 16, transform: [{ rotate: '-3deg' }] },
-  colors: { top: 38, right: 22, width: 138, transform: [{ rotate: '3deg' }] },
+  score: { top: 20, left: 22, paddingHorizontal: 16, transform: [{ rotate: '-3deg' }] },
+  colors: { top: 36, right: 20, width: 142, transform: [{ rotate: '3deg' }] },
   colorLabel: { flex: 1 },
   underused: { top: 194, alignSelf: 'center' },
 });

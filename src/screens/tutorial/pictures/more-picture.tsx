@@ -16,10 +16,10 @@ import { PictureBadge, PictureCard, PictureRow, PictureText } from './picture-pa
 
 const EXAMPLE_POINTS = 560;
 const ACHIEVEMENT_IDS: readonly AchievementId[] = [
-  'first-item',
+  'fifteen-colored-items',
   'seven-day-streak',
-  'item-worn-ten-times',
-  'first-packing-list',
+  'twenty-items-worn',
+  'first-plan',
 ];
 
 export function MorePicture(): ReactNode {
@@ -44,10 +44,8 @@ export function MorePicture(): ReactNode {
       <PictureCard style={styles.backup}>
         <IconTile icon={HardDriveDownload} />
         <View style={styles.backupText}>
-          <PictureText variant="smallStrong">Backup saved</PictureText>
-          <PictureText variant="caption" color="textSecondary">
-            Every item and photo
-          </PictureText>
+          <PictureText variant="bodyStrong">Backup saved</PictureText>
+          <PictureText color="textSecondary">Every item and photo</PictureText>
         </View>
         <CheckMark isChecked />
       </PictureCard>
@@ -61,7 +59,7 @@ const styles = StyleSheet.create({
   backup: {
     top: 244,
     right: 22,
-    width: 268,
+    width: 292,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

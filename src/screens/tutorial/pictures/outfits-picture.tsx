@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Shuffle from 'lucide-react-native/icons/shuffle';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,14 +30,14 @@ export function OutfitsPicture(): ReactNode {
       <PictureCard style={styles.suggestion}>
         <FlatLay items={SUGGESTED_ITEMS} width={200} height={250} />
       </PictureCard>
-      <PictureBadge icon={Shuffle} label="New idea" style={styles.topBadge} />
+      <PictureBadge icon={RefreshCw} label="Shuffle" style={styles.topBadge} />
       <PictureBadge icon={Check} label="Wear today" style={styles.bottomBadge} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  calendar: { top: 38, right: 20, padding: 10, gap: 4, transform: [{ rotate: '3deg' }] },
+  calendar: { top: 30, right: 20, padding: 10, gap: 4, transform: [{ rotate: '3deg' }] },
   suggestion: { top: 40, left: 20, padding: 8, transform: [{ rotate: '-2deg' }] },
   topBadge: { top: 20, left: 34 },
   bottomBadge: { top: 292, left: 104 },

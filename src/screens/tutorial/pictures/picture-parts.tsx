@@ -7,29 +7,9 @@ import { Icon } from '../../../components/icon';
 import { Card } from '../../../components/layout/card';
 import { RADII, SHADOWS } from '../../../components/theme/tokens';
 
-/** Every picture is laid out on a square of this size, and `ScaledPicture` shrinks it to fit. */
-export const PICTURE_SIZE = 350;
-
-export function ScaledPicture({
-  maxSize,
-  children,
-}: {
-  maxSize: number;
-  children: ReactNode;
-}): ReactNode {
-  const size = Math.min(maxSize, PICTURE_SIZE);
-  return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      <View style={[styles.canvas, { transform: [{ scale: size / PICTURE_SIZE }] }]}>
-        {children}
-      </View>
-    </View>
-  );
-}
-
 /** Text in a picture ignores the system text size, because the picture's layout is fixed. */
 export function PictureText(textProps: ComponentProps<typeof AppText>): ReactNode {
-  return <AppText variant="captionMedium" allowFontScaling={false} {...textProps} />;
+  return <AppText variant="bodyMedium" allowFontScaling={false} {...textProps} />;
 }
 
 /** A raised card. `style` supplies its position in the picture. */
@@ -52,7 +32,7 @@ interface PictureBadgeProps {
 export function PictureBadge({ icon, label, style }: PictureBadgeProps): ReactNode {
   return (
     <Card style={[styles.card, styles.badge, style]}>
-      <Icon icon={icon} size={16} color="accent" />
+      <Icon icon={icon} size={18} color="accent" />
       <PictureText>{label}</PictureText>
     </Card>
   );
@@ -63,14 +43,12 @@ export function PictureRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  canvas: { width: PICTURE_SIZE, height: PICTURE_SIZE },
   card: { position: 'absolute', padding: 12, gap: 8, boxShadow: SHADOWS.tutorialCard },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingVertical: 8,
+    paddingVertical: 6,
     borderRadius: RADII.pill,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

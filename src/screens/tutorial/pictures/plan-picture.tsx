@@ -32,7 +32,7 @@ export function PlanPicture(): ReactNode {
           <PictureRow key={item.name}>
             <CheckMark isChecked={isChecked} />
             <ItemThumbnail item={item} size={36} />
-            <PictureText variant="smallMedium" color={isChecked ? 'textSecondary' : 'textPrimary'}>
+            <PictureText color={isChecked ? 'textSecondary' : 'textPrimary'}>
               {item.name}
             </PictureText>
           </PictureRow>
@@ -53,6 +53,6 @@ function CardHeader({ title, caption }: { title: string; caption: string }): Rea
 
 const styles = StyleSheet.create({
   capsule: { top: 20, left: 20, transform: [{ rotate: '-3deg' }] },
-  packingList: { top: 148, right: 22, width: 224, transform: [{ rotate: '2deg' }] },
+  packingList: { top: 150, right: 22, width: 224, transform: [{ rotate: '2deg' }] },
   header: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
 });

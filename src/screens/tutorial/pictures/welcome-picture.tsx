@@ -11,7 +11,7 @@ import { PALETTE } from '../../../domain/colors/palette';
 import { VIEW_BOX_SIZE } from '../../../domain/illustrations/illustration';
 import { getBoundingBox } from '../../../domain/illustrations/illustration-geometry';
 import { ILLUSTRATIONS } from '../../../domain/illustrations/illustrations';
-import { PICTURE_SIZE } from './picture-parts';
+import { PICTURE_SIZE } from './scaled-picture';
 
 interface Placement extends ArtworkGarment {
   centerX: number;
