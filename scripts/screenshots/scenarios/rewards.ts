@@ -3,8 +3,20 @@ import type { Page } from '@playwright/test';
 import { scrollDown, scrollToEnd } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
-function createScrolledScenario(name: string, path: string, distancePixels: number): Scenario {
-  return { name, path, steps: (page) => scrollDown(page, distancePixels) };
+function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
+function createSectionScenario(name: string, heading: string): Scenario {
+  return {
+    name,
+    path: '/achievements',
+    steps: (page) => scrollToTop(page.getByRole('heading', { name: heading })),
+  };
+}
+
+function createFigureScenario(name: string, path: string): Scenario {
+  return { name, path, steps: (page) => scrollToTop(page.getByRole('figure').first()) };
 }
 
 function createSheetScenario(name: string, buttonName: RegExp): Scenario {
@@ -39,8 +51,9 @@ async function finishGuide(page: Page, expectedText: string): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'achievements-empty', path: '/achievements', fixture: 'empty' },
   { name: 'achievements-full', path: '/achievements' },
-  createScrolledScenario('achievements-wear', '/achievements', 850),
-  createScrolledScenario('achievements-repeat-wear', '/achievements', 1550),
+  { name: 'achievements-top-level', path: '/achievements', fixture: 'large' },
+  createSectionScenario('achievements-wear', 'Putting it together'),
+  createSectionScenario('achievements-repeat-wear', 'Wear it again'),
   { name: 'achievements-end', path: '/achievements', steps: scrollToEnd },
   createSheetScenario('achievements-unlocked-sheet', /^Old friend/),
   createSheetScenario('achievements-locked-sheet', /^Frequent flyer/),
@@ -58,9 +71,9 @@ export const scenarios: Scenario[] = [
   createSearchScenario('guides-search', 'wool'),
   createSearchScenario('guides-no-results', 'spacesuit'),
   { name: 'guide-start', path: '/guides/first-capsule' },
-  createScrolledScenario('guide-garments', '/guides/carry-on-week', 560),
-  createScrolledScenario('guide-swatches', '/guides/neutrals', 480),
-  createScrolledScenario('guide-care-symbols', '/guides/care-labels', 480),
+  createFigureScenario('guide-garments', '/guides/carry-on-week'),
+  createFigureScenario('guide-swatches', '/guides/neutrals'),
+  createFigureScenario('guide-care-symbols', '/guides/care-labels'),
   { name: 'guide-end', path: '/guides/ironing', steps: (page) => finishGuide(page, 'Guide read') },
   {
     name: 'guide-failed-write',

@@ -1,3 +1,4 @@
+import { wcagContrast } from 'culori';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -5,14 +6,14 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/app-text';
 import { useColumnWidth } from '../../components/layout/use-column-width';
 import { createThemedStyles, useTheme } from '../../components/theme/theme';
-import { RADII } from '../../components/theme/tokens';
+import { LIGHT_COLORS, RADII } from '../../components/theme/tokens';
 import { PALETTE, type ColorKey } from '../../domain/colors/palette';
 import type { GuideGarment } from '../../domain/guides/guide';
 import { GuideIllustration } from './guide-illustration';
 
 const PANEL_PADDING = 12;
 const GARMENT_COLUMN_COUNT = 3;
-const CELL_ROW_WIDTH_PERCENT = 96;
+const MIN_TEXT_CONTRAST = 4.5;
 
 const CARE_SYMBOL_PATHS = {
   Wash: 'M3 9L8 33H32L37 9M4.5 15q3.9 5 7.75 0t7.75 0t7.75 0t7.75 0',
@@ -34,24 +35,6 @@ function Figure({ caption, children }: { caption: string; children: ReactNode })
   );
 }
 
-interface LabeledCellProps {
-  label: string;
-  cellCount: number;
-  children: ReactNode;
-}
-
-/** `cellCount` cells share one row. A label that needs more width makes the row wrap. */
-function LabeledCell({ label, cellCount, children }: LabeledCellProps): ReactNode {
-  return (
-    <View style={[useStyles().cell, { minWidth: `${CELL_ROW_WIDTH_PERCENT / cellCount}%` }]}>
-      {children}
-      <AppText variant="captionMedium" align="center">
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 interface GarmentsBlockProps {
   caption: string;
   garments: readonly GuideGarment[];
@@ -68,6 +51,11 @@ export function GarmentsBlock({ caption, garments }: GarmentsBlockProps): ReactN
   );
 }
 
+function selectTextColor(backgroundColor: string): string {
+  const isLight = wcagContrast(backgroundColor, LIGHT_COLORS.textPrimary) >= MIN_TEXT_CONTRAST;
+  return isLight ? LIGHT_COLORS.textPrimary : LIGHT_COLORS.textInverse;
+}
+
 interface SwatchesBlockProps {
   caption: string;
   colors: readonly ColorKey[];
@@ -77,23 +65,30 @@ export function SwatchesBlock({ caption, colors }: SwatchesBlockProps): ReactNod
   const styles = useStyles();
   return (
     <Figure caption={caption}>
-      {colors.map((colorKey) => (
-        <LabeledCell key={colorKey} label={PALETTE[colorKey].label} cellCount={colors.length}>
-          <View style={[styles.swatch, { backgroundColor: PALETTE[colorKey].hex }]} />
-        </LabeledCell>
-      ))}
+      <View style={styles.swatches}>
+        {colors.map((colorKey) => {
+          const { label, hex } = PALETTE[colorKey];
+          return (
+            <View key={colorKey} style={[styles.swatch, { backgroundColor: hex }]}>
+              <AppText variant="smallMedium" style={{ color: selectTextColor(hex) }}>
+                {label}
+              </AppText>
+            </View>
+          );
+        })}
+      </View>
     </Figure>
   );
 }
 
 export function CareSymbolsBlock({ caption }: { caption: string }): ReactNode {
+  const styles = useStyles();
   const { colors } = useTheme();
-  const symbols = Object.entries(CARE_SYMBOL_PATHS);
   return (
     <Figure caption={caption}>
-      {symbols.map(([label, path]) => (
-        <LabeledCell key={label} label={label} cellCount={symbols.length}>
-          <Svg aria-hidden width={48} height={48} viewBox="0 0 40 40">
+      {Object.entries(CARE_SYMBOL_PATHS).map(([label, path]) => (
+        <View key={label} style={styles.symbol}>
+          <Svg aria-hidden width={42} height={42} viewBox="0 0 40 40">
             <Path
               d={path}
               fill="none"
@@ -103,7 +98,10 @@ export function CareSymbolsBlock({ caption }: { caption: string }): ReactNode {
               strokeLinejoin="round"
             />
           </Svg>
-        </LabeledCell>
+          <AppText variant="captionMedium" maxFontSizeMultiplier={1.5}>
+            {label}
+          </AppText>
+        </View>
       ))}
     </Figure>
   );
@@ -112,8 +110,7 @@ export function CareSymbolsBlock({ caption }: { caption: string }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   figure: { gap: 8 },
   panel: {
-    paddingHorizontal: PANEL_PADDING,
-    paddingVertical: 16,
+    padding: PANEL_PADDING,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
@@ -121,13 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.image,
     backgroundColor: colors.imageBackground,
   },
-  cell: { paddingHorizontal: 1, alignItems: 'center', gap: 8 },
-  swatch: {
-    alignSelf: 'stretch',
-    height: 84,
-    marginHorizontal: 2,
-    borderRadius: RADII.thumbnail,
-    borderWidth: 1,
-    borderColor: `${colors.textPrimary}2E`,
-  },
+  symbol: { flexGrow: 1, padding: 4, alignItems: 'center', gap: 8 },
+  swatches: { flex: 1, overflow: 'hidden', borderRadius: RADII.thumbnail },
+  swatch: { paddingHorizontal: 16, paddingVertical: 10 },
 }));

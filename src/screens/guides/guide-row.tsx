@@ -26,7 +26,7 @@ export function GuideRow({ guide, isRead, onPress }: GuideRowProps): ReactNode {
     <Touchable
       aria-label={`${guide.title}, ${guide.summary} ${readingTime}${isRead ? ', finished' : ''}`}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.dividedRow]}
     >
       {!hasLargeText && (
         <View style={styles.thumbnail}>
@@ -58,6 +58,7 @@ export function GuideRow({ guide, isRead, onPress }: GuideRowProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingVertical: 8 },
+  dividedRow: { paddingVertical: 16, borderBottomWidth: 1, borderBottomColor: colors.border },
   thumbnail: { padding: 8, borderRadius: RADII.image, backgroundColor: colors.imageBackground },
   text: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildWardrobe, TEST_NOW } from '../../../tests/support/builders';
 import { renderApp } from '../../../tests/support/render-app';
 import { enterText, pressButtons, pressControl } from '../../../tests/support/user-actions';
 
@@ -39,7 +40,12 @@ describe('guide list', () => {
     expect(
       await screen.findByRole('button', { name: /^Keep moths out.*finished$/ }),
     ).toBeOnTheScreen();
-    expect(screen.getByText('1 of 5 read')).toBeOnTheScreen();
+  });
+
+  it('counts the read guides of a topic', async () => {
+    const guideProgress = [{ id: 'progress', guideId: 'first-capsule', readAt: TEST_NOW }];
+    await renderApp({ wardrobe: buildWardrobe({ guideProgress }), initialUrl: '/guides' });
+    expect(await screen.findByText('1 of 5 read')).toBeOnTheScreen();
   });
 });
 
