@@ -9,8 +9,8 @@ export const MOTIF_SIZE = 48;
 const MOTIF_OFFSET = (EMBLEM_VIEW_BOX_SIZE - MOTIF_SIZE) / 2;
 
 const THREAD_COLORS = { light: '#FBF4E2', accent: '#E6BC5C' };
-const LIGHT_LOCKED_COLORS = { fabric: '#F0EDE6', light: '#B9B3A6', accent: '#D3CEC2' };
-const DARK_LOCKED_COLORS = { fabric: '#22211F', light: '#615D56', accent: '#46433E' };
+const LIGHT_LOCKED_COLORS = { fabric: '#F0EDE6', light: '#A9A294', accent: '#C9C3B6' };
+const DARK_LOCKED_COLORS = { fabric: '#2E2C29', light: '#7A756C', accent: '#59554F' };
 
 /** One path of a motif, in a square of `MOTIF_SIZE` units at the center of the emblem. */
 export type MotifLayer = readonly [

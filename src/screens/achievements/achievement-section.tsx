@@ -36,7 +36,7 @@ export function AchievementSection({
           {title}
         </AppText>
         <AppText variant="small" color="textSecondary">
-          {countUnlockedAchievements(progressList)}/{progressList.length}
+          {countUnlockedAchievements(progressList)} of {progressList.length}
         </AppText>
       </View>
       <View style={styles.grid}>

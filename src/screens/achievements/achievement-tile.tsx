@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: 6 },
   text: { flexGrow: 1, alignSelf: 'stretch', gap: 2 },
   progress: { alignSelf: 'stretch', paddingHorizontal: 6 },
-  unlockDate: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  unlockDate: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

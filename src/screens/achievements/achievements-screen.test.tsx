@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildItem, buildWardrobe, TEST_NOW } from '../../../tests/support/builders';
+import { buildItems, buildWardrobe, TEST_NOW } from '../../../tests/support/builders';
 import { recordAnnouncements } from '../../../tests/support/record-announcements';
 import { renderApp } from '../../../tests/support/render-app';
 import { pressButtons } from '../../../tests/support/user-actions';
 
-const buildItems = (itemCount) => Array.from({ length: itemCount }, () => buildItem());
 const buildUnlock = (achievementId) => ({ id: achievementId, achievementId, unlockedAt: TEST_NOW });
 
 describe('Achievements screen', () => {
@@ -22,6 +21,11 @@ describe('Achievements screen', () => {
     expect(
       screen.getByRole('button', { name: 'Level 2, Organizer, 120 points, 180 more to Stylist' }),
     ).toBeOnTheScreen();
+  });
+
+  it('marks the current level in the levels sheet', async () => {
+    await pressButtons(/^Level 2/);
+    expect((await screen.findByText('Your level')).parent).toHaveTextContent(/^Organizer/);
   });
 
   it('shows the progress of a locked achievement', () => {
@@ -53,6 +57,10 @@ describe('unlock toast', () => {
   it('combines the unlocks of one commit', async () => {
     await renderAndCommit({ items: buildItems(10) });
     expect(screen.getByText('First item, Taking stock, Page turner')).toBeOnTheScreen();
+  });
+
+  it('adds the points of the unlocks of one commit', async () => {
+    await renderAndCommit({ items: buildItems(10) });
     expect(screen.getByText('+15')).toBeOnTheScreen();
   });
 

@@ -30,7 +30,7 @@ export function AchievementsScreen(): ReactNode {
     <Screen>
       <NavigationHeader title="Achievements" />
       <ScreenScrollView>
-        <AppText variant="title">
+        <AppText role="heading" variant="title">
           {countUnlockedAchievements(progressList)} of {progressList.length} unlocked
         </AppText>
         <LevelCard points={points} onPress={() => setIsLevelsSheetOpen(true)} />

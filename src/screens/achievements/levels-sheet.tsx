@@ -5,7 +5,8 @@ import { AppText } from '../../components/app-text';
 import { ListCard } from '../../components/layout/card';
 import { Sheet } from '../../components/overlays/sheet';
 import { LevelEmblem } from '../../components/rewards/level-emblem';
-import { LEVELS } from '../../domain/rewards/levels';
+import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
+import { getLevelProgress, LEVELS } from '../../domain/rewards/levels';
 import { ACTION_POINTS } from '../../domain/rewards/points';
 import { formatCount } from '../../domain/text/format-count';
 
@@ -23,18 +24,24 @@ interface LevelsSheetProps {
 }
 
 export function LevelsSheet({ points, onClose }: LevelsSheetProps): ReactNode {
+  const { level: currentLevel } = getLevelProgress(points);
   return (
     <Sheet title="Levels and points" onClose={onClose}>
       <ListCard>
         {LEVELS.map((level) => (
           <View key={level.number} accessible style={styles.row}>
             <LevelEmblem level={level} size={36} isLocked={points < level.minPoints} />
-            <View style={styles.columns}>
+            <View style={styles.label}>
               <AppText variant="bodyMedium">{level.name}</AppText>
-              <AppText variant="small" color="textSecondary">
-                {formatCount(level.minPoints, 'point')}
+              <AppText variant="caption" color="textSecondary">
+                From {formatCount(level.minPoints, 'point')}
               </AppText>
             </View>
+            {level === currentLevel && (
+              <AppText variant="smallStrong" color="accent" maxFontSizeMultiplier={1.2}>
+                Your level
+              </AppText>
+            )}
           </View>
         ))}
       </ListCard>
@@ -49,22 +56,20 @@ export function LevelsSheet({ points, onClose }: LevelsSheetProps): ReactNode {
         ))}
       </ListCard>
       <AppText variant="small" color="textSecondary">
-        Achievements add points of their own, mostly for wearing and planning. Whatever you earn is
-        yours to keep.
+        Achievements add points of their own, mostly for wearing and planning. You keep all you
+        earn.
       </AppText>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 44, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  columns: {
-    flex: 1,
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 8,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 12,
+    gap: 12,
   },
   label: { flex: 1 },
 });
