@@ -1,10 +1,4 @@
-import {
-  convertRgbToOklab,
-  formatHex,
-  interpolate,
-  modeRgb,
-  useMode as registerMode,
-} from 'culori/fn';
+import { formatHex, interpolate, oklab } from 'culori';
 
 import { PALETTE, type ColorKey } from '../colors/palette';
 
@@ -17,8 +11,6 @@ interface Material {
 
 /** Colors of a vertical gradient, from top to bottom. */
 type GradientColors = readonly [top: string, middle: string, bottom: string];
-
-const convertToRgb = registerMode(modeRgb);
 
 const WHITE = '#ffffff';
 const NEAR_BLACK = '#0d0a0c';
@@ -72,9 +64,9 @@ function mixColors(from: string, to: string, ratio: number): string {
 }
 
 function getLightness(color: string): number {
-  const rgb = convertToRgb(color);
-  if (!rgb) throw new TypeError(`color must be a hex color, received ${color}`);
-  return convertRgbToOklab(rgb).l;
+  const oklabColor = oklab(color);
+  if (!oklabColor) throw new TypeError(`color must be a hex color, received ${color}`);
+  return oklabColor.l;
 }
 
 function isDark(color: string): boolean {
