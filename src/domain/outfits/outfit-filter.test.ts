@@ -1,4 +1,3 @@
-import { buildOutfit } from '../../../tests/support/builders';
 import { buildOutfitWardrobe } from '../../../tests/support/outfit-wardrobe';
 import { EMPTY_OUTFIT_FILTER, filterOutfits } from './outfit-filter';
 

@@ -14,12 +14,20 @@ const original = buildOutfitWardrobe({
 });
 
 describe('updateCalendarRecord', () => {
-  it('changes the date and the items, and keeps the outfit', () => {
+  it('changes the date and the items', () => {
     const edit = { date: '2027-01-21', itemIds: ['shirt', 'jeans'] };
 
     const { wardrobe } = updateCalendarRecord(original, 'latest', edit, context);
 
-    expect(wardrobe.wearEntries[1]).toMatchObject({ ...edit, id: 'latest', outfitId: 'office' });
+    expect(wardrobe.wearEntries[1]).toMatchObject({ ...edit, id: 'latest' });
+  });
+
+  it('keeps the outfit while one of its items remains', () => {
+    const edit = { date: TEST_TODAY, itemIds: ['shirt', 'dress'] };
+
+    const { wardrobe } = updateCalendarRecord(original, 'latest', edit, context);
+
+    expect(wardrobe.wearEntries[1].outfitId).toBe('office');
   });
 
   it('unlinks the outfit when every item is replaced', () => {

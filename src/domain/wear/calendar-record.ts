@@ -37,6 +37,10 @@ export function findCalendarRecord(wardrobe: Wardrobe, id: string): CalendarReco
   );
 }
 
+export function rejectDuplicateWear(date: LocalDate, today: LocalDate): RejectedTransition {
+  return rejectTransition('alreadyWorn', `Already logged for ${formatDayInline(date, today)}`);
+}
+
 /** Returns the reason why `record` cannot be stored, or null when it can. */
 export function validateCalendarRecord(
   wardrobe: Wardrobe,
@@ -44,15 +48,15 @@ export function validateCalendarRecord(
   today: LocalDate,
 ): RejectedTransition | null {
   if (record.itemIds.length === 0) return ITEM_NOT_FOUND;
-  const day = formatDayInline(record.date, today);
   if (isPlannedOutfit(record)) {
+    const day = formatDayInline(record.date, today);
     return isDuplicateRecord(wardrobe.plannedOutfits, record)
       ? rejectTransition('alreadyPlanned', `Already planned for ${day}`)
       : null;
   }
   if (record.date > today) return FUTURE_DATE;
   return isDuplicateRecord(wardrobe.wearEntries, record)
-    ? rejectTransition('alreadyWorn', `Already logged for ${day}`)
+    ? rejectDuplicateWear(record.date, today)
     : null;
 }
 

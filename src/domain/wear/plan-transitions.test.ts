@@ -1,4 +1,9 @@
-import { buildContext, buildPlannedOutfit, buildWearEntry } from '../../../tests/support/builders';
+import {
+  buildContext,
+  buildPlannedOutfit,
+  buildWearEntry,
+  TEST_TODAY,
+} from '../../../tests/support/builders';
 import { buildOutfitWardrobe, OFFICE_RECORD } from '../../../tests/support/outfit-wardrobe';
 import { confirmPlannedOutfit, planWear } from './plan-transitions';
 
@@ -26,6 +31,14 @@ describe('planWear', () => {
     const { wardrobe } = planWear(buildOutfitWardrobe(), selection, PLAN_DATE, buildContext());
 
     expect(wardrobe.plannedOutfits[0].outfitId).toBe('dinner');
+  });
+
+  it('rejects an outfit that is already logged for that day', () => {
+    const wardrobe = buildOutfitWardrobe({ wearEntries: [buildWearEntry(OFFICE_RECORD)] });
+
+    const result = planWear(wardrobe, { outfitId: 'office' }, TEST_TODAY, buildContext());
+
+    expect(result.message).toBe('Already logged for today');
   });
 
   it.each([

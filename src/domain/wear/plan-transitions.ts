@@ -7,6 +7,7 @@ import {
   FUTURE_DATE,
   PAST_DATE,
   RECORD_NOT_FOUND,
+  rejectDuplicateWear,
   validateCalendarRecord,
 } from './calendar-record';
 import {
@@ -27,17 +28,18 @@ export function planWear(
   const entry = createWearEntry(wardrobe, selection, date, context);
   if ('status' in entry) return entry;
 
-  const plannedOutfit = {
-    ...linkMatchingOutfit(wardrobe.outfits, wardrobe.plannedOutfits, entry),
-    packingListId: null,
-  };
+  const linkedEntry = linkMatchingOutfit(wardrobe.outfits, wardrobe.plannedOutfits, entry);
+  if (isDuplicateRecord(wardrobe.wearEntries, linkedEntry))
+    return rejectDuplicateWear(date, context.today);
+
+  const plannedOutfit = { ...linkedEntry, packingListId: null };
   return (
     validateCalendarRecord(wardrobe, plannedOutfit, context.today) ??
     applyCalendarChange(wardrobe, { before: {}, after: { plannedOutfit } })
   );
 }
 
-/** Replaces a due plan with a wear entry, or only removes it when its clothes are already logged. */
+/** Replaces a due plan with a wear entry, or only removes it when the entry is a duplicate. */
 export function confirmPlannedOutfit(
   wardrobe: Wardrobe,
   plannedOutfitId: string,

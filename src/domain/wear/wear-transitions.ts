@@ -10,7 +10,7 @@ import {
   type WearSelection,
 } from './wear-selection';
 
-/** Logs `selection` for `date`. A plan for the same clothes on that date is replaced by the entry. */
+/** Logs `selection` for `date`. The entry replaces a plan for `date` that it contains. */
 export function logWear(
   wardrobe: Wardrobe,
   selection: WearSelection,
