@@ -117,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
   image: { position: 'absolute', pointerEvents: 'none' },
   // One photo's aspect ratio moves every placement, so no garment is visible before all are known.
   hidden: { opacity: 0 },
-  placeholder: { opacity: 0.25 },
+  placeholder: { opacity: 0.35 },
   badge: {
     position: 'absolute',
     right: 5,

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { parseItemIds } from '../../../dev/fixtures/sample-items';
-import { pressButtons, scrollDown } from '../../browser/page-actions';
+import { getButton, pressButtons, scrollDown } from '../../browser/page-actions';
+import { addFirstItem } from '../add-first-item';
 import type { Scenario } from '../scenario';
 
 const DETAIL_PATH = '/outfits/outfit-rainy-saturday';
@@ -27,6 +28,26 @@ async function createIncompleteOutfit(page: Page): Promise<void> {
   await scrollDown(page, -900);
 }
 
+/** Starts from an empty closet: adds one item, then saves it as an outfit. */
+async function createFirstOutfit(page: Page): Promise<void> {
+  await pressButtons(page, 'Create an outfit', 'Quick add the basics');
+  await addFirstItem(page);
+  await page.getByRole('checkbox', { name: /T-shirt/ }).click();
+  await pressButtons(page, 'Next', 'Save outfit');
+  await getButton(page, 'Wore this today').waitFor();
+  await pressButtons(page, 'Back');
+  await page.getByText('Achievement unlocked').waitFor({ state: 'hidden' });
+}
+
+async function showFavorites(page: Page): Promise<void> {
+  await page.getByRole('checkbox', { name: 'Favorites only' }).click();
+}
+
+async function pickThirteenthItem(page: Page): Promise<void> {
+  await pressButtons(page, 'Change items');
+  await page.getByRole('checkbox', { name: 'Navy peacoat' }).click();
+}
+
 async function saveAfterScrolling(page: Page): Promise<void> {
   await scrollDown(page, 900);
   await pressButtons(page, 'Save outfit');
@@ -47,10 +68,16 @@ export const scenarios: Scenario[] = [
     steps: (page) => pressButtons(page, 'See all 7, Casual'),
   },
   { name: 'outfits-search', path: '/outfits', steps: createSearchSteps('dress') },
+  { name: 'outfits-one', path: '/outfits', fixture: 'empty', steps: createFirstOutfit },
+  { name: 'outfits-favorites', path: '/outfits', steps: showFavorites },
   {
-    name: 'outfits-favorites',
+    name: 'outfits-no-favorites',
     path: '/outfits',
-    steps: (page) => page.getByRole('checkbox', { name: 'Favorites only' }).click(),
+    fixture: 'empty',
+    steps: async (page: Page): Promise<void> => {
+      await createFirstOutfit(page);
+      await showFavorites(page);
+    },
   },
   { name: 'outfits-no-results', path: '/outfits', steps: createSearchSteps('tuxedo') },
   { name: 'outfit-detail-full', path: DETAIL_PATH },
@@ -108,6 +135,12 @@ export const scenarios: Scenario[] = [
     steps: (page) => pressButtons(page, 'Change items', 'Use the mixer'),
   },
   { name: 'outfit-builder-long-text', path: `${DETAIL_PATH}/edit`, fixture: 'long-text' },
+  {
+    name: 'outfit-builder-item-limit',
+    path: getBuilderPath(TWELVE_ITEM_KEYS),
+    fixture: 'long-text',
+    steps: pickThirteenthItem,
+  },
   { name: 'outfit-builder-discard', path: `${DETAIL_PATH}/edit`, steps: closeAfterRenaming },
   { name: 'outfit-builder-details', path: getBuilderPath('midi-dress ankle-boots') },
   {

@@ -137,5 +137,10 @@ export const scenarios: Scenario[] = [
     path: '/outfits',
     steps: (page) => openCalendar(page, 'January 21', 'Edit'),
   },
+  {
+    name: 'wear-edit-plan-long-text',
+    path: '/wear/planned-outfit-easy-friday/edit',
+    fixture: 'long-text',
+  },
   { name: 'wear-edit-not-found', path: '/wear/deleted/edit', fixture: 'empty' },
 ];

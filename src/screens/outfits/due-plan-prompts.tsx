@@ -69,4 +69,4 @@ export function DuePlanPrompts({ onDayOpen }: DayOpenProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 8 } });
+const styles = StyleSheet.create({ list: { gap: 8, paddingBottom: 4 } });

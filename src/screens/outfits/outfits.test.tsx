@@ -10,6 +10,17 @@ function renderRoute(initialUrl, overrides = {}) {
 }
 
 describe('saved outfits', () => {
+  it('lists an only group without "See all"', async () => {
+    const outfits = ['First', 'Second', 'Third'].map((name) =>
+      buildOutfit({ name, itemIds: ['dress'] }),
+    );
+
+    await renderRoute('/outfits', { outfits });
+
+    expect(await screen.findAllByRole('button', { name: /Never worn/ })).toHaveLength(3);
+    expect(screen.queryByRole('button', { name: /^See all/ })).toBeNull();
+  });
+
   it('lists a favorite with two occasions once under "Favorites only"', async () => {
     const fields = { name: 'Dinner', itemIds: ['dress'], occasions: ['work', 'party'] };
     await renderRoute('/outfits', { outfits: [buildOutfit({ ...fields, favorite: true })] });
@@ -39,7 +50,7 @@ describe('outfit builder', () => {
     ]);
   });
 
-  it('refuses a 13th item with a message', async () => {
+  it('rejects a 13th item with a message', async () => {
     const items = Array.from({ length: 12 }, () => buildItem());
     const newestItem = buildItem({ name: 'Wool scarf', createdAt: '2027-01-22T13:00:00.000Z' });
     await renderApp({

@@ -35,7 +35,7 @@ interface OutfitResultsProps extends DayOpenProps {
   filter: OutfitFilter;
 }
 
-/** One carousel for each occasion. Filtered outfits and an expanded occasion are a grid. */
+/** One carousel for each occasion. Filtered outfits, and an expanded or only group, are a grid. */
 function OutfitResults({ outfits, filter, onDayOpen }: OutfitResultsProps): ReactNode {
   const router = useRouter();
   const [expandedGroupId, setExpandedGroupId] = useState<OutfitGroup['id'] | null>(null);
@@ -45,43 +45,47 @@ function OutfitResults({ outfits, filter, onDayOpen }: OutfitResultsProps): Reac
   const collapseGroup = (): void => setExpandedGroupId(null);
   useBackButton(useIsFocused() && expandedGroup !== undefined, collapseGroup);
 
-  if (!isFiltered && !expandedGroup) {
+  const gridProps = {
+    columnCount: COLUMN_COUNT,
+    filter,
+    onOutfitPress: (outfit: Outfit) => router.navigate(`/outfits/${outfit.id}`),
+  };
+  if (isFiltered) return <OutfitGrid {...gridProps} outfits={outfits} />;
+  if (expandedGroup) {
     return (
-      <GroupList
-        groups={groups}
-        filter={filter}
-        onExpand={setExpandedGroupId}
-        onDayOpen={onDayOpen}
-      />
-    );
-  }
-  return (
-    <>
-      {expandedGroup && (
+      <>
         <View style={styles.margins}>
           <SectionHeader
             title={expandedGroup.title}
             action={{ label: 'All occasions', onPress: collapseGroup }}
           />
         </View>
-      )}
-      <OutfitGrid
-        outfits={expandedGroup?.outfits ?? outfits}
-        columnCount={COLUMN_COUNT}
-        filter={filter}
-        onOutfitPress={(outfit) => router.navigate(`/outfits/${outfit.id}`)}
-      />
-    </>
-  );
+        <OutfitGrid {...gridProps} outfits={expandedGroup.outfits} />
+      </>
+    );
+  }
+
+  const prompts = <DuePlanPrompts onDayOpen={onDayOpen} />;
+  const onlyGroup = groups.length === 1 ? groups[0] : undefined;
+  if (onlyGroup) {
+    const header = (
+      <>
+        {prompts}
+        <SectionHeader title={onlyGroup.title} />
+      </>
+    );
+    return <OutfitGrid {...gridProps} outfits={outfits} header={header} />;
+  }
+  return <GroupList groups={groups} header={prompts} onExpand={setExpandedGroupId} />;
 }
 
-interface GroupListProps extends DayOpenProps {
+interface GroupListProps {
   groups: readonly OutfitGroup[];
-  filter: OutfitFilter;
+  header: ReactNode;
   onExpand: (groupId: OutfitGroup['id']) => void;
 }
 
-function GroupList({ groups, filter, onExpand, onDayOpen }: GroupListProps): ReactNode {
+function GroupList({ groups, header, onExpand }: GroupListProps): ReactNode {
   function renderGroup({ item: { id, title, outfits } }: { item: OutfitGroup }): ReactNode {
     const expandAction = {
       label: `See all ${outfits.length}`,
@@ -101,15 +105,13 @@ function GroupList({ groups, filter, onExpand, onDayOpen }: GroupListProps): Rea
 
   return (
     <ScreenList
-      scrollResetKey={filter}
       horizontalPadding={0}
       data={groups}
       keyExtractor={(group) => group.id}
       renderItem={renderGroup}
       estimatedItemSize={ESTIMATED_GROUP_HEIGHT}
       recycleItems={false}
-      ListHeaderComponent={<DuePlanPrompts onDayOpen={onDayOpen} />}
-      ListHeaderComponentStyle={styles.margins}
+      ListHeaderComponent={<View style={styles.margins}>{header}</View>}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '../../domain/wear/calendar-record';
 import { formatDayInline } from '../../domain/wear/format-day';
 import { confirmPlannedOutfit, planWear } from '../../domain/wear/plan-transitions';
-import type { PlannedOutfit } from '../../domain/wear/planned-outfit';
+import { isPlannedOutfit, type PlannedOutfit } from '../../domain/wear/planned-outfit';
 import type { WearSelection } from '../../domain/wear/wear-selection';
 import { logWear } from '../../domain/wear/wear-transitions';
 import { refreshToday, todayAtom } from '../../state/app-store';
@@ -74,7 +74,9 @@ export function useWearActions(): WearActions {
       commitChange('Calendar updated', (wardrobe, context) =>
         updateCalendarRecord(wardrobe, id, edit, context),
       ),
-    removeRecord: ({ id }) =>
-      commitChange('Removed from your calendar', (wardrobe) => removeCalendarRecord(wardrobe, id)),
+    removeRecord: (record) =>
+      commitChange(isPlannedOutfit(record) ? 'Plan removed' : 'Entry removed', (wardrobe) =>
+        removeCalendarRecord(wardrobe, record.id),
+      ),
   };
 }

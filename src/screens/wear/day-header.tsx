@@ -38,7 +38,7 @@ export function DayHeader({
   const goBack = useGoBack();
   const today = useAtomValue(todayAtom);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
-  const hasChevron = !useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const dayTitle = formatDayTitle(date, today);
   useChangeAnnouncement(dayTitle);
   // The date of an overdue plan is before `minDate`.
@@ -62,10 +62,14 @@ export function DayHeader({
           {caption}
         </AppText>
         <View style={styles.titleRow}>
-          <AppText variant="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.title, isNarrowWindow && styles.narrowTitle]}
+          >
             {dayTitle}
           </AppText>
-          {hasChevron && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
+          {!isNarrowWindow && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
         </View>
       </Touchable>
       <IconButton
@@ -109,4 +113,5 @@ const styles = StyleSheet.create({
   dayButton: { flex: 1, alignSelf: 'stretch', paddingLeft: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
+  narrowTitle: { fontSize: 17 },
 });

@@ -71,7 +71,7 @@ export function SelectionFooter({
             maxFontSizeMultiplier={1.4}
             style={styles.hint}
           >
-            Tap each item to add it.
+            Nothing picked yet
           </AppText>
         ) : (
           <ItemButtonRow
@@ -114,5 +114,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   relatedLabel: { flexShrink: 0 },
   hint: { flexShrink: 1 },
-  saveButton: { flexGrow: 1, flexBasis: 140 },
+  saveButton: { flexGrow: 1, minWidth: 140, maxWidth: '80%' },
 }));

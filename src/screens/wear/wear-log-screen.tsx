@@ -29,7 +29,7 @@ import { useWearDraft } from './use-wear-draft';
 const SOURCES = ['items', 'outfits'] as const;
 const SOURCE_LABELS = { items: 'Items', outfits: 'Saved outfits' };
 
-/** Logs clothes for the route's `date`, which defaults to today, or plans them for a future day. */
+/** Adds a wear entry for the route's `date` (default: today), or a plan for a future `date`. */
 export function WearLogScreen(): ReactNode {
   const { date: routeDate = '' } = useLocalSearchParams<{ date?: string }>();
   const router = useRouter();

@@ -14,6 +14,7 @@ import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { useBackButton } from '../../../components/use-back-button';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { Outfit, OutfitFields } from '../../../domain/outfits/outfit';
 import type { OutfitFormValues } from '../../../domain/outfits/outfit-form';
 import type { CommitResult } from '../../../state/commit-transition';
@@ -25,8 +26,6 @@ import { Mixer } from '../mixer/mixer';
 import { OutfitDetailsFields } from './outfit-details-fields';
 import { OutfitPreview } from './outfit-preview';
 import { useOutfitForm } from './use-outfit-form';
-
-const DETAILS_FLAT_LAY_HEIGHT = 220;
 
 type BuilderStep = 'items' | 'details';
 
@@ -56,6 +55,7 @@ export function OutfitBuilder({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const hasCandidates = useAtomValue(activeItemsAtom).length > 0;
   const contentWidth = useColumnWidth(1);
+  const flatLayHeight = useHasCompactHeight() ? 152 : 220;
   const [step, setStep] = useState(initialStep);
   const [isMixerOpen, setIsMixerOpen] = useState(startsInMixer);
 
@@ -112,7 +112,7 @@ export function OutfitBuilder({
       ) : (
         <ScreenScrollView>
           <View style={styles.preview}>
-            <FlatLay items={items} width={contentWidth} height={DETAILS_FLAT_LAY_HEIGHT} />
+            <FlatLay items={items} width={contentWidth} height={flatLayHeight} />
             <Button
               icon={Shirt}
               label="Change items"

@@ -31,7 +31,7 @@ export function OutfitDetailsFields({
         name="name"
         label="Name"
         placeholder={proposedName}
-        hint="Leave it blank to name the outfit after its main items."
+        hint="Leave it blank to use the suggested name."
         maxLength={MAX_NAME_LENGTH}
         enterKeyHint="done"
       />
@@ -63,7 +63,7 @@ export function OutfitDetailsFields({
         control={control}
         name="notes"
         label="Notes"
-        placeholder="Where you wore it, what to change"
+        placeholder="Where and how to wear it"
         multiline
         maxLength={MAX_NOTES_LENGTH}
       />

@@ -18,7 +18,7 @@ import type { RecordContents } from '../../../domain/wear/day-summary';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
 
 /** The height of a week without flat lays. */
-const MIN_CELL_HEIGHT = 48;
+const MIN_CELL_HEIGHT = 46;
 const FLAT_LAY_HEIGHT_RATIO = 1.15;
 /** Keeps the garments clear of the cell's outline and rounded corners. */
 const FLAT_LAY_INSET = 2;

@@ -21,6 +21,7 @@ import { useRecordSummary } from '../../shared/wear/use-record-summary';
 import { LaundryButton } from './laundry-button';
 
 const FLAT_LAY_WIDTH_FRACTION = 0.38;
+const SINGLE_ITEM_WIDTH = 72;
 /** The age, in days, of the oldest wear entry that has a `LaundryButton`. */
 const MAX_LAUNDRY_AGE_DAYS = 7;
 
@@ -41,7 +42,7 @@ export function DayRecordCard({ record }: { record: CalendarRecord }): ReactNode
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <FlatLay items={items} width={flatLayWidth} />
+        <FlatLay items={items} width={items.length > 1 ? flatLayWidth : SINGLE_ITEM_WIDTH} />
         <View style={styles.text}>
           <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.4}>
             {isPlannedOutfit(record) ? 'Planned' : 'Worn'}

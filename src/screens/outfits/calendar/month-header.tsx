@@ -34,7 +34,11 @@ export function MonthHeader({ monthStart, onMonthChange }: MonthSelectionProps):
         onShift={(offset) => onMonthChange(shiftMonth(monthStart, offset))}
       >
         {monthStart !== currentMonthStart && (
-          <TextButton label="Today" onPress={() => onMonthChange(currentMonthStart)} />
+          <TextButton
+            label="Today"
+            maxFontSizeMultiplier={1.4}
+            onPress={() => onMonthChange(currentMonthStart)}
+          />
         )}
       </PeriodHeader>
       {isMonthPickerOpen && (

@@ -42,4 +42,4 @@ export function WearCalendar({
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: 0, paddingBottom: 12, gap: 10 } });
+const styles = StyleSheet.create({ content: { paddingTop: 0, paddingBottom: 12, gap: 8 } });

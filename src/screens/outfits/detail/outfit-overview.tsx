@@ -14,6 +14,7 @@ import { ScreenScrollView } from '../../../components/layout/screen';
 import { createCountStatistic, StatisticRow } from '../../../components/layout/statistic-row';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { GRID_GAP } from '../../../components/theme/tokens';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { formatDate } from '../../../domain/dates/format-date';
 import { formatAvailabilityHint, formatLastWornOn } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
@@ -26,7 +27,9 @@ import { todayAtom } from '../../../state/app-store';
 import { itemsAtom, plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-atoms';
 import { WearHistorySection } from '../../shared/wear/wear-history-section';
 
-const MAX_FLAT_LAY_HEIGHT_FRACTION = 0.42;
+/** Fractions of the window height that leave the heading of the items visible. */
+const FLAT_LAY_HEIGHT_FRACTION = 0.42;
+const COMPACT_FLAT_LAY_HEIGHT_FRACTION = 0.33;
 const EMPTY_FLAT_LAY_HEIGHT = 120;
 
 export function OutfitOverview({ outfit }: { outfit: Outfit }): ReactNode {
@@ -35,7 +38,10 @@ export function OutfitOverview({ outfit }: { outfit: Outfit }): ReactNode {
   const today = useAtomValue(todayAtom);
   const nextPlannedOn = findNextPlannedDate(useAtomValue(plannedOutfitsAtom), outfit.id, today);
   const width = useColumnWidth(1);
-  const maxHeight = useWindowDimensions().height * MAX_FLAT_LAY_HEIGHT_FRACTION;
+  const heightFraction = useHasCompactHeight()
+    ? COMPACT_FLAT_LAY_HEIGHT_FRACTION
+    : FLAT_LAY_HEIGHT_FRACTION;
+  const maxHeight = useWindowDimensions().height * heightFraction;
   const labels = listOutfitLabels(outfit);
   const statistics = [
     createCountStatistic(wearDates.length, 'time worn', 'times worn'),

@@ -67,5 +67,5 @@ export function OutfitCard({ outfit, width, onPress }: OutfitCardProps): ReactNo
 const styles = StyleSheet.create({
   badgeFrame: { position: 'absolute', top: 0, pointerEvents: 'none' },
   nameRow: { marginTop: 8, flexDirection: 'row', alignItems: 'center', gap: 5 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

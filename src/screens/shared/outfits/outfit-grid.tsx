@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { TileGrid } from '../../../components/layout/tile-grid';
 import type { Outfit } from '../../../domain/outfits/outfit';
@@ -10,6 +10,7 @@ interface OutfitGridProps {
   columnCount: number;
   /** The grid scrolls to its start whenever `filter` changes. */
   filter: OutfitFilter;
+  header?: ReactElement;
   onOutfitPress: (outfit: Outfit) => unknown;
 }
 
@@ -17,6 +18,7 @@ export function OutfitGrid({
   outfits,
   columnCount,
   filter,
+  header,
   onOutfitPress,
 }: OutfitGridProps): ReactNode {
   return (
@@ -24,6 +26,7 @@ export function OutfitGrid({
       records={outfits}
       columnCount={columnCount}
       scrollResetKey={filter}
+      header={header}
       renderTile={(outfit, width) => (
         <OutfitCard outfit={outfit} width={width} onPress={() => onOutfitPress(outfit)} />
       )}

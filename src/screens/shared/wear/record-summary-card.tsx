@@ -32,7 +32,7 @@ export function RecordSummaryCard({
 }: RecordSummaryCardProps): ReactNode {
   const { items, title: recordTitle } = useRecordSummary(record);
   const title = customTitle ?? recordTitle;
-  const flatLayWidth = useIsNarrowWindow() ? 48 : 64;
+  const flatLayWidth = useIsNarrowWindow() ? 48 : 60;
   return (
     <Card style={styles.card}>
       <Touchable

@@ -18,6 +18,7 @@ import { useWearActions } from '../use-wear-actions';
 
 const INITIAL_MONTH_COUNT = 3;
 const PAGE_MONTH_COUNT = 12;
+const DAY_SIZE = 29;
 
 interface WearHistorySectionProps {
   /** In ascending order. */
@@ -94,13 +95,15 @@ function MonthRow({
       aria-label={`${formatDate(monthStart, 'MMMM yyyy')}: ${days.join(', ')}`}
       style={styles.monthRow}
     >
-      <AppText variant="smallMedium" maxFontSizeMultiplier={1.5} style={styles.monthName}>
-        {formatDate(monthStart, 'MMM yyyy')}
-      </AppText>
+      <View style={styles.monthName}>
+        <AppText variant="smallMedium" maxFontSizeMultiplier={1.5}>
+          {formatDate(monthStart, 'MMM yyyy')}
+        </AppText>
+      </View>
       <View style={styles.days}>
         {days.map((day) => (
           <View key={day} style={styles.day}>
-            <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.5}>
+            <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.3}>
               {day}
             </AppText>
           </View>
@@ -111,12 +114,12 @@ function MonthRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  monthRow: { paddingVertical: 11, flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  monthName: { minWidth: 72, paddingVertical: 5 },
+  monthRow: { paddingVertical: 11, flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  monthName: { minWidth: '30%', minHeight: DAY_SIZE, justifyContent: 'center' },
   days: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   day: {
-    minWidth: 29,
-    minHeight: 29,
+    minWidth: DAY_SIZE,
+    minHeight: DAY_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
