@@ -51,6 +51,15 @@ describe('item fields', () => {
   });
 });
 
+describe('a wish list', () => {
+  it.each([
+    ['a section', 'Item,Size\nTee,M\nWishlist\nCoat,S'],
+    ['a status', 'Item,Status\nTee,Have\nCoat,To buy'],
+  ])('is skipped when it is %s', (_layout, text) => {
+    expect(convertCsv(text).listValues('name')).toEqual(['Tee']);
+  });
+});
+
 describe('text that fits no field', () => {
   it("follows the user's notes, labeled with its header", () => {
     expect(convertCsv('Name,STORE,Notes\nShirt,Outlet,Runs small').listValues('notes')).toEqual([

@@ -9,10 +9,11 @@ import {
 } from '../mapping/value-formats';
 import { createSkipWarning } from '../table/row-warnings';
 import type { ImportWarning, Table } from '../table/table';
+import { isWishListName } from '../values/attributes';
 import { createFieldTextReader } from './field-texts';
 import { listFileWarnings } from './file-warnings';
 import { readItem, type TableContext } from './read-item';
-import { RowReader } from './row-reader';
+import { RowReader, type FieldTexts } from './row-reader';
 
 /** The choices that the user can change in the preview. */
 export interface ImportOptions extends ValueFormats {
@@ -44,6 +45,14 @@ const IDENTIFYING_FIELDS: readonly ImportField[] = [
   'tags',
 ];
 
+/** Returns the `reason` for `createSkipWarning`, or null for a row that is an owned item. */
+function findSkipReason(texts: FieldTexts, sectionTitle: string): string | null {
+  if (IDENTIFYING_FIELDS.every((field) => texts[field] === undefined)) {
+    return 'has no name or garment';
+  }
+  return isWishListName(texts.availabilityStatus ?? sectionTitle) ? 'is on your wish list' : null;
+}
+
 export function proposeOptions(table: Table): ImportOptions {
   return { mapping: proposeMapping(table), dateOrder: null, decimalSeparator: null };
 }
@@ -70,11 +79,12 @@ export function* convertTableInSteps(
   for (const [rowIndex, row] of table.rows.entries()) {
     if (rowIndex > 0 && rowIndex % ROWS_PER_STEP === 0) yield rowIndex / table.rows.length;
     const texts = readFieldTexts(row);
-    if (IDENTIFYING_FIELDS.every((field) => texts[field] === undefined)) {
-      warnings.push(createSkipWarning(row, 'has no name or garment'));
+    const { rowNumber, sectionTitle } = row;
+    const skipReason = findSkipReason(texts, sectionTitle);
+    if (skipReason !== null) {
+      warnings.push(createSkipWarning(row, skipReason));
       continue;
     }
-    const { rowNumber, sectionTitle } = row;
     const reader = new RowReader(texts);
     items.push({
       id: String(rowIndex),

@@ -2,7 +2,8 @@ import { convertCsv } from '../../../../tests/support/convert-csv';
 
 describe('listFileWarnings', () => {
   it.each([
-    ['4 items repeat an earlier one', `Date,Top,Shoes\n${'2024-03-01,Tee,Mules\n'.repeat(3)}`],
+    ['4 items repeat an earlier one', `Top,Shoes\n${'Tee,Mules\n'.repeat(3)}`],
+    ['Column B has no name, so its numbers could be times worn', 'Black jeans,34\nWhite tee,21'],
     ['the sum of 2 columns, from "Jan" to "Feb"', 'Item,Jan,Feb\nCoat,2,3'],
     ['"Color" on the right looks like a separate table', 'Item,Color,,Color\nCoat,Red,,Blue'],
     ['whatever its "Qty" says', 'Item,Qty\nSocks,6'],

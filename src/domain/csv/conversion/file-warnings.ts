@@ -2,6 +2,7 @@ import type { ItemFields } from '../../items/item';
 import { formatCount } from '../../text/format-count';
 import { scoreHeader } from '../mapping/headers';
 import type { ColumnMapping } from '../mapping/import-field';
+import { calculateCompatibleShare } from '../mapping/score-values';
 import { findSideTableColumns } from '../mapping/side-table';
 import type { DetectedFormats } from '../mapping/value-formats';
 import { quoteExcerpt } from '../table/cell-text';
@@ -40,6 +41,20 @@ function describeWearColumns({ columns }: Table, mapping: ColumnMapping): string
   ];
 }
 
+function describeUnnamedNumberColumns({ columns }: Table, mapping: ColumnMapping): string[] {
+  return columns
+    .filter(
+      (column, mappingIndex) =>
+        column.header === '' &&
+        mapping[mappingIndex] === 'notes' &&
+        calculateCompatibleShare(column, 'wearCount') > 0.5,
+    )
+    .map(
+      (column) =>
+        `${formatColumnName(column)} has no name, so its numbers could be times worn, prices or sizes. They're kept in the notes until you choose under Columns.`,
+    );
+}
+
 function describeQuantityColumns({ columns }: Table): string[] {
   return columns
     .filter(
@@ -71,6 +86,7 @@ export function listFileWarnings(
     ...(table.isItemExport ? [] : describeRepeatedItems(items)),
     ...describeIgnoredColumns(table, mapping),
     ...describeWearColumns(table, mapping),
+    ...describeUnnamedNumberColumns(table, mapping),
     ...describeQuantityColumns(table),
   ];
   if (formats.hasMixedCurrencies) {

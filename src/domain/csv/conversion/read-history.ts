@@ -9,7 +9,7 @@ import {
   findCurrency,
   parsePrice,
   parseWearCount,
-  removePriceRemarks,
+  removeRemarks,
 } from '../values/numbers';
 import type { RowReader } from './row-reader';
 
@@ -23,8 +23,15 @@ function readPrice(reader: RowReader, formats: DetectedFormats): number | null {
     );
   }
   const hasOwnCurrency = formats.hasMixedCurrencies && findCurrency(text) !== null;
-  if (hasOwnCurrency || removePriceRemarks(text) !== text) reader.copyToNotes('price');
+  if (hasOwnCurrency || removeRemarks(text) !== text) reader.copyToNotes('price');
   return price;
+}
+
+function readWearCount(reader: RowReader): number {
+  const text = reader.getText('wearCount');
+  const wearCount = reader.readValue('wearCount', parseWearCount);
+  if (wearCount !== null && removeRemarks(text) !== text) reader.copyToNotes('wearCount');
+  return wearCount ?? 0;
 }
 
 function readDate(
@@ -66,7 +73,7 @@ export function readHistory(
   return {
     price: readPrice(reader, formats),
     purchasedOn: readDate(reader, 'purchasedOn', formats.dateOrder, today),
-    importedWearCount: reader.readValue('wearCount', parseWearCount) ?? 0,
+    importedWearCount: readWearCount(reader),
     importedLastWornOn: readDate(reader, 'lastWornOn', formats.dateOrder, today),
   };
 }

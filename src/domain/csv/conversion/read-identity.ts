@@ -1,5 +1,6 @@
 import { CATEGORIES, CATEGORY_LABELS, type Category } from '../../items/category';
 import { BLANK_ITEM_FIELDS } from '../../items/item';
+import { capitalizeText } from '../../text/capitalize-text';
 import { MAX_NAME_LENGTH } from '../../wardrobe/field-schemas';
 import { quoteExcerpt } from '../table/cell-text';
 import { hasGarmentWord, isCategoryName, isCategoryOrGarmentName } from '../values/categories';
@@ -15,7 +16,7 @@ interface Identity extends Garment {
 
 const DEFAULT_GARMENT: Garment = { category: BLANK_ITEM_FIELDS.category, template: null };
 
-const LIST_MARKER = /^(?:\d{1,3}[.)]|[-•]) (?=\p{L})/u;
+const LIST_MARKER = /^(?:\d{1,3}[.)]|[-•*☐☑✓✔]|(?:- )?\[[ x]?\]) (?=\p{L})/u;
 
 const SINGULAR_CATEGORY_NOUNS: Partial<Record<Category, string>> = {
   tops: 'top',
@@ -73,7 +74,7 @@ function composeName(reader: RowReader, garment: Garment | null): string {
   const name = (noun.startsWith(`${color} `) ? noun : `${color} ${noun}`)
     .replace(/[\s_]+/g, ' ')
     .trim();
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(name);
 }
 
 /** Reads the name, category and template of a row. */

@@ -14,9 +14,10 @@ describe('name', () => {
   });
 
   it('omits a list marker', () => {
-    expect(listValues('name', '1. Black blazer\n- Dark jeans')).toEqual([
+    expect(listValues('name', '1. Black blazer\n- Dark jeans\n☑ Red scarf')).toEqual([
       'Black blazer',
       'Dark jeans',
+      'Red scarf',
     ]);
   });
 });
@@ -24,6 +25,12 @@ describe('name', () => {
 describe('category and template', () => {
   it('ignore a column of matching garments', () => {
     expect(listValues('category', 'Item,Goes with\nSilk blouse,Jeans')).toEqual(['tops']);
+  });
+
+  it('include the category of a garment that has no template', () => {
+    expect(convertCsv('Item\nSilver cufflinks').items).toMatchObject([
+      { category: 'accessories', templateId: null },
+    ]);
   });
 
   it('follow a garment name in the first header', () => {
@@ -60,6 +67,8 @@ describe('price', () => {
     'Item,Item total,Price per unit\nCoat,$97,$90',
     'Item,Amount\nCoat,90',
     'Item,Price\nCoat,~$90',
+    'Item,Price\nCoat,$90 + tax',
+    'Item,Price\nCoat,90/-',
   ])('is 90 in %j', (text) => {
     expect(listValues('price', text)).toEqual([90]);
   });
@@ -81,6 +90,10 @@ describe('importedWearCount', () => {
     'Item,Wears 2023,Wears 2024\nCoat,1,2',
     'Item,1/1/24,1/2/24,1/3/24,1/4/24\nCoat,x,TRUE,FALSE,1',
     'Item,Wears\nCoat,xxx',
+    'Item,Wears\nCoat,about 3',
+    'Item,Wears\nCoat,3+',
+    'Red coat,worn 3 times',
+    'Item,Price,Wear 1,Wear 2,Wear 3\nCoat,90,2024-01-14,2024-02-03,2024-05-19',
     'Item,Wears 2023,Wears 2024,Total wears\nCoat,1,1,3',
     'Item,Wears this year,Lifetime wears\nCoat,1,3',
     'Item,Wears left,Wears so far\nCoat,27,3',
@@ -90,6 +103,13 @@ describe('importedWearCount', () => {
 });
 
 describe('availabilityStatus', () => {
+  it('follows a section title', () => {
+    expect(listValues('availabilityStatus', 'Item,Size\nTee,M\nDONATED\nCoat,S')).toEqual([
+      'available',
+      'archived',
+    ]);
+  });
+
   it('is archived beside a sale date, which stays in the notes', () => {
     expect(convertCsv('Item,Date sold\nCoat,2022-03-01\nTee,').items).toMatchObject([
       { availabilityStatus: 'archived', notes: 'Date sold: 2022-03-01' },

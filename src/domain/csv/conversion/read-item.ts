@@ -96,7 +96,9 @@ export function readItem(
     favorite: reader.readValue('favorite', parseBoolean) ?? false,
     tags,
     availabilityStatus:
-      reader.readValue('availabilityStatus', parseAvailabilityStatus) ?? 'available',
+      reader.readValue('availabilityStatus', parseAvailabilityStatus) ??
+      parseAvailabilityStatus(sectionTitle) ??
+      'available',
     warmthLevel: reader.readValue('warmthLevel', parseWarmthLevel),
     formalityLevel: reader.readValue('formalityLevel', parseFormalityLevel),
     notes: readNotes(reader),

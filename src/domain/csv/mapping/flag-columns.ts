@@ -21,6 +21,10 @@ export function parseFlag(text: string): boolean | null {
   return parseBoolean(text) ?? (isDate(text) ? true : null);
 }
 
+function calculateFlagShare(column: Column): number {
+  return calculateShare(column, (value) => parseFlag(value) !== null);
+}
+
 function findStatusTexts(column: Column): FlagTexts | null {
   if (OWNERSHIP_KEYS.includes(createPhraseKey(column.header))) {
     return isCheckboxColumn(column) ? { setText: '', unsetText: 'archived' } : null;
@@ -29,8 +33,7 @@ function findStatusTexts(column: Column): FlagTexts | null {
     createPhraseKey(column.header).replace(/^date | (?:date|on|at)$/, ''),
   );
   if (status === null || status === 'available') return null;
-  const flagShare = calculateShare(column, (value) => parseFlag(value) !== null);
-  return flagShare > 0.5 ? { setText: status, unsetText: '' } : null;
+  return calculateFlagShare(column) > 0.5 ? { setText: status, unsetText: '' } : null;
 }
 
 /** Returns null when the cells of `column` state their `field` themselves. */
@@ -40,7 +43,7 @@ export function findFlagTexts(column: Column, field: ImportField): FlagTexts | n
     case 'availabilityStatus':
       return findStatusTexts(column);
     case 'wearCount':
-      return isCheckboxColumn(column) ? { setText: '1', unsetText: '' } : null;
+      return calculateFlagShare(column) === 1 ? { setText: '1', unsetText: '' } : null;
     case 'seasons':
     case 'tags':
       return isCheckboxColumn(column) ? { setText: column.header, unsetText: '' } : null;

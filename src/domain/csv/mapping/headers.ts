@@ -7,7 +7,7 @@ const HEADER_PHRASES: Record<ImportField, string> = {
     clothing, clothes, what, model, item description, description, nom, nombre, nome, naam, artikel,
     kleidungsstück, bezeichnung, vêtement, prenda`,
   category: `category, main category, master category, cat, type, item type, clothing type, kind, group,
-    class, section, department, sub category, subcategory, kategorie, categorie, categoria`,
+    class, section, department, sub category, subcategory, catagory, kategorie, categorie, categoria`,
   garmentType: `garment type, sub category, subcategory, sub type, subtype, article type, item type,
     clothing type, product type, type, kind, garment, style, category, item, piece, article, typ, tipo`,
   colors: 'color, colour, colorway, colourway, shade, hue, farbe, couleur, colore, kleur',
@@ -21,7 +21,7 @@ const HEADER_PHRASES: Record<ImportField, string> = {
     cost per item, spent, amount, amt, value, retail, rrp, msrp, preis, prix, precio, prezzo, prijs`,
   purchasedOn: `purchase date, date purchased, date of purchase, date bought, date acquired, purchased on,
     bought on, purchased, bought, acquired, acquisition, purchase, buy, order date, owned since, date, year,
-    when, kaufdatum, gekauft, datum, fecha`,
+    yr, yyyy, yy, when, kaufdatum, gekauft, datum, fecha`,
   wearCount: `times worn, wear count, total wears, lifetime wears, all time wears, wears to date,
     wears total, number of wears, worn count, wears, worn, times used,
     uses, getragen`,
@@ -42,7 +42,7 @@ const UNRELATED_HEADER_KEYS = createPhraseKeys(`per, cpw, today, created, edited
   goal, target, days since, ago, age, id, sku, code, hex, url, link, quantity, qty, rating, store, shop,
   retailer, where, from, location, owner, first, washed, cleaned, care, condition, savings, saved,
   discount, profit, budget, with, matching, matches, pairs, lining, hardware, color season, colour season,
-  left, to go, remaining, needed, since wash, since last, this month, this week`);
+  undertone, room, left, to go, remaining, needed, since wash, since last, this month, this week`);
 
 /** Words that mark a price other than the one that was paid. */
 const LIST_PRICE_KEYS = createPhraseKeys(

@@ -3,6 +3,7 @@ import type { Column } from '../table/table';
 import {
   findPattern,
   hasMaterialWord,
+  isWishListName,
   parseAvailabilityStatus,
   parseBoolean,
   parseFormalityLevel,
@@ -25,6 +26,8 @@ type ValuePredicates = Partial<Record<ImportField, (value: string) => boolean>>;
 
 /** An inventory code: "T01", "TOP-12". */
 const CODE_PATTERN = /^[a-z]{1,4}[-_]?\d+$/i;
+/** "2x" is not among these, because it is also a size and a quantity. */
+const WEAR_UNIT = /wear|worn|time|\d\d ?[x×]$/i;
 
 /** True for "dusty rose" and "80% wool, 20% nylon", but not for an item name or a sentence. */
 function isAttributeList(value: string): boolean {
@@ -45,7 +48,7 @@ const COMPATIBLE_VALUES: ValuePredicates = {
   wearCount: (value) => parseWearCount(value) !== null,
   lastWornOn: isDate,
   favorite: (value) => parseBoolean(value) !== null,
-  availabilityStatus: (value) => parseAvailabilityStatus(value) !== null,
+  availabilityStatus: (value) => parseAvailabilityStatus(value) !== null || isWishListName(value),
   warmthLevel: (value) => parseWarmthLevel(value) !== null,
   formalityLevel: (value) => parseFormalityLevel(value) !== null,
 };
@@ -63,6 +66,7 @@ const DISTINCTIVE_VALUES: ValuePredicates = {
   size: (value) => /^(?:x{0,3}[sl]|m|\dxl|one size|(?:uk|us|eu) ?\d+)$/i.test(value),
   price: (value) => findCurrency(value) !== null || /^\d+[.,]\d\d$/.test(value),
   purchasedOn: (value) => parsePrice(value, null) === null && isDate(value),
+  wearCount: (value) => WEAR_UNIT.test(value) && parseWearCount(value) !== null,
 };
 
 export function calculateShare(

@@ -1,8 +1,8 @@
 import type { Column } from '../table/table';
-import { parseBoolean } from '../values/attributes';
 import { isMonthName } from '../values/dates';
 import { parseWearCount } from '../values/numbers';
 import { createPhraseKeys, splitWords } from '../values/phrases';
+import { parseFlag } from './flag-columns';
 import { calculateShare } from './score-values';
 
 const MIN_COUNT_SHARE = 0.8;
@@ -17,10 +17,10 @@ function isPeriodHeader(header: string): boolean {
 }
 
 function isWearValue(value: string): boolean {
-  return parseWearCount(value) !== null || parseBoolean(value) !== null;
+  return parseWearCount(value) !== null || parseFlag(value) !== null;
 }
 
-/** Returns the columns of a sheet that counts or checks off wears for each day, month or year. */
+/** Returns the columns of a sheet that counts, checks off or dates its wears in a column each. */
 export function findWearPeriodColumns(columns: readonly Column[]): readonly Column[] {
   const periodColumns = columns.filter(
     (column) =>

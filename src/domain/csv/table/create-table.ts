@@ -1,6 +1,8 @@
 import { truncateText } from '../../text/truncate-text';
 import { hasItemExportHeaders } from '../export/item-export';
 import { cleanCellText, isPlaceholder } from './cell-text';
+import { splitDashSeparatedList } from './dash-separated-list';
+import { mergeDatePartColumns } from './date-part-columns';
 import { expandDittoMarks } from './ditto-marks';
 import { applyMergedCategories } from './merged-cells';
 import type { Delimiter } from './parse-rows';
@@ -8,7 +10,9 @@ import { checkRowStructure } from './row-warnings';
 import { selectDataRows } from './select-data-rows';
 import { unpivotLists } from './side-by-side-lists';
 import { splitHeader } from './split-header';
-import type { Column, SourceRow, Table } from './table';
+import type { Column, SourceRow, Table, TableContent } from './table';
+import { splitTransposedSheet, TRANSPOSITION_WARNING } from './transposed-sheet';
+import { repairUnquotedCommas } from './unquoted-commas';
 
 const MAX_SAMPLE_VALUE_COUNT = 60;
 /** A header can be copied into the notes of every row, so its length multiplies by the row count. */
@@ -53,15 +57,29 @@ function createItemExportTable(headers: readonly string[], bodyRows: readonly So
   };
 }
 
+/** Reduces each supported layout to one header and one row for each item. */
+function normalizeLayout(sourceRows: readonly SourceRow[], delimiter: Delimiter): TableContent {
+  const rows = splitDashSeparatedList(sourceRows);
+  const transposedRows = splitTransposedSheet(rows);
+  const splitRows = unpivotLists(transposedRows ?? splitHeader(rows));
+  const content = selectDataRows(splitRows);
+  if (transposedRows) return { ...content, warnings: [TRANSPOSITION_WARNING, ...content.warnings] };
+  return delimiter === ',' ? repairUnquotedCommas(content, splitRows.headerRow) : content;
+}
+
 /** Locates the header and the item rows among `sourceRows`. */
 export function createTable(sourceRows: readonly SourceRow[], delimiter: Delimiter): Table {
   const firstCells = sourceRows[0]?.cells ?? [];
-  if (hasItemExportHeaders(firstCells))
+  if (hasItemExportHeaders(firstCells)) {
     return createItemExportTable(firstCells, sourceRows.slice(1));
+  }
 
   const cleanRows = sourceRows.map((row) => ({ ...row, cells: row.cells.map(cleanCellText) }));
-  const splitRows = unpivotLists(splitHeader(cleanRows));
-  const { headers, rows: dataRows, warnings } = selectDataRows(splitRows);
+  const {
+    headers,
+    rows: dataRows,
+    warnings,
+  } = mergeDatePartColumns(normalizeLayout(cleanRows, delimiter));
   const rows = expandDittoMarks(dataRows);
   const columns = listColumns(headers, rows, isPlaceholder);
   return {

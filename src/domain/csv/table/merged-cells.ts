@@ -1,4 +1,5 @@
 import { scoreHeader } from '../mapping/headers';
+import { isListTitle } from '../values/categories';
 import { hasLetter } from './cell-text';
 import type { Column, DataRow } from './table';
 
@@ -7,8 +8,10 @@ function hasMergedCategoryCells(
   { header, index, sampleValues }: Column,
   rows: readonly DataRow[],
 ): boolean {
+  const isCategoryColumn =
+    header === '' ? sampleValues.every(isListTitle) : scoreHeader(header, 'category') > 0;
   return (
-    scoreHeader(header, 'category') > 0 &&
+    isCategoryColumn &&
     rows[0]?.cells[index] === sampleValues[0] &&
     sampleValues.length <= rows.length * 0.75 &&
     new Set(sampleValues).size === sampleValues.length

@@ -25,17 +25,18 @@ function repairQuotes(text: string, delimiter: Delimiter): string {
 }
 
 /** Excel can save a formatted sheet with a million empty rows, which are slow to parse. */
-function removeTrailingEmptyCells(text: string, delimiter: Delimiter): string {
+function removeTrailingEmptyRows(text: string, delimiter: Delimiter): string {
   let length = text.length;
   while (text[length - 1] === delimiter || text[length - 1] === '\n') length -= 1;
-  return text.slice(0, length);
+  const lineEndIndex = text.indexOf('\n', length);
+  return lineEndIndex === -1 ? text : text.slice(0, lineEndIndex);
 }
 
 /** Returns up to `maxRowCount` non-empty rows of `text`, whose line ends must be "\n". */
 export function parseRows(text: string, delimiter: Delimiter, maxRowCount: number): SourceRow[] {
   const rows: SourceRow[] = [];
   let rowNumber = 0;
-  const repairedText = repairQuotes(removeTrailingEmptyCells(text, delimiter), delimiter);
+  const repairedText = repairQuotes(removeTrailingEmptyRows(text, delimiter), delimiter);
   Papa.parse<string[]>(`${repairedText}\n`, {
     delimiter,
     newline: '\n',
@@ -43,7 +44,7 @@ export function parseRows(text: string, delimiter: Delimiter, maxRowCount: numbe
       rowNumber += 1;
       const cells = data.map((cell) => unescapeFormula(cell.trim()));
       while (cells.at(-1) === '') cells.pop();
-      if (cells.length > 0) rows.push({ rowNumber, cells });
+      if (cells.length > 0) rows.push({ rowNumber, cells, untrimmedCellCount: data.length });
       if (rows.length === maxRowCount) parser.abort();
     },
   });

@@ -65,6 +65,23 @@ describe('file layout', () => {
     ]);
   });
 
+  it('splits the lines of a one-column list at dashes', () => {
+    expect(convertCsv('Old blazer - Black - $60').items).toMatchObject([
+      { name: 'Old blazer', colors: ['black'], price: 60 },
+    ]);
+  });
+
+  it('keeps a name with one dash whole', () => {
+    expect(convertCsv('Bodysuit - Black').listValues('name')).toEqual(['Bodysuit - Black']);
+  });
+
+  it('applies a merged category cell that has no header', () => {
+    expect(convertCsv(',Item,Size\nSHOES,Campo,39\n,Arizona,40').listValues('category')).toEqual([
+      'shoes',
+      'shoes',
+    ]);
+  });
+
   it('applies a merged category cell to the rows below it', () => {
     expect(
       convertCsv('Category,Item\nShoes,Campo\n,Arizona\nPants,Clyde\n,Florence').listValues(
@@ -142,6 +159,10 @@ describe('refusals', () => {
     ['notTabular', Buffer.from('[{"name": "Shirt"}]')],
     ['noRows', Buffer.from('')],
     ['noRows', Buffer.from('Name,Color\n,\n')],
+    ['unquotedCommas', Buffer.from('Name,Brand\nCoat, wool,Ardent')],
+    ['wearLog', Buffer.from('Date,Top,Shoes\n2024-03-01,Tee,Mules')],
+    ['wearLog', Buffer.from('Date,Item,Category,Brand,Outfit\n2024-03-01,Tee,Tops,,')],
+    ['labeledLines', Buffer.from('Name: Coat\nColor: Tan\nName: Tee\nColor: Red')],
     ['fileTooLarge', Buffer.alloc(10 * 1024 * 1024 + 1)],
     ['tooManyRows', Buffer.from(`Name,Size\n${'Shirt,M\n'.repeat(10_001)}`)],
     ['tooManyColumns', Buffer.from('a,'.repeat(501))],

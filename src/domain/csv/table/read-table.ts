@@ -10,6 +10,8 @@ import {
   type CsvRefusalCause,
 } from './refusals';
 import type { Table } from './table';
+import { isExtraCellWarning } from './unquoted-commas';
+import { findUnsupportedLayout } from './unsupported-layouts';
 
 export type TableResult =
   { status: 'read'; table: Table } | { status: 'refused'; cause: CsvRefusalCause };
@@ -61,9 +63,13 @@ function parseTable(text: string): TableResult {
     if (cells.some((cell) => cell.length > MAX_CELL_LENGTH)) return refuseFile('cellTooLong');
   }
 
+  const unsupportedLayout = findUnsupportedLayout(sourceRows);
+  if (unsupportedLayout) return refuseFile(unsupportedLayout);
+
   const table = createTable(sourceRows, delimiter);
   if (table.rows.length > MAX_ROW_COUNT) return refuseFile('tooManyRows');
-  return table.columns.length === 0 ? refuseFile('noRows') : { status: 'read', table };
+  if (table.columns.length > 0) return { status: 'read', table };
+  return refuseFile(table.warnings.some(isExtraCellWarning) ? 'unquotedCommas' : 'noRows');
 }
 
 /** Reads the content of a CSV or TSV file. */

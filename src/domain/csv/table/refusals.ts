@@ -39,6 +39,21 @@ export const REFUSALS = {
     title: 'This file has no items',
     message: 'It is empty or has only headings. Add one row for each item and choose it again.',
   },
+  wearLog: {
+    title: 'This looks like a log of what you wore',
+    message:
+      'It would add the same item once for each day. Choose a sheet with one row for each item.',
+  },
+  labeledLines: {
+    title: 'This file has a line for each detail',
+    message:
+      'Put each item on one row, under column names such as Name, Color and Price, then choose it again.',
+  },
+  unquotedCommas: {
+    title: 'The rows have more cells than column names',
+    message:
+      'Put quotation marks around each value that has a comma, or name the extra column, then choose the file again.',
+  },
   unreadable: {
     title: "Couldn't open this file",
     message: 'Check that it has finished downloading to this phone, then choose it again.',

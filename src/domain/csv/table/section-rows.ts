@@ -1,8 +1,10 @@
-import { isCategoryName, isCategoryOrGarmentName } from '../values/categories';
+import { isWishListName, parseAvailabilityStatus } from '../values/attributes';
+import { hasGarmentWord, isCategoryName, isCategoryOrGarmentName } from '../values/categories';
 import { isPeriodName } from '../values/dates';
 import { findGarment } from '../values/garments';
 import { isSeasonName } from '../values/seasons';
 import { hasLetter } from './cell-text';
+import { scoreHeaderRow } from './split-header';
 import { listFilledCells, type SourceRow } from './table';
 
 const ITEM_COUNT_SUFFIX = / ?\(\d+[^)]*\)$/;
@@ -10,16 +12,22 @@ const DECORATED_TITLE = /:$|^[-=*#]{2}/;
 const SINGULAR_CATEGORY_NAME = /\b(?:top|dress|bag)$|\S\s+shoes$/i;
 const GROUP_NAME =
   /^(?:work|casual|formal|other|misc|miscellaneous|layers|layering|extras)$|\b(?:pieces|clothes|basics|essentials)$/i;
+const SHEET_TITLE = /\b(?:wardrobe|closet|capsule|inventory|list)(?: \d{4})?$/i;
+
+/** True for a title that groups items by something other than their category. */
+function isGroupTitle(text: string): boolean {
+  return (
+    [DECORATED_TITLE, GROUP_NAME, SHEET_TITLE].some((pattern) => pattern.test(text)) ||
+    isSeasonName(text) ||
+    isPeriodName(text) ||
+    isWishListName(text) ||
+    parseAvailabilityStatus(text) !== null
+  );
+}
 
 /** True for text that cannot be the name of one item: "Tops", "Sweaters", "Winter", "Work:". */
 export function isDefiniteTitle(text: string): boolean {
-  if (
-    DECORATED_TITLE.test(text) ||
-    GROUP_NAME.test(text) ||
-    isSeasonName(text) ||
-    isPeriodName(text)
-  )
-    return true;
+  if (isGroupTitle(text)) return true;
   if (isCategoryName(text)) return !SINGULAR_CATEGORY_NAME.test(text);
   return (
     isCategoryOrGarmentName(text) && /[^s]s$/i.test(text) && findGarment([text])?.isPlural === false
@@ -61,7 +69,8 @@ export function findSectionTitles(rows: readonly SourceRow[]): ReadonlyMap<Sourc
     if (text === undefined || cells.length > 1 || row.sectionTitle) return;
 
     const nextRow = rows[index + 1];
-    if (isDefiniteTitle(text)) {
+    const isTableTitle = nextRow && !hasGarmentWord(text) && scoreHeaderRow(nextRow) > 1;
+    if (isDefiniteTitle(text) || isTableTitle) {
       hasDefiniteTitle = true;
       titles.set(row, text);
     } else if (nextRow && listFilledCells(nextRow).length > 1 && isPossibleTitle(text)) {

@@ -8,6 +8,7 @@ describe('selectDataRows', () => {
     'February',
     'March 2024',
     'Layering pieces',
+    'My wardrobe 2024',
     'January total,,420',
     'Remaining,,80',
     '* prices include tax',
@@ -23,6 +24,11 @@ describe('selectDataRows', () => {
     expect(convertCsv('Jeans,Brand,Size\nWedgie,Ardent,27').warnings).toEqual([
       { rowNumber: 1, message: 'Skipped "Jeans, Brand, Size" because it looks like column names.' },
     ]);
+  });
+
+  it('skips any title above a repeated header', () => {
+    const text = `${SHEET}\nUnder the bed\nItem,Brand,Price\nSandals,Ardent,30`;
+    expect(convertCsv(text).listValues('name')).toEqual(['Parka', 'Beanie', 'Sandals']);
   });
 
   it('skips the item counts of several categories', () => {

@@ -50,7 +50,7 @@ export function selectDataRows({ titleRows, headerRow, bodyRows }: SplitRows): T
       warnings.push(createSkipWarning(row, 'repeats the column names'));
     } else {
       rows.push({
-        rowNumber: row.rowNumber,
+        ...row,
         cells: mergedHeaders ? alignCells(row.cells, mergedHeaders) : row.cells,
         sectionTitle: row.sectionTitle || sectionTitle,
       });

@@ -16,6 +16,14 @@ describe('lists side by side', () => {
     ]);
   });
 
+  it('reads a list under each season', () => {
+    expect(convertCsv('Summer,Winter\nTee,Parka\nSandals,').items).toMatchObject([
+      { name: 'Tee', seasons: ['summer'] },
+      { name: 'Parka', seasons: ['winter'] },
+      { name: 'Sandals', seasons: ['summer'] },
+    ]);
+  });
+
   it('assigns a column to the list on its left', () => {
     expect(convertCsv('Tops,Wears,Shoes,Size,Wears\nTee,14,Mules,39,8').items).toMatchObject([
       { name: 'Tee', size: null, importedWearCount: 14 },

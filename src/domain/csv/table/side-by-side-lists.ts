@@ -5,6 +5,7 @@ import {
   hasGarmentWord,
   isCategoryName,
   isCategoryOrGarmentName,
+  isListTitle,
 } from '../values/categories';
 import { findColors } from '../values/colors';
 import { hasLetter, isPlaceholder } from './cell-text';
@@ -17,7 +18,7 @@ import { countColumns, type SourceRow } from './table';
 interface List {
   startIndex: number;
   headers: readonly string[];
-  /** A category or garment name such as "Shoes"; empty without one. */
+  /** A name such as "Shoes" or "Winter"; empty without one. */
   title: string;
 }
 
@@ -33,13 +34,6 @@ function hasMostlyMatchingCells(
     .map((row) => row.cells[index] ?? '')
     .filter((cell) => !isPlaceholder(cell));
   return cells.filter(isMatch).length > cells.length / 2;
-}
-
-function isListTitle(text: string): boolean {
-  return (
-    isCategoryName(text) ||
-    (isCategoryOrGarmentName(text) && hasGarmentWord(text) && /(?:s|wear|ry)$/i.test(text))
-  );
 }
 
 function isPossibleName(cell: string): boolean {
@@ -58,19 +52,36 @@ function findIndexes(
   return cells.flatMap((cell, index) => (isMatch(cell, index) ? [index] : []));
 }
 
-/** Finds the lists of "Tops, Bottoms, Shoes" and of "Tops, Wears, Bottoms, Wears". */
-function findTitledLists(headers: readonly string[], rows: readonly SourceRow[]): List[] {
+function hasCategoryTitles(headers: readonly string[], rows: readonly SourceRow[]): boolean {
   const titles = headers.filter(
     (header, index) => isListTitle(header) && hasMostlyMatchingCells(rows, index, isPossibleName),
   );
   const categories = new Set(titles.map((title) => findCategoryTerms(title)[0]?.category));
+  return categories.size > 1;
+}
+
+/** True for "Summer, Winter" and "Work, Going out" above columns of garments. */
+function hasGroupTitles(headers: readonly string[], rows: readonly SourceRow[]): boolean {
+  const titles = headers.filter(
+    (header, index) =>
+      header !== '' &&
+      !isKnownHeader(header) &&
+      !hasGarmentWord(header) &&
+      hasMostlyMatchingCells(rows, index, hasGarmentWord),
+  );
+  return titles.length > 1 && titles.some(isDefiniteTitle);
+}
+
+/** Finds the lists of "Tops, Bottoms, Shoes" and of "Tops, Wears, Bottoms, Wears". */
+function findTitledLists(headers: readonly string[], rows: readonly SourceRow[]): List[] {
   const hasNameColumn = headers.some(
     (header) => isKnownHeader(header) && scoreHeader(header, 'name') > 0,
   );
   const isItemRow = headers.some(
     (header) => !isCategoryOrGarmentName(header) && findColors(header).length > 0,
   );
-  if (categories.size < 2 || hasNameColumn || isItemRow) return [];
+  if (hasNameColumn || isItemRow) return [];
+  if (!hasCategoryTitles(headers, rows) && !hasGroupTitles(headers, rows)) return [];
 
   const startIndexes = findIndexes(
     headers,

@@ -11,7 +11,7 @@ export interface SplitRows {
   bodyRows: readonly SourceRow[];
 }
 
-const SEARCHED_ROW_COUNT = 30;
+export const HEADER_SEARCH_ROW_COUNT = 30;
 
 function isItemText(cell: string): boolean {
   return (
@@ -23,7 +23,8 @@ function isNumericText(cell: string): boolean {
   return /^\W*\d[\d\W]*$/.test(cell);
 }
 
-function scoreHeaderRow({ cells }: SourceRow): number {
+/** Returns the count of known headers in a row, less the count of cells that describe an item. */
+export function scoreHeaderRow({ cells }: SourceRow): number {
   // The first header can name the garments below it: "Jeans, Brand, Size".
   const itemCells = cells.filter(
     (cell, index) =>
@@ -49,14 +50,14 @@ function findKnownHeaderRow(rows: readonly SourceRow[]): SourceRow | undefined {
 
 /** True when `row` has plain words above a column of numbers, or above two of garments or colors. */
 function isUnknownHeaderRow({ cells }: SourceRow, followingRows: readonly SourceRow[]): boolean {
-  function countColumns(isMatch: (cell: string) => boolean): number {
+  function countMatchingColumns(isMatch: (cell: string) => boolean): number {
     return cells.filter((cell, index) => {
       const matchingRows = followingRows.filter((row) => isMatch(row.cells[index] ?? ''));
       return cell !== '' && matchingRows.length > followingRows.length * 0.75;
     }).length;
   }
   if (cells.some((cell) => /\d/.test(cell) || isSeasonName(cell))) return false;
-  return countColumns(isNumericText) >= 1 || countColumns(isItemText) >= 2;
+  return countMatchingColumns(isNumericText) >= 1 || countMatchingColumns(isItemText) >= 2;
 }
 
 function splitAtHeader(rows: readonly SourceRow[], headerRow: SourceRow): SplitRows {
@@ -65,7 +66,7 @@ function splitAtHeader(rows: readonly SourceRow[], headerRow: SourceRow): SplitR
 }
 
 export function splitHeader(rows: readonly SourceRow[]): SplitRows {
-  const searchedRows = rows.slice(0, SEARCHED_ROW_COUNT);
+  const searchedRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const knownHeaderRow = findKnownHeaderRow(searchedRows);
   if (knownHeaderRow) return splitAtHeader(rows, knownHeaderRow);
 

@@ -3,6 +3,8 @@ export interface SourceRow {
   rowNumber: number;
   /** Trimmed, without trailing empty cells. */
   cells: readonly string[];
+  /** The cell count in the file, with trailing empty cells. Absent from a rearranged row. */
+  untrimmedCellCount?: number;
   /** The title of the row's list, in a sheet with several lists side by side. */
   sectionTitle?: string;
 }

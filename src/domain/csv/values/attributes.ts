@@ -8,7 +8,7 @@ import {
   type Pattern,
   type WarmthLevel,
 } from '../../items/item-attributes';
-import { createPhraseIndex, createPhraseKey, findPhrases } from './phrases';
+import { createPhraseIndex, createPhraseKey, createPhraseKeys, findPhrases } from './phrases';
 
 const PATTERN_INDEX = createPhraseIndex<Pattern>({
   solid: 'solid, plain',
@@ -29,6 +29,10 @@ const AVAILABILITY_INDEX = createPhraseIndex<AvailabilityStatus>({
   archived: `archived, archive, sold, donated, given away, gave away, retired, returned, discarded,
     lost, gone, inactive`,
 });
+
+const WISH_LIST_KEYS = createPhraseKeys(
+  'wish list, wishlist, shopping list, want, need, to buy, want to buy, need to buy',
+);
 
 const MATERIAL_INDEX = createPhraseIndex({
   material: `cotton, wool, merino, cashmere, alpaca, mohair, linen, hemp, silk, satin, velvet, denim,
@@ -60,6 +64,10 @@ export function hasMaterialWord(text: string): boolean {
 /** Matches all of `text`, because "to be sold" and "not available" contain a status but mean another. */
 export function parseAvailabilityStatus(text: string): AvailabilityStatus | null {
   return AVAILABILITY_INDEX.get(createPhraseKey(text)) ?? null;
+}
+
+export function isWishListName(text: string): boolean {
+  return WISH_LIST_KEYS.includes(createPhraseKey(text));
 }
 
 function parseLevel<Level extends number>(

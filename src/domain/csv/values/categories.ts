@@ -22,12 +22,18 @@ const CATEGORY_INDEX = createPhraseIndex<Category>({
   outerwear: 'outerwear, outer wear, outwear, outer, outer layer',
   shoes: 'shoes, footwear, foot wear',
   bags: 'bags',
-  accessories: 'accessories, acc, headwear, headgear, neckwear',
+  accessories: 'accessories, accesories, acc, headwear, headgear, neckwear',
   activewear: `activewear, active wear, active, workout, work out, sportswear, sports, athletic,
     athleisure, gym, gymwear, fitness, exercise, yoga, running`,
   sleepwear:
     'sleepwear, sleep wear, sleep, loungewear, lounge, intimates, undergarments, innerwear',
   swimwear: 'swimwear, swim wear, swim, swimming, beachwear',
+});
+
+const TEMPLATELESS_GARMENT_INDEX = createPhraseIndex<'accessories' | 'outerwear'>({
+  accessories: `pocket square, handkerchief, cufflinks, cuff links, tie clip, tie bar, suspenders, brooch,
+    earmuffs, balaclava, fascinator, visor, leg warmers`,
+  outerwear: 'snowsuit, snow suit, ski suit',
 });
 
 /** Categories of use, whose words precede the garment: "Workout tops". */
@@ -37,6 +43,9 @@ function createTermIndex(): PhraseIndex<CategoryTerm> {
   const index = new Map<string, CategoryTerm>();
   for (const [key, { category }] of GARMENT_INDEX) {
     index.set(key, { category, kind: isModifierKey(key) ? 'modifier' : 'garment' });
+  }
+  for (const [key, category] of TEMPLATELESS_GARMENT_INDEX) {
+    index.set(key, { category, kind: 'garment' });
   }
   for (const [key, category] of CATEGORY_INDEX) index.set(key, { category, kind: 'category' });
   return index;
@@ -69,3 +78,11 @@ export const isCategoryName = memoizeByText((text): boolean =>
 export const isCategoryOrGarmentName = memoizeByText((text): boolean =>
   hasOnlyPhrases(text, TERM_INDEX),
 );
+
+/** True for "Tops" and "Sweaters"; false for "Sweater". */
+export function isListTitle(text: string): boolean {
+  return (
+    isCategoryName(text) ||
+    (isCategoryOrGarmentName(text) && hasGarmentWord(text) && /(?:s|wear|ry)$/i.test(text))
+  );
+}

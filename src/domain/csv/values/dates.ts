@@ -52,16 +52,17 @@ export function isMonthName(part: string): boolean {
   return part.length >= 3 && MONTH_NAMES.some((name) => name.startsWith(part));
 }
 
+/** Returns "2024" for "24". A `year` of another length is returned unchanged. */
+export function expandYear(year: string): string {
+  if (year.length !== 2) return year;
+  return (Number(year) < CENTURY_PIVOT ? '20' : '19') + year;
+}
+
 function createDate(year: string, month: string, day: string): LocalDate | null {
-  const century = Number(year) < CENTURY_PIVOT ? '20' : '19';
   const monthNumber = isMonthName(month)
     ? String(MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1)
     : month;
-  const date = [
-    year.length === 2 ? century + year : year,
-    monthNumber.padStart(2, '0'),
-    day.padStart(2, '0'),
-  ].join('-');
+  const date = [expandYear(year), monthNumber.padStart(2, '0'), day.padStart(2, '0')].join('-');
   return /^(?:19|20)\d\d-\d\d-\d\d$/.test(date) && isLocalDate(date) ? date : null;
 }
 

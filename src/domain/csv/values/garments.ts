@@ -24,11 +24,14 @@ const TEMPLATE_SHORTHAND: Record<string, string> = {
   jeans: 'levis, 501',
   sweatpants: 'joggers, jogging bottoms, tracksuit bottoms, track pants',
   'wide-leg-pants': 'wide leg',
+  'midi-dress': 'midi',
+  'maxi-dress': 'maxi',
+  bodysuit: 'onesie',
   'cocktail-dress': 'little black dress',
   raincoat: 'rain shell, shell',
   sneakers: 'converse, vans, air force, air max, samba, stan smith, chucks',
   'chelsea-boots': 'blundstones',
-  sandals: 'birkenstocks',
+  sandals: 'birkenstocks, birks',
   'combat-boots': 'doc martens, dr martens',
   'snow-boots': 'uggs',
   clogs: 'crocs',
@@ -44,7 +47,7 @@ const MODIFIER_KEYS = new Set(
     button-up, knit, knitwear, cable knit, chunky knit, flannel, fleece, jersey, cord, corduroy, denim,
     khaki, thermal, shell, oxford, polo, flat, platform, flare, cargo, skinny, cap, tie, bow, pearl,
     ring, stud, shade, sweat, swimming, one piece, levis, 501, converse, vans, uggs,
-    air force, air max, samba, chucks`),
+    air force, air max, samba, chucks, midi, maxi`),
 );
 
 /** Words that name a garment only when the text has no more precise one: "polo top". */

@@ -7,7 +7,7 @@ const CURRENCY = `(?:[a-z]{0,3}[$£¥฿\\u20a0-\\u20bf]|${CURRENCY_WORDS.split(
 
 /** Captures a leading currency, the number and a trailing currency, in text without spaces. */
 const PRICE_PATTERN = new RegExp(
-  `^(${CURRENCY})?([\\d.,]*\\d(?:e[+-]?\\d+)?)(?:[.,:][-–]*)?(${CURRENCY})?\\.?$`,
+  `^(${CURRENCY})?([\\d.,]*\\d(?:e[+-]?\\d+)?)(?:[.,:/][-–]*)?(${CURRENCY})?\\.?$`,
 );
 const CURRENCY_SYMBOLS: Record<string, string> = {
   usd: '$',
@@ -29,15 +29,16 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
 /** Currencies whose users never write a decimal comma after the symbol. */
 const COMMA_GROUPED_PRICE = /^[$£¥₹₩]\s?\d+,\d{3}$/;
 
-const PRICE_REMARK = /^(?:~|≈|about|around|approx\.?|ca?\.)\s*|\s?(?:\([^()]*\)|\?)$/gi;
+const LEADING_REMARK = /^(?:~|≈|about|around|approx\.?|ca?\.)\s*/i;
+const TRAILING_REMARK = /\s?(?:\([^()]*\)|\?|-?ish|each|on sale|\+(?: ?(?:tax|shipping))?)$/i;
 
-/** Returns "$6" for "~$6", "$6?" and "$6 (thrifted)". */
-export function removePriceRemarks(text: string): string {
-  return text.replace(PRICE_REMARK, '');
+/** Returns "$6" for "~$6", "$6?" and "$6 (thrifted)", and "100" for "100+". */
+export function removeRemarks(text: string): string {
+  return text.replace(LEADING_REMARK, '').replace(TRAILING_REMARK, '');
 }
 
 function splitPrice(text: string): { digits: string; currency: string | null } | null {
-  const compactText = removePriceRemarks(text)
+  const compactText = removeRemarks(text)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s'’]/g, '');
@@ -56,7 +57,7 @@ export function findCurrency(text: string): string | null {
 export function detectDecimalSeparator(text: string): DecimalSeparator | 'ambiguous' | null {
   const digits = splitPrice(text)?.digits ?? '';
   if (AMBIGUOUS_NUMBER.test(digits)) {
-    return COMMA_GROUPED_PRICE.test(removePriceRemarks(text)) ? '.' : 'ambiguous';
+    return COMMA_GROUPED_PRICE.test(removeRemarks(text)) ? '.' : 'ambiguous';
   }
   const acceptsPoint = NUMBER_PATTERNS['.'].test(digits);
   if (acceptsPoint === NUMBER_PATTERNS[','].test(digits)) return null;
@@ -68,7 +69,7 @@ export function detectDecimalSeparator(text: string): DecimalSeparator | 'ambigu
  * number groups thousands.
  */
 export function parsePrice(text: string, defaultSeparator: DecimalSeparator | null): number | null {
-  if (/^free$/i.test(removePriceRemarks(text))) return 0;
+  if (/^free$/i.test(removeRemarks(text))) return 0;
   const digits = splitPrice(text)?.digits;
   // Without the second test, "20 30" would be read as 2030.
   if (digits === undefined || /\d\s+(?!\d{3}(?!\d))\d/.test(text)) return null;
@@ -85,7 +86,7 @@ export function parsePrice(text: string, defaultSeparator: DecimalSeparator | nu
 }
 
 const COUNT_PATTERN =
-  /^[x×]?\s*(\d{1,3}(?:[, ]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:[x×]|times?|wears?)?$/;
+  /^(?:worn ?)?[x×]?\s*(\d{1,3}(?:[, ]\d{3})+|\d+)(?:[.,]0{1,2})?\s*(?:[x×]|times?|wears?)?$/;
 const COUNT_WORDS = ['never', 'once', 'twice'];
 
 export function parseCount(text: string): number | null {
@@ -100,7 +101,7 @@ const TALLY_MARKS = /^[x|✓✔]+$/i;
 /** Reads a count, tally marks ("xxx"), or a sum of those ("4 + 3"). */
 export function parseWearCount(text: string): number | null {
   let sum = 0;
-  for (const term of text.split('+')) {
+  for (const term of removeRemarks(text).split('+')) {
     const marks = term.replace(/[\s\ufe0f]/g, '');
     const count = TALLY_MARKS.test(marks) ? marks.length : parseCount(term.trim());
     if (count === null) return null;

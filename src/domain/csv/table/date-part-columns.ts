@@ -1,0 +1,58 @@
+import { expandYear } from '../values/dates';
+import { parseCount } from '../values/numbers';
+import { createPhraseKeys, splitWords } from '../values/phrases';
+import { isPlaceholder } from './cell-text';
+import type { DataRow, TableContent } from './table';
+
+const YEAR_KEYS = createPhraseKeys('year, yr, yy, yyyy');
+const MONTH_KEYS = createPhraseKeys('month, mo, mth, mm');
+const DAY_KEYS = createPhraseKeys('day, dd');
+const QUALIFIER_KEYS = createPhraseKeys('purchase, purchased, bought, acquired, order, date, of');
+
+function findPartIndex(headers: readonly string[], partKeys: readonly string[]): number {
+  return headers.findIndex((header) => {
+    const words = splitWords(header).filter((word) => !QUALIFIER_KEYS.includes(word));
+    return partKeys.includes(words.join(' '));
+  });
+}
+
+/** Returns "11" for "11.0", and a month name unchanged. */
+function normalizePart(text: string): string {
+  return String(parseCount(text) ?? text);
+}
+
+/** Moves a month column and an optional day column into the year column, as "2024-3-23". */
+export function mergeDatePartColumns(content: TableContent): TableContent {
+  const { headers, rows } = content;
+  const yearIndex = findPartIndex(headers, YEAR_KEYS);
+  const monthIndex = findPartIndex(headers, MONTH_KEYS);
+  const dayIndex = findPartIndex(headers, DAY_KEYS);
+  if (yearIndex === -1 || monthIndex === -1) return content;
+
+  function mergeCells(row: DataRow): DataRow {
+    const cells = [...row.cells];
+    const [year = '', month = '', day = ''] = [
+      cells[yearIndex],
+      cells[monthIndex],
+      cells[dayIndex],
+    ];
+    if (isPlaceholder(year) || isPlaceholder(month)) return row;
+    cells[yearIndex] = `${normalizePart(expandYear(year))}-${normalizePart(month)}`;
+    cells[monthIndex] = '';
+    // A weekday stays in its own column.
+    if (/^\p{Nd}/u.test(day)) {
+      cells[yearIndex] += `-${normalizePart(day)}`;
+      cells[dayIndex] = '';
+    }
+    return { ...row, cells };
+  }
+
+  const mergedHeader = [yearIndex, monthIndex, dayIndex]
+    .flatMap((index) => headers[index] ?? [])
+    .join(', ');
+  return {
+    ...content,
+    headers: headers.map((header, index) => (index === yearIndex ? mergedHeader : header)),
+    rows: rows.map(mergeCells),
+  };
+}
