@@ -1,3 +1,4 @@
+import { formatBackupFileName } from '../domain/backup/file-name';
 import { findItemsWithMissingPhotos } from '../domain/backup/missing-photos';
 import { toLocalDate } from '../domain/dates/local-date';
 import type { Item } from '../domain/items/item';
@@ -41,7 +42,7 @@ export function createBackup(
   return runBackupTask(options, async () => {
     const { rows, wardrobe, createdAt } = await readSnapshot(store);
     const source = { rows, photoStore, createdAt, appVersion: operatingSystem.getAppVersion() };
-    const fileName = `wardrobe-backup-${toLocalDate(createdAt)}.zip`;
+    const fileName = formatBackupFileName(toLocalDate(createdAt));
 
     // A shared backup stays in the cache for the receiving app. This frees its disk space.
     await fileTransfer.deleteCachedFiles().catch(() => undefined);

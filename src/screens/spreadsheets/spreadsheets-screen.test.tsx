@@ -111,6 +111,23 @@ describe('import', () => {
     expect(await screen.findByText(/"CSV UTF-8"/)).toBeOnTheScreen();
   });
 
+  it('links a backup file to the restore screen', async () => {
+    const app = await openSpreadsheets();
+    app.services.fileTransfer.queueFile('wardrobe-backup-2027-01-03.zip', 'PK\u0003\u0004');
+    await pressButtons('Import a spreadsheet', 'Restore a backup');
+    expect(app.getPathname()).toBe('/restore');
+  });
+
+  it('links a preview without items to the columns', async () => {
+    await openPreview('Name\nRed scarf');
+    await pressControl('tab', 'Columns');
+    await pressButtons('Name: Name');
+    await pressControl('radio', "Don't import");
+    await pressControl('tab', 'Items');
+    await pressButtons('Show columns');
+    expect(await screen.findByText('Where each column goes')).toBeOnTheScreen();
+  });
+
   it('deletes the cached copy of a refused file', async () => {
     const app = await openPreview('');
     await screen.findByText('This file has no items');
@@ -125,6 +142,12 @@ describe('import', () => {
     await pressImport('2 items');
     expect(await screen.findByText('Import this file again?')).toBeOnTheScreen();
     expect(await readStoredValues(app, 'name')).toHaveLength(2);
+  });
+
+  it('warns when most names are already in the closet', async () => {
+    const items = ['Cardigan', 'Loafers'].map((name) => buildItem({ name }));
+    await pickCsvFile(await openSpreadsheets({ items }), CSV_CONTENT);
+    expect(await screen.findByText(/already in your closet/)).toBeOnTheScreen();
   });
 
   it('is undone from its toast', async () => {

@@ -9,18 +9,8 @@ import { Card } from '../../../components/layout/card';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
 import { IMPORT_FIELD_LABELS, type ImportField } from '../../../domain/csv/mapping/import-field';
-import { formatColumnName, type Column } from '../../../domain/csv/table/table';
-import { truncateText } from '../../../domain/text/truncate-text';
-
-const EXAMPLE_COUNT = 4;
-const MAX_EXAMPLE_LENGTH = 60;
-
-export function formatExamples({ sampleValues }: Column): string {
-  return [...new Set(sampleValues)]
-    .slice(0, EXAMPLE_COUNT)
-    .map((value) => truncateText(value, MAX_EXAMPLE_LENGTH).replace(/\s+/g, ' '))
-    .join(' · ');
-}
+import type { Column } from '../../../domain/csv/table/table';
+import { formatColumnTitle, formatExamples } from './column-texts';
 
 interface ColumnCardProps {
   column: Column;
@@ -34,14 +24,14 @@ export function ColumnCard({ column, field, onPress }: ColumnCardProps): ReactNo
   const color = hasOwnField ? 'accent' : 'textPrimary';
   return (
     <Touchable
-      aria-label={`${formatColumnName(column)}: ${IMPORT_FIELD_LABELS[field]}`}
+      aria-label={`${formatColumnTitle(column)}: ${IMPORT_FIELD_LABELS[field]}`}
       accessibilityHint="Changes where this column goes"
       onPress={onPress}
     >
       <Card style={styles.card}>
         <View style={styles.header}>
           <AppText variant="bodyMedium" numberOfLines={2} style={styles.columnName}>
-            {formatColumnName(column)}
+            {formatColumnTitle(column)}
           </AppText>
           <View style={[styles.field, hasOwnField && styles.ownField]}>
             <AppText variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
@@ -61,7 +51,7 @@ export function ColumnCard({ column, field, onPress }: ColumnCardProps): ReactNo
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingTop: 10, paddingBottom: 12, paddingRight: 10, gap: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
-  columnName: { flexGrow: 1, flexShrink: 1 },
+  columnName: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   field: {
     paddingVertical: 5,
     paddingLeft: 12,

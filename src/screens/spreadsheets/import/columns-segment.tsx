@@ -10,9 +10,10 @@ import {
   type ColumnMapping,
   type ImportField,
 } from '../../../domain/csv/mapping/import-field';
-import { formatColumnName, type Column } from '../../../domain/csv/table/table';
+import type { Column } from '../../../domain/csv/table/table';
 import { CardList } from '../card-list';
-import { ColumnCard, formatExamples } from './column-card';
+import { ColumnCard } from './column-card';
+import { formatColumnTitle, formatExamples } from './column-texts';
 import { SegmentHeader } from './segment-header';
 
 interface ColumnsSegmentProps {
@@ -49,7 +50,7 @@ export function ColumnsSegment({ columns, mapping, onChange }: ColumnsSegmentPro
         }
       />
       {openColumn && (
-        <Sheet title={formatColumnName(openColumn)} onClose={() => setOpenColumn(null)}>
+        <Sheet title={formatColumnTitle(openColumn)} onClose={() => setOpenColumn(null)}>
           <AppText variant="small" color="textSecondary" numberOfLines={3}>
             {formatExamples(openColumn)}
           </AppText>

@@ -7,9 +7,11 @@ import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { proposeOptions } from '../../../domain/csv/conversion/convert-table';
+import { hasMostlyExistingNames } from '../../../domain/csv/existing-names';
 import { hasUnresolvedFormat } from '../../../domain/csv/mapping/value-formats';
 import type { Table } from '../../../domain/csv/table/table';
 import { toggleValue } from '../../../domain/wardrobe/toggle-value';
+import { itemsAtom } from '../../../state/wardrobe-atoms';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { pastImportsAtom } from '../past-imports-atom';
 import { ColumnsSegment } from './columns-segment';
@@ -17,7 +19,7 @@ import { FormatQuestions } from './format-questions';
 import { ImportFooter } from './import-footer';
 import { ItemsSegment } from './items-segment';
 import { ReadingProgress } from './reading-progress';
-import { RepeatedImportBanner } from './repeated-import';
+import { ExistingNamesBanner, RepeatedImportBanner } from './repeated-import';
 import { useImportPreview } from './use-import-preview';
 import { WarningsSegment } from './warnings-segment';
 
@@ -39,7 +41,8 @@ export function ImportEditor({ fileName, table }: { fileName: string; table: Tab
     options.mapping !== proposedOptions.mapping || excludedItemIds.length > 0,
     DISCARD_TEXTS,
   );
-  // Read once, so that this import's own batch does not count while the screen closes.
+  // Read once, so that this import's own records do not count while the screen closes.
+  const [closetItems] = useState(useAtomValue(itemsAtom));
   const [pastImports] = useState(useAtomValue(pastImportsAtom));
   const previousBatch = pastImports.find(
     ({ batch }) => batch.contentHash === table.contentHash,
@@ -49,6 +52,10 @@ export function ImportEditor({ fileName, table }: { fileName: string; table: Tab
     return <ReadingProgress fileName={fileName} fraction={pendingFraction ?? 0} />;
   }
 
+  const hasExistingNames = hasMostlyExistingNames(
+    preview.items.map(({ fields }) => fields),
+    closetItems,
+  );
   const footer = (
     <ImportFooter
       source={{ fileName, contentHash: table.contentHash }}
@@ -77,9 +84,11 @@ export function ImportEditor({ fileName, table }: { fileName: string; table: Tab
           preview={preview}
           excludedItemIds={excludedItemIds}
           onToggleItem={(id) => setExcludedItemIds(toggleValue(excludedItemIds, id))}
+          onShowColumns={() => setSegment('columns')}
           onShowWarnings={() => setSegment('warnings')}
         >
           {previousBatch && <RepeatedImportBanner batch={previousBatch} />}
+          {hasExistingNames && !previousBatch && <ExistingNamesBanner />}
           <FormatQuestions
             formats={preview.formats}
             answers={options}

@@ -1,4 +1,7 @@
+import { useRouter } from 'expo-router';
 import { useAtomValue, useStore } from 'jotai';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -9,6 +12,7 @@ import { ScrollingEmptyState } from '../../../components/layout/empty-state';
 import { NavigationHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/screen';
 import { useAnnouncement } from '../../../components/use-announcement';
+import { isBackupFileName } from '../../../domain/backup/file-name';
 import type { TableResult } from '../../../domain/csv/table/read-table';
 import { REFUSALS } from '../../../domain/csv/table/refusals';
 import type { PickedFile } from '../../../services/file-transfer';
@@ -26,7 +30,7 @@ export function ImportScreen(): ReactNode {
       artwork={<SpreadsheetArtwork />}
       title="Turn a list into a closet"
       message="Choose a CSV or TSV file with one row for each item."
-      actionLabel="Choose a file"
+      footer={<PickButton label="Choose a file" />}
     />
   );
 }
@@ -39,14 +43,39 @@ function FileImport({ file }: { file: PickedFile }): ReactNode {
 
   if (result === null) return <ReadingProgress fileName={file.name} fraction={0} />;
   if (result.status === 'read') return <ImportEditor fileName={file.name} table={result.table} />;
+  if (isBackupFileName(file.name)) return <BackupFilePrompt fileName={file.name} />;
   return (
     <FilePrompt
       screenTitle={file.name}
       artwork={<IconArtwork icon={FileX} tone="error" />}
       {...REFUSALS[result.cause]}
-      actionLabel="Choose another file"
+      footer={<PickButton label="Choose another file" />}
     />
   );
+}
+
+function BackupFilePrompt({ fileName }: { fileName: string }): ReactNode {
+  const router = useRouter();
+  return (
+    <FilePrompt
+      screenTitle={fileName}
+      artwork={<IconArtwork icon={FileArchive} />}
+      title="This looks like a backup"
+      message="A backup holds a whole wardrobe, so it's restored, not imported."
+      footer={
+        <Button
+          icon={ArchiveRestore}
+          label="Restore a backup"
+          onPress={() => router.navigate('/restore')}
+        />
+      }
+    />
+  );
+}
+
+function PickButton({ label }: { label: string }): ReactNode {
+  const store = useStore();
+  return <Button icon={FolderOpen} label={label} onPress={() => pickSpreadsheet(store)} />;
 }
 
 interface FilePromptProps {
@@ -54,18 +83,13 @@ interface FilePromptProps {
   artwork: ReactNode;
   title: string;
   message: string;
-  actionLabel: string;
+  footer: ReactNode;
 }
 
-function FilePrompt({ screenTitle, actionLabel, ...content }: FilePromptProps): ReactNode {
-  const store = useStore();
+function FilePrompt({ screenTitle, footer, ...content }: FilePromptProps): ReactNode {
   useAnnouncement(content.title);
   return (
-    <Screen
-      footer={
-        <Button icon={FolderOpen} label={actionLabel} onPress={() => pickSpreadsheet(store)} />
-      }
-    >
+    <Screen footer={footer}>
       <NavigationHeader title={screenTitle} backButton="close" />
       <ScrollingEmptyState {...content} />
     </Screen>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/icon';
 import { ItemTile } from '../../../components/item-tile';
 import { Banner } from '../../../components/layout/banner';
+import { NoResultsState } from '../../../components/layout/no-results-state';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
@@ -21,6 +22,7 @@ interface ItemsSegmentProps {
   preview: ImportPreview;
   excludedItemIds: readonly string[];
   onToggleItem: (id: string) => void;
+  onShowColumns: () => void;
   onShowWarnings: () => void;
   /** Shown above the grid. */
   children: ReactNode;
@@ -30,6 +32,7 @@ export function ItemsSegment({
   preview,
   excludedItemIds,
   onToggleItem,
+  onShowColumns,
   onShowWarnings,
   children,
 }: ItemsSegmentProps): ReactNode {
@@ -39,6 +42,16 @@ export function ItemsSegment({
   // An unanswered format question causes a warning for each of its values.
   const warnings = hasUnresolvedFormat(preview.formats) ? [] : preview.warnings;
   const messagesByRow = groupWarningsByRow(warnings);
+
+  if (items.length === 0) {
+    return (
+      <NoResultsState
+        title="No items found"
+        message="Choose the column that holds the names."
+        action={{ label: 'Show columns', onPress: onShowColumns }}
+      />
+    );
+  }
 
   function renderTile(item: PreviewItem, size: number): ReactNode {
     const { availabilityStatus, category } = item.fields;
@@ -69,11 +82,7 @@ export function ItemsSegment({
   const header = (
     <SegmentHeader
       title={`${formatCount(items.length, 'item')} found`}
-      subtitle={
-        items.length > 0
-          ? 'Tap one to see its details or leave it out.'
-          : 'Under Columns, choose the one that holds the names.'
-      }
+      subtitle="Tap one to see its details or leave it out."
     >
       {children}
       {warnings.length > 0 && (

@@ -15,6 +15,16 @@ export function RepeatedImportBanner({ batch }: { batch: ImportBatch }): ReactNo
   return <Banner icon={Copy} tone="error" message={formatRepeatMessage(batch)} />;
 }
 
+export function ExistingNamesBanner(): ReactNode {
+  return (
+    <Banner
+      icon={Copy}
+      tone="error"
+      message="Most of these names are already in your closet. An import adds new items; it doesn't update yours."
+    />
+  );
+}
+
 interface RepeatedImportSheetProps {
   batch: ImportBatch;
   onConfirm: () => unknown;

@@ -99,5 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.thumbnail,
     backgroundColor: colors.imageBackground,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 4 },
 }));
