@@ -17,6 +17,14 @@ it.each([
   expect(searchCodes(query)).toEqual([expectedCode]);
 });
 
+it.each([
+  ['uk', 'GBP'],
+  ['British pound', 'GBP'],
+  ['Japanese yen', 'JPY'],
+])('finds "%s" by synonym', (query, expectedCode) => {
+  expect(searchCodes(query)[0]).toBe(expectedCode);
+});
+
 it('ranks an exact code above other matches', () => {
   expect(searchCodes('ron')[0]).toBe('RON');
 });

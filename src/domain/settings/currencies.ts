@@ -15,6 +15,22 @@ const NON_RETAIL_CODES =
     ' ',
   );
 const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY', 'INR', 'CHF'];
+/** Common search words that are in neither the ISO 4217 name nor a country name. */
+const SEARCH_SYNONYMS: Record<string, string> = {
+  CNY: 'Chinese RMB',
+  GBP: 'British UK England Scotland Wales',
+  HUF: 'Hungarian',
+  IDR: 'Indonesian',
+  ILS: 'shekel',
+  JPY: 'Japanese',
+  KRW: 'South Korean',
+  PLN: 'Polish',
+  TRY: 'Turkey',
+  UAH: 'Ukrainian',
+  USD: 'USA',
+  VND: 'Vietnamese',
+  ZAR: 'African',
+};
 
 const RETAIL_RECORDS = ISO_4217_RECORDS.filter(({ code }) => !NON_RETAIL_CODES.includes(code));
 const RECORDS_BY_CODE = new Map(RETAIL_RECORDS.map((record) => [record.code, record]));
@@ -26,8 +42,8 @@ function describeCountries(countries: readonly string[]): string | undefined {
 }
 
 /**
- * Matches `query` against code, name and countries. The order is an exact code, `selectedCode`, the
- * common currencies, then the others by code. `selectedCode` is listed even when it is unknown.
+ * Matches `query` against code, name, countries and synonyms. The order is an exact code,
+ * `selectedCode` (even an unknown one), the common currencies, then the others by code.
  */
 export function searchCurrencies(query: string, selectedCode: string): Currency[] {
   const words = splitSearchWords(query);
@@ -37,7 +53,9 @@ export function searchCurrencies(query: string, selectedCode: string): Currency[
   const codes = new Set([...exactCodes, selectedCode, ...COMMON_CODES, ...RECORDS_BY_CODE.keys()]);
   return [...codes].flatMap((code) => {
     const { currency: name = code, countries = [] } = RECORDS_BY_CODE.get(code) ?? {};
-    const searchText = normalizeSearchText([code, name, ...countries].join(' '));
+    const searchText = normalizeSearchText(
+      [code, name, ...countries, SEARCH_SYNONYMS[code]].join(' '),
+    );
     if (!containsAllWords(searchText, words)) return [];
     return { code, name, description: describeCountries(countries) };
   });

@@ -67,7 +67,7 @@ function CurrencyRow({ currency: { code, name, description } }: { currency: Curr
 
   const codeBadge = (
     <View aria-hidden style={styles.codeBadge}>
-      <AppText variant="captionMedium" color="accent">
+      <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={1.2}>
         {code}
       </AppText>
     </View>
