@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createBackupBytes } from '../../../dev/fixtures/backup-file';
 import { buildPhotos, buildPhotoWardrobe } from '../../../tests/support/backup';
@@ -21,6 +22,18 @@ beforeAll(async () => {
 function renderWithCoat(initialUrl) {
   const outfits = [buildOutfit({ itemIds: ['Coat'] })];
   return renderApp({ wardrobe: { ...buildPhotoWardrobe(['Coat']), outfits }, initialUrl });
+}
+
+function renderWithUnreviewedPhoto() {
+  const photos = [{ fileName: 'new.jpg', detectedColors: [] }];
+  return renderApp({
+    wardrobe: buildWardrobe({ items: [buildItem()] }),
+    initialUrl: '/backup',
+    async prepareServices({ database, photoStore }) {
+      photoStore.addPhoto('new.jpg');
+      await writeDeviceStateRow(await database.getConnection(), { key: 'batchPhotos' }, photos);
+    },
+  });
 }
 
 async function expectHeading(name) {
@@ -86,16 +99,18 @@ describe('backup', () => {
   });
 
   it('warns that unreviewed photos are in no backup', async () => {
-    const photos = [{ fileName: 'new.jpg', detectedColors: [] }];
-    await renderApp({
-      wardrobe: buildPhotoWardrobe(['Coat']),
-      initialUrl: '/backup',
-      prepareServices: async ({ database }) =>
-        writeDeviceStateRow(await database.getConnection(), { key: 'batchPhotos' }, photos),
-    });
+    await renderWithUnreviewedPhoto();
     expect(
       await screen.findByText("1 new photo won't be backed up until reviewed"),
     ).toBeOnTheScreen();
+  });
+
+  it('counts a photo that was reviewed while the overview was open', async () => {
+    const app = await renderWithUnreviewedPhoto();
+    await pressButtons('Review', 'T-shirt');
+    await app.advanceTime(1000);
+    await act(() => router.back());
+    expect(await screen.findByLabelText('1 photo')).toBeOnTheScreen();
   });
 
   it('keeps the screen awake while the file is written', async () => {

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { CheckMark } from '../../components/check-mark';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { ItemThumbnail } from '../../components/item-thumbnail';
 import { useColumnWidth } from '../../components/layout/use-column-width';
+import { useHasCompactHeight } from '../../components/use-has-compact-height';
 import { useLayoutAnimation } from '../../components/use-layout-animation';
 import { FEATURED_ITEM_COUNT, selectFeaturedItems } from '../../domain/backup/featured-items';
 import type { Item } from '../../domain/items/item';
 
 const TILE_GAP = 8;
-/** In a shorter window, the tiles form one row. */
-const MIN_WINDOW_HEIGHT = 640;
 
 interface ItemMosaicProps {
   items: readonly Item[];
@@ -20,14 +19,14 @@ interface ItemMosaicProps {
   checkedFraction?: number;
 }
 
-/** The featured items of a wardrobe: one large tile beside four small ones. Decorative. */
+/** The featured items of a wardrobe: one large tile beside four small ones, or a row. Decorative. */
 export function ItemMosaic({ items, checkedFraction = 0 }: ItemMosaicProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const hasCompactHeight = useHasCompactHeight();
   const featuredItems = selectFeaturedItems(items);
   const smallSize = useColumnWidth(4, TILE_GAP);
   const largeSize = 2 * smallSize + TILE_GAP;
   const rowTileSize = useColumnWidth(Math.max(2, featuredItems.length), TILE_GAP);
-  const isRow = featuredItems.length < FEATURED_ITEM_COUNT || height < MIN_WINDOW_HEIGHT;
+  const isRow = featuredItems.length < FEATURED_ITEM_COUNT || hasCompactHeight;
   const checkedCount = Math.floor(checkedFraction * featuredItems.length);
 
   const [firstTile, ...otherTiles] = featuredItems.map((item, index) => {

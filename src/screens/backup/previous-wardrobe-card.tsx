@@ -52,7 +52,7 @@ export function PreviousWardrobeCard({
       {isSheetOpen && (
         <ConfirmationSheet
           title="Bring it back?"
-          message="The wardrobe you have now is kept just as it is, so you can switch again."
+          message="The wardrobe you have now is kept."
           actions={[{ label: 'Switch wardrobes', onPress: handleSwitchPress }]}
           onClose={() => setIsSheetOpen(false)}
         >

@@ -1,3 +1,4 @@
+import { BACKUP_FILE_NAME_PREFIX } from '../../domain/backup/file-name';
 import {
   MAX_BACKUP_BYTE_COUNT,
   MAX_PHOTO_BYTE_COUNT,
@@ -9,7 +10,7 @@ import type { BackupRefusalCause } from '../../domain/backup/refusal';
 import { formatByteCount } from '../../domain/text/format-byte-count';
 import { formatCount } from '../../domain/text/format-count';
 
-const FILE_NAME_HINT = 'Look for a file whose name starts with "wardrobe-backup".';
+const FILE_NAME_HINT = `Look for a file whose name starts with "${BACKUP_FILE_NAME_PREFIX}".`;
 const OTHER_COPY_HINT = 'Try another copy of it, or an earlier backup.';
 
 export const REFUSAL_TEXTS: Record<BackupRefusalCause, { title: string; message: string }> = {

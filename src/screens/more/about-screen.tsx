@@ -38,7 +38,7 @@ const PRIVACY_ROWS = [
     icon: CloudOff,
     title: 'No cloud',
     description:
-      'Your wardrobe is left out of iCloud and Google backups. Deleting the app deletes it.',
+      'Your wardrobe is left out of iCloud and Google backups. Deleting the app deletes your wardrobe too.',
   },
   {
     icon: HardDriveDownload,

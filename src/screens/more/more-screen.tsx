@@ -46,7 +46,7 @@ export function MoreScreen(): ReactNode {
           <ListRow
             icon={Settings}
             label="Settings"
-            description="Name, theme, reminder, currency"
+            description="Theme, reminder, currency"
             onPress={() => router.navigate('/settings')}
           />
           <ListRow

@@ -27,8 +27,8 @@ import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 const CONFIRMATION_WORD = 'ERASE';
 
-const RESULT_TOASTS: Record<EraseResult, ToastContent> = {
-  erased: { message: 'All data erased' },
+/** A success needs no toast: the welcome screen opens. */
+const FAILURE_TOASTS: Record<Exclude<EraseResult, 'erased'>, ToastContent> = {
   incomplete: {
     message: "Your wardrobe is erased, but some files couldn't be removed. Erase again to finish.",
     tone: 'error',
@@ -40,7 +40,7 @@ function formatBackupAdvice(status: BackupStatus): string {
   if (status.lastBackupAt === null) return "It's the only way to get your wardrobe back.";
   return isBackupCurrent(status)
     ? 'Nothing has changed since your last backup.'
-    : "Your last backup doesn't have your latest changes.";
+    : "You've made changes since your last backup.";
 }
 
 export function EraseScreen(): ReactNode {
@@ -51,13 +51,15 @@ export function EraseScreen(): ReactNode {
   const backupStatus = useAtomValue(backupStatusAtom);
   const hasBackupContent = useAtomValue(hasBackupContentAtom);
   const hasCompactHeight = useHasCompactHeight();
+  const hasSpaceForStatistics = !hasCompactHeight || previousWardrobe === null;
   const [confirmationText, setConfirmationText] = useState('');
   const [isErasing, setIsErasing] = useState(false);
 
   async function handleErasePress(): Promise<void> {
     Keyboard.dismiss();
     setIsErasing(true);
-    showToast(store, RESULT_TOASTS[await eraseAllData(store)]);
+    const result = await eraseAllData(store);
+    if (result !== 'erased') showToast(store, FAILURE_TOASTS[result]);
     setIsErasing(false);
   }
 
@@ -86,7 +88,7 @@ export function EraseScreen(): ReactNode {
         {!hasCompactHeight && wardrobe.items.length > 0 && (
           <ItemThumbnailRow items={wardrobe.items} />
         )}
-        <WardrobeStatistics wardrobe={wardrobe} />
+        {hasSpaceForStatistics && <WardrobeStatistics wardrobe={wardrobe} />}
         {hasBackupContent && (
           <ListCard>
             <ListRow

@@ -45,7 +45,7 @@ export function PreviewStep({
       : 'The file is intact.';
   const effectText = isReplacing
     ? 'Restoring replaces the wardrobe on this phone.'
-    : 'The backup is ready to restore.';
+    : "Here's what comes to this phone when you restore it.";
 
   return (
     <StepScreen

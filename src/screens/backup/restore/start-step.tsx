@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import type { ButtonProps } from '../../../components/controls/button';
 import { ListCard } from '../../../components/layout/card';
 import { InfoRow } from '../../../components/layout/info-row';
+import { BACKUP_FILE_NAME_PREFIX } from '../../../domain/backup/file-name';
 import { StepScreen } from '../step-screen';
 import { RestoreArtwork } from './restore-artwork';
 
@@ -15,7 +16,7 @@ export function StartStep({ pickAction }: { pickAction: ButtonProps }): ReactNod
       headerTitle="Restore"
       artwork={<RestoreArtwork />}
       title="Bring your wardrobe back"
-      message={'Choose a backup made with this app. Its name starts with "wardrobe-backup".'}
+      message={`Choose a backup made with this app. Its name starts with "${BACKUP_FILE_NAME_PREFIX}".`}
       actions={[pickAction]}
     >
       <ListCard>
