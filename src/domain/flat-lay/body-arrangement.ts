@@ -124,6 +124,23 @@ function createLeftColumn(
   return [createColumn(layers, middleBoxes, bottomRow, bodyHeight), remainingBoxes];
 }
 
+function arrangeColumns(body: BoxGroup, layers: BoxGroup, smallBoxes: BoxGroup): BoxGroup {
+  const [leftColumn, remainingBoxes] = createLeftColumn(layers, smallBoxes, getGroupHeight(body));
+  const height = Math.max(getGroupHeight(body), getGroupHeight(leftColumn));
+  // Several layers already make the arrangement wide, so it grows upward instead.
+  const rightCapacity = layers.length > 1 ? 0 : height;
+  const [rightBoxes, overflowBoxes] = splitAtLength(remainingBoxes, 'height', rightCapacity);
+
+  const columns = [leftColumn, body, createRightColumn(rightBoxes, body[1]?.y ?? 0, height)].reduce(
+    (left, right) => joinGroups(left, right, getColumnGap),
+  );
+  return stackGroups([...createOverflowRows(overflowBoxes), columns], ACCESSORY_GAP);
+}
+
+function getLongestEdge(group: BoxGroup): number {
+  return Math.max(getGroupWidth(group), getGroupHeight(group));
+}
+
 /**
  * Arranges `boxes` as they are worn: the top meets the bottom, with layers and shoes to their left.
  * Bags and accessories fill the left column, then a right column, then rows above. Returns null
@@ -131,7 +148,9 @@ function createLeftColumn(
  */
 export function arrangeInBodyOrder(boxes: BoxGroup): BoxGroup | null {
   const bodyBoxes = selectBodyBoxes(boxes);
-  const layerBoxes = selectBoxes(boxes, GARMENT_SLOTS).filter((box) => !bodyBoxes.includes(box));
+  const layerBoxes = selectBoxes(boxes, GARMENT_SLOTS)
+    .filter((box) => !bodyBoxes.includes(box))
+    .reverse();
   const [upperBox] = bodyBoxes;
   if (!upperBox || layerBoxes.length > MAX_LAYER_COUNT) return null;
 
@@ -139,16 +158,17 @@ export function arrangeInBodyOrder(boxes: BoxGroup): BoxGroup | null {
     bodyBoxes.map((box) => [box]),
     bodyBoxes.every(canOverlap) ? -upperBox.tuckedHeight : BOX_GAP,
   );
-  const layers = createRow(layerBoxes.reverse(), getLayerGap);
   const smallBoxes = selectBoxes(boxes, ['shoes', 'bag', 'accessory']);
-  const [leftColumn, remainingBoxes] = createLeftColumn(layers, smallBoxes, getGroupHeight(body));
-  const height = Math.max(getGroupHeight(body), getGroupHeight(leftColumn));
-  // Several layers already make the arrangement wide, so it grows upward instead.
-  const rightCapacity = layerBoxes.length > 1 ? 0 : height;
-  const [rightBoxes, overflowBoxes] = splitAtLength(remainingBoxes, 'height', rightCapacity);
+  const wideArrangement = arrangeColumns(body, createRow(layerBoxes, getLayerGap), smallBoxes);
+  if (layerBoxes.every(canOverlap)) return wideArrangement;
 
-  const columns = [leftColumn, body, createRightColumn(rightBoxes, body[1]?.y ?? 0, height)].reduce(
-    (left, right) => joinGroups(left, right, getColumnGap),
+  // A row of layers that cannot overlap is wide, so a column of them can give a larger scale.
+  const layerColumn = stackGroups(
+    layerBoxes.map((box) => [box]),
+    BOX_GAP,
   );
-  return stackGroups([...createOverflowRows(overflowBoxes), columns], ACCESSORY_GAP);
+  const tallArrangement = arrangeColumns(body, layerColumn, smallBoxes);
+  return getLongestEdge(tallArrangement) < getLongestEdge(wideArrangement)
+    ? tallArrangement
+    : wideArrangement;
 }

@@ -91,6 +91,12 @@ describe('calculateFlatLayLayout', () => {
     });
   });
 
+  it('stacks two photographed layers beside a one-piece', () => {
+    const [coat, cardigan] = calculateFrames(['trench-coat', 'cardigan', 'jumpsuit'], 'photo.jpg');
+
+    expect(coat.y + coat.height).toBeLessThan(cardigan.y);
+  });
+
   it('gives a landscape photo the transposed size of a portrait photo', () => {
     const items = [buildGarment('sweater', 'landscape.jpg'), buildGarment('jeans', 'photo.jpg')];
 
