@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'capsule-balance-excess',
     path: DETAIL_PATH,
-    async steps(page) {
+    steps: async (page: Page): Promise<void> => {
       await addItems(page, 'Oxford shirt', 'Leather tote');
       await scrollToBalance(page);
     },
@@ -57,7 +57,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'capsule-one',
     path: NEW_PATH,
-    async steps(page) {
+    steps: async (page: Page): Promise<void> => {
       await createCapsule(page);
       await addItems(page, 'Oxford shirt');
     },
@@ -66,7 +66,7 @@ export const scenarios: Scenario[] = [
     name: 'capsule-completion',
     path: DETAIL_PATH,
     isAnimated: true,
-    async steps(page) {
+    steps: async (page: Page): Promise<void> => {
       await pressButtons(page, 'Fill from my closet');
       await pauseAnimationAfterClick(getButton(page, 'Add 7 pieces'), 600);
     },
@@ -122,7 +122,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'capsule-fill-partial',
     path: NEW_PATH,
-    async steps(page) {
+    steps: async (page: Page): Promise<void> => {
       await page.getByRole('radio', { name: 'Summer' }).click();
       await page.getByRole('radio', { name: '40 pieces' }).click();
       await createCapsule(page);

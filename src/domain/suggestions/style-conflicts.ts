@@ -1,6 +1,6 @@
 import type { ColorKey } from '../colors/palette';
 import { haveColorConflict, isLowContrastPair } from './color-rules';
-import { coversTorso, isBaseItem, isClothing, isLayer, type ItemProfile } from './item-profile';
+import { coversTorso, isClothing, isLayer, type ItemProfile } from './item-profile';
 
 export const MAX_FORMALITY_GAP = 2;
 

@@ -58,6 +58,7 @@ export function OutfitBuilder({
   const flatLayHeight = useHasCompactHeight() ? 152 : 220;
   const [step, setStep] = useState(initialStep);
   const [isMixerOpen, setIsMixerOpen] = useState(startsInMixer);
+  const [pinnedItemIds, setPinnedItemIds] = useState<string[]>([]);
 
   const canStepBack = step !== initialStep && items.length > 0;
   const showInitialStep = (): void => setStep(initialStep);
@@ -93,7 +94,14 @@ export function OutfitBuilder({
   if (step === 'items' && isMixerOpen) {
     return (
       <>
-        <Mixer items={items} onChange={setItemIds} header={header} nextAction={primaryAction} />
+        <Mixer
+          items={items}
+          pinnedItemIds={pinnedItemIds}
+          onChange={setItemIds}
+          onPinsChange={setPinnedItemIds}
+          header={header}
+          nextAction={primaryAction}
+        />
         {discardSheet}
       </>
     );

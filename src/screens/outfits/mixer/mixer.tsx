@@ -8,26 +8,23 @@ import { ButtonRow } from '../../../components/layout/button-row';
 import { Screen } from '../../../components/layout/screen';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
-import type { Item } from '../../../domain/items/item';
 import { describeMissingItems } from '../../../domain/suggestions/missing-items';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
 import { MissingItemsState } from '../../shared/suggestions/missing-items-state';
 import { MixerCarousel, OUTFIT_COLUMN_INSET } from './mixer-carousel';
-import { useMixer } from './use-mixer';
+import { useMixer, type MixerOptions } from './use-mixer';
 
-interface MixerProps {
-  items: readonly Item[];
-  onChange: (itemIds: readonly string[]) => void;
+interface MixerProps extends MixerOptions {
   header: ReactNode;
   /** The builder's primary action, shown beside Shuffle. */
   nextAction: ButtonProps;
 }
 
 /** A screen of carousels in body order, whose middle column is the outfit. */
-export function Mixer({ items, onChange, header, nextAction }: MixerProps): ReactNode {
+export function Mixer({ header, nextAction, ...mixerOptions }: MixerProps): ReactNode {
   const styles = useStyles();
   const context = useAtomValue(suggestionContextAtom);
-  const mixer = useMixer(items, onChange);
+  const mixer = useMixer(mixerOptions);
 
   if (mixer.rows.length === 0) {
     return (

@@ -24,14 +24,23 @@ export interface MixerState {
   shuffleItems: () => void;
 }
 
-/** Edits `outfitItems`, which the builder's form owns, one slot at a time. */
-export function useMixer(
-  outfitItems: readonly Item[],
-  onChange: (itemIds: readonly string[]) => void,
-): MixerState {
+/** The builder owns these values, because the mixer unmounts during the builder's other steps. */
+export interface MixerOptions {
+  items: readonly Item[];
+  pinnedItemIds: readonly string[];
+  onChange: (itemIds: readonly string[]) => void;
+  onPinsChange: (pinnedItemIds: string[]) => void;
+}
+
+/** Edits `items` one slot at a time. */
+export function useMixer({
+  items: outfitItems,
+  pinnedItemIds,
+  onChange,
+  onPinsChange,
+}: MixerOptions): MixerState {
   const { playHaptic, showToast } = useAppActions();
   const { context, session, setSession } = useSuggestionSession([]);
-  const [pinnedItemIds, setPinnedItemIds] = useState<string[]>([]);
   // An unavailable item that the outfit starts with stays in its row after it is deselected.
   const [initialItemIds] = useState(outfitItems.map((item) => item.id));
   const pinnedItems = outfitItems.filter((item) => pinnedItemIds.includes(item.id));
@@ -58,13 +67,13 @@ export function useMixer(
 
   function togglePin(item: Item): void {
     playHaptic('selection');
-    setPinnedItemIds(toggleValue(pinnedItemIds, item.id));
+    onPinsChange(toggleValue(pinnedItemIds, item.id));
   }
 
   function selectItem(slot: MixerSlot, item: Item | null): void {
     playHaptic('selection');
     const itemIds = setRowItem(outfitItems, slot, item).map(({ id }) => id);
-    setPinnedItemIds(pinnedItemIds.filter((id) => itemIds.includes(id)));
+    onPinsChange(pinnedItemIds.filter((id) => itemIds.includes(id)));
     onChange(itemIds);
   }
 

@@ -119,6 +119,6 @@ export function SuggestionItemSheet({
 }
 
 const styles = StyleSheet.create({
-  alternatives: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -6 },
+  alternatives: { marginHorizontal: -SCREEN_MARGIN, marginTop: -6 },
   alternativesContent: { paddingHorizontal: SCREEN_MARGIN, gap: 10 },
 });

@@ -114,6 +114,13 @@ it('shows a toast when a shuffle of the mixer changes no item', async () => {
   expect(await screen.findByText("That's the best match. Swipe a row for more.")).toBeOnTheScreen();
 });
 
+it('keeps a pin of the mixer after a return from the details step', async () => {
+  await renderCloset(ONE_OUTFIT, '/outfits/mixer');
+  await pressControl('checkbox', 'Pin bottom');
+  await pressButtons('Next', 'Back');
+  expect(await screen.findByRole('checkbox', { name: 'Pin bottom' })).toBeChecked();
+});
+
 it('keeps the pinned item of the mixer through a shuffle and a save', async () => {
   const app = await renderCloset(`${ONE_OUTFIT}, shorts`, '/outfits/mixer');
   await pressControl('radio', 'Shorts');
