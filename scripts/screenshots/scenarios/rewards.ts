@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-import { scrollDown, scrollToEnd } from '../../browser/page-actions';
+import { scrollToEnd } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 function scrollToTop(locator: Locator): Promise<void> {

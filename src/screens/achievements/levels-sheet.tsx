@@ -31,17 +31,19 @@ export function LevelsSheet({ points, onClose }: LevelsSheetProps): ReactNode {
         {LEVELS.map((level) => (
           <View key={level.number} accessible style={styles.row}>
             <LevelEmblem level={level} size={36} isLocked={points < level.minPoints} />
-            <View style={styles.label}>
-              <AppText variant="bodyMedium">{level.name}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                From {formatCount(level.minPoints, 'point')}
-              </AppText>
+            <View style={styles.levelTexts}>
+              <View style={styles.levelName}>
+                <AppText variant="bodyMedium">{level.name}</AppText>
+                <AppText variant="caption" color="textSecondary">
+                  From {formatCount(level.minPoints, 'point')}
+                </AppText>
+              </View>
+              {level === currentLevel && (
+                <AppText variant="smallStrong" color="accent">
+                  Your level
+                </AppText>
+              )}
             </View>
-            {level === currentLevel && (
-              <AppText variant="smallStrong" color="accent" maxFontSizeMultiplier={1.2}>
-                Your level
-              </AppText>
-            )}
           </View>
         ))}
       </ListCard>
@@ -71,5 +73,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
+  levelTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  levelName: { maxWidth: '100%' },
   label: { flex: 1 },
 });
