@@ -99,7 +99,7 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingBottom: 8 },
-  item: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
+  item: { flexGrow: 1, alignItems: 'center', gap: 12 },
   text: { alignSelf: 'stretch', gap: 2 },
   nextItems: { gap: 8 },
   cameraButton: { flex: 1 },
