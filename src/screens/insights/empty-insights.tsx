@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ArtworkGarment } from '../../components/garment-artwork';
 import { ItemThumbnail } from '../../components/item-thumbnail';
@@ -13,9 +13,8 @@ import type { Item } from '../../domain/items/item';
 import { formatCount } from '../../domain/text/format-count';
 import { ScoreGauge } from './score-gauge';
 
-const GAUGE_HEIGHT_FRACTION = 0.17;
-const SLOT_SIZE = 68;
-const COMPACT_SLOT_SIZE = 46;
+const REGULAR_SIZES = { gaugeSize: 140, slotSize: 68 };
+const COMPACT_SIZES = { gaugeSize: 88, slotSize: 48 };
 /** Keeps the button above the toast of the first item's achievement. */
 const TOAST_CLEARANCE = 64;
 const PLACEHOLDER_GARMENTS: readonly ArtworkGarment[] = [
@@ -27,14 +26,13 @@ const PLACEHOLDER_GARMENTS: readonly ArtworkGarment[] = [
 /** Shown below MIN_SCORED_ITEM_COUNT items. Each of `items` fills one slot. */
 export function EmptyInsights({ items }: { items: readonly Item[] }): ReactNode {
   const router = useRouter();
-  const { height } = useWindowDimensions();
   const hasCompactHeight = useHasCompactHeight();
-  const slotSize = hasCompactHeight ? COMPACT_SLOT_SIZE : SLOT_SIZE;
+  const { gaugeSize, slotSize } = hasCompactHeight ? COMPACT_SIZES : REGULAR_SIZES;
   const missingItemCount = MIN_SCORED_ITEM_COUNT - items.length;
 
   const artwork = (
     <View style={[styles.artwork, hasCompactHeight && styles.compactArtwork]}>
-      <ScoreGauge total={null} size={height * GAUGE_HEIGHT_FRACTION} />
+      <ScoreGauge total={null} size={gaugeSize} />
       <View style={styles.slots}>
         {items.map((item) => (
           <ItemThumbnail key={item.id} item={item} size={slotSize} />

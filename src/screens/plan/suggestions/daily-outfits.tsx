@@ -10,6 +10,8 @@ import { CombinationSheet } from './combination-sheet';
 import { OutfitTile } from './outfit-tile';
 
 const TILE_WIDTH = 148;
+/** The no-break space keeps the month and the day on one line. */
+const DAY_PATTERN = 'EEEE, MMM\u00A0d';
 
 interface DailyOutfitsProps {
   packingList: PackingList;
@@ -31,7 +33,7 @@ export function DailyOutfits({ packingList, dailyOutfits }: DailyOutfitsProps): 
           <OutfitTile
             key={dayIndex}
             items={items}
-            title={formatDate(addDays(packingList.startDate, dayIndex), 'EEEE, MMM d')}
+            title={formatDate(addDays(packingList.startDate, dayIndex), DAY_PATTERN)}
             width={TILE_WIDTH}
             onPress={() => setSelectedItems(items)}
           />
