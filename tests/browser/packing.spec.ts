@@ -30,7 +30,7 @@ async function getRowLabels(page) {
 
 test('keeps all 20 checks of taps that do not wait for each other', async ({ page }) => {
   await pressButtons(page, 'Reset checks');
-  await expect(page.getByText('0 of 20 packed')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(20);
   const centers = await Promise.all((await page.getByRole('checkbox').all()).map(getCenter));
 
   for (const { x, y } of centers) await page.mouse.click(x, y);

@@ -34,7 +34,11 @@ function createChecklistScenario(state: string, ...buttonNames: string[]): Scena
 
 export const scenarios: Scenario[] = [
   createChecklistScenario('partial'),
-  { name: 'checklist-scrolled', path: CHECKLIST_PATH, steps: (page) => scrollDown(page, 620) },
+  {
+    name: 'checklist-scrolled',
+    path: CHECKLIST_PATH,
+    steps: (page) => page.getByRole('checkbox', { name: 'Deodorant' }).scrollIntoViewIfNeeded(),
+  },
   { name: 'checklist-generated', path: NEW_PATH, steps: createBeachPackingList },
   {
     name: 'checklist-confetti',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, pressDays, pressTab, scrollDown } from '../../browser/page-actions';
+import { pressButtons, pressDays, pressTab } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const CHECKLIST_PATH = '/packing/packing-list-lisbon';
