@@ -13,6 +13,8 @@ import { RADII } from './theme/tokens';
 const ILLUSTRATION_FRACTION = 0.82;
 /** A smaller tile has a smaller label. */
 const MIN_FULL_LABEL_SIZE = 100;
+/** The width of "Windbreaker" at a font scale of 1. */
+const LONGEST_WORD_WIDTH = 88;
 /** Keeps "T-shirt" on one line. */
 const NON_BREAKING_HYPHEN = '\u2011';
 
@@ -52,7 +54,7 @@ export function IllustrationTile({
         variant={size < MIN_FULL_LABEL_SIZE ? 'captionMedium' : 'smallMedium'}
         align="center"
         numberOfLines={3}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={Math.max(1, size / LONGEST_WORD_WIDTH)}
       >
         {label.replace('T-', `T${NON_BREAKING_HYPHEN}`)}
       </AppText>
