@@ -16,6 +16,9 @@ import { useBulkEdit } from '../shared/use-bulk-edit';
 import { ItemUsageList } from './item-usage-list';
 import type { ItemsSheetProps } from './items-sheet-props';
 
+/** A longer name in the title would push the buttons off a small screen. */
+const MAX_SUBJECT_LENGTH = 30;
+
 interface DeleteItemsSheetProps extends ItemsSheetProps {
   /** Called after the items are archived instead. The default is `onFinish`. */
   onArchive?: () => void;
@@ -36,7 +39,8 @@ export function DeleteItemsSheet({
   const commitEdit = useBulkEdit(items);
 
   const singleItem = items.length === 1 ? items[0] : undefined;
-  const subject = singleItem?.name ?? formatCount(items.length, 'item');
+  const showsName = singleItem !== undefined && singleItem.name.length <= MAX_SUBJECT_LENGTH;
+  const subject = showsName ? singleItem.name : formatCount(items.length, 'item');
 
   async function handleDeletePress(): Promise<void> {
     const result = await commitWithUndo((wardrobe) => deleteItems(wardrobe, itemIds), {
@@ -53,8 +57,8 @@ export function DeleteItemsSheet({
   const pronoun = singleItem ? 'it' : 'them';
   const warning =
     usages.length > 0
-      ? `Deleting also removes ${pronoun} from:`
-      : `Deleting removes ${pronoun} from your closet.`;
+      ? `Deleting removes ${pronoun} from:`
+      : `Deleting removes ${pronoun} for good.`;
   const canArchive = !items.every(isArchived);
   const deleteAction: ButtonProps = {
     label: 'Delete',
@@ -70,12 +74,12 @@ export function DeleteItemsSheet({
   return (
     <ConfirmationSheet
       title={`Delete ${subject}?`}
-      message={canArchive ? `Archiving keeps the history. ${warning}` : warning}
+      message={canArchive ? `Archiving only hides ${pronoun}.\n${warning}` : warning}
       actions={canArchive ? [deleteAction, archiveAction] : [deleteAction]}
       onClose={onClose}
     >
       {usages.length > 0 && <ItemUsageList usages={usages} />}
-      {!singleItem && <ItemThumbnailRow items={items} />}
+      {!showsName && <ItemThumbnailRow items={items} />}
     </ConfirmationSheet>
   );
 }

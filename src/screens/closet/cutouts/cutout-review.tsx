@@ -46,7 +46,7 @@ export function CutoutReview({ item, followingCount = 0 }: CutoutReviewProps): R
               Is it all there?
             </AppText>
             <AppText variant="small" color="textSecondary">
-              This photo was hard to cut out.
+              It was hard to cut out.
             </AppText>
             {followingCount > 0 && (
               <AppText variant="smallMedium" color="accent">

@@ -61,10 +61,11 @@ it('applies an uncertain cut-out after a review from the Closet', async () => {
   expect((await readCoat(app)).cutoutStatus).toBe('applied');
 });
 
-it('marks an uncertain cut-out on Item detail', async () => {
+it('opens the review of an uncertain cut-out from Item detail', async () => {
   const fields = { cutoutFileName: 'coat.png', cutoutStatus: 'needsReview' };
   await renderCoat(fields, { initialUrl: '/items/coat' });
-  expect(await screen.findByRole('img', { name: 'Cut-out of Coat to review' })).toBeOnTheScreen();
+  await pressButtons('Review');
+  expect(await screen.findByRole('button', { name: 'Use cut-out' })).toBeOnTheScreen();
 });
 
 it('switches to the original in one tap', async () => {

@@ -2,16 +2,19 @@ import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Heart from 'lucide-react-native/icons/heart';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/app-text';
+import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
 import { createThemedStyles, useTheme } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useGoBack } from '../../../components/use-go-back';
+import { needsCutoutReview } from '../../../domain/cutouts/cutout-status';
 import type { Item } from '../../../domain/items/item';
 import { CutoutBadge } from '../cutouts/cutout-badge';
 import { useFavoriteToggle } from '../use-favorite-toggle';
@@ -35,12 +38,24 @@ export function ItemDetailHeader({ item, isOpaque }: ItemDetailHeaderProps): Rea
     transitionProperty: 'opacity',
     transitionDuration: animationDuration,
   } as const;
+  const cutoutStatus = needsCutoutReview(item) ? (
+    <Button
+      icon={Scissors}
+      label="Review"
+      variant="accent"
+      isCompact
+      onPress={() => router.navigate(`/items/${item.id}/photo`)}
+      style={styles.reviewButton}
+    />
+  ) : (
+    <CutoutBadge item={item} hasLabel />
+  );
   return (
     <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <IconButton icon={ChevronLeft} label="Back" variant="surface" onPress={goBack} />
       <View style={styles.title}>
-        {!isOpaque && <CutoutBadge item={item} hasLabel />}
+        {!isOpaque && cutoutStatus}
         <Animated.View aria-hidden style={fadeStyle}>
           {isOpaque && (
             <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -80,5 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 8,
   },
   background: { backgroundColor: colors.imageBackground },
+  reviewButton: { alignSelf: 'flex-end', paddingVertical: 0, backgroundColor: colors.surface },
   title: { flex: 1, minHeight: 40, justifyContent: 'center', paddingLeft: 4 },
 }));

@@ -16,13 +16,13 @@ import { useMoneyFormatter } from '../../shared/use-money-formatter';
 import { AvailabilityChip } from './availability-chip';
 
 /** With less width for the attributes at a font scale of 1, the chip wraps below them. */
-const MIN_ATTRIBUTES_WIDTH = 190;
+const MIN_ATTRIBUTES_WIDTH = 150;
 
 /** The name, availability, colors, material, seasons and wear statistics of an item. */
 export function ItemSummary({ item }: { item: Item }): ReactNode {
   return (
     <View>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText role="heading" variant="title">
         {item.name}
       </AppText>
       <View style={styles.subtitleRow}>
@@ -71,17 +71,15 @@ function ItemStatistics({ item }: { item: Item }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: 4 },
   subtitleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
     rowGap: 4,
-    marginTop: 2,
-    marginBottom: 10,
+    marginBottom: 8,
   },
-  attributes: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 6 },
+  attributes: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 6, paddingVertical: 4 },
   dots: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   attributeText: { flex: 1 },
 });

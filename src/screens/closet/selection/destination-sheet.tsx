@@ -17,6 +17,8 @@ import { GRID_GAP } from '../../../components/theme/tokens';
 import { selectRecords } from '../../../domain/wardrobe/records';
 import { itemsAtom } from '../../../state/wardrobe-atoms';
 
+const MAX_THUMBNAIL_COUNT = 5;
+
 /** A capsule or packing list that can receive the selected items. */
 export interface Destination {
   id: string;
@@ -69,7 +71,7 @@ interface DestinationCardProps {
 
 function DestinationCard({ destination, onPress }: DestinationCardProps): ReactNode {
   const { name, description, itemIds } = destination;
-  const items = selectRecords(useAtomValue(itemsAtom), itemIds);
+  const items = selectRecords(useAtomValue(itemsAtom), itemIds.slice(0, MAX_THUMBNAIL_COUNT));
   return (
     <Touchable aria-label={joinLabelParts(name, description)} onPress={onPress} style={styles.card}>
       <Card>

@@ -63,6 +63,6 @@ export function TemplateBrowser({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 10, paddingBottom: 4 },
+  controls: { gap: 10, paddingBottom: 8 },
   searchField: { marginHorizontal: SCREEN_MARGIN },
 });
