@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinLabelParts } from '../../../components/accessibility-label';
 import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { Icon } from '../../../components/icon';
@@ -24,7 +25,10 @@ export function ColumnCard({ column, field, onPress }: ColumnCardProps): ReactNo
   const color = hasOwnField ? 'accent' : 'textPrimary';
   return (
     <Touchable
-      aria-label={`${formatColumnTitle(column)}: ${IMPORT_FIELD_LABELS[field]}`}
+      aria-label={joinLabelParts(
+        `${formatColumnTitle(column)}: ${IMPORT_FIELD_LABELS[field]}`,
+        formatExamples(column),
+      )}
       accessibilityHint="Changes where this column goes"
       onPress={onPress}
     >
