@@ -126,6 +126,7 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
       message={message}
       actions={status === 'saved' ? [{ label: 'Done', onPress: goBack }] : destinationActions}
     >
+      {contentSummary}
       <ListCard>
         <InfoRow
           icon={FileArchive}
@@ -133,7 +134,6 @@ export function SaveStep({ backup }: { backup: CreatedBackup }): ReactNode {
           description={`${formatByteCount(backup.byteCount)} · ${caption}`}
         />
       </ListCard>
-      {contentSummary}
       {isConfirmationOpen && (
         <ConfirmationSheet
           title="Was the file saved?"
