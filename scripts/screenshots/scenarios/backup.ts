@@ -8,9 +8,10 @@ import { createGarmentPhoto } from '../../browser/garment-photo';
 import { PREVIEW_TODAY } from '../../browser/open-preview';
 import {
   pickBackupFile,
+  pickLibraryPhotos,
   pressButtons,
   pressTab,
-  scrollDown,
+  scrollToEnd,
   suspendFileReads,
 } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
@@ -55,6 +56,20 @@ async function replaceWardrobe(page: Page): Promise<void> {
   await pressButtons(page, 'Replace wardrobe');
 }
 
+/** `stubSource` is the JavaScript source of the `saveToDirectory` stub. */
+async function saveWithStub(page: Page, stubSource: string): Promise<void> {
+  await page.evaluate(`void (previewServices.fileTransfer.createExportFile = async () => ({
+    appendBytes: async () => {},
+    saveToDirectory: ${stubSource},
+  }))`);
+  await pressButtons(page, 'Back up now', 'Save to a folder');
+}
+
+async function openBackupScreen(page: Page): Promise<void> {
+  await pressTab(page, 'More');
+  await pressButtons(page, 'Backup');
+}
+
 function createScenario(name: string, steps?: Scenario['steps']): Scenario {
   return { name, path: name.startsWith('backup') ? '/backup' : '/restore', steps };
 }
@@ -67,8 +82,7 @@ function createRestoredScenario(name: string, steps: (page: Page) => Promise<voi
     async steps(page) {
       await replaceWardrobe(page);
       await pressButtons(page, 'Open my closet');
-      await pressTab(page, 'More');
-      await page.getByRole('button', { name: /^Backup/ }).click();
+      await openBackupScreen(page);
       await waitForHeading(page, 'Your previous wardrobe');
       await steps(page);
     },
@@ -79,19 +93,29 @@ export const scenarios: Scenario[] = [
   createScenario('backup-full'),
   { ...createScenario('backup-empty'), fixture: 'empty' },
   { ...createScenario('backup-never'), fixture: 'typical' },
+  { ...createScenario('backup-large'), fixture: 'large' },
+  {
+    name: 'backup-unreviewed-photos',
+    path: '/items/photo-batch',
+    fixture: 'empty',
+    steps: async (page: Page): Promise<void> => {
+      await pickLibraryPhotos(page, 'navy', 'red', 'green');
+      await pressButtons(page, 'T-shirt', 'Close');
+      await openBackupScreen(page);
+    },
+  },
   { name: 'closet-backup-prompt', fixture: 'typical' },
   createScenario('backup-unsaved', async (page) => {
     await pressButtons(page, 'Back up now');
     await waitForHeading(page, 'Now choose');
   }),
   createScenario('backup-shared', (page) => pressButtons(page, 'Back up now', 'Share')),
-  createScenario('backup-copying', async (page) => {
-    await page.evaluate(`void (previewServices.fileTransfer.createExportFile = async () => ({
-      appendBytes: async () => {},
-      saveToDirectory: () => new Promise(() => {}),
-    }))`);
-    await pressButtons(page, 'Back up now', 'Save to a folder');
-  }),
+  createScenario('backup-copying', (page) =>
+    saveWithStub(page, '({ onProgress }) => new Promise(() => onProgress(0.62))'),
+  ),
+  createScenario('backup-save-failed', (page) =>
+    saveWithStub(page, "() => Promise.reject(new Error('Read-only directory'))"),
+  ),
   createScenario('backup-saved', (page) => pressButtons(page, 'Back up now', 'Save to a folder')),
   {
     ...createScenario('backup-failed', (page) => pressButtons(page, 'Back up now')),
@@ -109,8 +133,10 @@ export const scenarios: Scenario[] = [
     await waitForHeading(page, 'Now choose');
     await pressButtons(page, 'Back');
   }),
-  createRestoredScenario('backup-previous-wardrobe', async (page) => {
-    await scrollDown(page, 1000);
+  createRestoredScenario('backup-previous-wardrobe', scrollToEnd),
+  createRestoredScenario('erase-previous-wardrobe', async (page) => {
+    await pressButtons(page, 'Back', 'Settings', 'Erase all data');
+    await page.getByRole('alert').scrollIntoViewIfNeeded();
   }),
   createRestoredScenario('backup-revert', async (page) => {
     await pressButtons(page, 'Bring it back');
@@ -127,12 +153,19 @@ export const scenarios: Scenario[] = [
     }),
     fixture,
   })),
+  createScenario('restore-preview-end', async (page) => {
+    await pickEarlierBackup(page);
+    await waitForHeading(page, 'Backup from');
+    await scrollToEnd(page);
+  }),
+  { ...createScenario('restore-large', pickEarlierBackup), fixture: 'large' },
   createScenario('restore-confirmation', openReplaceSheet),
   createRestoredScenario('restore-repeated', async (page) => {
     await page.getByRole('button', { name: /^Restore a backup/ }).click();
     await openReplaceSheet(page);
   }),
   { ...createScenario('restore-newer-schema', openReplaceSheet), fault: 'newer-schema' },
+  { ...createScenario('restore-unreadable-database', openReplaceSheet), fault: 'load-failure' },
   createScenario('restore-progress', async (page) => {
     await openReplaceSheet(page);
     await suspendFileReads(page);
@@ -146,6 +179,10 @@ export const scenarios: Scenario[] = [
   createScenario('restore-truncated', async (page) =>
     pickBackupFile(page, (await createEarlierBackup()).subarray(0, 5000)),
   ),
+  createScenario('restore-checksum-mismatch', async (page) => {
+    const bytes = await createEarlierBackup();
+    await pickBackupFile(page, bytes.fill(0, 1000, 1010));
+  }),
   createScenario('restore-foreign-archive', (page) =>
     pickBackupFile(page, zipSync({ 'notes.txt': strToU8('Notes') })),
   ),

@@ -3,10 +3,16 @@ import type { Page } from '@playwright/test';
 import { pressButtons, scrollDown, scrollToEnd } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
+async function eraseAllData(page: Page): Promise<void> {
+  await page.getByLabel('Type ERASE to confirm').fill('ERASE');
+  await pressButtons(page, 'Erase everything');
+}
+
 export const scenarios: Scenario[] = [
   { name: 'more-full', path: '/more' },
   { name: 'more-empty', path: '/more', fixture: 'empty' },
   { name: 'more-long-text', path: '/more', fixture: 'long-text' },
+  { name: 'more-end', path: '/more', steps: scrollToEnd },
   { name: 'settings-start', path: '/settings' },
   { name: 'settings-empty', path: '/settings', fixture: 'empty' },
   { name: 'settings-long-text', path: '/settings', fixture: 'long-text' },
@@ -24,6 +30,14 @@ export const scenarios: Scenario[] = [
     name: 'settings-reminder-time',
     path: '/settings',
     steps: (page) => page.getByRole('button', { name: 'Reminder time' }).click(),
+  },
+  {
+    name: 'settings-reminder-time-24-hour',
+    path: '/more',
+    steps: async (page: Page): Promise<void> => {
+      await page.evaluate('previewServices.operatingSystem.setRegion({ uses24HourClock: true })');
+      await pressButtons(page, 'Settings', 'Reminder time');
+    },
   },
   {
     name: 'settings-failed-write',
@@ -48,15 +62,14 @@ export const scenarios: Scenario[] = [
     steps: (page) => page.getByRole('searchbox').fill('seashells'),
   },
   { name: 'erase-start', path: '/settings/erase' },
+  { name: 'erase-empty', path: '/settings/erase', fixture: 'empty' },
   {
     name: 'erase-failed-write',
     path: '/settings/erase',
     fault: 'failed-write',
-    steps: async (page: Page): Promise<void> => {
-      await page.getByLabel('Type ERASE to confirm').fill('ERASE');
-      await pressButtons(page, 'Erase everything');
-    },
+    steps: eraseAllData,
   },
+  { name: 'erase-done', path: '/settings/erase', steps: eraseAllData },
   { name: 'about-full', path: '/about', fixture: 'empty' },
   { name: 'about-end', path: '/about', fixture: 'empty', steps: scrollToEnd },
   { name: 'licenses-full', path: '/about/licenses', fixture: 'empty' },

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { openPreview } from '../../browser/open-preview';
+import { reloadPreview } from '../../browser/open-preview';
 import {
   pickFiles,
   pressButtons,
   pressTab,
-  scrollDown,
+  scrollToEnd,
   suspendFileReads,
+  waitUntilIdle,
 } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
@@ -46,9 +47,7 @@ async function openSegment(page: Page, content: string, segment: string): Promis
 
 async function excludeItem(page: Page): Promise<void> {
   await pickCsvFile(page, CLOSET_CSV);
-  await page.getByRole('button', { name: 'Mom jeans' }).click();
-  await page.getByRole('switch', { name: 'Import this item' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await pressButtons(page, 'Mom jeans', 'Leave this item out');
 }
 
 async function importClosetCsv(page: Page): Promise<void> {
@@ -57,10 +56,23 @@ async function importClosetCsv(page: Page): Promise<void> {
   await page.getByText('Imported 12 items').waitFor();
 }
 
-async function openPastImports(page: Page): Promise<void> {
-  await importClosetCsv(page);
-  await openPreview(page, { path: '/spreadsheets', fixture: null });
-  await page.getByRole('heading', { name: 'Past imports' }).waitFor();
+function pickLongTextFile(page: Page): Promise<void> {
+  return pickCsvFile(page, LONG_TEXT_CSV, 'Everything in the spare room wardrobe (final copy).csv');
+}
+
+async function importLongTextFile(page: Page): Promise<void> {
+  await pickLongTextFile(page);
+  await pressButtons(page, 'Import 1 item');
+}
+
+async function openPastImports(page: Page, importFile = importClosetCsv): Promise<void> {
+  await importFile(page);
+  await page.waitForURL('/');
+  // The reload removes the toast of the import.
+  await reloadPreview(page);
+  await pressTab(page, 'More');
+  await pressButtons(page, 'Spreadsheets');
+  await waitUntilIdle(page);
 }
 
 type Steps = NonNullable<Scenario['steps']>;
@@ -77,13 +89,23 @@ export const scenarios: Scenario[] = [
   ),
   createScenario('spreadsheets-past-imports', async (page) => {
     await openPastImports(page);
-    await scrollDown(page, 1000);
+    await scrollToEnd(page);
   }),
   createScenario('spreadsheets-undo-import', async (page) => {
     await openPastImports(page);
-    await scrollDown(page, 1000);
+    await scrollToEnd(page);
     await page.getByRole('button', { name: 'Undo import of My closet.csv' }).click();
   }),
+  createScenario('spreadsheets-long-text', async (page) => {
+    await openPastImports(page, importLongTextFile);
+    await scrollToEnd(page);
+  }),
+  {
+    ...createScenario('spreadsheets-export-failed', (page) =>
+      pressButtons(page, 'Export wear log', 'Share'),
+    ),
+    fault: 'failed-write',
+  },
   { name: 'import-no-file', path: '/spreadsheets/import' },
   createScenario('import-reading', async (page) => {
     await suspendFileReads(page);
@@ -124,17 +146,38 @@ export const scenarios: Scenario[] = [
     await pickCsvFile(page, CLOSET_CSV);
     await page.getByRole('button', { name: 'Import 12 items' }).click();
   }),
+  createScenario('import-existing-names', (page) =>
+    pickCsvFile(page, 'Name,Color\nWool blazer,Navy\nTrench coat,Beige\nSilk scarf,Teal'),
+  ),
   createScenario('import-long-text', async (page) => {
-    await pickCsvFile(
-      page,
-      LONG_TEXT_CSV,
-      'Everything in the spare room wardrobe (final copy).csv',
-    );
+    await pickLongTextFile(page);
     await page.getByRole('button', { name: 'Hand-embroidered' }).click();
+  }),
+  createScenario('import-columns-long-text', async (page) => {
+    await pickLongTextFile(page);
+    await pressTab(page, 'Columns');
+  }),
+  createScenario('import-column-field-long-text', async (page) => {
+    await pickLongTextFile(page);
+    await pressTab(page, 'Columns');
+    await page.getByRole('button', { name: 'Where I found it' }).click();
+  }),
+  createScenario('import-warnings-long-text', async (page) => {
+    await pickLongTextFile(page);
+    await pressTab(page, 'Warnings');
+  }),
+  createScenario('import-no-items', async (page) => {
+    await openSegment(page, 'Name\nRed scarf', 'Columns');
+    await pressButtons(page, 'Name: Name');
+    await page.getByRole('radio', { name: "Don't import" }).click();
+    await pressTab(page, 'Items');
   }),
   createScenario('import-workbook', async (page) => {
     await pickCsvFile(page, 'PK\u0003\u0004', 'My closet.xlsx');
     await page.getByRole('button', { name: 'Choose another file' }).waitFor();
   }),
+  createScenario('import-backup-file', (page) =>
+    pickCsvFile(page, 'PK\u0003\u0004', 'wardrobe-backup-2027-01-03.zip'),
+  ),
   { ...createScenario('import-done', importClosetCsv), fixture: 'empty' },
 ];
