@@ -5,7 +5,10 @@ import { findTemplate } from '../templates/templates';
 import { BLANK_ITEM_FIELDS, type ItemFields } from './item';
 import type { ItemFormValues } from './item-form';
 
-function getProposedFields({ templateId, colors }: ItemFormValues): ItemFields {
+type ProposalInput = Pick<ItemFormValues, 'templateId' | 'colors'>;
+
+/** Returns the fields that the editor proposes for a template and a main color. */
+export function getProposedFields({ templateId, colors }: ProposalInput): ItemFields {
   const template = findTemplate(templateId);
   return template ? createItemFields(template, colors[0] ?? null) : BLANK_ITEM_FIELDS;
 }
