@@ -40,7 +40,7 @@ export const scenarios: Scenario[] = [
   { name: 'selection-three-items', steps: createSelectionSteps() },
   {
     name: 'selection-favorite',
-    async steps(page) {
+    async steps(page: Page): Promise<void> {
       await selectFirstItems(page);
       await page.getByRole('checkbox', { name: 'Favorite' }).click();
     },
