@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { NavigationHeader } from '../layout/headers';
+import { NavigationHeader } from '../layout/navigation-header';
 import { Screen } from '../layout/screen';
 import { useLayoutAnimation } from '../use-layout-animation';
 import { ModalPortal } from './modal-portal';

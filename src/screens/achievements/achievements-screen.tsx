@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from '../../components/app-text';
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { LevelCard } from '../../components/rewards/level-card';
 import {

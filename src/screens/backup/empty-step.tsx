@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { EmptyState } from '../../components/layout/empty-state';
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { PreviousWardrobeCard } from './previous-wardrobe-card';

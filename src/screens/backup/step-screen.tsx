@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { Button, type ButtonProps } from '../../components/controls/button';
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { useAnnouncement } from '../../components/use-announcement';
 import { useIsNarrowWindow } from '../../components/use-is-narrow-window';

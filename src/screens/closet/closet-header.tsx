@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '../../components/controls/icon-button';
-import { TabHeader } from '../../components/layout/headers';
+import { TabHeader } from '../../components/layout/tab-header';
 import { AddItemsSheet } from './add-items-sheet';
 import { ClosetViewSheet } from './closet-view-sheet';
 

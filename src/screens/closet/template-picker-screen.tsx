@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/controls/button';
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen } from '../../components/layout/screen';
 import { capitalizeText } from '../../domain/text/capitalize-text';
 import { TemplateBrowser } from '../shared/templates/template-browser';

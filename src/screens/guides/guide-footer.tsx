@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { CheckMark } from '../../components/check-mark';
 import { Button } from '../../components/controls/button';
-import { SectionHeader } from '../../components/layout/headers';
+import { SectionHeader } from '../../components/layout/section-header';
 import { createThemedStyles } from '../../components/theme/theme';
 import { MIN_TOUCH_SIZE } from '../../components/theme/tokens';
 import type { GuideId } from '../../domain/guides/guide-topics';

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '../../components/app-text';
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { createThemedStyles } from '../../components/theme/theme';
 import { RADII } from '../../components/theme/tokens';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow } from '../../components/controls/chip';
 import { SearchField } from '../../components/controls/search-field';
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { NoResultsState } from '../../components/layout/no-results-state';
 import { Screen } from '../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';

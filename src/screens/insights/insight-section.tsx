@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TextButtonProps } from '../../components/controls/text-button';
-import { SectionHeader } from '../../components/layout/headers';
+import { SectionHeader } from '../../components/layout/section-header';
 
 interface InsightSectionProps {
   title: string;

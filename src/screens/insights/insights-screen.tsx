@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-import { TabHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/screen';
+import { TabHeader } from '../../components/layout/tab-header';
 import { TabScrollView } from '../../components/layout/tab-scroll-view';
 import type { Insights } from '../../domain/insights/insights';
 import { CategoryChart } from './category-chart';

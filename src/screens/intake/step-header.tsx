@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { ProgressBar } from '../../components/progress-bar';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/use-announcement';

@@ -12,9 +12,9 @@ import { AppText } from '../../components/app-text';
 import { EmptyClosetArtwork } from '../../components/empty-closet-artwork';
 import { IconTile } from '../../components/icon-tile';
 import { ListCard } from '../../components/layout/card';
-import { NavigationHeader } from '../../components/layout/headers';
 import { InfoRow } from '../../components/layout/info-row';
 import { ListRow } from '../../components/layout/list-row';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { useServices } from '../../services/services';
 

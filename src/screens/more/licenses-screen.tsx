@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
-import { NavigationHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen } from '../../components/layout/screen';
 import { ScreenList } from '../../components/layout/screen-list';
 import { Sheet } from '../../components/overlays/sheet';

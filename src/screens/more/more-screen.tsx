@@ -7,9 +7,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/layout/card';
-import { TabHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
 import { Screen } from '../../components/layout/screen';
+import { TabHeader } from '../../components/layout/tab-header';
 import { TabScrollView } from '../../components/layout/tab-scroll-view';
 import { LevelCard } from '../../components/rewards/level-card';
 import { formatLastBackup } from '../../domain/backup/backup-status';

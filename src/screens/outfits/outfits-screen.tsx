@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/controls/icon-button';
 import { SegmentedControl } from '../../components/controls/segmented-control';
-import { TabHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/screen';
+import { TabHeader } from '../../components/layout/tab-header';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { formatDate } from '../../domain/dates/format-date';
 import type { LocalDate } from '../../domain/dates/local-date';

@@ -3,8 +3,8 @@ import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '../../components/layout/headers';
 import { ScreenList } from '../../components/layout/screen-list';
+import { SectionHeader } from '../../components/layout/section-header';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { useBackButton } from '../../components/use-back-button';
 import type { Outfit } from '../../domain/outfits/outfit';

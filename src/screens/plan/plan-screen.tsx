@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/controls/icon-button';
 import { SegmentedControl } from '../../components/controls/segmented-control';
-import { TabHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/screen';
+import { TabHeader } from '../../components/layout/tab-header';
 import { SCREEN_MARGIN } from '../../components/theme/tokens';
 import { formatCount } from '../../domain/text/format-count';
 import { useViewPreference } from '../../state/view-preferences';

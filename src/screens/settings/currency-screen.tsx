@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { SearchField } from '../../components/controls/search-field';
-import { NavigationHeader } from '../../components/layout/headers';
 import { RadioRow } from '../../components/layout/list-row';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { NoResultsState } from '../../components/layout/no-results-state';
 import { Screen } from '../../components/layout/screen';
 import { ScreenList } from '../../components/layout/screen-list';

@@ -3,8 +3,8 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { NavigationHeader } from '../../components/layout/headers';
 import { ListRow } from '../../components/layout/list-row';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../components/layout/screen';
 import { AppearanceSection } from './appearance-section';
 import { ProfileCard } from './profile-card';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { NoResultsState } from '../../components/layout/no-results-state';
 import { Screen } from '../../components/layout/screen';
 import { useGoBack } from '../../components/use-go-back';

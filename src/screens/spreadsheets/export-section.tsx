@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { IconTile } from '../../components/icon-tile';
 import { ListCard } from '../../components/layout/card';
-import { SectionHeader } from '../../components/layout/headers';
 import { ListRow, StaticRow } from '../../components/layout/list-row';
+import { SectionHeader } from '../../components/layout/section-header';
 import { formatItemCounts } from '../../domain/backup/wardrobe-summary';
 import { formatCount } from '../../domain/text/format-count';
 import { itemsAtom, wearStatisticsAtom } from '../../state/wardrobe-atoms';

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/controls/button';
-import { NavigationHeader, SectionHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen } from '../../components/layout/screen';
+import { SectionHeader } from '../../components/layout/section-header';
 import { CardList } from './card-list';
 import { ExportSection } from './export-section';
 import { PastImportCard } from './past-import-card';

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, type ScrollViewInstance } from 'react-
 
 import { Button } from '../../components/controls/button';
 import { TextButton } from '../../components/controls/text-button';
-import { NavigationHeader } from '../../components/layout/headers';
+import { NavigationHeader } from '../../components/layout/navigation-header';
 import { Screen } from '../../components/layout/screen';
 import { useTheme } from '../../components/theme/theme';
 import { useBackButton } from '../../components/use-back-button';

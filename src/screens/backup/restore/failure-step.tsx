@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '../../../components/controls/button';
 import { IconArtwork } from '../../../components/icon-artwork';
 import { Banner } from '../../../components/layout/banner';
 import { EmptyState } from '../../../components/layout/empty-state';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useAnnouncement } from '../../../components/use-announcement';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { setCutoutApplied } from '../../../domain/cutouts/cutout-transitions';

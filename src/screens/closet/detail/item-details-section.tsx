@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { ListCard } from '../../../components/layout/card';
-import { SectionHeader } from '../../../components/layout/headers';
+import { SectionHeader } from '../../../components/layout/section-header';
 import { formatDate } from '../../../domain/dates/format-date';
 import { toLocalDate } from '../../../domain/dates/local-date';
 import { CATEGORY_LABELS } from '../../../domain/items/category';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import type { Item } from '../../../domain/items/item';
 import { saveEditedItem } from '../../../domain/items/save-item';

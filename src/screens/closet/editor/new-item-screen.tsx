@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/button';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { useHasLargeText } from '../../../components/use-has-large-text';
 import { BLANK_ITEM_FIELDS, type ItemFields } from '../../../domain/items/item';

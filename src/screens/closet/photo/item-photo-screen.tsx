@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
 import { TextButton } from '../../../components/controls/text-button';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { hasOriginalPhoto, needsCutoutReview } from '../../../domain/cutouts/cutout-status';
 import type { Item } from '../../../domain/items/item';

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '../../../components/controls/icon-button';
-import { TabHeader } from '../../../components/layout/headers';
+import { TabHeader } from '../../../components/layout/tab-header';
 import { useAnnouncement } from '../../../components/use-announcement';
 import type { Item } from '../../../domain/items/item';
 import { formatNumber } from '../../../domain/text/format-count';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '../../../components/controls/icon-button';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
 import { listItemsWithoutPhoto } from '../../../domain/intake/photo-candidates';

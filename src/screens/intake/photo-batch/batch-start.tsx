@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../components/layout/empty-state';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import type { PhotoSource } from '../../shared/photos/use-photo-picker';
 import { PhotoStackArtwork } from '../photo-stack-artwork';

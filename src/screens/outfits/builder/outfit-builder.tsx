@@ -10,7 +10,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
 import { FlatLay } from '../../../components/flat-lay';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { useBackButton } from '../../../components/use-back-button';

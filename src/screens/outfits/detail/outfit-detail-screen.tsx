@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/controls/button';
 import { IconButton } from '../../../components/controls/icon-button';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { isIncomplete, type Outfit } from '../../../domain/outfits/outfit';
 import { updateOutfit } from '../../../domain/outfits/outfit-transitions';

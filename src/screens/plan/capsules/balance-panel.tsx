@@ -9,7 +9,7 @@ import { AppText } from '../../../components/app-text';
 import { Touchable } from '../../../components/controls/touchable';
 import { Icon } from '../../../components/icon';
 import { ListCard } from '../../../components/layout/card';
-import { SectionHeader } from '../../../components/layout/headers';
+import { SectionHeader } from '../../../components/layout/section-header';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
 import { TOLERANCE_PERCENT, type CategoryBalance } from '../../../domain/capsules/capsule-balance';

@@ -7,7 +7,7 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { Button } from '../../../components/controls/button';
 import { ControlledSingleChoiceField } from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Capsule } from '../../../domain/capsules/capsule';

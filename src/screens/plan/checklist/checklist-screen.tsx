@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/controls/button';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { formatPackingProgress } from '../../../domain/packing/format-packing-list';
 import type { PackingList, PackingRow } from '../../../domain/packing/packing-list';

@@ -8,7 +8,7 @@ import ReorderableList, {
 } from 'react-native-reorderable-list';
 
 import { EmptyState } from '../../../components/layout/empty-state';
-import { SectionHeader } from '../../../components/layout/headers';
+import { SectionHeader } from '../../../components/layout/section-header';
 import { useTheme } from '../../../components/theme/theme';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';

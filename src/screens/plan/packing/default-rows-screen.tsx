@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { ScreenList } from '../../../components/layout/screen-list';
 import {

@@ -10,7 +10,7 @@ import { Button } from '../../../components/controls/button';
 import { SegmentedControl } from '../../../components/controls/segmented-control';
 import { FormField } from '../../../components/forms/form-field';
 import { ControlledTextField } from '../../../components/forms/text-field';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { GRID_GAP } from '../../../components/theme/tokens';
 import { useHasLargeText } from '../../../components/use-has-large-text';

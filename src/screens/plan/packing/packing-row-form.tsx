@@ -8,7 +8,7 @@ import { Stepper } from '../../../components/controls/stepper';
 import { ControlledSingleChoiceField } from '../../../components/forms/controlled-choice-fields';
 import { FormField } from '../../../components/forms/form-field';
 import { ControlledTextField } from '../../../components/forms/text-field';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Item } from '../../../domain/items/item';

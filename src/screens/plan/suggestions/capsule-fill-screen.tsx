@@ -7,7 +7,7 @@ import { AppText } from '../../../components/app-text';
 import { AvailabilityBadge } from '../../../components/availability-badge';
 import { ItemTile } from '../../../components/item-tile';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useGoBack } from '../../../components/use-go-back';

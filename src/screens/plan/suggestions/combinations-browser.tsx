@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyClosetArtwork } from '../../../components/empty-closet-artwork';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
-import { NavigationHeader } from '../../../components/layout/headers';
 import { HeadingGroup } from '../../../components/layout/heading-group';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useGoBack } from '../../../components/use-go-back';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/controls/button';
-import { SectionHeader } from '../../../components/layout/headers';
+import { SectionHeader } from '../../../components/layout/section-header';
 import { isArchived, type Item } from '../../../domain/items/item';
 import { sortOutfitsByNewest } from '../../../domain/outfits/outfit-filter';
 import { formatCount } from '../../../domain/text/format-count';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '../../../components/layout/headers';
+import { SectionHeader } from '../../../components/layout/section-header';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useColumnWidth } from '../../../components/layout/use-column-width';
 import { GRID_GAP } from '../../../components/theme/tokens';

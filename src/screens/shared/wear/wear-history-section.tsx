@@ -6,7 +6,7 @@ import { AppText } from '../../../components/app-text';
 import { DatePickerSheet } from '../../../components/calendar/date-picker-sheet';
 import { TextButton } from '../../../components/controls/text-button';
 import { ListCard } from '../../../components/layout/card';
-import { SectionHeader } from '../../../components/layout/headers';
+import { SectionHeader } from '../../../components/layout/section-header';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { RADII } from '../../../components/theme/tokens';
 import { groupDatesByMonth } from '../../../domain/dates/calendar-month';

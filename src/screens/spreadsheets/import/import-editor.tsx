@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../../components/controls/segmented-control';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { proposeOptions } from '../../../domain/csv/conversion/convert-table';

@@ -9,7 +9,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../../../components/controls/button';
 import { IconArtwork } from '../../../components/icon-artwork';
 import { ScrollingEmptyState } from '../../../components/layout/empty-state';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen } from '../../../components/layout/screen';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { isBackupFileName } from '../../../domain/backup/file-name';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { Button } from '../../../components/controls/button';
-import { NavigationHeader } from '../../../components/layout/headers';
+import { NavigationHeader } from '../../../components/layout/navigation-header';
 import { Screen, ScreenScrollView } from '../../../components/layout/screen';
 import { ProgressBar } from '../../../components/progress-bar';
 import { useGoBack } from '../../../components/use-go-back';
