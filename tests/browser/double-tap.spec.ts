@@ -46,8 +46,8 @@ const STEPS = [
 
   { url: '/outfits/new?itemIds=item-midi-dress', button: 'Next', path: '/outfits/new' },
   { button: 'Save outfit', path: OUTFIT_PATH, changes: { outfits: 1 } },
-  { prepare: (page) => pressButtons(page, 'More actions'), button: 'Duplicate', path: OUTFIT_PATH, changes: { outfits: 1 } },
-  { prepare: (page) => pressButtons(page, 'More actions'), button: 'Delete outfit', path: OUTFIT_PATH, sheet: 'Delete this outfit?' },
+  { prepare: (page) => pressButtons(page, 'Outfit options'), button: 'Duplicate', path: OUTFIT_PATH, changes: { outfits: 1 } },
+  { prepare: (page) => pressButtons(page, 'Outfit options'), button: 'Delete outfit', path: OUTFIT_PATH, sheet: 'Delete this outfit?' },
   { button: 'Delete', path: '/', changes: { outfits: -1 } },
 
   { url: '/capsules/new', prepare: enterName, button: 'Save capsule', path: CAPSULE_PATH, changes: { capsules: 1 } },

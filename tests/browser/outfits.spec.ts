@@ -8,7 +8,7 @@ import { test } from './support/fixtures';
 test('shares an outfit as a PNG image that is not blank', async ({ page }, testInfo) => {
   await openPreview(page, { path: '/outfits/outfit-rainy-saturday', fixture: 'sample' });
   const downloadPromise = page.waitForEvent('download');
-  await pressButtons(page, 'More actions', 'Share as image', 'Share image');
+  await pressButtons(page, 'Outfit options', 'Share as image', 'Share image');
   const filePath = testInfo.outputPath('outfit.png');
   await (await downloadPromise).saveAs(filePath);
 

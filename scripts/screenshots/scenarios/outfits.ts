@@ -92,18 +92,23 @@ export const scenarios: Scenario[] = [
   {
     name: 'outfit-detail-menu',
     path: DETAIL_PATH,
-    steps: (page) => pressButtons(page, 'More actions'),
+    steps: (page) => pressButtons(page, 'Outfit options'),
   },
   {
     name: 'outfit-detail-delete',
     path: DETAIL_PATH,
-    steps: (page) => pressButtons(page, 'More actions', 'Delete outfit'),
+    steps: (page) => pressButtons(page, 'Outfit options', 'Delete outfit'),
+  },
+  {
+    name: 'outfit-detail-share',
+    path: DETAIL_PATH,
+    steps: (page) => pressButtons(page, 'Outfit options', 'Share as image'),
   },
   {
     name: 'outfit-detail-share-long-text',
     path: DETAIL_PATH,
     fixture: 'long-text',
-    steps: (page) => pressButtons(page, 'More actions', 'Share as image'),
+    steps: (page) => pressButtons(page, 'Outfit options', 'Share as image'),
   },
   {
     name: 'outfit-detail-add-day',

@@ -102,7 +102,8 @@ describe('outfit detail', () => {
   it('deletes an outfit after confirmation and restores it with Undo', async () => {
     await renderRoute('/outfits');
 
-    await pressButtons('Office, Never worn', 'More actions', 'Delete outfit', 'Delete');
+    await pressButtons('Office, Never worn', 'Outfit options', 'Delete outfit', 'Delete');
+    await screen.findByText('Deleted Office');
     await screen.findByText('1 saved');
     await pressButtons('Undo');
 

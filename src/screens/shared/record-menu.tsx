@@ -11,7 +11,6 @@ import { useGoBack } from '../../components/use-go-back';
 interface RecordMenuProps {
   /** A capitalized noun for the user, such as "Capsule". */
   subject: string;
-  buttonLabel?: string;
   name: string;
   /** Shown above the delete action. */
   actions: readonly ListRowProps[];
@@ -22,7 +21,6 @@ interface RecordMenuProps {
 /** The header menu of a record's screen. A confirmed deletion leaves the screen. */
 export function RecordMenu({
   subject,
-  buttonLabel = `${subject} options`,
   name,
   actions,
   deletionMessage,
@@ -41,7 +39,11 @@ export function RecordMenu({
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={buttonLabel} onPress={() => setOpenSheetName('menu')} />
+      <IconButton
+        icon={Ellipsis}
+        label={`${subject} options`}
+        onPress={() => setOpenSheetName('menu')}
+      />
       {openSheetName === 'menu' && (
         <ActionSheet
           title={name}

@@ -32,7 +32,6 @@ export function OutfitMenu({ outfit }: { outfit: Outfit }): ReactNode {
     <>
       <RecordMenu
         subject="Outfit"
-        buttonLabel="More actions"
         name={outfit.name}
         actions={[
           {
@@ -51,7 +50,7 @@ export function OutfitMenu({ outfit }: { outfit: Outfit }): ReactNode {
         deletionMessage="Its items stay in your closet, and the days you wore it stay in your calendar."
         onDelete={() =>
           commitWithUndo((wardrobe) => deleteOutfit(wardrobe, outfit.id), {
-            message: 'Outfit deleted',
+            message: `Deleted ${outfit.name}`,
             undo: restoreOutfit,
           })
         }
