@@ -65,6 +65,12 @@ function findSegmentColors(segment: string): PhraseMatch<ColorKey>[] {
   );
 }
 
+/** Returns the palette color that `name` is a synonym of. A fabric word has none. */
+export function findColorByName(name: string): ColorKey | undefined {
+  const key = createPhraseKey(name);
+  return FABRIC_KEYS.has(key) ? undefined : COLOR_INDEX.get(key);
+}
+
 /** Returns the distinct palette colors that `text` names, in reading order. */
 export const findColors = memoizeByText((text): readonly ColorKey[] => {
   const matches = splitSegments(text.replace(BRAND_WITH_COLOR_WORD, '')).flatMap(findSegmentColors);
