@@ -15,7 +15,7 @@ import { useIsNarrowWindow } from '../use-is-narrow-window';
 /** With less width for the message at a font scale of 1, the action wraps below it. */
 const MIN_MESSAGE_WIDTH = 104;
 
-interface BannerProps {
+export interface BannerProps {
   icon: LucideIcon;
   message: string;
   tone?: 'accent' | 'error';

@@ -55,6 +55,32 @@ describe('the grid', () => {
   });
 });
 
+describe('with three banners due', () => {
+  const coat = buildItem({
+    photoFileName: 'coat.jpg',
+    cutoutFileName: 'coat.png',
+    cutoutStatus: 'needsReview',
+    createdAt: '2026-01-01T12:00:00.000Z',
+  });
+
+  function getBannerActionLabels() {
+    return ['Back up', 'Laundry done', 'Review'].filter((name) =>
+      screen.queryByRole('button', { name }),
+    );
+  }
+
+  beforeEach(() => renderApp({ wardrobe: buildWardrobe({ items: [coat, jeans] }) }));
+
+  it('shows only the backup prompt and one other', () => {
+    expect(getBannerActionLabels()).toEqual(['Back up', 'Laundry done']);
+  });
+
+  it('shows the third after a dismissal', async () => {
+    await pressButtons('Dismiss');
+    await waitFor(() => expect(getBannerActionLabels()).toEqual(['Laundry done', 'Review']));
+  });
+});
+
 describe('the item picker', () => {
   async function pickShirt(query) {
     await renderApp({ wardrobe, initialUrl: '/outfits/new' });

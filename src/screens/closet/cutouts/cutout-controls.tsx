@@ -11,8 +11,8 @@ import { isCutoutPending } from '../../../domain/cutouts/cutout-status';
 import { cancelCutouts, setCutoutApplied } from '../../../domain/cutouts/cutout-transitions';
 import type { Item } from '../../../domain/items/item';
 import { useAppActions } from '../../../state/use-app-actions';
-import { HaltedQueueBanner } from './cutout-banners';
 import { useBackgroundRemoval } from './use-background-removal';
+import { useHaltedQueueBanner } from './use-cutout-banners';
 import { useCutoutProgress } from './use-cutout-progress';
 
 const PHOTO_VERSIONS = ['original', 'cutout'] as const;
@@ -68,7 +68,8 @@ export function CutoutControls({ item, isPhotoMissing }: CutoutControlsProps): R
 function PendingCutoutBanner({ itemId }: { itemId: string }): ReactNode {
   const { commitTransition } = useAppActions();
   const progress = useCutoutProgress(itemId);
-  if (progress === 'halted') return <HaltedQueueBanner />;
+  const haltedQueueBanner = useHaltedQueueBanner();
+  if (progress === 'halted') return <Banner {...haltedQueueBanner} />;
   return (
     <Banner
       icon={progress === 'running' ? Scissors : Hourglass}
