@@ -59,6 +59,19 @@ describe('filterItems', () => {
   });
 
   it.each([
+    ['grey', 'gray'],
+    ['maroon coat', 'burgundy'],
+  ])('matches the synonym in "%s" to the color %s', (query, colorKey) => {
+    const coat = buildItem({ name: 'Coat', colors: [colorKey] });
+    expect(filterItems([coat], { ...EMPTY_ITEM_FILTER, query })).toEqual([coat]);
+  });
+
+  it('does not match a fabric word to a color', () => {
+    const coat = buildItem({ name: 'Coat', colors: ['blue'] });
+    expect(filterItems([coat], { ...EMPTY_ITEM_FILTER, query: 'denim' })).toEqual([]);
+  });
+
+  it.each([
     [{ isFavoriteOnly: true }, ['shirt']],
     [{ isWithoutPhotoOnly: true }, ['shirt', 'jeans']],
     [{ colors: ['gray'] }, ['coat']],

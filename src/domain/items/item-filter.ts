@@ -1,4 +1,5 @@
 import { PALETTE, type ColorKey } from '../colors/palette';
+import { findColorByName } from '../csv/values/colors';
 import type { Season } from '../dates/season';
 import { normalizeSearchText, splitSearchWords } from '../text/search-text';
 import { memoizeByReference } from '../wardrobe/memoize-by-reference';
@@ -51,15 +52,17 @@ const getNormalizedFibers = memoizeByReference((item: Item) =>
 );
 const getNormalizedTags = memoizeByReference((item: Item) => item.tags.map(normalizeSearchText));
 
-function matchesWord(item: Item, word: string): boolean {
-  return (
-    getSearchText(item).includes(word) || getPluralNouns(item).some((noun) => noun.startsWith(word))
-  );
+function createWordMatcher(word: string): (item: Item) => boolean {
+  const colorKey = findColorByName(word);
+  return (item) =>
+    getSearchText(item).includes(word) ||
+    getPluralNouns(item).some((noun) => noun.startsWith(word)) ||
+    (colorKey !== undefined && item.colors.includes(colorKey));
 }
 
 export function filterItems(items: readonly Item[], filter: ItemFilter): Item[] {
   const { categories, colors, seasons, availabilityStatuses: statuses } = filter;
-  const words = splitSearchWords(filter.query);
+  const wordMatchers = splitSearchWords(filter.query).map(createWordMatcher);
   const fibers = filter.materials.map(normalizeSearchText);
   const tags = filter.tags.map(normalizeSearchText);
   return items.filter(
@@ -72,6 +75,6 @@ export function filterItems(items: readonly Item[], filter: ItemFilter): Item[] 
       (seasons.length === 0 || seasons.some((season) => isInSeason(item, season))) &&
       (fibers.length === 0 || fibers.some((fiber) => getNormalizedFibers(item).includes(fiber))) &&
       (tags.length === 0 || tags.some((tag) => getNormalizedTags(item).includes(tag))) &&
-      words.every((word) => matchesWord(item, word)),
+      wordMatchers.every((matchesWord) => matchesWord(item)),
   );
 }

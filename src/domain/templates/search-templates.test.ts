@@ -52,8 +52,8 @@ describe('searchTemplates', () => {
     expect(searchIds('swimwear')).toContain('bikini');
   });
 
-  it('ignores a color word beside a garment word', () => {
-    expect(searchIds('light blue jeans')[0]).toBe('jeans');
+  it.each(['light blue jeans', 'grey jeans'])('ignores the color words in "%s"', (query) => {
+    expect(searchIds(query)[0]).toBe('jeans');
   });
 
   it('treats a color word on its own as a prefix', () => {

@@ -12,7 +12,10 @@ function splitWordStems(text: string): string[] {
   );
 }
 
-const COLOR_STEMS = new Set(Object.values(PALETTE).flatMap(({ label }) => splitWordStems(label)));
+const COLOR_STEMS = new Set([
+  'grey',
+  ...Object.values(PALETTE).flatMap(({ label }) => splitWordStems(label)),
+]);
 
 const getSearchTerms = memoizeByReference((template: Template) => {
   const name = splitWordStems(template.defaultName);

@@ -43,7 +43,7 @@ export function ItemFilterSheet({
   const footer = (
     <View style={styles.buttons}>
       <Button
-        label="Reset"
+        label="Clear"
         variant="secondary"
         onPress={() => onChange({ ...EMPTY_ITEM_FILTER, query: filter.query })}
       />
