@@ -38,23 +38,19 @@ export function findNextCutoutJob(items: readonly Item[]): CutoutJob | null {
 }
 
 /**
- * Queues the photos of `itemIds`, and returns their count. A declined cut-out is applied instead,
- * because it can be a pasted one, which the model cannot reproduce.
+ * Queues the photos of `itemIds`. A declined cut-out is applied instead, because it can be a pasted
+ * one, which the model cannot reproduce.
  */
-export function queueCutouts(
-  wardrobe: Wardrobe,
-  itemIds: readonly string[],
-): TransitionResult<number> {
+export function queueCutouts(wardrobe: Wardrobe, itemIds: readonly string[]): TransitionResult {
   const targetItems = new Set(selectRecords(wardrobe.items, itemIds).filter(canRemoveBackground));
   if (targetItems.size === 0) {
     return rejectTransition('noBackgroundToRemove', 'No backgrounds left to remove');
   }
-  const result = mapItems(wardrobe, (item) =>
+  return mapItems(wardrobe, (item) =>
     targetItems.has(item)
       ? { ...item, cutoutStatus: item.cutoutFileName === null ? 'pending' : 'applied' }
       : item,
   );
-  return acceptTransition(result.wardrobe, targetItems.size);
 }
 
 /** Returns every failed item to the queue, including those whose failures halted it. */

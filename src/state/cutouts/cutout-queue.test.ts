@@ -14,6 +14,7 @@ import { hasCutoutCrashNoticeAtom, isCutoutQueueHaltedAtom } from './cutout-atom
 import { startCutoutQueue } from './cutout-queue';
 
 const TIMEOUT_RESULT = { status: 'sessionFailed', cause: 'timeout' };
+const UNREADABLE_PHOTO_RESULT = { status: 'imageFailed', cause: 'undecodableImage' };
 
 let services;
 let segmenter;
@@ -117,7 +118,7 @@ describe('a failure', () => {
     TIMEOUT_RESULT,
     { status: 'sessionFailed', cause: 'rendererTerminated' },
     { status: 'sessionFailed', cause: 'runtimeError' },
-    { status: 'imageFailed', cause: 'undecodableImage' },
+    UNREADABLE_PHOTO_RESULT,
   ])('with the cause $cause keeps the original and continues', async (result) => {
     await launchWithPendingItems(2);
     await finishRequest(result);
@@ -132,6 +133,13 @@ describe('a failure', () => {
     await launchWithPendingItems(4);
     for (let index = 0; index < 4; index += 1) await finishRequest(TIMEOUT_RESULT);
     expect(getStatuses()).toEqual(['failed', 'failed', 'failed', 'pending']);
+  });
+
+  it('does not halt the queue after consecutive unreadable photos', async () => {
+    await launchWithPendingItems(4);
+    for (let index = 0; index < 3; index += 1) await finishRequest(UNREADABLE_PHOTO_RESULT);
+    await finishRequest();
+    expect(getStatuses()).toEqual(['failed', 'failed', 'failed', 'applied']);
   });
 });
 

@@ -117,11 +117,28 @@ it('refuses to paste an opaque image', async () => {
   expect((await readCoat(app)).photoFileName).toBe('coat.jpg');
 });
 
-it('queues the selected items', async () => {
-  const app = await renderCoat({});
-  await fireEvent(await screen.findByRole('button', { name: /^Coat/ }), 'longPress');
-  await pressButtons('Edit', /^Remove backgrounds/);
-  expect((await readCoat(app)).cutoutStatus).toBe('pending');
+describe('with one stored and one missing photo file selected', () => {
+  async function openEditMenu() {
+    const items = ['missing', 'stored'].map((id) => buildItem({ id, photoFileName: `${id}.jpg` }));
+    const app = await renderApp({ wardrobe: buildWardrobe({ items }) });
+    app.services.photoStore.addPhoto('stored.jpg');
+    await pressButtons('Select items', 'Select all', 'Edit');
+    return app;
+  }
+
+  it('counts only the stored photo', async () => {
+    await openEditMenu();
+    expect(await screen.findByText('1 photo to cut out')).toBeOnTheScreen();
+  });
+
+  it('queues only the stored photo', async () => {
+    const app = await openEditMenu();
+    await pressButtons(/^Remove backgrounds/);
+    expect((await app.readWardrobe()).items).toMatchObject([
+      { id: 'missing', cutoutStatus: 'none' },
+      { id: 'stored', cutoutStatus: 'pending' },
+    ]);
+  });
 });
 
 it('turns automatic removal off in Settings', async () => {

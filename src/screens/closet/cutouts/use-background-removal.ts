@@ -1,7 +1,6 @@
 import { useSetAtom } from 'jotai';
 
 import { queueCutouts } from '../../../domain/cutouts/cutout-transitions';
-import { formatCount } from '../../../domain/text/format-count';
 import { useServices } from '../../../services/services';
 import { isCutoutQueueHaltedAtom } from '../../../state/cutouts/cutout-atoms';
 import { useAppActions } from '../../../state/use-app-actions';
@@ -14,16 +13,13 @@ interface BackgroundRemoval {
 
 export function useBackgroundRemoval(): BackgroundRemoval {
   const { imageSegmenter } = useServices();
-  const { commitTransition, showToast } = useAppActions();
+  const { commitTransition } = useAppActions();
   const setIsHalted = useSetAtom(isCutoutQueueHaltedAtom);
 
   async function removeBackgrounds(itemIds: readonly string[]): Promise<boolean> {
     const result = await commitTransition((wardrobe) => queueCutouts(wardrobe, itemIds));
     if (result.status !== 'committed') return false;
     setIsHalted(false);
-    if (itemIds.length > 1) {
-      showToast({ message: `Removing ${formatCount(result.value, 'background')}` });
-    }
     return true;
   }
 

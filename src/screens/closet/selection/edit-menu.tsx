@@ -7,6 +7,9 @@ import type { ReactNode } from 'react';
 import { ActionSheet } from '../../../components/overlays/action-sheet';
 import { canRemoveBackground } from '../../../domain/cutouts/cutout-status';
 import { formatCount } from '../../../domain/text/format-count';
+import { selectRecords } from '../../../domain/wardrobe/records';
+import { useAppActions } from '../../../state/use-app-actions';
+import { useWardrobeWithoutMissingPhotos } from '../../shared/use-wardrobe-without-missing-photos';
 import { useBackgroundRemoval } from '../cutouts/use-background-removal';
 import type { ItemsSheetProps } from '../items-sheet-props';
 
@@ -17,11 +20,20 @@ interface EditMenuProps extends ItemsSheetProps {
 }
 
 export function EditMenu({ items, onOpenSheet, onFinish, onClose }: EditMenuProps): ReactNode {
+  const { showToast } = useAppActions();
   const { isSupported, removeBackgrounds } = useBackgroundRemoval();
-  const backgroundCount = items.filter(canRemoveBackground).length;
+  const wardrobe = useWardrobeWithoutMissingPhotos();
+  const selectedIds = items.map(({ id }) => id);
+  const itemsWithBackground = selectRecords(wardrobe.items, selectedIds).filter(
+    canRemoveBackground,
+  );
+  const backgroundCount = itemsWithBackground.length;
 
   async function handleRemoveBackgroundsPress(): Promise<void> {
-    if (await removeBackgrounds(items.map(({ id }) => id))) onFinish();
+    const isQueued = await removeBackgrounds(itemsWithBackground.map(({ id }) => id));
+    if (!isQueued) return;
+    onFinish();
+    showToast({ message: `Removing ${formatCount(backgroundCount, 'background')}` });
   }
 
   const backgroundAction = {
