@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -12,6 +11,7 @@ import { TOO_MANY_ITEMS } from '../../../domain/outfits/outfit-transitions';
 import { formatCount } from '../../../domain/text/format-count';
 import { outfitsAtom } from '../../../state/wardrobe-atoms';
 import type { ItemsSheetProps } from '../items-sheet-props';
+import { useOpenCreationForm } from './use-open-creation-form';
 
 export type AddToSheetName = 'outfit' | 'capsule' | 'packingList';
 
@@ -20,14 +20,9 @@ interface AddToMenuProps extends ItemsSheetProps {
 }
 
 export function AddToMenu({ items, onOpenSheet, onFinish, onClose }: AddToMenuProps): ReactNode {
-  const router = useRouter();
+  const openOutfitBuilder = useOpenCreationForm({ items, onFinish }, '/outfits');
   const hasOutfits = useAtomValue(outfitsAtom).length > 0;
   const exceedsOutfitLimit = items.length > MAX_OUTFIT_ITEM_COUNT;
-
-  function handleNewOutfitPress(): void {
-    onFinish();
-    router.navigate(`/outfits/new?itemIds=${items.map(({ id }) => id).join()}`);
-  }
 
   const actions = [
     {
@@ -35,7 +30,7 @@ export function AddToMenu({ items, onOpenSheet, onFinish, onClose }: AddToMenuPr
       label: 'A new outfit',
       description: exceedsOutfitLimit ? TOO_MANY_ITEMS.message : undefined,
       isDisabled: exceedsOutfitLimit,
-      onPress: handleNewOutfitPress,
+      onPress: openOutfitBuilder,
     },
     {
       icon: Layers,

@@ -20,6 +20,7 @@ import { capsulesAtom, packingListsAtom } from '../../../state/wardrobe-atoms';
 import { OutfitPickerSheet } from '../../shared/outfits/outfit-picker';
 import type { ItemsSheetProps } from '../items-sheet-props';
 import { DestinationSheet, type Destination } from './destination-sheet';
+import { useOpenCreationForm } from './use-open-creation-form';
 
 type AddItemsTransition = (
   wardrobe: Wardrobe,
@@ -58,15 +59,9 @@ export function AddToOutfitSheet(props: ItemsSheetProps): ReactNode {
 }
 
 export function AddToCapsuleSheet(props: ItemsSheetProps): ReactNode {
-  const router = useRouter();
   const capsules = [...useAtomValue(capsulesAtom)].sort(compareByNewest);
   const addToCapsule = useAddToDestination(props, addItemsToCapsule, '/capsules');
-
-  function handleCreatePress(): void {
-    props.onFinish();
-    router.navigate(`/capsules/new?itemIds=${props.items.map(({ id }) => id).join()}`);
-  }
-
+  const openCapsuleForm = useOpenCreationForm(props, '/capsules');
   return (
     <DestinationSheet
       title="Add to a capsule"
@@ -77,9 +72,9 @@ export function AddToCapsuleSheet(props: ItemsSheetProps): ReactNode {
       emptyState={{
         artwork: <EmptyClosetArtwork />,
         title: 'No capsules yet',
-        message: 'Start your first one with the pieces you selected.',
+        message: 'Start your first one with the items you selected.',
       }}
-      createAction={{ label: 'Create a capsule', onPress: handleCreatePress }}
+      createAction={{ label: 'Create a capsule', onPress: openCapsuleForm }}
       onSelect={addToCapsule}
       onClose={props.onClose}
     />
@@ -87,10 +82,10 @@ export function AddToCapsuleSheet(props: ItemsSheetProps): ReactNode {
 }
 
 export function AddToPackingListSheet(props: ItemsSheetProps): ReactNode {
-  const router = useRouter();
   const today = useAtomValue(todayAtom);
   const groups = groupPackingLists(useAtomValue(packingListsAtom), today);
   const addToPackingList = useAddToDestination(props, addItemsToPackingList, '/packing');
+  const openPackingListForm = useOpenCreationForm(props, '/packing');
   const destinations = groups
     .flatMap(({ packingLists }) => packingLists)
     .map((packingList) => ({
@@ -111,9 +106,9 @@ export function AddToPackingListSheet(props: ItemsSheetProps): ReactNode {
           />
         ),
         title: 'No trips yet',
-        message: 'Plan one and come back. Your selection will be waiting.',
+        message: 'Plan one, and the items you selected go on its packing list.',
       }}
-      createAction={{ label: 'Plan a trip', onPress: () => router.navigate('/packing/new') }}
+      createAction={{ label: 'Plan a trip', onPress: openPackingListForm }}
       onSelect={addToPackingList}
       onClose={props.onClose}
     />

@@ -9,7 +9,12 @@ import {
   buildWardrobe,
 } from '../../../../tests/support/builders';
 import { renderApp } from '../../../../tests/support/render-app';
-import { enterText, pressButtons, pressControl } from '../../../../tests/support/user-actions';
+import {
+  enterText,
+  pressButtons,
+  pressControl,
+  pressDays,
+} from '../../../../tests/support/user-actions';
 
 const wardrobe = buildWardrobe({
   items: [
@@ -88,6 +93,16 @@ it('creates a capsule with the selected items', async () => {
   expect((await app.readWardrobe()).capsules).toContainEqual(
     expect.objectContaining({ name: 'Weekend', itemIds: ['coat', 'jeans'] }),
   );
+});
+
+it('creates a packing list with the selected items', async () => {
+  const app = await renderSelection();
+  await pressButtons('Add to', 'A trip', 'Plan a trip');
+  await enterText('Name', 'Porto');
+  await pressDays('January 28', 'January 30');
+  await pressButtons('Generate list');
+  const { rows } = (await app.readWardrobe()).packingLists.find(({ name }) => name === 'Porto');
+  expect(rows.flatMap(({ itemId }) => itemId ?? [])).toEqual(['coat', 'jeans']);
 });
 
 it('deletes the selection', async () => {
