@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createGarmentPixels } from '../../../../dev/fakes/fake-image';
 import { buildItem, buildWardrobe } from '../../../../tests/support/builders';
@@ -39,6 +39,13 @@ it('names a blank item after the search text', async () => {
 it('does not select a typed name on focus', async () => {
   await openNewItem();
   await enterText('Name', 'Band tee');
+  expect(screen.getByLabelText('Name')).toHaveProp('selectTextOnFocus', false);
+});
+
+it('does not select a typed name that equals the proposed name', async () => {
+  await openNewItem();
+  await userEvent.clear(screen.getByLabelText('Name'));
+  await userEvent.type(screen.getByLabelText('Name'), 'Shirt');
   expect(screen.getByLabelText('Name')).toHaveProp('selectTextOnFocus', false);
 });
 
