@@ -12,7 +12,8 @@ import {
 } from '../../../tests/support/builders';
 import { COLLECTION_NAMES } from '../wardrobe/wardrobe';
 import { deleteItems } from './delete-items';
-import { formatDeletionWarning, listItemUsages } from './format-deletion-warning';
+import { formatDeletionWarning } from './format-deletion-warning';
+import { listItemUsages } from './item-usages';
 import { restoreItems } from './restore-items';
 
 const ITEM_IDS = ['shirt', 'jeans', 'coat', 'boots'];

@@ -9,7 +9,7 @@ import { AppText } from '../../components/app-text';
 import { Icon } from '../../components/icon';
 import { Card } from '../../components/layout/card';
 import { useHasLargeText } from '../../components/use-has-large-text';
-import type { ItemUsage } from '../../domain/items/format-deletion-warning';
+import type { ItemUsage } from '../../domain/items/item-usages';
 
 const USAGE_ICONS = {
   outfits: Layers,
