@@ -84,6 +84,15 @@ export const scenarios: Scenario[] = [
   { name: 'outfit-detail-planned', path: '/outfits/outfit-easy-friday' },
   { name: 'outfit-detail-history', path: DETAIL_PATH, steps: (page) => scrollDown(page, 900) },
   {
+    name: 'outfit-detail-history-day',
+    path: DETAIL_PATH,
+    steps: (page) =>
+      page
+        .getByRole('button', { name: /^\w+ \d+, \d{4}$/ })
+        .first()
+        .click(),
+  },
+  {
     name: 'outfit-detail-worn',
     path: DETAIL_PATH,
     steps: (page) => pressButtons(page, 'Wore this today', 'Worn today'),

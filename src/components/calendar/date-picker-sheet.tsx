@@ -12,6 +12,7 @@ export interface SingleDateProps extends DateLimitProps {
 
 interface DatePickerSheetProps extends SingleDateProps {
   title: string;
+  loggedDates?: readonly LocalDate[];
   onSelect: (date: LocalDate) => unknown;
   /** Adds a "Clear date" button while `value` is not null. */
   onClear?: () => void;

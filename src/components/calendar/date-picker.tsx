@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DAYS_PER_WEEK, getMonthStart, shiftMonth } from '../../domain/dates/calendar-month';
 import { formatDate } from '../../domain/dates/format-date';
 import { getDayOfMonth, type LocalDate } from '../../domain/dates/local-date';
+import { joinLabelParts } from '../accessibility-label';
 import { createThemedStyles } from '../theme/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/tokens';
 import { CELL_PADDING, MonthGrid } from './month-grid';
@@ -26,6 +27,8 @@ interface DatePickerProps extends DateLimitProps {
   /** The selected day, or the first day of the selected range. Its month is shown on mount. */
   startDate: LocalDate | null;
   endDate?: LocalDate | null;
+  /** Highlighted, and labeled "logged". */
+  loggedDates?: readonly LocalDate[];
   onDatePress: (date: LocalDate) => void;
 }
 
@@ -36,6 +39,7 @@ export function DatePicker({
   maxDate = DEFAULT_MAX_DATE,
   startDate,
   endDate = null,
+  loggedDates = [],
   onDatePress,
 }: DatePickerProps): ReactNode {
   const styles = useStyles();
@@ -45,6 +49,7 @@ export function DatePicker({
 
   function renderDay(date: LocalDate, _cellWidth: number, columnIndex: number): ReactNode {
     const fullDate = formatDate(date, 'EEEE, MMMM d, yyyy');
+    const isLogged = loggedDates.includes(date);
     return (
       <>
         {hasRange && date >= startDate && date <= endDate && (
@@ -60,9 +65,14 @@ export function DatePicker({
         )}
         <PickerCell
           text={String(getDayOfMonth(date))}
-          accessibilityLabel={date === today ? `${fullDate}, today` : fullDate}
+          accessibilityLabel={joinLabelParts(
+            fullDate,
+            date === today && 'today',
+            isLogged && 'logged',
+          )}
           isSelected={date === startDate || date === endDate}
           isCurrent={date === today}
+          isHighlighted={isLogged}
           isDisabled={date < minDate || date > maxDate}
           onPress={() => onDatePress(date)}
         />

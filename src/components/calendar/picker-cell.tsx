@@ -16,6 +16,7 @@ export interface PickerCellProps {
   /** True when the day, month or year contains today. */
   isCurrent: boolean;
   isDisabled: boolean;
+  isHighlighted?: boolean;
   /** Fills the width of the parent instead of drawing a circle. */
   isWide?: boolean;
   onPress: () => void;
@@ -28,6 +29,7 @@ export function PickerCell({
   isSelected,
   isCurrent,
   isDisabled,
+  isHighlighted = false,
   isWide = false,
   onPress,
 }: PickerCellProps): ReactNode {
@@ -45,12 +47,13 @@ export function PickerCell({
         style={[
           styles.shape,
           isWide && styles.wide,
+          isHighlighted && styles.highlighted,
           isCurrent && styles.current,
           isSelected && styles.selected,
         ]}
       >
         <AppText
-          variant={isSelected || isCurrent ? 'bodyStrong' : 'body'}
+          variant={isSelected || isCurrent || isHighlighted ? 'bodyStrong' : 'body'}
           color={isSelected ? 'textInverse' : 'textPrimary'}
           numberOfLines={1}
           adjustsFontSizeToFit={isWide}
@@ -73,6 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
   },
   wide: { width: '100%' },
+  highlighted: { backgroundColor: colors.accentBackground },
   current: { borderWidth: 1.5, borderColor: colors.accent },
   selected: { backgroundColor: colors.accent },
 }));

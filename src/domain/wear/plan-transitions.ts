@@ -29,8 +29,9 @@ export function planWear(
   if ('status' in entry) return entry;
 
   const linkedEntry = linkMatchingOutfit(wardrobe.outfits, wardrobe.plannedOutfits, entry);
-  if (isDuplicateRecord(wardrobe.wearEntries, linkedEntry))
+  if (isDuplicateRecord(wardrobe.wearEntries, linkedEntry)) {
     return rejectDuplicateWear(date, context.today);
+  }
 
   const plannedOutfit = { ...linkedEntry, packingListId: null };
   return (

@@ -18,7 +18,7 @@ import { todayAtom } from '../../state/app-store';
 import { useViewPreference } from '../../state/view-preferences';
 import { outfitsAtom, plannedOutfitsAtom } from '../../state/wardrobe-atoms';
 import { useToastClearance } from '../shared/use-toast-clearance';
-import { DaySheet } from './calendar/day-sheet';
+import { DaySheet } from '../shared/wear/day-sheet';
 import { useCalendarMonth } from './calendar/use-calendar-month';
 import { WearCalendar } from './calendar/wear-calendar';
 import { SavedOutfits } from './saved-outfits';

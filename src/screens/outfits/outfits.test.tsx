@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem, buildOutfit, buildWardrobe } from '../../../tests/support/builders';
-import { buildOutfitWardrobe } from '../../../tests/support/outfit-wardrobe';
+import { buildOutfitWardrobe, OFFICE_WEAR_ENTRIES } from '../../../tests/support/outfit-wardrobe';
 import { renderApp } from '../../../tests/support/render-app';
 import { enterText, pressButtons, pressControl } from '../../../tests/support/user-actions';
 
@@ -108,5 +108,36 @@ describe('outfit detail', () => {
     await pressButtons('Undo');
 
     expect(await screen.findByText('2 saved')).toBeOnTheScreen();
+  });
+});
+
+describe('wear history', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderRoute('/outfits/office', { wearEntries: OFFICE_WEAR_ENTRIES });
+  });
+
+  it('removes an entry through the sheet of its day', async () => {
+    await pressButtons('January 4, 2027', 'Remove Office');
+
+    expect((await app.readWardrobe()).wearEntries).toMatchObject([{ id: 'latest' }]);
+  });
+
+  it('omits "View outfit" for the outfit that is already open', async () => {
+    await pressButtons('January 4, 2027');
+    await screen.findByRole('button', { name: 'Edit Office' });
+
+    expect(screen.queryByRole('button', { name: 'View outfit' })).toBeNull();
+  });
+
+  it('marks the logged days in "Add a day"', async () => {
+    await pressButtons('Add a day');
+
+    const loggedDays = await screen.findAllByRole('checkbox', { name: /logged$/ });
+
+    expect(loggedDays.map((day) => day.props.accessibilityLabel)).toEqual([
+      'Monday, January 4, 2027, logged',
+      'Friday, January 22, 2027, today, logged',
+    ]);
   });
 });

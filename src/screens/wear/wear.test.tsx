@@ -35,6 +35,15 @@ describe('wear calendar', () => {
     expect(initials.map((text) => text.props.children).join('')).toBe('MTWTFSS');
   });
 
+  it.each([
+    ['Tap a day to log or plan it', []],
+    ['1 day logged this month', wearEntries],
+  ])('has the subtitle "%s"', async (expectedSubtitle, entries) => {
+    await renderCalendar({ wearEntries: entries });
+
+    expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
+  });
+
   it('plans a saved outfit on a future day', async () => {
     await renderCalendar();
 
@@ -144,7 +153,7 @@ describe('wear calendar', () => {
 
     await pressButtons(LOGGED_DAY_LABEL, 'Save as outfit', 'Save outfit');
 
-    expect(await screen.findByLabelText('January 2027: 4')).toBeOnTheScreen();
+    expect(await findDay('January 4, 2027')).toBeOnTheScreen();
   });
 });
 

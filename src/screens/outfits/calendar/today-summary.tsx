@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
-import { AppText } from '../../../components/app-text';
 import { summarizeDay, type RecordContents } from '../../../domain/wear/day-summary';
 import { selectPlansOnDate } from '../../../domain/wear/planned-outfit';
 import { todayAtom } from '../../../state/app-store';
@@ -19,7 +18,7 @@ interface TodaySummaryProps {
 export function TodaySummary({ onOpen, onLog }: TodaySummaryProps): ReactNode {
   const today = useAtomValue(todayAtom);
   const hasPlan = selectPlansOnDate(useAtomValue(plannedOutfitsAtom), today).length > 0;
-  const { entriesByDate, loggedDates } = useAtomValue(wearStatisticsAtom);
+  const { entriesByDate } = useAtomValue(wearStatisticsAtom);
   const wearEntries = entriesByDate.get(today) ?? [];
   const summary = summarizeDay(wearEntries);
 
@@ -29,18 +28,11 @@ export function TodaySummary({ onOpen, onLog }: TodaySummaryProps): ReactNode {
   }
   if (hasPlan) return null;
   return (
-    <>
-      <RecordSummaryCard
-        record={EMPTY_RECORD}
-        caption="Today"
-        title="Log what you wore"
-        onPress={onLog}
-      />
-      {loggedDates.length === 0 && (
-        <AppText variant="small" color="textSecondary" align="center">
-          Or tap any day to fill it in or plan ahead.
-        </AppText>
-      )}
-    </>
+    <RecordSummaryCard
+      record={EMPTY_RECORD}
+      caption="Today"
+      title="Log what you wore"
+      onPress={onLog}
+    />
   );
 }

@@ -11,7 +11,7 @@ import { plannedOutfitsAtom, wearStatisticsAtom } from '../../../state/wardrobe-
 interface CalendarMonth {
   monthStart: LocalDate;
   selectMonth: (monthStart: LocalDate) => void;
-  /** For example, "18 days logged this month". */
+  /** For example, "18 days logged this month", or a hint until the first day is logged. */
   summary: string;
 }
 
@@ -29,9 +29,11 @@ export function useCalendarMonth(): CalendarMonth {
   const period =
     monthStart === currentMonthStart ? 'this month' : `in ${formatMonthTitle(monthStart, today)}`;
   const countText = dayCount === 0 ? 'Nothing' : formatCount(dayCount, 'day');
+  const summary = `${countText} ${isFuture ? 'planned' : 'logged'} ${period}`;
+  const isCalendarEmpty = loggedDates.length === 0 && dayCount === 0;
   return {
     monthStart,
     selectMonth: (date) => setOtherMonthStart(date === currentMonthStart ? null : date),
-    summary: `${countText} ${isFuture ? 'planned' : 'logged'} ${period}`,
+    summary: isCalendarEmpty ? 'Tap a day to log or plan it' : summary,
   };
 }

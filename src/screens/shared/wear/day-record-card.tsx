@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -16,8 +16,8 @@ import { countDaysBetween } from '../../../domain/dates/local-date';
 import type { CalendarRecord } from '../../../domain/wear/calendar-record';
 import { isPlannedOutfit } from '../../../domain/wear/planned-outfit';
 import { todayAtom } from '../../../state/app-store';
-import { useWearActions } from '../../shared/use-wear-actions';
-import { useRecordSummary } from '../../shared/wear/use-record-summary';
+import { useWearActions } from '../use-wear-actions';
+import { useRecordSummary } from './use-record-summary';
 import { LaundryButton } from './laundry-button';
 
 const FLAT_LAY_WIDTH_FRACTION = 0.38;
@@ -32,6 +32,8 @@ export function DayRecordCard({ record }: { record: CalendarRecord }): ReactNode
   const { confirmPlan, removeRecord } = useWearActions();
   const { items, outfit, title } = useRecordSummary(record);
   const flatLayWidth = Math.round(useColumnWidth(1) * FLAT_LAY_WIDTH_FRACTION);
+  const pathname = usePathname();
+  const isOutfitOpen = outfit !== undefined && pathname === `/outfits/${outfit.id}`;
 
   function openOutfit(): void {
     if (outfit) return router.navigate(`/outfits/${outfit.id}`);
@@ -69,13 +71,15 @@ export function DayRecordCard({ record }: { record: CalendarRecord }): ReactNode
         <LaundryButton items={items} />
       )}
       <View style={styles.actions}>
-        <Button
-          label={outfit ? 'View outfit' : 'Save as outfit'}
-          variant="secondary"
-          isCompact
-          onPress={openOutfit}
-          style={styles.outfitButton}
-        />
+        {!isOutfitOpen && (
+          <Button
+            label={outfit ? 'View outfit' : 'Save as outfit'}
+            variant="secondary"
+            isCompact
+            onPress={openOutfit}
+            style={styles.outfitButton}
+          />
+        )}
         <IconButton
           icon={Pencil}
           label={`Edit ${title}`}
@@ -91,6 +95,6 @@ const styles = StyleSheet.create({
   card: { padding: 12 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   text: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
   outfitButton: { flex: 1 },
 });

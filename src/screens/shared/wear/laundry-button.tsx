@@ -5,7 +5,7 @@ import { Button } from '../../../components/controls/button';
 import type { Item } from '../../../domain/items/item';
 import { isLaundryCandidate } from '../../../domain/items/laundry';
 import { formatCount } from '../../../domain/text/format-count';
-import { useBulkEdit } from '../../shared/use-bulk-edit';
+import { useBulkEdit } from '../use-bulk-edit';
 
 /** Moves the laundry candidates among `items` to the laundry. Renders nothing without any. */
 export function LaundryButton({ items }: { items: readonly Item[] }): ReactNode {
