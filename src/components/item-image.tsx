@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import {
   getDisplayedFileName,
@@ -45,19 +45,36 @@ export function ItemImage({
   onLoadError,
 }: ItemImageProps): ReactNode {
   const [failedFileNames, setFailedFileNames] = useState<readonly string[]>([]);
+  const [loadedFileName, setLoadedFileName] = useState<string>();
   const fileName = [getDisplayedFileName(item), item.photoFileName].find(
     (candidate) => candidate !== null && !failedFileNames.includes(candidate),
+  );
+  // Stays mounted until `fileName` has loaded. In a recycled cell, `loadedFileName` has no match.
+  const previousFileName = [item.photoFileName, item.cutoutFileName].find(
+    (candidate) => candidate === loadedFileName && candidate !== fileName,
   );
 
   return (
     <View style={[styles.centered, { width, height, justifyContent: verticalAlignment }]}>
+      {fileName && previousFileName && (
+        <Photo
+          key={previousFileName}
+          fileName={previousFileName}
+          width={width}
+          height={height}
+          style={styles.previousPhoto}
+        />
+      )}
       {fileName ? (
         <Photo
           key={fileName}
           fileName={fileName}
           width={width}
           height={height}
-          onLoad={onLoad}
+          onLoad={() => {
+            setLoadedFileName(fileName);
+            onLoad?.(fileName);
+          }}
           onError={() => {
             setFailedFileNames([...failedFileNames, fileName]);
             onLoadError?.(fileName);
@@ -79,11 +96,12 @@ interface PhotoProps {
   fileName: string;
   width: number;
   height: number;
-  onLoad: ItemImageProps['onLoad'];
-  onError: () => void;
+  onLoad?: () => void;
+  onError?: () => void;
+  style?: ViewStyle;
 }
 
-function Photo({ fileName, width, height, onLoad, onError }: PhotoProps): ReactNode {
+function Photo({ fileName, width, height, onLoad, onError, style }: PhotoProps): ReactNode {
   const { photoStore } = useServices();
   const { colors } = useTheme();
   const [aspectRatio, setAspectRatio] = useState(width / height);
@@ -109,7 +127,7 @@ function Photo({ fileName, width, height, onLoad, onError }: PhotoProps): ReactN
     { scaleY: 1 + (2 * OUTLINE_WIDTH) / contentSize.height },
   ];
   return (
-    <View style={[styles.centered, contentSize, !isCutout && maskStyle]}>
+    <View style={[styles.centered, contentSize, !isCutout && maskStyle, style]}>
       {isCutout && width >= MIN_OUTLINED_SIZE && (
         <Image
           {...imageProps}
@@ -122,7 +140,7 @@ function Photo({ fileName, width, height, onLoad, onError }: PhotoProps): ReactN
         onLoad={({ source }) => {
           setAspectRatio(source.width / source.height);
           cachePhotoAspectRatio(fileName, source.width / source.height);
-          onLoad?.(fileName);
+          onLoad?.();
         }}
         onError={onError}
         style={{ width, height }}
@@ -134,5 +152,6 @@ function Photo({ fileName, width, height, onLoad, onError }: PhotoProps): ReactN
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   mask: { overflow: 'hidden' },
+  previousPhoto: { position: 'absolute' },
   outline: { position: 'absolute', opacity: 0.2 },
 });
