@@ -55,9 +55,17 @@ describe('a wish list', () => {
   it.each([
     ['a section', 'Item,Size\nTee,M\nWishlist\nCoat,S'],
     ['a status', 'Item,Status\nTee,Have\nCoat,To buy'],
+    ['a section above the owned items', 'Item,Size\nWishlist\nCoat,S\nAlready have\nTee,M'],
   ])('is skipped when it is %s', (_layout, text) => {
     expect(convertCsv(text).listValues('name')).toEqual(['Tee']);
   });
+
+  it.each(['Item,Status,Bought\nCoat,Need,2024-03-01', 'Item,Status,Wears\nCoat,Want,12'])(
+    'does not include the bought or worn item of %j',
+    (text) => {
+      expect(convertCsv(text).listValues('name')).toEqual(['Coat']);
+    },
+  );
 });
 
 describe('text that fits no field', () => {
@@ -90,6 +98,12 @@ describe('text that fits no field', () => {
   it('is reported when the notes exceed their limit', () => {
     expect(listMessages(`Name,Notes\nShirt,${'a'.repeat(500)} hand wash`)).toEqual([
       'The notes were cut from 510 to 500 characters. Everything from "hand wash" on is left out.',
+    ]);
+  });
+
+  it('cuts notes before the word that crosses the limit', () => {
+    expect(listMessages(`Name,Notes\nShirt,${'a'.repeat(495)} delicate fabric`)).toEqual([
+      'The notes were cut from 511 to 495 characters. Everything from "delicate fabric" on is left out.',
     ]);
   });
 });

@@ -10,6 +10,7 @@ import {
 import { createSkipWarning } from '../table/row-warnings';
 import type { ImportWarning, Table } from '../table/table';
 import { isWishListName } from '../values/attributes';
+import { parseWearCount } from '../values/numbers';
 import { createFieldTextReader } from './field-texts';
 import { listFileWarnings } from './file-warnings';
 import { readItem, type TableContext } from './read-item';
@@ -50,7 +51,11 @@ function findSkipReason(texts: FieldTexts, sectionTitle: string): string | null 
   if (IDENTIFYING_FIELDS.every((field) => texts[field] === undefined)) {
     return 'has no name or garment';
   }
-  return isWishListName(texts.availabilityStatus ?? sectionTitle) ? 'is on your wish list' : null;
+  if (!isWishListName(texts.availabilityStatus ?? sectionTitle)) return null;
+  // A spending log labels what was bought as a "Need" or a "Want".
+  const isOwned =
+    texts.purchasedOn !== undefined || (parseWearCount(texts.wearCount ?? '') ?? 0) > 0;
+  return isOwned ? null : 'is on your wish list';
 }
 
 export function proposeOptions(table: Table): ImportOptions {

@@ -110,6 +110,10 @@ describe('availabilityStatus', () => {
     ]);
   });
 
+  it('ignores a status that was left in a cleared row', () => {
+    expect(listValues('availabilityStatus', 'Item,Status\n,Sold\nCoat,')).toEqual(['available']);
+  });
+
   it('is archived beside a sale date, which stays in the notes', () => {
     expect(convertCsv('Item,Date sold\nCoat,2022-03-01\nTee,').items).toMatchObject([
       { availabilityStatus: 'archived', notes: 'Date sold: 2022-03-01' },

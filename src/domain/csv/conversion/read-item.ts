@@ -34,6 +34,8 @@ export interface TableContext {
   today: LocalDate;
 }
 
+const LAST_WORD = /\s\S{0,40}$/;
+
 function readTags(reader: RowReader): string[] {
   const allTags = parseTags(reader.getText('tags'));
   const tags = allTags.filter((tag) => tag.length <= MAX_TAG_LENGTH).slice(0, MAX_TAG_COUNT);
@@ -53,14 +55,21 @@ function readSeasons(reader: RowReader, labels: readonly string[]): readonly Sea
   );
 }
 
+/** Cuts before the word that crosses the limit. Text without spaces is cut at the limit itself. */
+function truncateNotes(notes: string): string {
+  if (notes.length <= MAX_NOTES_LENGTH) return notes;
+  const spaceIndex = notes.slice(0, MAX_NOTES_LENGTH + 1).search(LAST_WORD);
+  return truncateText(notes, spaceIndex === -1 ? MAX_NOTES_LENGTH : spaceIndex);
+}
+
 /** Must run last, after every other field has added its unused text to `reader.noteLines`. */
 function readNotes(reader: RowReader): string {
   const notes = [reader.getText('notes'), ...reader.noteLines].join('\n').trim();
-  const truncatedNotes = truncateText(notes, MAX_NOTES_LENGTH);
+  const truncatedNotes = truncateNotes(notes);
   if (truncatedNotes !== notes) {
     const excerpt = quoteExcerpt(notes.slice(truncatedNotes.length).trim());
     reader.addWarning(
-      `The notes were cut from ${notes.length} to ${MAX_NOTES_LENGTH} characters. Everything from ${excerpt} on is left out.`,
+      `The notes were cut from ${notes.length} to ${truncatedNotes.length} characters. Everything from ${excerpt} on is left out.`,
     );
   }
   return truncatedNotes;

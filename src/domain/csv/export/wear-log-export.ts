@@ -4,7 +4,7 @@ import type { Wardrobe } from '../../wardrobe/wardrobe';
 import { getWearStatistics } from '../../wear/wear-statistics';
 import { formatCsv } from './format-csv';
 
-const HEADERS = ['Date', 'Item', 'Category', 'Brand', 'Outfit'];
+export const WEAR_LOG_HEADERS = ['Date', 'Item', 'Category', 'Brand', 'Outfit'];
 
 /** Returns one row for each item of each wear entry, oldest first. */
 export function formatWearLogCsv({ items, outfits, wearEntries }: Wardrobe): string {
@@ -22,5 +22,5 @@ export function formatWearLogCsv({ items, outfits, wearEntries }: Wardrobe): str
         outfit?.name ?? null,
       ]);
     });
-  return formatCsv(HEADERS, rows);
+  return formatCsv(WEAR_LOG_HEADERS, rows);
 }

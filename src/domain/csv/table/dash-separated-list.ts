@@ -1,3 +1,5 @@
+import { isKnownHeader } from '../mapping/headers';
+import { findCategoryTerms } from '../values/categories';
 import { countColumns, type SourceRow } from './table';
 
 const DASH_SEPARATOR = / [-–—] /;
@@ -5,15 +7,21 @@ const DASH_SEPARATOR = / [-–—] /;
 const MIN_PART_COUNT = 3;
 const MAX_PART_COUNT = 20;
 
-/** Splits a one-column list of lines such as "Blazer - Black - $60" into cells. */
+/** False for "Ardent - Blazer - Black", whose first part would be read as the name. */
+function isItemLine({ cells }: SourceRow): boolean {
+  return cells.length >= MIN_PART_COUNT && findCategoryTerms(cells[0] ?? '').length > 0;
+}
+
+/**
+ * Splits a one-column list of lines such as "Blazer - Black - $60" into cells. Below a header such
+ * as "Name", each line is one value.
+ */
 export function splitDashSeparatedList(rows: readonly SourceRow[]): readonly SourceRow[] {
-  if (rows.some((row) => row.cells.length > 1)) return rows;
+  if (rows.some((row) => row.cells.length > 1 || row.cells.some(isKnownHeader))) return rows;
   const splitRows = rows.map(({ rowNumber, cells: [line = ''] }) => ({
     rowNumber,
     cells: line.split(DASH_SEPARATOR).map((cell) => cell.trim()),
   }));
-  const listRows = splitRows.filter((row) => row.cells.length >= MIN_PART_COUNT);
-  return listRows.length > rows.length / 2 && countColumns(splitRows) <= MAX_PART_COUNT
-    ? splitRows
-    : rows;
+  const isList = splitRows.filter(isItemLine).length >= rows.length / 2;
+  return isList && countColumns(splitRows) <= MAX_PART_COUNT ? splitRows : rows;
 }

@@ -25,6 +25,7 @@ describe('mergeDatePartColumns', () => {
     ['Item,DD,MM,YY,Price\nParka,14,11,22,90', '2022-11-14'],
     ['Item,Day,Month,Year\nParka,14.0,11.0,2022.0', '2022-11-14'],
     ['Item,Day,Month,Year\nParka,5,,2022', '2022-01-01'],
+    ['Item,mm,Year\nDive watch,42,2019', '2019-01-01'],
   ])('reads %j as %s', (text, expectedDate) => {
     expect(convertCsv(text).listValues('purchasedOn')).toEqual([expectedDate]);
   });

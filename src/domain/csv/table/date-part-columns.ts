@@ -1,4 +1,4 @@
-import { expandYear } from '../values/dates';
+import { expandYear, isDate } from '../values/dates';
 import { parseCount } from '../values/numbers';
 import { createPhraseKeys, splitWords } from '../values/phrases';
 import { isPlaceholder } from './cell-text';
@@ -36,8 +36,9 @@ export function mergeDatePartColumns(content: TableContent): TableContent {
       cells[monthIndex],
       cells[dayIndex],
     ];
-    if (isPlaceholder(year) || isPlaceholder(month)) return row;
-    cells[yearIndex] = `${normalizePart(expandYear(year))}-${normalizePart(month)}`;
+    const yearAndMonth = `${normalizePart(expandYear(year))}-${normalizePart(month)}`;
+    if (isPlaceholder(year) || isPlaceholder(month) || !isDate(yearAndMonth)) return row;
+    cells[yearIndex] = yearAndMonth;
     cells[monthIndex] = '';
     // A weekday stays in its own column.
     if (/^\p{Nd}/u.test(day)) {

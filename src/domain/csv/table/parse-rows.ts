@@ -44,7 +44,11 @@ export function parseRows(text: string, delimiter: Delimiter, maxRowCount: numbe
       rowNumber += 1;
       const cells = data.map((cell) => unescapeFormula(cell.trim()));
       while (cells.at(-1) === '') cells.pop();
-      if (cells.length > 0) rows.push({ rowNumber, cells, untrimmedCellCount: data.length });
+      if (cells.length === 0) return;
+      const spacedCells = cells.filter(
+        (cell, index) => index > 0 && cell !== '' && data[index]?.startsWith(' '),
+      );
+      rows.push({ rowNumber, cells, untrimmedCellCount: data.length, spacedCells });
       if (rows.length === maxRowCount) parser.abort();
     },
   });

@@ -71,8 +71,13 @@ describe('file layout', () => {
     ]);
   });
 
-  it('keeps a name with one dash whole', () => {
-    expect(convertCsv('Bodysuit - Black').listValues('name')).toEqual(['Bodysuit - Black']);
+  it.each([
+    ['with one dash', '', 'Bodysuit - Black'],
+    ['that starts with a brand', '', 'Ardent - Blazer - Black'],
+    ['below a header', 'Name\n', 'Blazer - Black - Ardent'],
+    ['that ends like a sheet title', 'Name\n', 'Blue coat in the hall closet'],
+  ])('keeps a name %s whole', (_context, header, name) => {
+    expect(convertCsv(header + name).listValues('name')).toEqual([name]);
   });
 
   it('applies a merged category cell that has no header', () => {
@@ -152,6 +157,15 @@ describe('malformed rows', () => {
 
 describe('refusals', () => {
   it.each([
+    ['an outfit column', 'Date,Item,Price,Outfit\n2024-03-01,Coat,90,Work'],
+    ['an outfit log below the items', 'Item,Price\nCoat,90\n\nDate,Outfit'],
+    ['labeled lines above the header', 'Name: Sam\nSeason: Fall\nSize: M\nItem,Price\nCoat,90'],
+    ['the same label on each line', 'Item: Coat\nItem: Tee'],
+  ])('do not apply to a list of items with %s', (_context, text) => {
+    expect(readTable(Buffer.from(text)).status).toBe('read');
+  });
+
+  it.each([
     ['workbook', Buffer.from('PK\u0003\u0004')],
     ['workbook', Buffer.from([0xd0, 0xcf, 0x11, 0xe0])],
     ['notUtf8', Buffer.from('Name\nCafé shirt', 'latin1')],
@@ -159,7 +173,7 @@ describe('refusals', () => {
     ['notTabular', Buffer.from('[{"name": "Shirt"}]')],
     ['noRows', Buffer.from('')],
     ['noRows', Buffer.from('Name,Color\n,\n')],
-    ['unquotedCommas', Buffer.from('Name,Brand\nCoat, wool,Ardent')],
+    ['unquotedCommas', Buffer.from('Name,Price\nCoat,wool,90')],
     ['wearLog', Buffer.from('Date,Top,Shoes\n2024-03-01,Tee,Mules')],
     ['wearLog', Buffer.from('Date,Item,Category,Brand,Outfit\n2024-03-01,Tee,Tops,,')],
     ['labeledLines', Buffer.from('Name: Coat\nColor: Tan\nName: Tee\nColor: Red')],

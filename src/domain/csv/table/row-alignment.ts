@@ -18,6 +18,8 @@ const VALUE_PREDICATES: Partial<Record<ImportField, (cell: string) => boolean>> 
   seasons: isSeasonName,
 };
 
+const DECIMAL_COMMA_PRICE = /^(?:€ ?)?\d+,\d\d(?: ?€)?$/;
+
 /** The result is `unknown` when `cell` is empty or `field` accepts any text. */
 export function validateCell(
   field: ImportField | null | undefined,
@@ -32,19 +34,15 @@ export function countInvalidCells(cells: readonly string[], fields: HeaderFields
   return fields.filter((field, index) => validateCell(field, cells[index]) === 'invalid').length;
 }
 
-/** True when the `cells` beyond the last of `fields` evidently did not shift any value. */
-export function isAlignedWithHeader(cells: readonly string[], fields: HeaderFields): boolean {
-  const hasShiftedValue = fields.some(
+/** True when the `cells` beyond the last of `fields` evidently come from a split value. */
+export function hasShiftedValues(cells: readonly string[], fields: HeaderFields): boolean {
+  const hasValueInNextColumn = fields.some(
     (field, index) =>
       validateCell(field, cells[index]) === 'invalid' &&
       validateCell(field, cells[index + 1]) === 'valid',
   );
-  if (hasShiftedValue) return false;
-  if (hasFreeTextLastColumn(fields)) return true;
-
-  const [lastCell, extraCell = ''] = cells.slice(fields.length - 1);
-  // A numeric `extraCell` can be the decimals of "12,50".
-  return validateCell(fields.at(-1), lastCell) === 'valid' && !/^\d+$/.test(extraCell);
+  const lastText = cells.slice(fields.length - 1).join(',');
+  return hasValueInNextColumn || (fields.at(-1) === 'price' && DECIMAL_COMMA_PRICE.test(lastText));
 }
 
 export function hasFreeTextLastColumn(fields: HeaderFields): boolean {

@@ -14,14 +14,18 @@ const GROUP_NAME =
   /^(?:work|casual|formal|other|misc|miscellaneous|layers|layering|extras)$|\b(?:pieces|clothes|basics|essentials)$/i;
 const SHEET_TITLE = /\b(?:wardrobe|closet|capsule|inventory|list)(?: \d{4})?$/i;
 
+function isStatusName(text: string): boolean {
+  return isWishListName(text) || parseAvailabilityStatus(text) !== null;
+}
+
 /** True for a title that groups items by something other than their category. */
 function isGroupTitle(text: string): boolean {
   return (
-    [DECORATED_TITLE, GROUP_NAME, SHEET_TITLE].some((pattern) => pattern.test(text)) ||
+    [DECORATED_TITLE, GROUP_NAME].some((pattern) => pattern.test(text)) ||
+    (SHEET_TITLE.test(text) && !hasGarmentWord(text)) ||
     isSeasonName(text) ||
     isPeriodName(text) ||
-    isWishListName(text) ||
-    parseAvailabilityStatus(text) !== null
+    isStatusName(text)
   );
 }
 
@@ -57,6 +61,10 @@ function findCategoryTotalRows(rows: readonly SourceRow[]): SourceRow[] {
   return totalRows.length > 1 && isDetailedSheet ? totalRows : [];
 }
 
+function findFirstTextIndex({ cells }: SourceRow): number {
+  return cells.findIndex(hasLetter);
+}
+
 /** Returns the rows that head a section, with their titles. Other one-cell rows are items. */
 export function findSectionTitles(rows: readonly SourceRow[]): ReadonlyMap<SourceRow, string> {
   const titles = new Map(
@@ -69,6 +77,10 @@ export function findSectionTitles(rows: readonly SourceRow[]): ReadonlyMap<Sourc
     if (text === undefined || cells.length > 1 || row.sectionTitle) return;
 
     const nextRow = rows[index + 1];
+    // A "Sold" left in the status column of a cleared row must not archive the rows below it.
+    if (nextRow && isStatusName(text) && findFirstTextIndex(row) > findFirstTextIndex(nextRow))
+      return;
+
     const isTableTitle = nextRow && !hasGarmentWord(text) && scoreHeaderRow(nextRow) > 1;
     if (isDefiniteTitle(text) || isTableTitle) {
       hasDefiniteTitle = true;

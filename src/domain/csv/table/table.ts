@@ -5,6 +5,8 @@ export interface SourceRow {
   cells: readonly string[];
   /** The cell count in the file, with trailing empty cells. Absent from a rearranged row. */
   untrimmedCellCount?: number;
+  /** The cells that follow a delimiter and a space in the file. */
+  spacedCells?: readonly string[];
   /** The title of the row's list, in a sheet with several lists side by side. */
   sectionTitle?: string;
 }

@@ -43,6 +43,7 @@ describe('a sheet that lists its items from top to bottom', () => {
   it.each([
     'Name,Sam\nDate,2024-03-01\nItem,Color\nTee,Red\nMules,Tan',
     'Tops,Tee,Red\nShoes,Mules,Tan',
+    'Tops,T-shirt,Red tee\nShoes,Mules,Tan mules',
   ])('is not transposed: %j', (text) => {
     expect(convertCsv(text).listValues('colors')).toEqual([['red'], ['tan']]);
   });

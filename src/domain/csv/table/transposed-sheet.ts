@@ -2,8 +2,10 @@ import {
   findCategoryTerms,
   hasGarmentWord,
   isCategoryName,
+  isCategoryOrGarmentName,
   isListTitle,
 } from '../values/categories';
+import { findGarment } from '../values/garments';
 import { MAX_COLUMN_COUNT } from './refusals';
 import { scoreHeaderRow, type SplitRows } from './split-header';
 import { countColumns, listFilledCells, type ImportWarning, type SourceRow } from './table';
@@ -34,10 +36,18 @@ function hasFieldNames(firstColumn: SourceRow, rows: readonly SourceRow[]): bool
   return score >= Math.max(2, rows.length / 2) && rows.every((row) => scoreHeaderRow(row) < score);
 }
 
+/** True for "Tops, T-shirt, White crew tee": the category, the type and the name of one item. */
+function hasTypeAndName(row: SourceRow): boolean {
+  const [, type = '', name = ''] = listFilledCells(row);
+  const template = isCategoryOrGarmentName(type) ? findGarment([type]) : null;
+  return template !== null && template === findGarment([name]);
+}
+
 /** True when `firstColumn` is "Tops, Bottoms, Shoes" and each of those rows lists several garments. */
 function hasListTitles(firstColumn: SourceRow, rows: readonly SourceRow[]): boolean {
   const titles = listFilledCells(firstColumn);
   if (!titles.every(isListTitle) || new Set(titles).size < titles.length) return false;
+  if (rows.filter(hasTypeAndName).length >= rows.length / 2) return false;
   const categories = new Set(titles.map((title) => findCategoryTerms(title)[0]?.category));
   const cells = rows
     .filter((_row, index) => firstColumn.cells[index] !== '')

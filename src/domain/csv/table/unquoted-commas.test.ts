@@ -47,18 +47,56 @@ describe('repairUnquotedCommas', () => {
     expect(convertCsv(text).listValues('price')).toEqual([5, 20]);
   });
 
+  it.each([
+    'Item,Price,Wears\nJeans,60,130,\nTee,20,105',
+    'Item,Price,Size\nJeans,60,130,,\nTee,20,104,,',
+  ])('joins no price because of the trailing commas in %j', (text) => {
+    expect(convertCsv(text).listValues('price')).toEqual([60, 20]);
+  });
+
+  it.each([
+    ['Name,Price,Wears,Notes\nCoat,$1,200', 'The comma in "$1,200" splits it into two columns'],
+    ['Name,Price,Wears,Notes\nCoat,1,200,4', 'The comma in "1,200" splits it into two columns'],
+    ['Name,Price,Wears\nCoat,$12,500,4', '"$12,500" was read as one amount'],
+    ['Tee,$20\nCoat,$1,200', '"$1,200" was read as one amount'],
+  ])('reports how it read the amount in %j', (text, expectedText) => {
+    expect(convertCsv(text).warnings).toEqual([
+      { rowNumber: 2, message: expect.stringContaining(expectedText) },
+    ]);
+  });
+
+  it.each([
+    ['Item,Brand,Notes\nCoat, wool,Ardent,warm', { name: 'Coat, wool', brand: 'Ardent' }],
+    ['Item,Color,Notes\nTee,White,black trim, thin', { notes: 'black trim, thin' }],
+    ['Item,Color,Fabric,Notes\nCoat,Blue,Denim,old, soft', { material: 'Denim' }],
+  ])('joins %j at the only comma that a space follows', (text, expectedFields) => {
+    expect(convertCsv(text).items).toMatchObject([expectedFields]);
+  });
+
+  it('joins no cells when a space follows every comma', () => {
+    expect(convertCsv('Item, Brand\nCoat, Ardent,').listValues('brand')).toEqual(['Ardent']);
+  });
+
+  it.each([
+    'Item,Color,Brand\nCoat,Navy,Ardent,a gift\nTee,White,Juniper',
+    'Item,Brand\nCoat,Ardent,M\nTee,Juniper,S',
+    'Item,Price\nCoat,120.00,14\nTee,$20,35',
+    'Item,Brand\nCoat,Ardent,,Budget,200\nTee,Juniper',
+  ])('reads the unnamed last columns of %j as it does with tabs', (text) => {
+    expect(convertCsv(text).items).toEqual(convertCsv(text.replaceAll(',', '\t')).items);
+  });
+
   it('joins the extra cells of a last column of notes', () => {
     expect(convertCsv('Item,Notes\nTee,soft, thin').listValues('notes')).toEqual(['soft, thin']);
   });
 
-  it.each([
-    'Item,Brand,Size\nCoat, wool,Ardent,M\nTee',
-    'Item,Price,Notes\nCoat, wool,90,warm\nTee',
-    'Item,Price\nCoat,12,50\nTee',
-  ])('skips the misaligned row of %j and names the remedy', (text) => {
-    expect(convertCsv(text)).toMatchObject({
-      items: [{ name: 'Tee' }],
-      warnings: [{ rowNumber: 2, message: expect.stringContaining('Put quotation marks') }],
-    });
-  });
+  it.each(['Item, Price, Notes\nCoat, wool, 90, warm\nTee', 'Item,Price\nCoat,12,50\nTee'])(
+    'skips the misaligned row of %j and names the remedy',
+    (text) => {
+      expect(convertCsv(text)).toMatchObject({
+        items: [{ name: 'Tee' }],
+        warnings: [{ rowNumber: 2, message: expect.stringContaining('Put quotation marks') }],
+      });
+    },
+  );
 });

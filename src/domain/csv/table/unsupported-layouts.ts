@@ -1,29 +1,42 @@
+import { WEAR_LOG_HEADERS } from '../export/wear-log-export';
 import { findHeaderField, isKnownHeader } from '../mapping/headers';
 import { isCategoryName } from '../values/categories';
 import type { CsvRefusalCause } from './refusals';
-import { HEADER_SEARCH_ROW_COUNT } from './split-header';
+import type { HeaderFields } from './row-alignment';
+import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow } from './split-header';
 import { listFilledCells, type SourceRow } from './table';
 
-/** True for "Date, Top, Bottom, Shoes" and "Date, Item, Outfit", whose rows are days, not items. */
+const OUTFIT_HEADER = /^(?:outfit|what i wore)$/i;
+/** A sheet with one of these describes one item in each row, even when it starts with a date. */
+const ITEM_FIELDS: HeaderFields = ['name', 'price', 'size', 'brand', 'material'];
+
+/** True for "Date, Top, Bottom, Shoes", "Day, Outfit" and the header of this app's wear log. */
 function isWearLogHeader(row: SourceRow): boolean {
-  const [firstHeader = '', ...otherHeaders] = listFilledCells(row);
+  const headers = listFilledCells(row);
+  if (headers.join() === WEAR_LOG_HEADERS.join()) return true;
+
+  const [firstHeader = '', ...otherHeaders] = headers;
   if (!/^(?:date|day)(?: worn)?$/i.test(firstHeader)) return false;
-  if (otherHeaders.some((header) => /^(?:outfit|what i wore)$/i.test(header))) return true;
-  return (
-    otherHeaders.filter(isCategoryName).length > 1 &&
-    !otherHeaders.some((header) => findHeaderField(header) === 'name')
+  const hasItemField = otherHeaders.some(
+    (header) => !OUTFIT_HEADER.test(header) && ITEM_FIELDS.includes(findHeaderField(header)),
   );
+  const hasOutfitColumn = otherHeaders.some((header) => OUTFIT_HEADER.test(header));
+  return !hasItemField && (hasOutfitColumn || otherHeaders.filter(isCategoryName).length > 1);
 }
 
-/** True for "Brand: Ardent". */
-function isLabeledLine({ cells: [firstCell = ''] }: SourceRow): boolean {
-  const [label = '', value = ''] = firstCell.split(':', 2);
-  return value !== '' && isKnownHeader(label);
+/** True when most of `rows` are lines such as "Brand: Ardent", with more than one distinct label. */
+function hasLabeledLines(rows: readonly SourceRow[]): boolean {
+  const labels = rows.flatMap(({ cells: [firstCell = ''] }) => {
+    const [label = '', value = ''] = firstCell.split(':', 2);
+    return value !== '' && isKnownHeader(label) ? [label] : [];
+  });
+  return labels.length > rows.length / 2 && new Set(labels).size > 1;
 }
 
-/** Recognizes a sheet whose rows are not items, and cannot be rearranged into items. */
+/** Recognizes a sheet whose rows are not items. Only its first header row counts. */
 export function findUnsupportedLayout(rows: readonly SourceRow[]): CsvRefusalCause | null {
   const firstRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  if (firstRows.some(isWearLogHeader)) return 'wearLog';
-  return firstRows.filter(isLabeledLine).length > firstRows.length / 2 ? 'labeledLines' : null;
+  const headerRow = firstRows.find((row) => isWearLogHeader(row) || scoreHeaderRow(row) > 1);
+  if (headerRow) return isWearLogHeader(headerRow) ? 'wearLog' : null;
+  return hasLabeledLines(firstRows) ? 'labeledLines' : null;
 }

@@ -22,8 +22,8 @@ const PATTERN_INDEX = createPhraseIndex<Pattern>({
 });
 
 const AVAILABILITY_INDEX = createPhraseIndex<AvailabilityStatus>({
-  available:
-    'available, active, clean, current, own, owned, have, keep, in closet, in use, in rotation',
+  available: `available, active, clean, current, own, owned, have, already own, already have, keep,
+    in closet, in use, in rotation`,
   laundry: 'laundry, in laundry, in the laundry, dirty, washing, in wash, in the wash, dry cleaner',
   storage: 'storage, in storage, stored, packed away, put away, off season',
   archived: `archived, archive, sold, donated, given away, gave away, retired, returned, discarded,
