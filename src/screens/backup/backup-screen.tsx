@@ -6,6 +6,7 @@ import { hasBackupContentAtom } from '../../state/backup-status';
 import type { BackupTaskResult } from '../../state/backup-task';
 import { createBackup, type CreatedBackup } from '../../state/create-backup';
 import { useWardrobeWithoutMissingPhotos } from '../shared/use-wardrobe-without-missing-photos';
+import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 import { EmptyStep } from './empty-step';
 import { ItemMosaic } from './item-mosaic';
 import { OverviewStep } from './overview-step';
@@ -13,7 +14,6 @@ import { ProgressStep } from './progress-step';
 import { REFUSAL_TEXTS } from './refusal-texts';
 import { SaveStep } from './save-step';
 import { useCancellableTask } from './use-cancellable-task';
-import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 function formatFailureMessage(refusalCause: BackupRefusalCause | null): string {
   const recoveryHint =

@@ -21,10 +21,10 @@ import { formatCount } from '../../domain/text/format-count';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { backupStatusAtom } from '../../state/backup-status';
 import { batchPhotosAtom } from '../../state/photo-batch';
+import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 import { ItemMosaic } from './item-mosaic';
 import { PreviousWardrobeCard } from './previous-wardrobe-card';
 import { StepScreen } from './step-screen';
-import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 function formatStatusMessage(items: readonly Item[], status: BackupStatus): string {
   if (status.lastBackupAt === null) {

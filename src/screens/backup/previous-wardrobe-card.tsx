@@ -10,8 +10,8 @@ import { toLocalDate } from '../../domain/dates/local-date';
 import type { Wardrobe } from '../../domain/wardrobe/wardrobe';
 import { revertRestore } from '../../state/restore-backup';
 import { showToast } from '../../state/toasts';
-import { ItemGroupCard } from './item-group-card';
 import { usePreviousWardrobe } from '../shared/use-previous-wardrobe';
+import { ItemGroupCard } from './item-group-card';
 import { WardrobeComparison } from './wardrobe-comparison';
 
 export function PreviousWardrobeCard({

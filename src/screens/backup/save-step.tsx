@@ -15,12 +15,12 @@ import { recordSavedBackup } from '../../state/backup-status';
 import type { CreatedBackup } from '../../state/create-backup';
 import { useAppActions } from '../../state/use-app-actions';
 import { useUnsavedChangesGuard } from '../shared/use-unsaved-changes-guard';
+import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 import { ItemMosaic } from './item-mosaic';
 import { MissingPhotosCard } from './missing-photos-card';
 import { ProgressStep } from './progress-step';
 import { StepScreen } from './step-screen';
 import { useCancellableTask } from './use-cancellable-task';
-import { WardrobeStatistics } from '../shared/wardrobe-statistics';
 
 const STATUS_TEXTS = {
   unsaved: {

@@ -2,10 +2,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 
 import type { ButtonProps } from '../../../components/controls/button';
-import { ProgressStep } from '../progress-step';
-import { REFUSAL_TEXTS } from '../refusal-texts';
 import { usePreviousWardrobe } from '../../shared/use-previous-wardrobe';
 import { WardrobeStatistics } from '../../shared/wardrobe-statistics';
+import { ProgressStep } from '../progress-step';
+import { REFUSAL_TEXTS } from '../refusal-texts';
 import { BackupMosaic } from './backup-mosaic';
 import { FailureStep } from './failure-step';
 import { PreviewStep } from './preview-step';

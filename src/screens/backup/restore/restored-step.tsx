@@ -9,9 +9,9 @@ import { useBackButton } from '../../../components/use-back-button';
 import { loadStateAtom } from '../../../state/app-store';
 import type { CheckedBackup } from '../../../state/check-backup';
 import { wardrobeAtom } from '../../../state/wardrobe-atoms';
+import { WardrobeStatistics } from '../../shared/wardrobe-statistics';
 import { ItemMosaic } from '../item-mosaic';
 import { StepScreen } from '../step-screen';
-import { WardrobeStatistics } from '../../shared/wardrobe-statistics';
 
 interface RestoredStepProps {
   backup: CheckedBackup;
