@@ -38,6 +38,10 @@ export const scenarios: Scenario[] = [
   { name: 'packing-long-text', path: '/plan', fixture: 'long-text', steps: openPackingSegment },
   { name: 'packing-form-new', path: NEW_PATH },
   {
+    name: 'packing-form-selection',
+    path: `${NEW_PATH}?itemIds=item-trench-coat,item-oxford-shirt`,
+  },
+  {
     name: 'packing-form-discard',
     path: '/plan',
     steps: async (page: Page): Promise<void> => {
@@ -88,6 +92,16 @@ export const scenarios: Scenario[] = [
     path: `${CHECKLIST_PATH}/edit`,
     steps: async (page: Page): Promise<void> => {
       await page.getByRole('radio', { name: 'Cold' }).click();
+      await pressButtons(page, 'Save trip');
+    },
+  },
+  {
+    name: 'packing-form-quantities',
+    path: NEW_PATH,
+    steps: async (page: Page): Promise<void> => {
+      await createBeachPackingList(page);
+      await pressButtons(page, 'Trip options', 'Edit trip', 'End date');
+      await pressDays(page, 'January 29');
       await pressButtons(page, 'Save trip');
     },
   },

@@ -46,6 +46,12 @@ describe('addItemsToPackingList', () => {
     expect(rows.at(-1)).toMatchObject({ label: 'Tops', qty: 3 });
   });
 
+  it('reduces a generic row whose qty the user edited', () => {
+    const editedRow = { ...buildGenericRow('Tops', 'tops', 8), origin: 'user' };
+
+    expect(addItems([editedRow], ['shirt']).at(-1)).toMatchObject({ label: 'Tops', qty: 7 });
+  });
+
   it('removes a generic row that reaches 0', () => {
     const rows = addItems([buildGenericRow('Tops', 'tops', 1)], ['shirt', 'blouse']);
 
@@ -67,11 +73,8 @@ describe('addItemsToPackingList', () => {
     expect(rows).toMatchObject([{ label: 'Watch' }, { label: 'Socks', qty: 5 }]);
   });
 
-  it('does not reduce a user row', () => {
-    const rows = addItems(
-      [buildPackingRow({ label: 'Tops', category: 'tops', qty: 2 })],
-      ['shirt'],
-    );
+  it('does not reduce a row that the user typed', () => {
+    const rows = addItems([buildPackingRow({ label: 'Tops', category: null, qty: 2 })], ['shirt']);
 
     expect(rows).toMatchObject([{ label: 'Linen shirt' }, { label: 'Tops', qty: 2 }]);
   });

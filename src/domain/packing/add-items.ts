@@ -33,12 +33,12 @@ function createLinkedRow(item: Item, context: TransitionContext): PackingRow {
   };
 }
 
-/** Subtracts 1 from the generated row that matches each of `items`, and removes rows at 0. */
+/** Subtracts 1 from the generic row that matches each of `items`, and removes rows at 0. */
 export function reduceGenericRows(
   rows: readonly PackingRow[],
   items: readonly Item[],
 ): PackingRow[] {
-  const genericRows = rows.filter((row) => row.origin === 'generated' && row.category !== null);
+  const genericRows = rows.filter((row) => row.origin !== 'closet' && row.category !== null);
   const reducedQuantities = new Map<PackingRow, number>();
   const getQuantity = (row: PackingRow): number => reducedQuantities.get(row) ?? row.qty;
   const isRemaining = (row: PackingRow): boolean => getQuantity(row) > 0;
@@ -52,10 +52,19 @@ export function reduceGenericRows(
     .map((row) => (reducedQuantities.has(row) ? { ...row, qty: getQuantity(row) } : row));
 }
 
-/**
- * Adds one linked row, at the top of its section, for each item that the list lacks, and reduces
- * the matching generic rows. Returns the number of rows added. Rejects when that would be 0.
- */
+/** Adds one linked row for each of `items`, at the top of its section, and reduces the generic rows. */
+export function addLinkedRows(
+  rows: readonly PackingRow[],
+  items: readonly Item[],
+  context: TransitionContext,
+): PackingRow[] {
+  return renumberRows([
+    ...items.map((item) => createLinkedRow(item, context)),
+    ...reduceGenericRows(sortRows(rows), items),
+  ]);
+}
+
+/** Adds the items that the list lacks, and returns their count. Rejects when that would be 0. */
 export function addItemsToPackingList(
   wardrobe: Wardrobe,
   packingListId: string,
@@ -72,10 +81,7 @@ export function addItemsToPackingList(
   if (newItems.length === 0)
     return rejectTransition('alreadyInPackingList', 'Already on this list');
 
-  const rows = renumberRows([
-    ...newItems.map((item) => createLinkedRow(item, context)),
-    ...reduceGenericRows(sortRows(packingList.rows), newItems),
-  ]);
+  const rows = addLinkedRows(packingList.rows, newItems, context);
   return acceptTransition(
     savePackingList(wardrobe, { ...packingList, rows }, context),
     newItems.length,

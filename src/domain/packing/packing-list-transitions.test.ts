@@ -65,6 +65,14 @@ describe('createPackingList', () => {
 
     expect(value).toMatchObject({ startDate: '2027-06-01', endDate: '2027-07-16' });
   });
+
+  it('adds one linked row for each existing item in itemIds', () => {
+    const fields = { ...FIELDS, itemIds: ['shirt', 'deleted', 'shirt'] };
+
+    const { value } = createPackingList(initialWardrobe, fields, buildContext());
+
+    expect(value.rows.slice(0, 2)).toMatchObject([{ itemId: 'shirt' }, { label: 'Tops', qty: 4 }]);
+  });
 });
 
 describe('duplicatePackingList', () => {
@@ -109,8 +117,24 @@ describe('updatePackingList', () => {
     return updateList(changes).wardrobe.plannedOutfits;
   }
 
-  it('adds the extra nights to the daily rows', () => {
-    expect(updateList({ endDate: '2027-06-08' }).value.rows.map((row) => row.qty)).toEqual([1, 6]);
+  it('changes no row', () => {
+    const { wardrobe } = updateList({ endDate: '2027-06-08', climate: 'cold' });
+
+    expect(wardrobe.packingLists[0].rows).toBe(initialWardrobe.packingLists[0].rows);
+  });
+
+  it('returns the quantity changes for the extra nights', () => {
+    expect(updateList({ endDate: '2027-06-08' }).value.quantityChanges).toEqual([
+      { label: 'Tops', previousQty: 3, qty: 6 },
+    ]);
+  });
+
+  it.each([
+    [{ tripType: 'beach' }, true],
+    [{ climate: 'cold' }, true],
+    [{ endDate: '2027-06-08' }, false],
+  ])('with %j returns hasNewTemplate %s', (changes, expected) => {
+    expect(updateList(changes).value.hasNewTemplate).toBe(expected);
   });
 
   it('moves only the linked planned outfits with startDate', () => {

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween } from '../dates/local-date';
-import { filterRecords, mapRecords, removeRecord } from '../wardrobe/records';
+import { filterRecords, mapRecords, removeRecord, selectRecords } from '../wardrobe/records';
 import {
   acceptTransition,
   type TransitionContext,
@@ -8,17 +8,25 @@ import {
 import type { Wardrobe } from '../wardrobe/wardrobe';
 import { removeDanglingIds } from '../wear/calendar-change';
 import type { PlannedOutfit } from '../wear/planned-outfit';
+import { addLinkedRows } from './add-items';
 import { createGeneratedRow, generatePackingRows } from './generate-rows';
 import type { PackingListFields } from './packing-fields';
 import type { PackingList, PackingRow } from './packing-list';
 import { getLabelKey, renumberRows } from './packing-rows';
-import { rescaleDailyRows } from './rescale-daily-rows';
+import { applyQuantityChanges, listQuantityChanges, type QuantityChange } from './quantity-changes';
 import {
   findPackingList,
   PACKING_LIST_NOT_FOUND,
-  savePackingList,
+  replacePackingList,
   unlinkMissingItem,
 } from './save-packing-list';
+
+/** The row changes that the user can confirm after `updatePackingList`. */
+export interface PackingListUpdate {
+  /** True when `tripType` or `climate` changed. */
+  hasNewTemplate: boolean;
+  quantityChanges: QuantityChange[];
+}
 
 interface PackingListDeletion {
   packingList: PackingList;
@@ -42,17 +50,19 @@ function insertPackingList(
   return acceptTransition({ ...wardrobe, packingLists }, packingList);
 }
 
+/** Generates the rows, and adds a linked row for each of `itemIds` that exists. */
 export function createPackingList(
   wardrobe: Wardrobe,
-  fields: PackingListFields,
+  { itemIds = [], ...fields }: PackingListFields & { itemIds?: readonly string[] },
   context: TransitionContext,
 ): TransitionResult<PackingList> {
-  const rows = generatePackingRows(fields, wardrobe.defaultPackingRows, context);
-  return insertPackingList(wardrobe, fields, rows, context);
+  const generatedRows = generatePackingRows(fields, wardrobe.defaultPackingRows, context);
+  const items = selectRecords(wardrobe.items, [...new Set(itemIds)]);
+  return insertPackingList(wardrobe, fields, addLinkedRows(generatedRows, items, context), context);
 }
 
 /**
- * Copies the rows of a list unchecked, rescales its daily rows to the dates in `fields`, and adds
+ * Copies the rows of a list unchecked, adjusts its daily rows to the dates in `fields`, and adds
  * the default rows that it lacks.
  */
 export function duplicatePackingList(
@@ -63,7 +73,8 @@ export function duplicatePackingList(
 ): TransitionResult<PackingList> {
   const source = findPackingList(wardrobe, sourceId);
   if (!source) return PACKING_LIST_NOT_FOUND;
-  const copiedRows = rescaleDailyRows(source, fields, wardrobe.items, context).map((row) => ({
+  const changes = listQuantityChanges(wardrobe, source, fields, context);
+  const copiedRows = applyQuantityChanges(source.rows, changes, context).map((row) => ({
     ...row,
     id: context.generateId(),
     checked: false,
@@ -81,15 +92,15 @@ export function duplicatePackingList(
 }
 
 /**
- * Rescales the daily rows. The list's planned outfits move by as many days as `startDate`; one that
- * then falls after `endDate` stays on the calendar with a `packingListId` of null.
+ * Changes no row. The list's planned outfits move by as many days as `startDate`; one that then
+ * falls after `endDate` stays on the calendar with a `packingListId` of null.
  */
 export function updatePackingList(
   wardrobe: Wardrobe,
   packingListId: string,
   fields: PackingListFields,
   context: TransitionContext,
-): TransitionResult<PackingList> {
+): TransitionResult<PackingListUpdate> {
   const packingList = findPackingList(wardrobe, packingListId);
   if (!packingList) return PACKING_LIST_NOT_FOUND;
   const dayOffset = countDaysBetween(packingList.startDate, fields.startDate);
@@ -99,11 +110,13 @@ export function updatePackingList(
     if (date > fields.endDate) return { ...plannedOutfit, date, packingListId: null };
     return dayOffset === 0 ? plannedOutfit : { ...plannedOutfit, date };
   });
-  const rows = renumberRows(rescaleDailyRows(packingList, fields, wardrobe.items, context));
-  const updatedList = { ...packingList, ...fields, rows };
   return acceptTransition(
-    savePackingList({ ...wardrobe, plannedOutfits }, updatedList, context),
-    updatedList,
+    replacePackingList({ ...wardrobe, plannedOutfits }, { ...packingList, ...fields }),
+    {
+      hasNewTemplate:
+        fields.tripType !== packingList.tripType || fields.climate !== packingList.climate,
+      quantityChanges: listQuantityChanges(wardrobe, packingList, fields, context),
+    },
   );
 }
 

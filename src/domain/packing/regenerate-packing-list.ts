@@ -20,7 +20,7 @@ import {
 
 export type RegenerationMode = 'keepCustomRows' | 'replaceAllRows';
 
-/** True for a row that the user typed, renamed, linked or added from the closet. */
+/** True for a row that the user typed, edited or added from the closet. */
 function isCustomRow(row: PackingRow): boolean {
   return row.origin !== 'generated';
 }

@@ -121,10 +121,11 @@ describe('addPackingRow', () => {
 
 describe('editPackingRow', () => {
   it.each([
-    [{ qty: 3 }, 'generated'],
-    [{ label: 'Running tops' }, 'user'],
-    [{ itemId: 'shirt' }, 'user'],
-  ])('applies %j to a generated row and sets origin to %s', (changes, expectedOrigin) => {
+    [{ section: 'gear' }, { origin: 'generated', category: 'tops' }],
+    [{ qty: 3 }, { origin: 'user', category: 'tops' }],
+    [{ label: 'Running tops' }, { origin: 'user', category: null }],
+    [{ itemId: 'shirt' }, { origin: 'user', category: null }],
+  ])('applies %j to a generated row, which then has %j', (changes, expectedFields) => {
     const result = editPackingRow(
       initialWardrobe,
       'list',
@@ -133,7 +134,7 @@ describe('editPackingRow', () => {
       context,
     );
 
-    expect(getRows(result)[1]).toMatchObject({ ...changes, origin: expectedOrigin });
+    expect(getRows(result)[1]).toMatchObject({ ...changes, ...expectedFields });
   });
 
   it('rejects an unknown rowId', () => {

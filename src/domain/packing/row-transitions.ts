@@ -55,7 +55,19 @@ export function addPackingRow(
   return updatePackingRows(wardrobe, packingListId, appendRow, context);
 }
 
-/** A generated row whose `label` or `itemId` changes becomes a user row. */
+/**
+ * A generated row becomes a user row when its `label`, `itemId` or `qty` changes. With only a new
+ * `qty` it keeps its `category`, so closet items still reduce it.
+ */
+function applyRowFields(row: PackingRow, fields: PackingRowFields): PackingRow {
+  const editedRow = { ...row, ...fields };
+  if (row.origin === 'closet') return editedRow;
+  if (fields.label !== row.label || fields.itemId !== row.itemId) {
+    return { ...editedRow, origin: 'user', category: null };
+  }
+  return fields.qty === row.qty ? editedRow : { ...editedRow, origin: 'user' };
+}
+
 export function editPackingRow(
   wardrobe: Wardrobe,
   packingListId: string,
@@ -65,12 +77,7 @@ export function editPackingRow(
 ): TransitionResult {
   const row = findPackingList(wardrobe, packingListId)?.rows.find(({ id }) => id === rowId);
   if (!row) return PACKING_ROW_NOT_FOUND;
-  const becomesUserRow =
-    row.origin === 'generated' && (fields.label !== row.label || fields.itemId !== row.itemId);
-  const editedRow: PackingRow = becomesUserRow
-    ? { ...row, ...fields, origin: 'user', category: null }
-    : { ...row, ...fields };
-  const replaceRow: RowsUpdate = (rows) => replaceRecord(rows, editedRow);
+  const replaceRow: RowsUpdate = (rows) => replaceRecord(rows, applyRowFields(row, fields));
   return updatePackingRows(wardrobe, packingListId, replaceRow, context);
 }
 

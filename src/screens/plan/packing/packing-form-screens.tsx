@@ -1,22 +1,23 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
+import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/layout/banner';
 import { useGoBack } from '../../../components/use-go-back';
-import { calculateDailyQuantity } from '../../../domain/packing/generate-rows';
 import type { PackingListInput } from '../../../domain/packing/packing-fields';
-import type { PackingList } from '../../../domain/packing/packing-list';
 import {
   createPackingList,
   duplicatePackingList,
   updatePackingList,
+  type PackingListUpdate,
 } from '../../../domain/packing/packing-list-transitions';
-import { useAppActions } from '../../../state/use-app-actions';
+import { formatCount } from '../../../domain/text/format-count';
 import { packingListsAtom } from '../../../state/wardrobe-atoms';
 import { NotFoundScreen } from '../../shared/not-found-screen';
 import { useRouteRecord } from '../../shared/use-route-record';
 import { PackingListForm } from './packing-list-form';
+import { QuantityChangesSheet } from './quantity-changes-sheet';
 import { RegenerateSheet } from './regenerate-sheet';
 
 const BLANK_INPUT: PackingListInput = {
@@ -27,18 +28,27 @@ const BLANK_INPUT: PackingListInput = {
   endDate: null,
 };
 
+/** The route parameter `itemIds`, comma-separated, has the items that the list starts with. */
 export function NewPackingListScreen(): ReactNode {
   const router = useRouter();
+  const itemIds = useLocalSearchParams<{ itemIds?: string }>().itemIds?.split(',');
   return (
     <PackingListForm
       title="New trip"
       submitLabel="Generate list"
       defaultValues={BLANK_INPUT}
       createTransition={(fields) => (wardrobe, context) =>
-        createPackingList(wardrobe, fields, context)
+        createPackingList(wardrobe, { ...fields, itemIds }, context)
       }
       onSaved={({ id }) => router.replace(`/packing/${id}`)}
-    />
+    >
+      {itemIds && (
+        <Banner
+          icon={Shirt}
+          message={`Starts with the ${formatCount(itemIds.length, 'item')} you picked.`}
+        />
+      )}
+    </PackingListForm>
   );
 }
 
@@ -61,7 +71,7 @@ export function DuplicatePackingListScreen(): ReactNode {
     >
       <Banner
         icon={Copy}
-        message="Every row is copied unchecked, and quantities adjust to the new dates."
+        message="Rows are copied unchecked. Suggested quantities follow the new dates."
       />
     </PackingListForm>
   );
@@ -69,22 +79,15 @@ export function DuplicatePackingListScreen(): ReactNode {
 
 export function EditPackingListScreen(): ReactNode {
   const goBack = useGoBack();
-  const { showToast } = useAppActions();
   const packingList = useRouteRecord(packingListsAtom);
-  const [isRegenerateSheetOpen, setIsRegenerateSheetOpen] = useState(false);
+  const [savedUpdate, setSavedUpdate] = useState<PackingListUpdate | null>(null);
   if (!packingList) return <NotFoundScreen subject="Trip" />;
 
   const { id, name, tripType, climate, startDate, endDate } = packingList;
 
-  function handleSaved(updatedList: PackingList): void {
-    if (updatedList.tripType !== tripType || updatedList.climate !== climate) {
-      setIsRegenerateSheetOpen(true);
-      return;
-    }
-    if (calculateDailyQuantity(updatedList) !== calculateDailyQuantity({ startDate, endDate })) {
-      showToast({ message: 'Quantities adjusted to the new dates' });
-    }
-    goBack();
+  function handleSaved(update: PackingListUpdate): void {
+    if (update.hasNewTemplate || update.quantityChanges.length > 0) setSavedUpdate(update);
+    else goBack();
   }
 
   return (
@@ -98,9 +101,16 @@ export function EditPackingListScreen(): ReactNode {
         }
         onSaved={handleSaved}
       />
-      {isRegenerateSheetOpen && (
-        <RegenerateSheet packingListId={id} title="Update the list too?" onClose={goBack} />
-      )}
+      {savedUpdate &&
+        (savedUpdate.hasNewTemplate ? (
+          <RegenerateSheet packingListId={id} title="Update the list too?" onClose={goBack} />
+        ) : (
+          <QuantityChangesSheet
+            packingListId={id}
+            changes={savedUpdate.quantityChanges}
+            onClose={goBack}
+          />
+        ))}
     </>
   );
 }

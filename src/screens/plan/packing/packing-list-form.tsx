@@ -23,7 +23,7 @@ import {
   type PackingListFields,
   type PackingListInput,
 } from '../../../domain/packing/packing-fields';
-import { CLIMATE_LABELS, CLIMATES, type PackingList } from '../../../domain/packing/packing-list';
+import { CLIMATE_LABELS, CLIMATES } from '../../../domain/packing/packing-list';
 import { MAX_NAME_LENGTH } from '../../../domain/wardrobe/field-schemas';
 import type { Transition } from '../../../domain/wardrobe/transition';
 import { todayAtom } from '../../../state/app-store';
@@ -31,19 +31,19 @@ import { useAppActions } from '../../../state/use-app-actions';
 import { useUnsavedChangesGuard } from '../../shared/use-unsaved-changes-guard';
 import { TripTypeField } from './trip-type-field';
 
-interface PackingListFormProps {
+interface PackingListFormProps<Value> {
   title: string;
   submitLabel: string;
   defaultValues: PackingListInput;
   /** False hides the `tripType` and `climate` fields. */
   hasTemplateFields?: boolean;
-  createTransition: (fields: PackingListFields) => Transition<PackingList>;
-  onSaved: (packingList: PackingList) => void;
+  createTransition: (fields: PackingListFields) => Transition<Value>;
+  onSaved: (value: Value) => void;
   /** Shown above the fields. */
   children?: ReactNode;
 }
 
-export function PackingListForm({
+export function PackingListForm<Value>({
   title,
   submitLabel,
   defaultValues,
@@ -51,7 +51,7 @@ export function PackingListForm({
   createTransition,
   onSaved,
   children,
-}: PackingListFormProps): ReactNode {
+}: PackingListFormProps<Value>): ReactNode {
   const hasLargeText = useHasLargeText();
   const fieldStyle = useIsNarrowWindow() || hasLargeText ? styles.fullField : styles.halfField;
   const today = useAtomValue(todayAtom);
