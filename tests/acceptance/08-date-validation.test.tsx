@@ -10,9 +10,7 @@ beforeEach(async () => {
 });
 
 it('disables Generate when the end date is before the start date', () => {
-  expect(screen.getByRole('alert')).toHaveTextContent(
-    "The end date can't be before the start date",
-  );
+  expect(screen.getByRole('alert')).toHaveTextContent("A trip can't end before it starts");
   expect(screen.getByRole('button', { name: 'Generate list' })).toBeDisabled();
 });
 

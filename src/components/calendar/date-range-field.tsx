@@ -65,46 +65,54 @@ export function DateRangeField({
   }
 
   const bounds = (
-    <View style={styles.field}>
-      <View style={hasLargeText ? styles.field : styles.boundRow}>
-        {BOUNDS.map((bound) => (
-          <View key={bound} style={!hasLargeText && styles.halfBound}>
-            <DateButton
-              label={BOUND_LABELS[bound]}
-              hasInlineLabel
-              value={value[bound]}
-              isActive={isCalendarVisible && bound === activeBound}
-              isInvalid={bound === 'endDate' && errorMessage !== undefined}
-              onPress={() => handleBoundPress(bound)}
-            />
-          </View>
-        ))}
-      </View>
-      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+    <View style={hasLargeText ? styles.boundColumn : styles.boundRow}>
+      {BOUNDS.map((bound) => (
+        <View key={bound} style={!hasLargeText && styles.halfBound}>
+          <DateButton
+            label={BOUND_LABELS[bound]}
+            hasInlineLabel
+            value={value[bound]}
+            isActive={isCalendarVisible && bound === activeBound}
+            isInvalid={bound === 'endDate' && errorMessage !== undefined}
+            onPress={() => handleBoundPress(bound)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+  const error = errorMessage !== undefined && (
+    <View style={styles.error}>
+      <FieldError message={errorMessage} />
     </View>
   );
   const boundsWithCalendar = (
-    <View style={styles.field}>
+    <View>
       {bounds}
+      <View style={styles.errorSlot}>{error}</View>
       <DatePicker today={today} {...value} onDatePress={handleDatePress} />
     </View>
   );
 
   if (!hasCompactHeight) return boundsWithCalendar;
   return (
-    <>
+    <View>
       {bounds}
-      {isSheetOpen && (
+      {isSheetOpen ? (
         <Sheet title={sheetTitle} onClose={() => setIsSheetOpen(false)}>
           {boundsWithCalendar}
         </Sheet>
+      ) : (
+        error
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 8 },
+  boundColumn: { gap: 8 },
   boundRow: { flexDirection: 'row', gap: GRID_GAP },
   halfBound: { flex: 1 },
+  error: { paddingTop: 4 },
+  // An error replaces this gap, so that a six-week month still fits a window of height 568.
+  errorSlot: { minHeight: 8 },
 });

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { localDateSchema, type LocalDate } from '../dates/local-date';
 import { packingListSchema, packingRowSchema } from './packing-list';
 
-export const DATE_ORDER_MESSAGE = "The end date can't be before the start date";
+export const DATE_ORDER_MESSAGE = "A trip can't end before it starts";
 
 export function isDateOrderValid(dates: { startDate: LocalDate; endDate: LocalDate }): boolean {
   return dates.startDate <= dates.endDate;
