@@ -72,6 +72,15 @@ export const scenarios: Scenario[] = [
   createChecklistScenario('add-outfit', 'Add to list', 'An outfit'),
   createChecklistScenario('add-capsule', 'Add to list', 'A capsule'),
   {
+    name: 'checklist-add-capsule-empty',
+    path: NEW_PATH,
+    fixture: 'empty',
+    steps: async (page: Page): Promise<void> => {
+      await createBeachPackingList(page);
+      await pressButtons(page, 'Add to list', 'A capsule');
+    },
+  },
+  {
     name: 'packing-row-error',
     path: `${CHECKLIST_PATH}/row`,
     steps: (page) => pressButtons(page, 'Save row'),

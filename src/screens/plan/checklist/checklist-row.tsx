@@ -12,7 +12,6 @@ import { Icon } from '../../../components/icon';
 import { ItemThumbnail } from '../../../components/item-thumbnail';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SHADOWS } from '../../../components/theme/tokens';
-import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import type { Item } from '../../../domain/items/item';
 import type { PackingRow } from '../../../domain/packing/packing-list';
 import { DragHandle } from './drag-handle';
@@ -21,29 +20,17 @@ import type { RowActions } from './use-row-actions';
 interface ChecklistRowProps {
   row: PackingRow;
   item: Item | undefined;
-  /** The days on which `item` is planned. */
-  plannedDays: string | undefined;
+  caption: string;
   /** While true, a press edits the row instead of checking it. */
   isEditing: boolean;
   actions: RowActions;
   onMenuPress: (row: PackingRow) => void;
 }
 
-function formatItemCaption(row: PackingRow, item: Item, plannedDays: string | undefined): string {
-  const { name, availabilityStatus } = item;
-  return [
-    name === row.label ? undefined : name,
-    formatAvailabilityHint(availabilityStatus),
-    plannedDays,
-  ]
-    .filter((part) => part !== undefined)
-    .join(' · ');
-}
-
 export function ChecklistRow({
   row,
   item,
-  plannedDays,
+  caption,
   isEditing,
   actions,
   onMenuPress,
@@ -51,7 +38,6 @@ export function ChecklistRow({
   const styles = useStyles();
   const isDragged = useIsActive();
   const quantityText = row.qty > 1 ? `×${row.qty}` : '';
-  const caption = item ? formatItemCaption(row, item, plannedDays) : '';
   const label = joinLabelParts(row.label, caption, quantityText);
   return (
     <View style={[styles.row, isDragged && styles.draggedRow]}>

@@ -191,16 +191,6 @@ describe('packing list menu', () => {
     expect(app.getPathname()).toBe('/packing/list');
   });
 
-  it('rescales the daily rows without a confirmation after the dates change', async () => {
-    await renderChecklist();
-
-    await pressButtons('Trip options', 'Edit trip', 'End date');
-    await pressDays('June 7');
-    await pressButtons('Save trip');
-
-    expect(await screen.findByRole('checkbox', { name: 'Tops, ×7' })).toBeOnTheScreen();
-  });
-
   it('opens a duplicate with the new dates', async () => {
     await renderChecklist();
 
@@ -222,6 +212,50 @@ describe('packing list menu', () => {
   });
 });
 
+describe('a later endDate', () => {
+  async function saveLaterEndDate() {
+    await pressButtons('Trip options', 'Edit trip', 'End date');
+    await pressDays('June 7');
+    await pressButtons('Save trip');
+  }
+
+  it.each([
+    ['Update quantities', 'Tops, ×7'],
+    ['Leave the list as it is', 'Tops, ×5'],
+  ])('followed by "%s" shows the row "%s"', async (buttonLabel, expectedLabel) => {
+    await renderChecklist();
+
+    await saveLaterEndDate();
+    await pressButtons(buttonLabel);
+
+    expect(await screen.findByRole('checkbox', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
+  it('keeps a qty that the user edited', async () => {
+    await renderChecklist();
+    await pressButtons('Options for Tops', 'Edit row', 'Decrease quantity', 'Save row');
+
+    await saveLaterEndDate();
+
+    expect(await screen.findByRole('checkbox', { name: 'Tops, ×4' })).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['2027-01-22', 'Shirt, In laundry'],
+  ['2027-01-21', 'Shirt'],
+])('with endDate %s labels the row of an unavailable item "%s"', async (endDate, expectedLabel) => {
+  const rows = [buildPackingRow({ label: 'Shirt', itemId: 'shirt' })];
+  const wardrobe = buildWardrobe({
+    items: [buildItem({ id: 'shirt', name: 'Shirt', availabilityStatus: 'laundry' })],
+    packingLists: [buildPackingList({ id: 'list', startDate: '2027-01-20', endDate, rows })],
+  });
+
+  await renderApp({ wardrobe, initialUrl: '/packing/list' });
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName(expectedLabel);
+});
+
 describe('date range in a window of compact height', () => {
   const regularWindow = Dimensions.get('window');
 
@@ -241,6 +275,14 @@ describe('date range in a window of compact height', () => {
     await pressDays('January 23', 'January 25');
 
     expect(screen.queryByRole('heading', { name: 'Trip dates' })).toBeNull();
+  });
+
+  it('renders the date order error once while the sheet is open', async () => {
+    await pressDays('January 25', 'January 23');
+
+    expect(
+      screen.getAllByText("A trip can't end before it starts", { includeHiddenElements: true }),
+    ).toHaveLength(1);
   });
 
   it('lists the next year on the first page of years', async () => {

@@ -7,6 +7,7 @@ import { Screen } from '../../../components/layout/screen';
 import { formatPackingProgress } from '../../../domain/packing/format-packing-list';
 import type { PackingList, PackingRow } from '../../../domain/packing/packing-list';
 import { isFullyChecked } from '../../../domain/packing/packing-rows';
+import { getScheduleStatus } from '../../../domain/packing/packing-schedule';
 import { ACTION_POINTS } from '../../../domain/rewards/points';
 import { formatDayCaptions } from '../../../domain/suggestions/outfit-schedule';
 import { todayAtom } from '../../../state/app-store';
@@ -60,6 +61,7 @@ function PackingListDetail({ packingList }: { packingList: PackingList }): React
           packedOutfits.dailyOutfits,
           today,
         )}
+        isPast={getScheduleStatus(packingList, today) === 'past'}
         header={
           <ChecklistHeader packingList={packingList} rows={rows}>
             {rows.length > 0 && (

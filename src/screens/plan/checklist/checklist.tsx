@@ -14,6 +14,8 @@ import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import { useHasLargeText } from '../../../components/use-has-large-text';
 import { useListAnimations } from '../../../components/use-list-animations';
+import { formatAvailabilityHint } from '../../../domain/items/format-item';
+import type { Item } from '../../../domain/items/item';
 import {
   createChecklistEntries,
   getDropPosition,
@@ -37,6 +39,8 @@ const DRAGGED_CELL_STYLE: ReorderableListCellAnimations = {
 interface ChecklistProps {
   rows: readonly PackingRow[];
   plannedDaysByItemId: ReadonlyMap<string, string>;
+  /** True omits each item's current `availabilityStatus` from its caption. */
+  isPast: boolean;
   header: ReactElement;
   isEditing: boolean;
   actions: RowActions;
@@ -59,6 +63,7 @@ function getEntryKey(entry: ChecklistEntry): string {
 export function Checklist({
   rows,
   plannedDaysByItemId,
+  isPast,
   header,
   isEditing,
   actions,
@@ -79,6 +84,16 @@ export function Checklist({
     setDropCount(dropCount + 1);
     const entry = entries[from];
     if (entry && !isSectionEntry(entry)) actions.moveRow(entry, getDropPosition(entries, from, to));
+  }
+
+  function formatItemCaption(row: PackingRow, { id, name, availabilityStatus }: Item): string {
+    return [
+      name === row.label ? undefined : name,
+      isPast ? undefined : formatAvailabilityHint(availabilityStatus),
+      plannedDaysByItemId.get(id),
+    ]
+      .filter((part) => part !== undefined)
+      .join(' · ');
   }
 
   function renderEntry({ item: entry }: { item: ChecklistEntry }): ReactElement {
@@ -102,7 +117,7 @@ export function Checklist({
       <ChecklistRow
         row={entry}
         item={item}
-        plannedDays={item && plannedDaysByItemId.get(item.id)}
+        caption={item ? formatItemCaption(entry, item) : ''}
         isEditing={isEditing}
         actions={actions}
         onMenuPress={onMenuPress}
