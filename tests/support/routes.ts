@@ -60,6 +60,7 @@ export const WARDROBE_VISITS = [
   createVisit('/packing/[id]/outfits', 'Lisbon', 'packing-list-lisbon'),
 
   createVisit('/insights/underused', 'Waiting to be worn'),
+  createVisit('/insights/worn', 'The last 30 days'),
   createVisit('/guides', 'Guides'),
   createVisit('/guides/[id]', 'Laundry', 'stains'),
   createVisit('/achievements', 'First item'),

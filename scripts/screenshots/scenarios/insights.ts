@@ -5,6 +5,7 @@ import type { Scenario } from '../scenario';
 
 const INSIGHTS_PATH = '/insights';
 const UNDERUSED_PATH = '/insights/underused';
+const WORN_PATH = '/insights/worn';
 
 function scrollToSection(page: Page, title: string): Promise<void> {
   return page.getByRole('heading', { name: title }).evaluate((heading) => heading.scrollIntoView());
@@ -81,6 +82,9 @@ export const scenarios: Scenario[] = [
     fixture: 'long-text',
     steps: (page) => scrollToSection(page, 'Closet value'),
   },
+  { name: 'worn-items-full', path: WORN_PATH },
+  { name: 'worn-items-long-text', path: `${WORN_PATH}?dayCount=365`, fixture: 'long-text' },
+  { name: 'worn-items-empty', path: WORN_PATH, fixture: 'empty' },
   { name: 'underused-full', path: UNDERUSED_PATH },
   { name: 'underused-end', path: UNDERUSED_PATH, steps: scrollToEnd },
   { name: 'underused-long-text', path: UNDERUSED_PATH, fixture: 'long-text' },

@@ -59,10 +59,11 @@ it('counts the items worn in the 30, 90 and 365 days that end today', () => {
   const wearEntries = wornItems.flatMap((item, index) =>
     buildPastWearEntries(item, dayCounts[index]),
   );
-  expect(buildInsights({ items: [...wornItems, buildItem()], wearEntries }).wearPeriods).toEqual([
-    { dayCount: 30, wornItemCount: 2 },
-    { dayCount: 90, wornItemCount: 4 },
-    { dayCount: 365, wornItemCount: 6 },
+  const { wearPeriods } = buildInsights({ items: [...wornItems, buildItem()], wearEntries });
+  expect(wearPeriods.map(({ dayCount, usages }) => [dayCount, usages.length])).toEqual([
+    [30, 2],
+    [90, 4],
+    [365, 6],
   ]);
 });
 

@@ -13,8 +13,9 @@ import {
 } from './distributions';
 import {
   calculateItemUsages,
-  countRecentlyWornItems,
   selectMostWornUsages,
+  selectRecentUsages,
+  type DatedItemUsage,
   type ItemUsage,
 } from './item-usage';
 import { selectNextStep, type NextStep } from './next-step';
@@ -40,7 +41,8 @@ interface InsightsInput {
 
 export interface WearPeriod {
   dayCount: number;
-  wornItemCount: number;
+  /** The items worn in the period, unsorted. */
+  usages: DatedItemUsage[];
 }
 
 export interface Insights {
@@ -75,7 +77,7 @@ export function calculateInsights({
     mostWornUsages: selectMostWornUsages(usages, MOST_WORN_ITEM_COUNT),
     wearPeriods: WEAR_PERIOD_DAY_COUNTS.map((dayCount) => ({
       dayCount,
-      wornItemCount: countRecentlyWornItems(usages, dayCount),
+      usages: selectRecentUsages(usages, dayCount),
     })),
     categoryCounts: countItemsByCategory(usages),
     colorCounts: countItemsByColor(items),

@@ -29,6 +29,10 @@ export interface ItemUsage {
   unwornDayCount: number;
 }
 
+export interface DatedItemUsage extends ItemUsage {
+  lastWornOn: LocalDate;
+}
+
 export function calculateItemUsages(
   items: readonly Item[],
   statistics: WearStatistics,
@@ -75,8 +79,21 @@ export function selectMostWornUsages(usages: readonly ItemUsage[], maxCount: num
   );
 }
 
-/** Counts the items worn in the `dayCount` days that end today. */
-export function countRecentlyWornItems(usages: readonly ItemUsage[], dayCount: number): number {
-  return usages.filter((usage) => usage.lastWornOn !== null && usage.unwornDayCount < dayCount)
-    .length;
+/** Returns the items worn in the `dayCount` days that end today. */
+export function selectRecentUsages(
+  usages: readonly ItemUsage[],
+  dayCount: number,
+): DatedItemUsage[] {
+  return usages.filter(
+    (usage): usage is DatedItemUsage =>
+      usage.lastWornOn !== null && usage.unwornDayCount < dayCount,
+  );
+}
+
+/** Sorts by descending `lastWornOn`. */
+export function sortByLastWear(usages: readonly DatedItemUsage[]): DatedItemUsage[] {
+  return [...usages].sort(
+    (first, second) =>
+      first.unwornDayCount - second.unwornDayCount || compareByNewest(first.item, second.item),
+  );
 }

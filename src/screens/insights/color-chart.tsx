@@ -44,7 +44,7 @@ export function ColorChart({ colorCounts }: { colorCounts: readonly ColorCount[]
         <Banner
           icon={Palette}
           message="Give your items colors to see your palette."
-          action={{ label: 'Open closet', onPress: () => openFilteredCloset({}) }}
+          action={{ label: 'Open my closet', onPress: () => openFilteredCloset({}) }}
         />
       </InsightSection>
     );

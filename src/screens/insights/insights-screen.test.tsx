@@ -12,10 +12,16 @@ jest.mock('victory-native', () => {
 });
 
 const shirt = buildAgedItem(40, { name: 'Oxford shirt', colors: ['navy'], price: 60 });
+const dress = buildAgedItem(200, {
+  id: 'dress',
+  name: 'Midi dress',
+  category: 'dresses',
+  colors: ['red'],
+});
 const wardrobe = buildWardrobe({
   items: [
+    dress,
     shirt,
-    buildAgedItem(200, { id: 'dress', name: 'Midi dress', category: 'dresses', colors: ['red'] }),
     buildAgedItem(40, { name: 'Sandals', category: 'shoes', seasons: ['summer'] }),
     buildAgedItem(40, { name: 'Old coat', category: 'outerwear', availabilityStatus: 'archived' }),
   ],
@@ -34,7 +40,7 @@ it('gives each figure a text equivalent that excludes archived items', async () 
   await renderApp({ wardrobe, initialUrl: '/insights' });
   const expectedLabels = [
     '32 style score, Variety 12/40, In rotation 20/30, Outfits 0/30',
-    'Worn in the last 30 days: 33%, 1 item',
+    '33%, 30 days, 1 item worn',
     /^Items added per month.*July 2026: 1.*December 2026: 2, January 2027: 0$/,
     /^Oxford shirt,.* \$20\.00/,
   ];
@@ -52,6 +58,17 @@ it.each(['Red, 1 item', 'Dresses, 1 item · 33%'])(
     expect(screen.queryByText('Oxford shirt')).toBeNull();
   },
 );
+
+it.each([
+  ['33%, 30 days', ['Oxford shirt']],
+  ['67%, 90 days', ['Oxford shirt', 'Midi dress']],
+])('opens the items of the wear period "%s", last worn first', async (label, expectedNames) => {
+  const wearEntries = [...buildPastWearEntries(dress, 60), ...wardrobe.wearEntries];
+  await renderApp({ wardrobe: { ...wardrobe, wearEntries }, initialUrl: '/insights' });
+  await pressButtons(label);
+  const names = await screen.findAllByText(/^(Oxford shirt|Midi dress|Sandals)$/);
+  expect(names.map((name) => name.props.children)).toEqual(expectedNames);
+});
 
 it('recomputes only once it is focused again', async () => {
   await renderApp({ wardrobe, initialUrl: '/insights' });

@@ -1,8 +1,10 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/app-text';
 import { ArcGauge } from '../../components/arc-gauge';
+import { Touchable } from '../../components/controls/touchable';
 import { useCardContentWidth } from '../../components/layout/card';
 import type { WearPeriod } from '../../domain/insights/insights';
 import { formatCount } from '../../domain/text/format-count';
@@ -20,20 +22,20 @@ interface WearPeriodsCardProps {
 }
 
 export function WearPeriodsCard({ periods, totalItemCount }: WearPeriodsCardProps): ReactNode {
+  const router = useRouter();
   const size = Math.min(useCardContentWidth() / periods.length - MIN_GAUGE_GAP, MAX_GAUGE_SIZE);
   return (
     <InsightCard title="Closet in use" subtitle="How much of it you've worn lately">
       <View style={styles.row}>
-        {periods.map(({ dayCount, wornItemCount }) => {
-          const fraction = wornItemCount / totalItemCount;
+        {periods.map(({ dayCount, usages }) => {
+          const fraction = usages.length / totalItemCount;
           const periodText = formatCount(dayCount, 'day');
-          const countText = formatCount(wornItemCount, 'item');
+          const countText = formatCount(usages.length, 'item');
           return (
-            <View
+            <Touchable
               key={dayCount}
-              accessible
-              role="img"
-              aria-label={`Worn in the last ${periodText}: ${formatPercent(fraction)}, ${countText}`}
+              aria-label={`${formatPercent(fraction)}, ${periodText}, ${countText} worn`}
+              onPress={() => router.navigate(`/insights/worn?dayCount=${dayCount}`)}
               style={styles.period}
             >
               <ArcGauge
@@ -51,14 +53,14 @@ export function WearPeriodsCard({ periods, totalItemCount }: WearPeriodsCardProp
                 {periodText}
               </AppText>
               <AppText
-                variant="caption"
-                color="textSecondary"
+                variant="captionMedium"
+                color="accent"
                 align="center"
                 maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
               >
                 {countText}
               </AppText>
-            </View>
+            </Touchable>
           );
         })}
       </View>

@@ -51,7 +51,7 @@ export function MostWornSection({ usages }: { usages: readonly ItemUsage[] }): R
         <Banner
           icon={CalendarCheck}
           message="Log a few days to see what you reach for most."
-          action={{ label: 'Log today', onPress: () => router.navigate('/wear/log') }}
+          action={{ label: 'Log what you wore', onPress: () => router.navigate('/wear/log') }}
         />
       )}
     </InsightSection>

@@ -1,0 +1,1 @@
+export { WornItemsScreen as default } from '../../../screens/insights/worn-items-screen';
