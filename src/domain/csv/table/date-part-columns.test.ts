@@ -26,6 +26,7 @@ describe('mergeDatePartColumns', () => {
     ['Item,Day,Month,Year\nParka,14.0,11.0,2022.0', '2022-11-14'],
     ['Item,Day,Month,Year\nParka,5,,2022', '2022-01-01'],
     ['Item,mm,Year\nDive watch,42,2019', '2019-01-01'],
+    ['Item,Months,Year\nRomper,3-6,2024', '2024-01-01'],
   ])('reads %j as %s', (text, expectedDate) => {
     expect(convertCsv(text).listValues('purchasedOn')).toEqual([expectedDate]);
   });

@@ -8,11 +8,13 @@ const YEAR_KEYS = createPhraseKeys('year, yr, yy, yyyy');
 const MONTH_KEYS = createPhraseKeys('month, mo, mth, mm');
 const DAY_KEYS = createPhraseKeys('day, dd');
 const QUALIFIER_KEYS = createPhraseKeys('purchase, purchased, bought, acquired, order, date, of');
+/** A plural labels an age or a baby size. `splitWords` would reduce it to its singular. */
+const DURATION_HEADER = /(?:year|yr|month|mo|mth|day)s\b/i;
 
 function findPartIndex(headers: readonly string[], partKeys: readonly string[]): number {
   return headers.findIndex((header) => {
     const words = splitWords(header).filter((word) => !QUALIFIER_KEYS.includes(word));
-    return partKeys.includes(words.join(' '));
+    return partKeys.includes(words.join(' ')) && !DURATION_HEADER.test(header);
   });
 }
 

@@ -158,6 +158,7 @@ describe('malformed rows', () => {
 describe('refusals', () => {
   it.each([
     ['an outfit column', 'Date,Item,Price,Outfit\n2024-03-01,Coat,90,Work'],
+    ['an outfit column and no names', 'Date,Type,Color,Outfit\n2024-03-01,Coat,Navy,Work'],
     ['an outfit log below the items', 'Item,Price\nCoat,90\n\nDate,Outfit'],
     ['labeled lines above the header', 'Name: Sam\nSeason: Fall\nSize: M\nItem,Price\nCoat,90'],
     ['the same label on each line', 'Item: Coat\nItem: Tee'],

@@ -8,7 +8,7 @@ import { listFilledCells, type SourceRow } from './table';
 
 const OUTFIT_HEADER = /^(?:outfit|what i wore)$/i;
 /** A sheet with one of these describes one item in each row, even when it starts with a date. */
-const ITEM_FIELDS: HeaderFields = ['name', 'price', 'size', 'brand', 'material'];
+const ITEM_FIELDS: HeaderFields = ['name', 'colors', 'price', 'size', 'brand', 'material'];
 
 /** True for "Date, Top, Bottom, Shoes", "Day, Outfit" and the header of this app's wear log. */
 function isWearLogHeader(row: SourceRow): boolean {
