@@ -142,6 +142,12 @@ export const scenarios: Scenario[] = [
     await pressButtons(page, 'Bring it back');
   }),
   createScenario('restore-start'),
+  createScenario('restore-opening', async (page) => {
+    await page.evaluate(
+      'void (previewServices.fileTransfer.pickFile = () => new Promise(() => {}))',
+    );
+    await pressButtons(page, 'Choose a backup file');
+  }),
   createScenario('restore-checking', async (page) => {
     await suspendFileReads(page);
     await pickEarlierBackup(page);
@@ -155,6 +161,13 @@ export const scenarios: Scenario[] = [
   })),
   createScenario('restore-preview-end', async (page) => {
     await pickEarlierBackup(page);
+    await waitForHeading(page, 'Backup from');
+    await scrollToEnd(page);
+  }),
+  createScenario('restore-invalid-record', async (page) => {
+    const invalidRow = { collection: 'items', id: 'invalid-item', json: '{}' };
+    const wardrobe = createSampleWardrobe(PREVIEW_TODAY);
+    await pickBackupFile(page, await createBackupBytes(wardrobe, {}, [invalidRow]));
     await waitForHeading(page, 'Backup from');
     await scrollToEnd(page);
   }),

@@ -69,6 +69,16 @@ export const scenarios: Scenario[] = [
     fault: 'failed-write',
     steps: eraseAllData,
   },
+  {
+    name: 'erase-progress',
+    path: '/settings/erase',
+    async steps(page: Page): Promise<void> {
+      await page.evaluate(
+        'void (previewServices.photoStore.clearCaches = () => new Promise(() => {}))',
+      );
+      await eraseAllData(page);
+    },
+  },
   { name: 'erase-done', path: '/settings/erase', steps: eraseAllData },
   { name: 'about-full', path: '/about', fixture: 'empty' },
   { name: 'about-end', path: '/about', fixture: 'empty', steps: scrollToEnd },

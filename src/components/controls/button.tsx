@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
@@ -22,6 +22,8 @@ export interface ButtonProps extends Pick<TouchableProps, 'onPress' | 'isRepeata
   icon?: LucideIcon;
   isCompact?: boolean;
   isDisabled?: boolean;
+  /** Shows a spinner in place of `icon`. Set it while the promise of `onPress` is pending. */
+  isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ export function Button({
   icon,
   isCompact = false,
   isDisabled = false,
+  isBusy = false,
   isRepeatable,
   style,
 }: ButtonProps): ReactNode {
@@ -41,6 +44,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
       onPress={onPress}
       isRepeatable={isRepeatable}
       disabled={isDisabled}
@@ -51,7 +55,10 @@ export function Button({
         style,
       ]}
     >
-      {icon && !hasLargeText && <Icon icon={icon} size={isCompact ? 18 : 20} color={content} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {icon && !isBusy && !hasLargeText && (
+        <Icon icon={icon} size={isCompact ? 18 : 20} color={content} />
+      )}
       <AppText
         variant={isCompact ? 'smallStrong' : 'bodyStrong'}
         color={content}

@@ -154,6 +154,13 @@ describe('restore', () => {
     expect(await screen.findByLabelText('Items: This phone 1, Backup 2')).toBeOnTheScreen();
   });
 
+  it('shows a busy button while the picked file is copied', async () => {
+    const app = await renderWithCoat('/restore');
+    app.services.fileTransfer.pickFile = () => new Promise(() => undefined);
+    await pressButtons('Choose a backup file');
+    expect(screen.getByRole('button', { name: 'Opening the file', busy: true })).toBeOnTheScreen();
+  });
+
   it('names the cause of a refusal', async () => {
     await pickBackup(await renderWithCoat('/backup'), backupBytes.subarray(0, -1));
     await expectHeading('This file is incomplete');

@@ -65,9 +65,10 @@ export function EraseScreen(): ReactNode {
 
   const eraseButton = (
     <Button
-      label={isErasing ? 'Erasing…' : 'Erase everything'}
+      label={isErasing ? 'Erasing' : 'Erase everything'}
       variant="destructive"
-      isDisabled={isErasing || confirmationText.trim() !== CONFIRMATION_WORD}
+      isBusy={isErasing}
+      isDisabled={confirmationText.trim() !== CONFIRMATION_WORD}
       onPress={handleErasePress}
     />
   );

@@ -3,7 +3,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 
-import { TextButton, type TextButtonProps } from '../../../components/controls/text-button';
+import type { ButtonProps } from '../../../components/controls/button';
+import { TextButton } from '../../../components/controls/text-button';
 import { Banner } from '../../../components/layout/banner';
 import { hasRecords } from '../../../domain/backup/wardrobe-summary';
 import { formatDate } from '../../../domain/dates/format-date';
@@ -22,7 +23,7 @@ import { ReplaceSheet } from './replace-sheet';
 interface PreviewStepProps {
   backup: CheckedBackup;
   previousWardrobe: PreviousWardrobe | null;
-  pickAction: TextButtonProps;
+  pickAction: ButtonProps;
   onRestore: () => unknown;
 }
 
@@ -57,7 +58,7 @@ export function PreviewStep({
         {
           icon: ArchiveRestore,
           label: 'Restore this backup',
-          isDisabled: pickAction.isDisabled,
+          isDisabled: pickAction.isBusy,
           onPress: needsConfirmation ? () => setIsSheetOpen(true) : onRestore,
         },
       ]}
@@ -75,7 +76,7 @@ export function PreviewStep({
           message={`The backup also keeps ${formatCount(invalidRecordCount, 'record')} that the app can't read.`}
         />
       )}
-      <TextButton {...pickAction} />
+      <TextButton label={pickAction.label} onPress={pickAction.onPress} />
       {isSheetOpen && (
         <ReplaceSheet
           replacement={wardrobe}

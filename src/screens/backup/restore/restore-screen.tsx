@@ -28,7 +28,7 @@ export function RestoreScreen(): ReactNode {
     return {
       icon: FolderOpen,
       label: isPicking ? 'Opening the file' : label,
-      isDisabled: isPicking,
+      isBusy: isPicking,
       onPress: pickBackup,
     };
   }
