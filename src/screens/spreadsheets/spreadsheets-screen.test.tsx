@@ -54,6 +54,12 @@ describe('import', () => {
     expect(app.services.fileTransfer.listCachedFileNames()).toEqual([]);
   });
 
+  it('does not offer to import anyway when every row is skipped', async () => {
+    await openPreview('Item,Status\nLoafers,Wishlist');
+    await pressControl('tab', 'Warnings');
+    expect(await screen.findByText('Every row was skipped.')).toBeOnTheScreen();
+  });
+
   it('applies a changed column mapping', async () => {
     const app = await openPreview();
     await pressControl('tab', 'Columns');

@@ -47,7 +47,7 @@ export function ItemsSegment({
     return (
       <NoResultsState
         title="No items found"
-        message="Choose the column that holds the names."
+        message="Choose the column that holds the names, or see Warnings for why each row was skipped."
         action={{ label: 'Show columns', onPress: onShowColumns }}
       />
     );

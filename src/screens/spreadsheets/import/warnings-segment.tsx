@@ -49,7 +49,11 @@ export function WarningsSegment({ preview }: { preview: ImportPreview }): ReactN
       header={
         <SegmentHeader
           title={`${formatCount(warnings.length, 'thing')} to check`}
-          subtitle="You can import anyway and edit any item later."
+          subtitle={
+            items.length > 0
+              ? 'You can import anyway and edit any item later.'
+              : 'Every row was skipped.'
+          }
         />
       }
     />
