@@ -21,6 +21,9 @@ export const toastsAtom = atom<readonly Toast[]>([]);
 /** Extra distance below the toasts, in points, for a tab that has buttons above the tab bar. */
 export const toastClearanceAtom = atom(0);
 
+/** The screen edge for toasts. A screen whose lower half is all controls sets `top`. */
+export const toastEdgeAtom = atom<'top' | 'bottom'>('bottom');
+
 /** The achievements in the visible unlock toast; empty when there is none. */
 export const unlockToastAtom = atom<readonly Achievement[]>([]);
 

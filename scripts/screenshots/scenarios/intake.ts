@@ -13,7 +13,12 @@ import { addFirstItem } from '../add-first-item';
 import type { Scenario } from '../scenario';
 
 const QUICK_ADD = { path: '/items/quick-add', fixture: 'empty' } as const;
-const BATCH = { path: '/items/photo-batch', fixture: 'empty' } as const;
+// On a supported device, cut-outs would replace the photos during a capture.
+const BATCH = {
+  path: '/items/photo-batch',
+  fixture: 'empty',
+  fault: 'unsupported-device',
+} as const;
 const ADD_PHOTOS_PATH = '/items/add-photos';
 const UNREADABLE_PHOTO = {
   name: 'corrupt.jpg',
@@ -90,6 +95,7 @@ export const scenarios: Scenario[] = [
     steps: startPendingImport,
   },
   { name: 'photo-batch-first', ...BATCH, steps: createPhotoSteps(PHOTO_COLOR_KEYS) },
+  { name: 'photo-batch-unlock', ...BATCH, steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'T-shirt') },
   {
     name: 'photo-batch-candidates',
     path: BATCH.path,
@@ -163,7 +169,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'closet-unreviewed-photos',
     ...BATCH,
-    steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'T-shirt', 'Close'),
+    steps: createPhotoSteps(PHOTO_COLOR_KEYS, 'T-shirt', 'Dismiss achievement', 'Close'),
   },
   { name: 'add-photos-full', path: ADD_PHOTOS_PATH },
   { name: 'add-photos-long-text', path: ADD_PHOTOS_PATH, fixture: 'long-text' },

@@ -19,7 +19,7 @@ interface ReviewFooterProps {
   currentPhoto: BatchPhoto | undefined;
 }
 
-/** The result of the last review with Undo, and Skip. A toast would cover the garment types. */
+/** The result of the last review with Undo, and Skip. */
 export function ReviewFooter({ batchReview, currentPhoto }: ReviewFooterProps): ReactNode {
   const { reviews, undoLastReview, skipPhoto } = batchReview;
   const hasLargeText = useHasLargeText();

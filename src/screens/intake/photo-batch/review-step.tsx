@@ -1,4 +1,5 @@
-import { useAtomValue } from 'jotai';
+import { useFocusEffect } from 'expo-router';
+import { useAtomValue, useSetAtom } from 'jotai';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { AppText } from '../../../components/app-text';
 import { IconButton } from '../../../components/controls/icon-button';
 import { Screen } from '../../../components/layout/screen';
 import { batchPhotosAtom } from '../../../state/photo-batch';
+import { toastEdgeAtom } from '../../../state/toasts';
 import { PhotoStackArtwork } from '../photo-stack-artwork';
 import { StepHeader } from '../step-header';
 import { PhotoReviewForm } from './photo-review-form';
@@ -27,6 +29,14 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const [photo] = useAtomValue(batchPhotosAtom);
   const reviewCount = batchReview.reviews.length;
+
+  // At the bottom, a toast would cover the garment types.
+  const setToastEdge = useSetAtom(toastEdgeAtom);
+  useFocusEffect(() => {
+    setToastEdge('top');
+    return () => setToastEdge('bottom');
+  });
+
   return (
     <Screen>
       <StepHeader
