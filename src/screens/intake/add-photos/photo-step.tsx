@@ -98,8 +98,8 @@ export function PhotoStep({ header, item, nextItems, onSave, onSkip }: PhotoStep
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, paddingBottom: 8 },
-  item: { flexGrow: 1, alignItems: 'center', gap: 12 },
+  content: { gap: 16, paddingBottom: 8 },
+  item: { alignItems: 'center', gap: 12 },
   text: { alignSelf: 'stretch', gap: 2 },
   nextItems: { gap: 8 },
   cameraButton: { flex: 1 },
