@@ -22,3 +22,17 @@ for (const [timezoneId, month] of Object.entries(DAYLIGHT_SAVING_MONTHS)) {
     });
   });
 }
+
+test.describe('320x568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('shows the whole sixth week below a date order error', async ({ page }) => {
+    await openPreview(page, { path: '/packing/new', fixture: 'empty' });
+
+    await pressButtons(page, 'Start date');
+    await pressDays(page, 'January 13', 'January 11');
+    await page.getByRole('alert').waitFor();
+
+    await expect(page.getByRole('checkbox', { name: 'January 31' })).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -68,7 +68,7 @@ export function AddRowsButton({ packingList }: { packingList: PackingList }): Re
       {openSheetName === 'items' && (
         <ItemPickerSheet
           title="Pack closet items"
-          getCaption={(item) => (linkedItemIds.has(item.id) ? 'On this list' : undefined)}
+          getCaption={(item) => (linkedItemIds.has(item.id) ? 'On your list' : undefined)}
           onConfirm={(itemIds) => (itemIds.length === 0 ? closeSheet() : addItems({ itemIds }))}
           onClose={closeSheet}
         />

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, TextInput } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { createDescribedItems } from '../../../../dev/fixtures/described-items';
 import {
@@ -20,17 +20,19 @@ import {
 } from '../../../../tests/support/user-actions';
 import { ACHIEVEMENTS } from '../../../domain/rewards/achievements';
 
+const SHIRT = buildItem({ id: 'shirt', name: 'Linen shirt' });
+const SHIRT_ROW = buildPackingRow({ label: 'Linen shirt', itemId: 'shirt' });
 const ROWS = [
   buildPackingRow({ label: 'Tops', order: 0, qty: 5, origin: 'generated', category: 'tops' }),
   buildPackingRow({ label: 'Kite', order: 1, checked: true }),
 ];
 
-function renderChecklist({ rows = ROWS } = {}) {
+function renderChecklist({ items = [SHIRT], ...listFields } = {}) {
   const wardrobe = buildWardrobe({
-    items: [buildItem({ id: 'shirt', name: 'Linen shirt' })],
+    items,
     outfits: [buildOutfit({ name: 'Easy Friday', itemIds: ['shirt'] })],
     capsules: [buildCapsule({ name: 'Spring capsule', itemIds: ['shirt'] })],
-    packingLists: [buildPackingList({ id: 'list', rows })],
+    packingLists: [buildPackingList({ id: 'list', rows: ROWS, ...listFields })],
   });
   return renderApp({ wardrobe, initialUrl: '/packing/list' });
 }
@@ -147,11 +149,9 @@ describe('editing rows', () => {
   });
 
   it('opens the item of a linked row', async () => {
-    const app = await renderChecklist({
-      rows: [buildPackingRow({ label: 'Shirt', itemId: 'shirt' })],
-    });
+    const app = await renderChecklist({ rows: [SHIRT_ROW] });
 
-    await pressButtons('Options for Shirt', 'View closet item');
+    await pressButtons('Options for Linen shirt', 'View closet item');
 
     expect(app.getPathname()).toBe('/items/shirt');
   });
@@ -242,74 +242,37 @@ describe('a later endDate', () => {
 });
 
 it.each([
-  ['2027-01-22', 'Shirt, In laundry'],
-  ['2027-01-21', 'Shirt'],
+  ['2027-01-22', 'Linen shirt, In laundry'],
+  ['2027-01-21', 'Linen shirt'],
 ])('with endDate %s labels the row of an unavailable item "%s"', async (endDate, expectedLabel) => {
-  const rows = [buildPackingRow({ label: 'Shirt', itemId: 'shirt' })];
-  const wardrobe = buildWardrobe({
-    items: [buildItem({ id: 'shirt', name: 'Shirt', availabilityStatus: 'laundry' })],
-    packingLists: [buildPackingList({ id: 'list', startDate: '2027-01-20', endDate, rows })],
-  });
-
-  await renderApp({ wardrobe, initialUrl: '/packing/list' });
+  const items = [{ ...SHIRT, availabilityStatus: 'laundry' }];
+  await renderChecklist({ items, rows: [SHIRT_ROW], startDate: '2027-01-20', endDate });
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName(expectedLabel);
 });
 
-describe('date range in a window of compact height', () => {
-  const regularWindow = Dimensions.get('window');
-
+describe('closing a proposal in which an item was swapped', () => {
   beforeEach(async () => {
-    Dimensions.set({ window: { ...regularWindow, height: 568 } });
-    await renderApp({ initialUrl: '/packing/new' });
-    await pressButtons('Start date');
+    await renderChecklist({
+      items: createDescribedItems('shirt, jeans, chinos, sneakers'),
+      endDate: '2027-06-01',
+      rows: [buildPackingRow({ itemId: 'jeans' })],
+    });
+    await pressButtons('Pack from my closet', 'Jeans');
+    await pressControl('checkbox', 'Chinos');
   });
 
-  afterEach(() => act(() => Dimensions.set({ window: regularWindow })));
+  it('asks for confirmation', async () => {
+    await pressButtons('Close');
 
-  it('opens the calendar in a sheet', async () => {
-    expect(await screen.findByRole('heading', { name: 'Trip dates' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });
 
-  it('closes the sheet once both dates are valid', async () => {
-    await pressDays('January 23', 'January 25');
+  it('needs no confirmation once a shuffle has replaced the swap', async () => {
+    await pressButtons('Try other pieces', 'Close');
 
-    expect(screen.queryByRole('heading', { name: 'Trip dates' })).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Add to list' })).toBeOnTheScreen();
   });
-
-  it('renders the date order error once while the sheet is open', async () => {
-    await pressDays('January 25', 'January 23');
-
-    expect(
-      screen.getAllByText("A trip can't end before it starts", { includeHiddenElements: true }),
-    ).toHaveLength(1);
-  });
-
-  it('lists the next year on the first page of years', async () => {
-    await pressButtons('January 2027, choose a month', '2027, choose a year');
-
-    expect(screen.getByRole('checkbox', { name: '2028' })).toBeOnTheScreen();
-  });
-});
-
-it('asks before closing a proposal in which an item was swapped', async () => {
-  const wardrobe = buildWardrobe({
-    items: createDescribedItems('shirt, jeans, chinos, sneakers'),
-    packingLists: [
-      buildPackingList({
-        id: 'list',
-        endDate: '2027-06-01',
-        rows: [buildPackingRow({ itemId: 'jeans' })],
-      }),
-    ],
-  });
-  await renderApp({ wardrobe, initialUrl: '/packing/list' });
-
-  await pressButtons('Pack from my closet', 'Jeans');
-  await pressControl('checkbox', 'Chinos');
-  await pressButtons('Close');
-
-  expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
 });
 
 describe('common default rows', () => {

@@ -85,6 +85,11 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
     setSwappedItem(null);
   }
 
+  function handleShuffle(): void {
+    shuffleProposal();
+    setHasSwaps(false);
+  }
+
   async function handleAcceptPress(): Promise<void> {
     const proposal = createPackingProposal(packingList, {
       items,
@@ -116,7 +121,7 @@ function PackingProposalEditor({ packingList }: { packingList: PackingList }): R
         <ProposalFooter
           label={`Pack ${formatCount(items.length, 'piece')}`}
           onPress={handleAcceptPress}
-          onShuffle={shuffleProposal}
+          onShuffle={handleShuffle}
         />
       }
     >
