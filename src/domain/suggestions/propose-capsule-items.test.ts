@@ -4,11 +4,7 @@ import { buildCapsule } from '../../../tests/support/builders';
 import { buildSuggestionContext, getSortedIds } from '../../../tests/support/suggestions';
 import { getPresetTargets } from '../capsules/capsule-presets';
 import { combineItems } from './outfit-combinations';
-import {
-  hasCapsuleCandidates,
-  proposeCapsuleItems,
-  proposeReplacementItems,
-} from './propose-capsule-items';
+import { hasCapsuleCandidates, proposeCapsuleItems } from './propose-capsule-items';
 
 function proposeIds(descriptions, capsuleFields) {
   const context = buildSuggestionContext(createDescribedItems(descriptions));
@@ -100,12 +96,10 @@ describe('proposeCapsuleItems', () => {
       proposeIds('t-shirt, shirt, henley, sweater, jeans, chinos, skirt', capsule),
     ).toHaveLength(1);
   });
-});
 
-describe('proposeReplacementItems', () => {
   it('skips a declined item', () => {
     const context = buildSuggestionContext(createDescribedItems('shirt, t-shirt'));
-    expect(getSortedIds(proposeReplacementItems(buildCapsule(), context, ['shirt']))).toEqual([
+    expect(getSortedIds(proposeCapsuleItems(buildCapsule(), context, 0, ['shirt']))).toEqual([
       't-shirt',
     ]);
   });

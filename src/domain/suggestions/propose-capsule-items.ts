@@ -85,18 +85,20 @@ export function hasCapsuleCandidates(capsule: Capsule, context: SuggestionContex
 
 /**
  * Proposes items of the capsule's season for each category that is below its target, without
- * exceeding `targetCount`.
+ * exceeding `targetCount`. Skips the items in `declinedItemIds`.
  */
 export function proposeCapsuleItems(
   capsule: Capsule,
   context: SuggestionContext,
   seed: number,
+  declinedItemIds: readonly string[] = [],
 ): Item[] {
   if (isCapsuleFull(capsule)) return [];
   const capsuleItems = selectRecords(context.items, capsule.itemIds);
   const dressCode = findPreset(capsule.categoryTargets) === 'work' ? 'work' : 'casual';
   const getRandomScore = createRandomScorer(seed);
-  const groups = listCategoryDeficits(capsule, context.items).map((deficit) =>
+  const items = context.items.filter(({ id }) => !declinedItemIds.includes(id));
+  const groups = listCategoryDeficits(capsule, items).map((deficit) =>
     createSelectionGroup(deficit, dressCode, getRandomScore),
   );
   return getProfileItems(
@@ -106,14 +108,4 @@ export function proposeCapsuleItems(
       context.isMatchingPair,
     ),
   );
-}
-
-/** Proposes items for `capsule` other than those in `declinedItemIds`. */
-export function proposeReplacementItems(
-  capsule: Capsule,
-  context: SuggestionContext,
-  declinedItemIds: readonly string[],
-): Item[] {
-  const items = context.items.filter(({ id }) => !declinedItemIds.includes(id));
-  return proposeCapsuleItems(capsule, { ...context, items }, 0);
 }

@@ -140,4 +140,12 @@ describe('CapsuleFillScreen', () => {
 
     expect((await app.readWardrobe()).capsules[0].itemIds).toEqual(['jeans', 'cardigan']);
   });
+
+  it('excludes a replaced item from later proposals', async () => {
+    await declineProposedTop();
+
+    await pressButtons('Try other pieces', 'Try other pieces');
+
+    expect(screen.queryByRole('checkbox', { name: 'Shirt' })).not.toBeOnTheScreen();
+  });
 });

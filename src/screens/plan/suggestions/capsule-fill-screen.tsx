@@ -12,15 +12,11 @@ import { Screen } from '../../../components/layout/screen';
 import { TileGrid } from '../../../components/layout/tile-grid';
 import { useGoBack } from '../../../components/use-go-back';
 import type { Capsule } from '../../../domain/capsules/capsule';
-import { isCapsuleFull } from '../../../domain/capsules/capsule-balance';
 import { addItemsToCapsule } from '../../../domain/capsules/capsule-transitions';
 import { formatAvailabilityHint } from '../../../domain/items/format-item';
 import { sortItemsByCategory } from '../../../domain/items/sort-items-by-category';
 import { combineCapsuleItems } from '../../../domain/suggestions/capsule-outfits';
-import {
-  proposeCapsuleItems,
-  proposeReplacementItems,
-} from '../../../domain/suggestions/propose-capsule-items';
+import { proposeCapsuleItems } from '../../../domain/suggestions/propose-capsule-items';
 import { formatCount } from '../../../domain/text/format-count';
 import { toggleValue } from '../../../domain/wardrobe/toggle-value';
 import { suggestionContextAtom } from '../../../state/suggestion-context-atom';
@@ -48,10 +44,10 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
   const goBack = useGoBack();
   const { commitTransition, showToast } = useAppActions();
   const context = useAtomValue(suggestionContextAtom);
-  const { items, setItemIds, shuffleProposal } = useProposal((seed) =>
-    proposeCapsuleItems(capsule, context, seed),
-  );
   const [declinedItemIds, setDeclinedItemIds] = useState<string[]>([]);
+  const { items, setItemIds, shuffleProposal } = useProposal((seed) =>
+    proposeCapsuleItems(capsule, context, seed, declinedItemIds),
+  );
   const addedItemIds = items.map((item) => item.id).filter((id) => !declinedItemIds.includes(id));
   const filledCapsule = {
     ...capsule,
@@ -66,7 +62,7 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
   }
 
   function replaceDeclinedItems(): void {
-    const replacements = proposeReplacementItems(filledCapsule, context, declinedItemIds);
+    const replacements = proposeCapsuleItems(filledCapsule, context, 0, declinedItemIds);
     if (replacements.length === 0) showToast({ message: 'No other piece fits those targets' });
     else setItemIds([...addedItemIds, ...replacements.map((item) => item.id)]);
   }
@@ -122,25 +118,17 @@ function CapsuleFill({ capsule }: { capsule: Capsule }): ReactNode {
 
 function NoCapsuleCandidates({ capsule }: { capsule: Capsule }): ReactNode {
   const router = useRouter();
-  const isFull = isCapsuleFull(capsule);
-  const addAction = { label: 'Add clothes', onPress: () => router.navigate('/items/quick-add') };
-  const editAction = {
-    label: 'Change the targets',
-    onPress: () => router.replace(`/capsules/${capsule.id}/edit`),
-  };
   return (
     <Screen>
       <NavigationHeader title={TITLE} backButton="close" />
       <ScrollingEmptyState
         artwork={<CapsuleArtwork />}
         title="Nothing to add"
-        message={
-          isFull
-            ? 'This capsule is already full.'
-            : "No other piece fits this capsule's season and targets."
-        }
-        action={isFull ? editAction : addAction}
-        secondaryAction={isFull ? undefined : editAction}
+        message="No other piece fits this capsule's size, season and targets."
+        action={{
+          label: 'Edit capsule',
+          onPress: () => router.replace(`/capsules/${capsule.id}/edit`),
+        }}
       />
     </Screen>
   );
