@@ -95,6 +95,13 @@ describe('refreshSession', () => {
     expect(refreshSession(buildSuggestionContext(items, { wearEntries }), session)).toBe(session);
   });
 
+  it('keeps an inexact match after it is worn, although an exact one exists', () => {
+    const inexactSession = { ...session, isExactMatch: false };
+    const wearEntries = [buildWearEntry({ date: TEST_TODAY, itemIds: session.itemIds })];
+    const newContext = buildSuggestionContext(items, { wearEntries });
+    expect(refreshSession(newContext, inexactSession)).toBe(inexactSession);
+  });
+
   it('replaces an inexact match once the wardrobe has an exact one', () => {
     const lightItems = createDescribedItems('sweater, jeans, denim-jacket');
     const inexactSession = startSession(

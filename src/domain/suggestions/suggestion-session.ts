@@ -101,7 +101,7 @@ export function replaceSessionItem(
 /**
  * Updates `session` after a wardrobe change. Only items that are now deleted, unavailable or in an
  * excluded pair are replaced; of such a pair, a pinned item is kept. An inexact match is replaced
- * once an exact one exists.
+ * once an exact one exists, unless it was worn today.
  */
 export function refreshSession(
   context: SuggestionContext,
@@ -124,7 +124,8 @@ export function refreshSession(
   const keptItemIds = getItemIds(keptItems);
   const hasAllItems = keptItemIds.length === session.itemIds.length;
   if (hasAllItems && isCompleteOutfit(keptItems, context, session.climate)) {
-    if (session.isExactMatch) return session;
+    const isWornToday = keptItemIds.every((id) => context.idleDayCounts.get(id) === 0);
+    if (session.isExactMatch || isWornToday) return session;
     const newSession = runRequest(context, session);
     return newSession.isExactMatch ? newSession : session;
   }
