@@ -5,7 +5,6 @@ import { buildCapsule, buildItem } from '../../../tests/support/builders';
 import { CLOSET_ARBITRARIES } from '../../../tests/support/closet-arbitraries';
 import { buildSuggestionContext, getSortedIds } from '../../../tests/support/suggestions';
 import { combineCapsuleItems } from './capsule-outfits';
-import { formatCombinationSummary } from './format-outfit-count';
 import { getItemProfile } from './item-profile';
 import { combineItems, getCombinationItems } from './outfit-combinations';
 import { isCompatibleWithOutfit } from './search-outfits';
@@ -35,7 +34,7 @@ describe('combineCapsuleItems', () => {
     const items = Array.from({ length: 100 }, (_value, index) =>
       buildItem({ category: index % 2 ? 'tops' : 'bottoms' }),
     );
-    expect(formatCombinationSummary(100, countOutfits(items))).toBe('100 pieces, 1,000+ outfits');
+    expect(countOutfits(items)).toBe(1000);
   });
 
   describe('the completed outfits', () => {

@@ -8,9 +8,10 @@ function formatOutfitCount(outfitCount: number): string {
     : `${formatNumber(MAX_COMBINATION_COUNT)}+ outfits`;
 }
 
-/** Returns "8 pieces, 10 outfits". */
+/** Returns "8 pieces, 10 outfits", with a no-break space so that the text wraps at the comma. */
 export function formatCombinationSummary(itemCount: number, outfitCount: number): string {
-  return `${formatCount(itemCount, 'piece')}, ${formatOutfitCount(outfitCount)}`;
+  const outfitText = formatOutfitCount(outfitCount).replace(' ', '\u00A0');
+  return `${formatCount(itemCount, 'piece')}, ${outfitText}`;
 }
 
 /** Formats the number of days of `packingList` that `dailyOutfitCount` outfits cover. */
