@@ -1,4 +1,10 @@
-import { buildContext, buildPlannedOutfit, TEST_TODAY } from '../../../tests/support/builders';
+import {
+  buildContext,
+  buildOutfit,
+  buildPlannedOutfit,
+  buildWearEntry,
+  TEST_TODAY,
+} from '../../../tests/support/builders';
 import {
   buildOutfitWardrobe,
   OFFICE_RECORD,
@@ -47,6 +53,19 @@ describe('updateCalendarRecord', () => {
     const { wardrobe } = updateCalendarRecord(original, 'latest', edit, context);
 
     expect(wardrobe.wearEntries[1].outfitId).toBe('dinner');
+  });
+
+  it('keeps the linked outfit when an earlier outfit also has exactly the new items', () => {
+    const itemIds = ['dress', 'boots'];
+    const duplicatedWardrobe = buildOutfitWardrobe({
+      outfits: [buildOutfit({ id: 'source', itemIds }), buildOutfit({ id: 'copy', itemIds })],
+      wearEntries: [buildWearEntry({ id: 'entry', outfitId: 'copy', itemIds: ['dress'] })],
+    });
+    const edit = { date: TEST_TODAY, itemIds };
+
+    const { wardrobe } = updateCalendarRecord(duplicatedWardrobe, 'entry', edit, context);
+
+    expect(wardrobe.wearEntries[0].outfitId).toBe('copy');
   });
 
   it('rejects a move to a day that already has the outfit', () => {

@@ -71,7 +71,9 @@ function findEditedOutfitId(
   itemIds: readonly string[],
 ): string | null {
   if (haveSameIds(record.itemIds, itemIds)) return record.outfitId;
-  const matchingOutfit = findOutfitWithItems(outfits, itemIds);
+  // A duplicated outfit has the same items as its source, so the linked one takes precedence.
+  const linkedOutfits = outfits.filter((outfit) => outfit.id === record.outfitId);
+  const matchingOutfit = findOutfitWithItems([...linkedOutfits, ...outfits], itemIds);
   if (matchingOutfit) return matchingOutfit.id;
   const previousItemIds = new Set(record.itemIds);
   return itemIds.some((itemId) => previousItemIds.has(itemId)) ? record.outfitId : null;
