@@ -86,11 +86,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'outfit-detail-history-day',
     path: DETAIL_PATH,
-    steps: (page) =>
-      page
-        .getByRole('button', { name: /^\w+ \d+, \d{4}$/ })
-        .first()
-        .click(),
+    steps: (page) => pressButtons(page, 'November 24, 2026'),
   },
   {
     name: 'outfit-detail-worn',
@@ -121,7 +117,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'outfit-detail-add-day',
-    path: DETAIL_PATH,
+    path: '/outfits/outfit-client-day',
     steps: (page) => pressButtons(page, 'Add a day'),
   },
   { name: 'outfit-detail-long-text', path: DETAIL_PATH, fixture: 'long-text' },

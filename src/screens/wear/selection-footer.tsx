@@ -114,5 +114,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   relatedLabel: { flexShrink: 0 },
   hint: { flexShrink: 1 },
-  saveButton: { flexGrow: 1, minWidth: 140, maxWidth: '80%' },
+  saveButton: { flexGrow: 1, minWidth: 140, maxWidth: '80%', marginLeft: 'auto' },
 }));

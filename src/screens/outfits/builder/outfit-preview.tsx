@@ -6,6 +6,7 @@ import { FlatLay } from '../../../components/flat-lay';
 import { ItemButtonRow } from '../../../components/item-button-row';
 import { SCREEN_MARGIN } from '../../../components/theme/tokens';
 import { useHasCompactHeight } from '../../../components/use-has-compact-height';
+import { useHasLargeText } from '../../../components/use-has-large-text';
 import type { Item } from '../../../domain/items/item';
 import { formatCount } from '../../../domain/text/format-count';
 
@@ -18,11 +19,13 @@ interface OutfitPreviewProps {
 /** The live flat lay above the item picker. */
 export function OutfitPreview({ items, name, onItemRemove }: OutfitPreviewProps): ReactNode {
   const isCompact = useHasCompactHeight();
+  // At least the height of the summary, so that the first selection does not move the picker.
+  const compactSize = useHasLargeText() ? 116 : 102;
   const isEmpty = items.length === 0;
 
   return (
     <View style={styles.preview}>
-      <FlatLay items={items} width={isCompact ? 100 : 168} />
+      <FlatLay items={items} width={isCompact ? compactSize : 168} />
       <View style={styles.summary}>
         <AppText variant="heading" numberOfLines={isCompact ? 1 : 3} maxFontSizeMultiplier={1.2}>
           {isEmpty ? 'Pick an item' : name}

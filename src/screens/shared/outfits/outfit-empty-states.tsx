@@ -40,7 +40,7 @@ export function NoMatchingOutfits({ filter, onChange }: NoMatchingOutfitsProps):
       message={
         hasQuery
           ? 'Try the name of an outfit, an occasion or one of its items.'
-          : 'Tap the heart on an outfit you love, and it will show up here.'
+          : 'Open an outfit you love and tap its heart to see it here.'
       }
       action={{ label: 'Show all outfits', onPress: () => onChange(EMPTY_OUTFIT_FILTER) }}
     />

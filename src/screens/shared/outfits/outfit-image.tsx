@@ -16,7 +16,7 @@ const IMAGE_THEME: Theme = { colors: LIGHT_COLORS, isDark: false, animationDurat
 const IMAGE_PADDING = 14;
 const MAX_IMAGE_WIDTH = 400;
 /** Keeps the caption above the sheet's footer in a short window. */
-const MAX_FLAT_LAY_HEIGHT_FRACTION = 0.4;
+const MAX_FLAT_LAY_HEIGHT_FRACTION = 0.36;
 
 export interface OutfitImageProps {
   name: string;
