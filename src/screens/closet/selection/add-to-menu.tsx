@@ -28,7 +28,6 @@ export function AddToMenu({ items, onOpenSheet, onFinish, onClose }: AddToMenuPr
     {
       icon: Plus,
       label: 'A new outfit',
-      description: exceedsOutfitLimit ? TOO_MANY_ITEMS.message : undefined,
       isDisabled: exceedsOutfitLimit,
       onPress: openOutfitBuilder,
     },
@@ -44,6 +43,7 @@ export function AddToMenu({ items, onOpenSheet, onFinish, onClose }: AddToMenuPr
   return (
     <ActionSheet
       title={`Add ${formatCount(items.length, 'item')} to`}
+      message={exceedsOutfitLimit ? `${TOO_MANY_ITEMS.message}.` : undefined}
       actions={actions}
       onClose={onClose}
     />

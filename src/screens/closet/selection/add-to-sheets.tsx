@@ -72,7 +72,7 @@ export function AddToCapsuleSheet(props: ItemsSheetProps): ReactNode {
       emptyState={{
         artwork: <EmptyClosetArtwork />,
         title: 'No capsules yet',
-        message: 'Start your first one with the items you selected.',
+        message: 'Create one, and the pieces you selected go straight into it.',
       }}
       createAction={{ label: 'Create a capsule', onPress: openCapsuleForm }}
       onSelect={addToCapsule}
