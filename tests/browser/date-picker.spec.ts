@@ -27,12 +27,16 @@ test.describe('320x568', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   test('shows the whole sixth week below a date order error', async ({ page }) => {
-    await openPreview(page, { path: '/packing/new', fixture: 'empty' });
+    await openPreview(page, {
+      path: '/packing/new',
+      fixture: 'empty',
+      now: '2026-05-01T12:00:00Z',
+    });
 
     await pressButtons(page, 'Start date');
-    await pressDays(page, 'January 13', 'January 11');
+    await pressDays(page, 'May 22', 'May 20');
     await page.getByRole('alert').waitFor();
 
-    await expect(page.getByRole('checkbox', { name: 'January 31' })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('checkbox', { name: 'May 31' })).toBeInViewport({ ratio: 1 });
   });
 });

@@ -37,7 +37,12 @@ export function DateButton({
       aria-label={`${label}, ${text}`}
       aria-expanded={isActive}
       onPress={onPress}
-      style={[styles.button, isActive && styles.active, isInvalid && styles.invalid]}
+      style={[
+        styles.button,
+        value !== null && styles.filled,
+        isActive && styles.active,
+        isInvalid && styles.invalid,
+      ]}
     >
       <View style={styles.text}>
         {hasInlineLabel && <AppText variant="captionMedium">{label}</AppText>}
@@ -61,6 +66,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlBackground,
     backgroundColor: colors.controlBackground,
   },
+  // The widest date then fits on one line in half of a window of width 320.
+  filled: { paddingRight: 4 },
   active: { borderColor: colors.textPrimary },
   invalid: { borderColor: colors.error },
   text: { flex: 1 },

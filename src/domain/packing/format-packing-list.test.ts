@@ -22,8 +22,8 @@ describe('formatDateRange', () => {
 describe('formatNightCount', () => {
   it.each([
     ['2027-06-01', 'Day trip'],
-    ['2027-06-02', '1 night'],
-    ['2027-07-16', '45 nights'],
+    ['2027-06-02', '1\u00A0night'],
+    ['2027-07-16', '45\u00A0nights'],
   ])('formats June 1 to %s as "%s"', (endDate, expectedText) => {
     expect(formatNightCount({ startDate: '2027-06-01', endDate })).toBe(expectedText);
   });
@@ -56,7 +56,7 @@ describe('formatPackingListText', () => {
 
     expect(formatPackingListText(buildPackingList({ rows }), TEST_TODAY).split('\n')).toEqual([
       'Lisbon',
-      'City · June 1–5 · 4 nights · Hot',
+      'City · June 1–5 · 4\u00A0nights · Hot',
       '',
       'Clothes',
       '[x] Socks ×5',

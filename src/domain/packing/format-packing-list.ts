@@ -24,9 +24,10 @@ export function formatDateRange({ startDate, endDate }: PackingDates, today: Loc
     : `${formatDate(startDate, 'MMM d')} – ${formatDate(endDate, 'MMM d')}${yearSuffix}`;
 }
 
+/** The no-break space keeps the count and its noun on one line. */
 export function formatNightCount({ startDate, endDate }: PackingDates): string {
   const nightCount = countDaysBetween(startDate, endDate);
-  return nightCount === 0 ? 'Day trip' : formatCount(nightCount, 'night');
+  return nightCount === 0 ? 'Day trip' : formatCount(nightCount, 'night').replace(' ', '\u00A0');
 }
 
 /** Returns "City · June 1–5 · 4 nights · Hot". */

@@ -14,8 +14,6 @@ import { todayAtom } from '../../../state/app-store';
 import { useAppActions } from '../../../state/use-app-actions';
 import { ProgressHeader } from '../progress-header';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface ChecklistHeaderProps {
   packingList: PackingList;
   /** The rows of `packingList` with pending updates applied. */
@@ -39,10 +37,7 @@ export function ChecklistHeader({ packingList, rows, children }: ChecklistHeader
     <View style={styles.header}>
       <ProgressHeader
         title={packingList.name}
-        subtitle={formatPackingSummary(packingList, today).replace(
-          ' night',
-          `${NO_BREAK_SPACE}night`,
-        )}
+        subtitle={formatPackingSummary(packingList, today)}
         progressText={formatPackingProgress(rows)}
         fraction={fraction}
         action={fraction > 0 ? { label: 'Reset checks', onPress: handleResetPress } : undefined}

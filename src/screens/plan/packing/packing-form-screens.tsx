@@ -1,6 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
-import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/layout/banner';
@@ -34,21 +33,14 @@ export function NewPackingListScreen(): ReactNode {
   const itemIds = useLocalSearchParams<{ itemIds?: string }>().itemIds?.split(',');
   return (
     <PackingListForm
-      title="New trip"
+      title={itemIds ? `Pack ${formatCount(itemIds.length, 'item')}` : 'New trip'}
       submitLabel="Generate list"
       defaultValues={BLANK_INPUT}
       createTransition={(fields) => (wardrobe, context) =>
         createPackingList(wardrobe, { ...fields, itemIds }, context)
       }
       onSaved={({ id }) => router.replace(`/packing/${id}`)}
-    >
-      {itemIds && (
-        <Banner
-          icon={Shirt}
-          message={`Starts with the ${formatCount(itemIds.length, 'item')} you picked.`}
-        />
-      )}
-    </PackingListForm>
+    />
   );
 }
 

@@ -31,6 +31,7 @@ export function PackingListCard({ packingList }: { packingList: PackingList }): 
     return (
       <ListRow
         label={name}
+        maxLabelLineCount={2}
         description={`${dateRange}\n${formatPackingProgress(rows)}`}
         leading={
           <TripTypeArtwork tripType={tripType} width={68} height={68} borderRadius={RADII.field} />
