@@ -73,6 +73,14 @@ export const scenarios: Scenario[] = [
   },
   { name: 'capsule-complete', path: '/capsules/capsule-workweek' },
   { name: 'capsule-empty', path: NEW_PATH, steps: createCapsule },
+  {
+    name: 'capsule-balance-empty',
+    path: NEW_PATH,
+    steps: async (page: Page): Promise<void> => {
+      await createCapsule(page);
+      await scrollToBalance(page);
+    },
+  },
   { name: 'capsule-long-text', path: DETAIL_PATH, fixture: 'long-text' },
   {
     name: 'capsule-category-picker',

@@ -17,6 +17,7 @@ describe('formatBalanceStatus', () => {
     ['Over its 30% share for now', { status: 'over', actualPercent: 46, isTemporarilyOver: true }],
     ['Close to its 30% share', { status: 'balanced', actualPercent: 25 }],
     ['Right at its 30% share', { status: 'balanced', actualPercent: 30 }],
+    ['None of its 10% share yet', { status: 'balanced', itemCount: 0, targetPercent: 10 }],
     ['No target set', { status: 'balanced', actualPercent: 7, targetPercent: 0 }],
   ])('returns "%s"', (expectedText, balance) => {
     expect(formatBalanceStatus({ targetPercent: 30, ...balance })).toBe(expectedText);

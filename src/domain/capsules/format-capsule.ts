@@ -31,6 +31,7 @@ export function formatCategoryBalance({
 /** States `status` in terms of the share, because the item count can be on target regardless. */
 export function formatBalanceStatus({
   status,
+  itemCount,
   targetPercent,
   actualPercent,
   isTemporarilyOver,
@@ -40,6 +41,7 @@ export function formatBalanceStatus({
   if (status === 'over')
     return isTemporarilyOver ? `Over ${shareText} for now` : `Over ${shareText}`;
   if (targetPercent === 0) return 'No target set';
+  if (itemCount === 0) return `None of ${shareText} yet`;
   return actualPercent === targetPercent ? `Right at ${shareText}` : `Close to ${shareText}`;
 }
 

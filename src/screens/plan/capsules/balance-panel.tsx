@@ -20,7 +20,7 @@ import {
 import type { Category } from '../../../domain/items/category';
 import { CategoryIllustration } from './category-illustration';
 
-const LEGEND_TEXT = `Each bar is a share of the pieces so far, so it shifts as you add more. Over and under mean more than ${TOLERANCE_PERCENT} points from the target mark.`;
+const LEGEND_TEXT = `Each bar is a share of the pieces so far, so it shifts as you add more. Over and under mean more than ${TOLERANCE_PERCENT} percentage points from the target mark.`;
 
 /** The largest share fills this percentage of a track. */
 const MAX_BAR_PERCENT = 92;
@@ -99,7 +99,9 @@ function BalanceRow({ balance, barScale, onPress }: BalanceRowProps): ReactNode 
               { width: `${actualPercent * barScale}%` },
             ]}
           />
-          <View style={[styles.targetMark, { left: `${targetPercent * barScale}%` }]} />
+          {targetPercent > 0 && (
+            <View style={[styles.targetMark, { left: `${targetPercent * barScale}%` }]} />
+          )}
         </View>
         <AppText
           variant={isFlagged ? 'captionMedium' : 'caption'}
@@ -117,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   details: { flex: 1, gap: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4, marginRight: -4 },
-  count: { flex: 1 },
+  count: { flex: 1, marginRight: 6 },
   flag: {
     position: 'absolute',
     top: -7,
