@@ -118,13 +118,8 @@ export const scenarios: Scenario[] = [
     },
   },
   createScenario('suggestion-exclude-pair', PINNED_PATH, 'Trench coat, pinned', 'Not this pair'),
-  createScenario('suggestion-plan', PINNED_PATH, 'Plan it'),
-  createScenario(
-    'share-outfit-full',
-    '/outfits/outfit-rainy-saturday',
-    'More actions',
-    'Share as image',
-  ),
+  createScenario('suggestion-plan', PINNED_PATH, 'Plan this outfit'),
+  createScenario('suggestion-share', PINNED_PATH, 'Share as image'),
   {
     name: 'mixer-full',
     path: '/outfits/mixer',

@@ -65,7 +65,7 @@ const NO_COMBINATION: MissingItems = {
   isUnavailable: false,
   title: 'Nothing matches yet',
   message:
-    'Every outfit would mix two patterns, or summer with winter. Try adding a plain, all-year item.',
+    'Every outfit would mix two patterns, or summer with winter. Add a plain item for any season.',
 };
 
 function findSlotCause(

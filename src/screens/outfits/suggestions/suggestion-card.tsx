@@ -13,7 +13,7 @@ import { SuggestionFlatLay } from './suggestion-flat-lay';
 const MIN_FLAT_LAY_HEIGHT = 152;
 /** Below this viewport height, the description is beside the flat lay instead of below it. */
 const MIN_STACKED_HEIGHT = 300;
-const SIDE_DESCRIPTION_WIDTH = 116;
+const SIDE_DESCRIPTION_WIDTH = 122;
 
 interface SuggestionCardProps {
   outfit: SuggestedOutfit;
@@ -112,7 +112,7 @@ const useStyles = createThemedStyles((colors) => ({
     width: SIDE_DESCRIPTION_WIDTH,
     justifyContent: 'center',
     gap: 4,
-    paddingRight: 8,
+    paddingRight: 14,
     paddingBottom: 6,
   },
   sideName: { fontSize: 15, lineHeight: 19 },

@@ -113,8 +113,8 @@ function ItemControls({
       ))}
       {pinnedPlacements.map(({ item, frame }) => (
         <View key={item.id} aria-hidden style={[styles.pinAnchor, createPinStyle(frame)]}>
-          <View style={styles.pin}>
-            <Icon icon={Lock} size={13} />
+          <View style={[styles.pin, hasPinName(frame) && styles.namedPin]}>
+            <Icon icon={Lock} size={14} />
             {hasPinName(frame) && (
               <AppText
                 variant="captionMedium"
@@ -145,12 +145,13 @@ const useStyles = createThemedStyles((colors) => ({
   pin: {
     maxWidth: '100%',
     minHeight: PIN_LABEL_HEIGHT,
-    paddingHorizontal: 9,
+    paddingHorizontal: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  namedPin: { paddingHorizontal: 9 },
   pinName: { flexShrink: 1 },
 }));

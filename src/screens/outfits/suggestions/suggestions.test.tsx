@@ -47,7 +47,7 @@ describe('SuggestionView', () => {
 
   it('plans the suggestion with a swapped item', async () => {
     const app = await renderCloset(`${ONE_OUTFIT}, beige chinos`, '/items/jeans/suggestions');
-    await pressButtons('Blue jeans, pinned', /^Beige chinos/, 'Plan it');
+    await pressButtons('Blue jeans, pinned', /^Beige chinos/, 'Plan this outfit');
     await pressDays('April 20');
     await screen.findByText('Planned for Apr 20');
     expect((await app.readWardrobe()).plannedOutfits[0].itemIds).toEqual([

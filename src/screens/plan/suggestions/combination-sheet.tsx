@@ -15,7 +15,7 @@ import {
 } from '../../shared/suggestions/suggested-outfit-actions';
 import { useSuggestedOutfit } from '../../shared/suggestions/use-suggested-outfit';
 
-const HEIGHT_TO_WIDTH_RATIO = 0.8;
+const HEIGHT_TO_WIDTH_RATIO = 0.75;
 
 /** One outfit of a capsule or a packing list, with the actions of a suggestion. */
 export function CombinationSheet({

@@ -62,7 +62,7 @@ export function PlanAndShareButtons({ outfit }: { outfit: SuggestedOutfit }): Re
     <View style={styles.cornerButtons}>
       <IconButton
         icon={CalendarPlus}
-        label="Plan it"
+        label="Plan this outfit"
         variant="plain"
         onPress={() => setOpenSheetName('plan')}
       />
