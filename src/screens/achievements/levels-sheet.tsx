@@ -12,7 +12,7 @@ import { formatCount } from '../../domain/text/format-count';
 
 const POINTS_BY_ACTION_LABEL = {
   'Create an outfit': ACTION_POINTS.createOutfit,
-  'Fill a capsule': ACTION_POINTS.finishCapsule,
+  'Complete a capsule': ACTION_POINTS.finishCapsule,
   'Add an item': ACTION_POINTS.addItem,
   'Check off a packing list': ACTION_POINTS.completePackingList,
   'Read a guide': ACTION_POINTS.readGuide,

@@ -41,7 +41,7 @@ export const TUTORIAL_CARDS: readonly TutorialCard[] = [
   {
     tabLabel: 'More',
     title: 'Yours to keep',
-    text: 'Guides, badges and backups. With no cloud, the backup file is how your wardrobe reaches a new phone.',
+    text: 'Guides, achievements and backups. With no cloud, a backup file is how your wardrobe reaches a new phone.',
     Picture: MorePicture,
   },
 ];

@@ -33,7 +33,7 @@ export function BatchMenu({ isOpen, remainingCount, onPick, onClose }: BatchMenu
       <DiscardSheet
         title={`Discard ${formatCount(remainingCount, 'photo')}?`}
         message="Photos you took here can't be brought back. Your photo library and the items you already saved stay as they are."
-        cancelLabel="Cancel"
+        cancelLabel="Keep reviewing"
         onDiscard={handleDiscardPress}
         onClose={() => setIsConfirmingDiscard(false)}
       />
