@@ -46,6 +46,7 @@ export function PhotoBatchScreen(): ReactNode {
     const undoButton = batchReview.reviews.length > 0 && (
       <TextButton
         label={savedItems.length > 0 ? 'Undo last' : 'Undo'}
+        maxFontSizeMultiplier={1.4}
         onPress={batchReview.undoLastReview}
       />
     );
