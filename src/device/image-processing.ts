@@ -127,8 +127,9 @@ export async function isImageTransparent(uri: string): Promise<boolean> {
 export async function findVisibleFractions(uri: string): Promise<EdgeFractions> {
   const pixels = await readImagePixels(uri, BOUNDS_SAMPLE_EDGE_PIXELS);
   const bounds = findVisibleBounds(pixels);
-  if (!bounds)
+  if (!bounds) {
     throw new Error(`A ${pixels.width}×${pixels.height} sample of uri has no visible pixel`);
+  }
   return {
     left: bounds.x / pixels.width,
     top: bounds.y / pixels.height,
