@@ -11,6 +11,8 @@ interface ConfirmationSheetProps {
   /** Shown above the cancel button. Their handlers close the sheet when they succeed. */
   actions: readonly ButtonProps[];
   cancelLabel?: string;
+  /** Keeps the buttons in view while the details scroll. Set it only when `actions` can be undone. */
+  hasFixedButtons?: boolean;
   onClose: () => void;
   /** Details between the message and the buttons. */
   children?: ReactNode;
@@ -21,21 +23,25 @@ export function ConfirmationSheet({
   message,
   actions,
   cancelLabel = 'Cancel',
+  hasFixedButtons = false,
   onClose,
   children,
 }: ConfirmationSheetProps): ReactNode {
+  const buttons = (
+    <View style={[styles.buttons, !hasFixedButtons && styles.scrollingButtons]}>
+      {actions.map((action) => (
+        <Button key={action.label} {...action} />
+      ))}
+      <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+    </View>
+  );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} footer={hasFixedButtons && buttons}>
       <AppText color="textSecondary">{message}</AppText>
       {children}
-      <View style={styles.buttons}>
-        {actions.map((action) => (
-          <Button key={action.label} {...action} />
-        ))}
-        <Button label={cancelLabel} variant="secondary" onPress={onClose} />
-      </View>
+      {!hasFixedButtons && buttons}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: 8, paddingTop: 4 } });
+const styles = StyleSheet.create({ buttons: { gap: 8 }, scrollingButtons: { paddingTop: 4 } });

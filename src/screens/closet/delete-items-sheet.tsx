@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import type { ButtonProps } from '../../components/controls/button';
 import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
+import { useHasCompactHeight } from '../../components/use-has-compact-height';
 import { deleteItems } from '../../domain/items/delete-items';
 import { isArchived } from '../../domain/items/item';
 import { listItemUsages } from '../../domain/items/item-usages';
@@ -16,7 +17,7 @@ import { useBulkEdit } from '../shared/use-bulk-edit';
 import { ItemUsageList } from './item-usage-list';
 import type { ItemsSheetProps } from './items-sheet-props';
 
-/** A longer name in the title would push the buttons off a small screen. */
+/** A longer name in the title would push the details off a small screen. */
 const MAX_SUBJECT_LENGTH = 30;
 
 interface DeleteItemsSheetProps extends ItemsSheetProps {
@@ -31,6 +32,7 @@ export function DeleteItemsSheet({
   onClose,
 }: DeleteItemsSheetProps): ReactNode {
   const store = useStore();
+  const hasCompactHeight = useHasCompactHeight();
   const { commitWithUndo } = useAppActions();
   // Read once, so the content does not change between the deletion and the closing of the sheet.
   const [items] = useState(initialItems);
@@ -73,13 +75,14 @@ export function DeleteItemsSheet({
   };
   return (
     <ConfirmationSheet
-      title={`Delete ${subject}?`}
+      title={singleItem && !showsName ? 'Delete this item?' : `Delete ${subject}?`}
       message={canArchive ? `Archiving only hides ${pronoun}.\n${warning}` : warning}
       actions={canArchive ? [deleteAction, archiveAction] : [deleteAction]}
+      hasFixedButtons
       onClose={onClose}
     >
       {usages.length > 0 && <ItemUsageList usages={usages} />}
-      {!showsName && <ItemThumbnailRow items={items} />}
+      {!singleItem && !hasCompactHeight && <ItemThumbnailRow items={items} />}
     </ConfirmationSheet>
   );
 }

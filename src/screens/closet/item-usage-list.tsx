@@ -28,13 +28,14 @@ export function ItemUsageList({ usages }: { usages: readonly ItemUsage[] }): Rea
       {usages.map(({ kind, countText, names }) => (
         <View key={kind} style={styles.row}>
           <Icon icon={USAGE_ICONS[kind]} size={18} />
-          <AppText variant="smallMedium" numberOfLines={lineCount} style={styles.text}>
-            {countText}
-            {names.length > 0 && (
-              <AppText variant="small" color="textSecondary">
-                {` · ${names.slice(0, MAX_NAME_COUNT).join(', ')}`}
-              </AppText>
-            )}
+          <AppText
+            variant="small"
+            color="textSecondary"
+            numberOfLines={lineCount}
+            style={styles.text}
+          >
+            <AppText variant="smallMedium">{countText}</AppText>
+            {names.length > 0 && ` · ${names.slice(0, MAX_NAME_COUNT).join(', ')}`}
           </AppText>
         </View>
       ))}
