@@ -56,6 +56,10 @@ describe('searchTemplates', () => {
     expect(searchIds(query)[0]).toBe('jeans');
   });
 
+  it('does not match "shorts" to the adjective "short"', () => {
+    expect(searchIds('shorts')).not.toContain('mini-skirt');
+  });
+
   it('treats a color word on its own as a prefix', () => {
     expect(searchIds('tan')[0]).toBe('tank-top');
   });

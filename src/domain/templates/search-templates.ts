@@ -8,7 +8,8 @@ import { TEMPLATES } from './templates';
 /** Returns the normalized words of `text` without plural endings; a hyphen separates words. */
 function splitWordStems(text: string): string[] {
   return splitSearchWords(text.replaceAll('-', ' ')).map((word) =>
-    word.replace(/(ss|ch)es$/, '$1').replace(/([^s])s$/, '$1'),
+    // The stem "short" would also match the adjective in "short skirt".
+    word === 'shorts' ? word : word.replace(/(ss|ch)es$/, '$1').replace(/([^s])s$/, '$1'),
   );
 }
 
