@@ -22,7 +22,7 @@ const MIN_ATTRIBUTES_WIDTH = 150;
 export function ItemSummary({ item }: { item: Item }): ReactNode {
   return (
     <View>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
         {item.name}
       </AppText>
       <View style={styles.subtitleRow}>

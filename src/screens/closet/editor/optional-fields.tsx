@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../../components/calendar/date-field';
 import { ControlledSingleChoiceField } from '../../../components/forms/controlled-choice-fields';
 import { ControlledTextField } from '../../../components/forms/text-field';
+import { useHasLargeText } from '../../../components/use-has-large-text';
 import {
   AVAILABILITY_LABELS,
   AVAILABILITY_STATUSES,
@@ -26,11 +27,12 @@ import type { ItemFormControl } from './use-item-editor';
 export function OptionalFields({ control }: { control: ItemFormControl }): ReactNode {
   const { currency } = useAtomValue(settingsAtom);
   const today = useAtomValue(todayAtom);
+  const columnStyle = useHasLargeText() ? styles.fullWidthColumn : styles.column;
   const defaultTraits = getItemTraits(useIllustrationFields(control));
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <ControlledTextField
             control={control}
             name="size"
@@ -39,7 +41,7 @@ export function OptionalFields({ control }: { control: ItemFormControl }): React
             autoCorrect={false}
           />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <ControlledTextField
             control={control}
             name="price"
@@ -98,6 +100,7 @@ export function OptionalFields({ control }: { control: ItemFormControl }): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 20 },
   column: { flex: 1 },
+  fullWidthColumn: { width: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NoResultsState } from '../../../components/layout/no-results-state';
+import { useHasCompactHeight } from '../../../components/use-has-compact-height';
 import type { Item } from '../../../domain/items/item';
 import { EMPTY_ITEM_FILTER, filterItems, type ItemFilter } from '../../../domain/items/item-filter';
 import { formatCount } from '../../../domain/text/format-count';
@@ -14,6 +15,7 @@ interface NoMatchingItemsProps {
 
 /** The no-results state. It also offers the archived items that match `filter`. */
 export function NoMatchingItems({ items, filter, onChange }: NoMatchingItemsProps): ReactNode {
+  const hasCompactHeight = useHasCompactHeight();
   const archiveFilter: ItemFilter = { ...filter, availabilityStatuses: ['archived'] };
   const archivedCount = filterItems(items, archiveFilter).length;
   const archiveAction = {
@@ -22,6 +24,7 @@ export function NoMatchingItems({ items, filter, onChange }: NoMatchingItemsProp
   };
   return (
     <NoResultsState
+      hasArtwork={!hasCompactHeight}
       title="No items match"
       message="Try another word or fewer filters."
       action={{ label: 'Show all items', onPress: () => onChange(EMPTY_ITEM_FILTER) }}
