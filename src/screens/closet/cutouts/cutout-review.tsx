@@ -49,9 +49,7 @@ export function CutoutReview({ item, followingCount = 0 }: CutoutReviewProps): R
               It was hard to cut out.
             </AppText>
             {followingCount > 0 && (
-              <AppText variant="smallMedium" color="accent">
-                {formatNumber(followingCount)} more to review
-              </AppText>
+              <AppText variant="smallMedium">{formatNumber(followingCount)} more to review</AppText>
             )}
           </View>
         </View>

@@ -14,7 +14,7 @@ export function CameraDeniedSheet({ onClose }: { onClose: () => void }): ReactNo
   return (
     <ConfirmationSheet
       title="Camera access is off"
-      message="Allow the camera in your phone's settings, choose a photo from your library, or save without one."
+      message="Allow the camera in your phone's settings, choose a photo from your library, or go on without one."
       actions={[{ label: 'Open settings', onPress: handleSettingsPress }]}
       cancelLabel="Not now"
       onClose={onClose}
