@@ -113,6 +113,7 @@ export const scenarios: Scenario[] = [
   },
   { name: 'capsule-not-found', path: '/capsules/missing' },
   { name: 'capsule-outfits-full', path: OUTFITS_PATH },
+  { name: 'combinations-one', path: '/packing/packing-list-vermont/outfits' },
   { name: 'capsule-outfits-long-text', path: OUTFITS_PATH, fixture: 'long-text' },
   {
     name: 'capsule-outfits-sheet',
