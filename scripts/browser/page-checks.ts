@@ -32,16 +32,19 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
 
 /** Returns one line for each control that is narrower or shorter than `MIN_TOUCH_SIZE`. */
 export async function findSmallTouchTargets(page: Page): Promise<string[]> {
-  const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((elements: HTMLElement[]) =>
-    // One evaluation filters and measures, because a toast can close between two.
-    elements
-      .filter((element) => element.checkVisibility({ visibilityProperty: true }))
-      .map(({ ariaLabel, offsetWidth, offsetHeight }) => ({
-        label: ariaLabel,
-        width: offsetWidth,
-        height: offsetHeight,
-      })),
-  );
+  const controls = await page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements
+        // A toast can close between the query and this evaluation.
+        .filter(({ isConnected }) => isConnected)
+        .map(({ ariaLabel, offsetWidth, offsetHeight }) => ({
+          label: ariaLabel,
+          width: offsetWidth,
+          height: offsetHeight,
+        })),
+    );
   return controls
     .filter(({ width, height }) => Math.min(width, height) < MIN_TOUCH_SIZE)
     .map(({ label, width, height }) => `Touch target "${label}" is ${width}x${height}`);
