@@ -116,7 +116,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 12,
     borderRadius: RADII.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    // The dark `raisedSurface` is close to the color of the item tiles behind the toast.
+    borderColor: `${colors.accent}80`,
     backgroundColor: colors.raisedSurface,
     boxShadow: SHADOWS.unlockToast,
   },
