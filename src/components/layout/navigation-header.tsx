@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../app-text';
 import { IconButton } from '../controls/icon-button';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../theme/tokens';
+import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { useGoBack } from '../use-go-back';
+import { TopBar } from './top-bar';
 
 interface NavigationHeaderProps {
   title?: string;
@@ -27,7 +28,7 @@ export function NavigationHeader({
 }: NavigationHeaderProps): ReactNode {
   const goBack = useGoBack();
   return (
-    <View style={styles.header}>
+    <TopBar style={styles.header}>
       <IconButton
         icon={backButton === 'back' ? ChevronLeft : X}
         label={backButton === 'back' ? 'Back' : 'Close'}
@@ -47,19 +48,12 @@ export function NavigationHeader({
         )}
       </View>
       <View style={styles.actions}>{children}</View>
-    </View>
+    </TopBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 4,
-    paddingBottom: 8,
-  },
+  header: { paddingBottom: 8 },
   title: { flex: 1 },
   // As wide as the back button, so that the title is centered.
   actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', justifyContent: 'flex-end', gap: 8 },

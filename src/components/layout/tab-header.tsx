@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../app-text';
 import { TextButton, type TextButtonProps } from '../controls/text-button';
-import { SCREEN_MARGIN } from '../theme/tokens';
+import { TopBar } from './top-bar';
 
 interface TabHeaderProps {
   title: string;
@@ -22,7 +22,7 @@ export function TabHeader({
   children,
 }: TabHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <TopBar style={styles.header}>
       <View style={styles.title}>
         <AppText
           role="heading"
@@ -47,19 +47,12 @@ export function TabHeader({
         )}
       </View>
       <View style={styles.actions}>{children}</View>
-    </View>
+    </TopBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 4,
-    paddingBottom: 12,
-  },
+  header: { alignItems: 'flex-start' },
   title: { flex: 1 },
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   // The touch target is taller than the text line, and must not add to the header's height.

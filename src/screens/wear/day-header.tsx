@@ -11,7 +11,7 @@ import { DatePickerSheet } from '../../components/calendar/date-picker-sheet';
 import { IconButton } from '../../components/controls/icon-button';
 import { Touchable } from '../../components/controls/touchable';
 import { Icon } from '../../components/icon';
-import { SCREEN_MARGIN } from '../../components/theme/tokens';
+import { TopBar } from '../../components/layout/top-bar';
 import { useChangeAnnouncement } from '../../components/use-announcement';
 import { useGoBack } from '../../components/use-go-back';
 import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
@@ -45,7 +45,7 @@ export function DayHeader({
   const nextDate = minDate !== undefined && date < minDate ? minDate : addDays(date, 1);
 
   return (
-    <View style={styles.header}>
+    <TopBar>
       <IconButton icon={X} label="Close" onPress={goBack} />
       <Touchable
         aria-label={`${caption}, ${dayTitle}`}
@@ -97,19 +97,11 @@ export function DayHeader({
           onClose={() => setIsDatePickerOpen(false)}
         />
       )}
-    </View>
+    </TopBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 4,
-    paddingBottom: 12,
-  },
   dayButton: { flex: 1, alignSelf: 'stretch', paddingLeft: 4 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
