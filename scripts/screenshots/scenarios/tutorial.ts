@@ -1,4 +1,4 @@
-import { pressButtons, scrollDown } from '../../browser/page-actions';
+import { pressButtons } from '../../browser/page-actions';
 import type { Scenario } from '../scenario';
 
 const CARD_NAMES = ['closet', 'outfits', 'plan', 'insights', 'more'];
@@ -25,6 +25,6 @@ export const scenarios: Scenario[] = [
     name: 'tutorial-replay',
     path: '/tutorial',
     fixture: 'empty',
-    steps: (page) => scrollDown(page, 1000),
+    steps: (page) => pressButtons(page, 'Next', 'Next', 'Next', 'Next'),
   },
 ];
