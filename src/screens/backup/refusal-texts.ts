@@ -10,7 +10,7 @@ import type { BackupRefusalCause } from '../../domain/backup/refusal';
 import { formatByteCount } from '../../domain/text/format-byte-count';
 import { formatCount } from '../../domain/text/format-count';
 
-const FILE_NAME_HINT = `Look for a file whose name starts with "${BACKUP_FILE_NAME_PREFIX}".`;
+const FILE_NAME_HINT = `A backup's name starts with "${BACKUP_FILE_NAME_PREFIX}".`;
 const OTHER_COPY_HINT = 'Try another copy of it, or an earlier backup.';
 
 export const REFUSAL_TEXTS: Record<BackupRefusalCause, { title: string; message: string }> = {

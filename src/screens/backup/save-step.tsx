@@ -25,7 +25,7 @@ import { useCancellableTask } from './use-cancellable-task';
 const STATUS_TEXTS = {
   unsaved: {
     title: 'Now choose where to keep it',
-    message: 'Pick a place that outlasts this phone: a cloud drive, a computer or a memory card.',
+    message: 'Pick a place off this phone, such as a cloud drive or a computer.',
     caption: 'Not saved yet',
   },
   saved: {

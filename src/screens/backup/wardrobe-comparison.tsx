@@ -83,7 +83,7 @@ function Cells({ variant, texts }: { variant: TextVariant; texts: readonly strin
 
 const styles = StyleSheet.create({
   row: { minHeight: 38, paddingVertical: 4, flexDirection: 'row', alignItems: 'center' },
-  compactRow: { minHeight: 27, paddingVertical: 0 },
+  compactRow: { minHeight: 29, paddingVertical: 1 },
   label: { flex: 1.2 },
   cell: { flex: 1 },
 });

@@ -40,6 +40,6 @@ export function PastImportCard({ pastImport, onUndoPress }: PastImportCardProps)
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   text: { flex: 1 },
 });

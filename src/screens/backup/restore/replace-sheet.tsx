@@ -52,18 +52,18 @@ export function ReplaceSheet({
       ]}
       onClose={onClose}
     >
-      {removedItems.length > 0 && (
-        <ItemGroupCard
-          title={`${formatCount(removedItems.length, 'item')} will leave your closet`}
-          message="On this phone, but not in the backup."
-          items={removedItems}
-        />
-      )}
       {previousWardrobe && (
         <Banner
           icon={TriangleAlert}
           tone="error"
           message={`Only one previous wardrobe is kept. The one replaced on ${formatDate(toLocalDate(previousWardrobe.replacedAt))}, with ${formatItemCounts(previousWardrobe.wardrobe.items)}, will be deleted for good.`}
+        />
+      )}
+      {removedItems.length > 0 && (
+        <ItemGroupCard
+          title={`${formatCount(removedItems.length, 'item')} will leave your closet`}
+          message="On this phone, but not in the backup."
+          items={removedItems}
         />
       )}
     </ConfirmationSheet>

@@ -16,7 +16,7 @@ export function StartStep({ pickAction }: { pickAction: ButtonProps }): ReactNod
       headerTitle="Restore"
       artwork={<RestoreArtwork />}
       title="Bring your wardrobe back"
-      message={`Choose a backup made with this app. Its name starts with "${BACKUP_FILE_NAME_PREFIX}".`}
+      message={`Choose your backup file. Its name starts with "${BACKUP_FILE_NAME_PREFIX}".`}
       actions={[pickAction]}
     >
       <ListCard>

@@ -50,9 +50,7 @@ export function WarningsSegment({ preview }: { preview: ImportPreview }): ReactN
         <SegmentHeader
           title={`${formatCount(warnings.length, 'thing')} to check`}
           subtitle={
-            items.length > 0
-              ? 'You can import anyway and edit any item later.'
-              : 'Every row was skipped.'
+            items.length > 0 ? 'You can import now and edit items later.' : 'Every row was skipped.'
           }
         />
       }
