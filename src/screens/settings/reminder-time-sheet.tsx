@@ -33,7 +33,7 @@ export function ReminderTimeSheet({
   const [hour, setHour] = useState(initialTime.hour);
   const [minute, setMinute] = useState(initialTime.minute);
   const dayPeriod = getDayPeriod(hour);
-  const saveLabel = `Set to ${formatTimeOfDay({ hour, minute }, uses24HourClock)}`;
+  const saveLabel = `Remind me at ${formatTimeOfDay({ hour, minute }, uses24HourClock)}`;
   return (
     <Sheet
       title="Reminder time"

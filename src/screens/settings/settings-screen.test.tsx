@@ -106,13 +106,13 @@ describe('daily reminder', () => {
     await pressControl('switch', /^Daily reminder/);
     await pressButtons('Reminder time, 8:00 PM');
     for (const name of ['AM', 'Hour 7', 'Minute 45']) await pressControl('radio', name);
-    await pressButtons('Set to 7:45 AM');
+    await pressButtons('Remind me at 7:45 AM');
     await waitFor(() => expect(services.reminderScheduler.getScheduledTime()).toBe('07:45'));
   });
 
   it('turns on when a time is set', async () => {
     const { services } = await renderSettings();
-    await pressButtons('Reminder time', 'Set to 8:00 PM');
+    await pressButtons('Reminder time', 'Remind me at 8:00 PM');
     await waitFor(() => expect(services.reminderScheduler.getScheduledTime()).toBe('20:00'));
   });
 
