@@ -7,8 +7,10 @@ const INSIGHTS_PATH = '/insights';
 const UNDERUSED_PATH = '/insights/underused';
 const WORN_PATH = '/insights/worn';
 
-function scrollToSection(page: Page, title: string): Promise<void> {
-  return page.getByRole('heading', { name: title }).evaluate((heading) => heading.scrollIntoView());
+async function scrollToSection(page: Page, title: string): Promise<void> {
+  // The last sections mount in a second render, and the page is too short to scroll before that.
+  await page.getByRole('heading', { name: 'Closet value' }).waitFor();
+  await page.getByRole('heading', { name: title }).evaluate((heading) => heading.scrollIntoView());
 }
 
 async function addItems(page: Page, itemCount: number): Promise<void> {
@@ -60,9 +62,15 @@ export const scenarios: Scenario[] = [
     name: 'insights-three-items',
     path: INSIGHTS_PATH,
     fixture: 'empty',
+    steps: (page) => addItems(page, 3),
+  },
+  {
+    name: 'insights-three-items-middle',
+    path: INSIGHTS_PATH,
+    fixture: 'empty',
     steps: async (page: Page): Promise<void> => {
       await addItems(page, 3);
-      await scrollToSection(page, 'Your colors');
+      await scrollToSection(page, 'Waiting to be worn');
     },
   },
   {

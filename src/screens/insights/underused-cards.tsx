@@ -11,7 +11,7 @@ import { useColumnWidth } from '../../components/layout/use-column-width';
 import { createThemedStyles } from '../../components/theme/theme';
 import { MIN_TOUCH_SIZE, RADII, type TextVariant } from '../../components/theme/tokens';
 import { formatDuration } from '../../domain/dates/format-date';
-import { formatLastWear, isNeverWorn, type ItemUsage } from '../../domain/insights/item-usage';
+import { isNeverWorn, type ItemUsage } from '../../domain/insights/item-usage';
 import { formatWearCount } from '../../domain/items/format-item';
 import type { Item } from '../../domain/items/item';
 
@@ -22,7 +22,7 @@ const BUTTON_AREA_HEIGHT = MIN_TOUCH_SIZE + BUTTON_INSET;
 
 function describeUsage(usage: ItemUsage): string {
   if (isNeverWorn(usage)) return `Never worn\nAdded ${formatDuration(usage.unwornDayCount)} ago`;
-  const lastWearText = `Last worn ${formatLastWear(usage).toLowerCase()}`;
+  const lastWearText = `Unworn for ${formatDuration(usage.unwornDayCount)}`;
   // A spreadsheet can supply a last worn date without a count.
   if (usage.wearCount === 0) return lastWearText;
   return `${formatWearCount(usage.wearCount)}\n${lastWearText}`;

@@ -50,7 +50,7 @@ export function MostWornSection({ usages }: { usages: readonly ItemUsage[] }): R
       ) : (
         <Banner
           icon={CalendarCheck}
-          message="Log a few days to see what you reach for most."
+          message="See what you reach for most."
           action={{ label: 'Log what you wore', onPress: () => router.navigate('/wear/log') }}
         />
       )}
