@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
+import { parseItemIds } from '../../dev/fixtures/sample-items';
 import { openPreview } from '../../scripts/browser/open-preview';
 import { pressButtons } from '../../scripts/browser/page-actions';
 import { test } from './support/fixtures';
@@ -23,4 +24,19 @@ test('selects the mixer cell that scrolls into the center', async ({ page }) => 
   await page.mouse.wheel(110, 0);
 
   await expect(page.getByRole('radio', { name: 'Gray trousers' })).toBeChecked();
+});
+
+test('scrolls a mixer row back when its cell exceeds the item limit', async ({ page }) => {
+  const itemIds = parseItemIds(
+    'cardigan oxford-shirt straight-jeans chelsea-boots tote-bag wool-scarf ' +
+      'silk-scarf beanie belt watch sunglasses hoop-earrings',
+  );
+  await openPreview(page, { path: `/outfits/new?itemIds=${itemIds.join()}` });
+  await pressButtons(page, 'Change items', 'Use the mixer');
+  const selectedCell = page.getByRole('radio', { name: 'No outerwear' });
+  await selectedCell.hover();
+  await page.mouse.wheel(110, 0);
+  await page.getByRole('alert').waitFor();
+
+  await expect.poll(() => selectedCell.boundingBox()).toMatchObject({ x: 130, width: 130 });
 });

@@ -25,8 +25,8 @@ interface OutfitForm extends Pick<UseFormReturn<OutfitFormValues>, 'control' | '
   /** The typed name, else `proposedName`. */
   name: string;
   toggleItem: (item: Item) => void;
-  /** Rejects, with a toast, more than `MAX_OUTFIT_ITEM_COUNT` ids. */
-  setItemIds: (itemIds: readonly string[]) => void;
+  /** Returns false, and shows a toast, for more than `MAX_OUTFIT_ITEM_COUNT` ids. */
+  setItemIds: (itemIds: readonly string[]) => boolean;
 }
 
 export function useOutfitForm(initialFields: OutfitFields): OutfitForm {
@@ -45,10 +45,14 @@ export function useOutfitForm(initialFields: OutfitFields): OutfitForm {
   const otherOutfits = useAtomValue(outfitsAtom).filter(({ name }) => name !== initialFields.name);
   const proposedName = proposeOutfitName(items, otherOutfits);
 
-  function setItemIds(nextItemIds: readonly string[]): void {
-    if (nextItemIds.length <= MAX_OUTFIT_ITEM_COUNT) return onItemIdsChange(nextItemIds);
-    playHaptic('warning');
-    showToast({ message: TOO_MANY_ITEMS.message });
+  function setItemIds(nextItemIds: readonly string[]): boolean {
+    if (nextItemIds.length > MAX_OUTFIT_ITEM_COUNT) {
+      playHaptic('warning');
+      showToast({ message: TOO_MANY_ITEMS.message });
+      return false;
+    }
+    onItemIdsChange(nextItemIds);
+    return true;
   }
 
   function toggleItem(item: Item): void {

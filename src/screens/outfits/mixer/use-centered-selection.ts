@@ -17,12 +17,13 @@ interface CenteredSelection<Entry> {
 
 /**
  * Returns the props that keep the cell `selectedIndex` in the center of a snapping list, and that
- * call `onSelect` when the user scrolls another cell there.
+ * call `onSelect` when the user scrolls another cell there. When it returns false, the list scrolls
+ * back.
  */
 export function useCenteredSelection<Entry>(
   selectedIndex: number,
   cellWidth: number,
-  onSelect: (index: number) => void,
+  onSelect: (index: number) => boolean,
 ): CenteredSelection<Entry> {
   const { animationDuration } = useTheme();
   const listRef = useRef<FlatList<Entry>>(null);
@@ -42,12 +43,15 @@ export function useCenteredSelection<Entry>(
   }
 
   const isAnimated = animationDuration > 0 && selectedIndex !== mount.initialScrollIndex;
+  const offset = selectedIndex * cellWidth;
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: selectedIndex * cellWidth, animated: isAnimated });
-  }, [selectedIndex, cellWidth, isAnimated]);
+    listRef.current?.scrollToOffset({ offset, animated: isAnimated });
+  }, [offset, isAnimated]);
 
   const selectCenteredCell = useEffectEvent(() => {
-    if (centeredIndex !== selectedIndex) onSelect(centeredIndex);
+    if (centeredIndex === selectedIndex) return;
+    const isAccepted = onSelect(centeredIndex);
+    if (!isAccepted) listRef.current?.scrollToOffset({ offset, animated: animationDuration > 0 });
   });
   useEffect(() => {
     if (isScrollIdle && !isDragging) selectCenteredCell();

@@ -19,7 +19,8 @@ export interface MixerState {
   rows: MixerRow[];
   outfitItems: readonly Item[];
   pinnedItems: readonly Item[];
-  selectItem: (slot: MixerSlot, item: Item | null) => void;
+  /** Returns the result of `onChange`. */
+  selectItem: (slot: MixerSlot, item: Item | null) => boolean;
   togglePin: (item: Item) => void;
   shuffleItems: () => void;
 }
@@ -28,7 +29,8 @@ export interface MixerState {
 export interface MixerOptions {
   items: readonly Item[];
   pinnedItemIds: readonly string[];
-  onChange: (itemIds: readonly string[]) => void;
+  /** Returns false when it rejects `itemIds`. */
+  onChange: (itemIds: readonly string[]) => boolean;
   onPinsChange: (pinnedItemIds: string[]) => void;
 }
 
@@ -70,11 +72,11 @@ export function useMixer({
     onPinsChange(toggleValue(pinnedItemIds, item.id));
   }
 
-  function selectItem(slot: MixerSlot, item: Item | null): void {
+  function selectItem(slot: MixerSlot, item: Item | null): boolean {
     playHaptic('selection');
     const itemIds = setRowItem(outfitItems, slot, item).map(({ id }) => id);
     onPinsChange(pinnedItemIds.filter((id) => itemIds.includes(id)));
-    onChange(itemIds);
+    return onChange(itemIds);
   }
 
   const rows = listMixerRows(context, selectRecords(context.items, initialItemIds));
