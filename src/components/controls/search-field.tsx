@@ -20,6 +20,8 @@ interface SearchFieldProps {
   autoFocus?: boolean;
   /** Selects all of `value`, so that the next keystroke replaces it. */
   isTextSelected?: boolean;
+  /** Must clear `isTextSelected`, which would otherwise restore the selection. */
+  onCaretMove?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,6 +31,7 @@ export function SearchField({
   onChange,
   autoFocus = false,
   isTextSelected = false,
+  onCaretMove,
   style,
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
@@ -45,6 +48,9 @@ export function SearchField({
         autoFocus={autoFocus}
         selection={isTextSelected ? { start: 0, end: value.length } : undefined}
         selectTextOnFocus={isTextSelected}
+        onSelectionChange={({ nativeEvent: { selection } }) => {
+          if (selection.start === selection.end) onCaretMove?.();
+        }}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

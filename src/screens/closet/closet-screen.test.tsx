@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createLabelPattern } from '../../../scripts/browser/label-pattern';
 import { buildItem, buildOutfit, buildWardrobe } from '../../../tests/support/builders';
@@ -96,6 +96,14 @@ describe('the item picker', () => {
   it('selects the query text while another match is unselected', async () => {
     await pickShirt('ark');
     expect(screen.getByRole('searchbox')).toHaveProp('selection', { start: 0, end: 3 });
+  });
+
+  it('releases the text selection when the caret moves', async () => {
+    await pickShirt('ark');
+    await fireEvent(screen.getByRole('searchbox'), 'selectionChange', {
+      nativeEvent: { selection: { start: 1, end: 1 } },
+    });
+    expect(screen.getByRole('searchbox')).not.toHaveProp('selection', { start: 0, end: 3 });
   });
 
   it('clears the selected query when a category is pressed', async () => {

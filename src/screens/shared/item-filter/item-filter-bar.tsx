@@ -56,6 +56,7 @@ export function ItemFilterBar({
           value={filter.query}
           onChange={handleQueryChange}
           isTextSelected={isQueryReplaceable}
+          onCaretMove={() => setSelectedCountAtLastInput(selectedCount)}
           style={styles.searchField}
         />
         <IconButton
