@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../app-text';
 import { TextButton, type TextButtonProps } from '../controls/text-button';
+import { useIsNarrowWindow } from '../use-is-narrow-window';
 import { TopBar } from './top-bar';
 
 interface TabHeaderProps {
@@ -21,6 +22,7 @@ export function TabHeader({
   subtitleAction,
   children,
 }: TabHeaderProps): ReactNode {
+  const actionGap = useIsNarrowWindow() ? 4 : 8;
   return (
     <TopBar style={styles.header}>
       <View style={styles.title}>
@@ -46,7 +48,7 @@ export function TabHeader({
           </View>
         )}
       </View>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, { gap: actionGap }]}>{children}</View>
     </TopBar>
   );
 }
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   // The touch target is taller than the text line, and must not add to the header's height.
   subtitleAction: { marginVertical: -12 },
-  actions: { paddingTop: 8, flexDirection: 'row', gap: 8 },
+  actions: { paddingTop: 8, flexDirection: 'row' },
 });
