@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons, scrollDown } from '../../browser/page-actions';
+import { getButton, pressButtons, scrollDown } from '../../browser/page-actions';
 import { pauseAnimationAfterClick } from '../pause-animation';
 import type { Scenario } from '../scenario';
 import { createBeachPackingList } from './packing';
@@ -22,6 +22,13 @@ async function pauseCompletion(page: Page): Promise<void> {
 async function openBeachProposal(page: Page): Promise<void> {
   await createBeachPackingList(page);
   await pressButtons(page, 'Pack from my closet');
+}
+
+/** No control links to the outfits of a list that has none. */
+async function openBeachOutfits(page: Page): Promise<void> {
+  await createBeachPackingList(page);
+  await getButton(page, 'Pack from my closet').waitFor();
+  await page.evaluate("previewRouter.navigate(location.pathname + '/outfits')");
 }
 
 function createChecklistScenario(state: string, ...buttonNames: string[]): Scenario {
@@ -102,6 +109,7 @@ export const scenarios: Scenario[] = [
     fixture: 'long-text',
   },
   { name: 'packing-outfits-full', path: `${CHECKLIST_PATH}/outfits` },
+  { name: 'packing-outfits-empty', path: NEW_PATH, steps: openBeachOutfits },
   { name: 'packing-proposal-full', path: NEW_PATH, steps: openBeachProposal },
   { name: 'packing-proposal-empty', path: NEW_PATH, fixture: 'empty', steps: openBeachProposal },
   {
