@@ -59,7 +59,10 @@ export async function captureScenario(
       await page.emulateMedia({ colorScheme: theme });
       await (index === 0 ? openScenario(page, scenario) : waitUntilIdle(page));
       await writeScreenshot(theme);
-      if (shouldRunAxe) failures.push(...(await findAccessibilityViolations(page)));
+      // axe waits for timers, and an animated scenario has paused them.
+      if (shouldRunAxe && !scenario.isAnimated) {
+        failures.push(...(await findAccessibilityViolations(page)));
+      }
     }
     failures.push(...(await findSmallTouchTargets(page)));
   } catch (error) {
