@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -46,6 +46,7 @@ export interface SheetProps {
 export function Sheet(props: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const backdropEntering = useLayoutAnimation(FadeIn);
   const panelEntering = useLayoutAnimation(SlideInDown);
   return (
@@ -62,7 +63,7 @@ export function Sheet(props: SheetProps): ReactNode {
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        style={[styles.container, { paddingTop: insets.top + TOP_MARGIN }]}
+        style={[styles.container, { paddingTop: insets.top + TOP_MARGIN * fontScale }]}
       >
         <Animated.View entering={panelEntering} style={styles.shrinkable}>
           <SheetPanel {...props} />

@@ -6,6 +6,7 @@ import type { ButtonProps } from '../../components/controls/button';
 import { ItemThumbnailRow } from '../../components/item-thumbnail-row';
 import { ConfirmationSheet } from '../../components/overlays/confirmation-sheet';
 import { useHasCompactHeight } from '../../components/use-has-compact-height';
+import { useHasLargeText } from '../../components/use-has-large-text';
 import { deleteItems } from '../../domain/items/delete-items';
 import { isArchived } from '../../domain/items/item';
 import { listItemUsages } from '../../domain/items/item-usages';
@@ -39,6 +40,7 @@ export function DeleteItemsSheet({
   const itemIds = items.map(({ id }) => id);
   const [usages] = useState(() => listItemUsages(store.get(wardrobeAtom), itemIds));
   const commitEdit = useBulkEdit(items);
+  const hasLargeText = useHasLargeText();
 
   const singleItem = items.length === 1 ? items[0] : undefined;
   const showsName = singleItem !== undefined && singleItem.name.length <= MAX_SUBJECT_LENGTH;
@@ -78,7 +80,7 @@ export function DeleteItemsSheet({
       title={singleItem && !showsName ? 'Delete this item?' : `Delete ${subject}?`}
       message={canArchive ? `Archiving only hides ${pronoun}.\n${warning}` : warning}
       actions={canArchive ? [deleteAction, archiveAction] : [deleteAction]}
-      hasFixedButtons
+      hasFixedButtons={!hasLargeText}
       onClose={onClose}
     >
       {usages.length > 0 && <ItemUsageList usages={usages} />}
