@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/app-text';
 import { FlatLay } from '../../../components/flat-lay';
-import { PlaceholderTile } from '../../../components/placeholder-tile';
 import { formatCombinationSummary } from '../../../domain/suggestions/format-outfit-count';
 import {
   getCombinationItems,
@@ -18,7 +17,7 @@ interface CombinationsCardProps {
   onPress?: () => void;
 }
 
-/** The item and outfit counts, above the first `PREVIEW_COUNT` outfits. */
+/** The item and outfit counts, above the first outfits. Single items fill any remaining tiles. */
 export function CombinationsCard({
   itemCount,
   combinations,
@@ -26,24 +25,24 @@ export function CombinationsCard({
 }: CombinationsCardProps): ReactNode {
   const previewSize = usePreviewSize();
   const outfitCount = combinations.bases.length;
-
-  function renderPreview(index: number): ReactNode {
-    if (index >= outfitCount) return <PlaceholderTile key={index} {...previewSize} />;
-    return (
-      <FlatLay
-        key={index}
-        {...previewSize}
-        items={getCombinationItems(combinations, index)}
-        background="raisedSurface"
-        isSummary
-      />
-    );
-  }
+  const outfits = combinations.bases
+    .slice(0, PREVIEW_COUNT)
+    .map((_base, index) => getCombinationItems(combinations, index));
+  const singleItems = [...new Set(outfits.flat())].map((item) => [item]);
+  const previews = [...outfits, ...singleItems].slice(0, PREVIEW_COUNT);
 
   return (
     <PreviewCard title={formatCombinationSummary(itemCount, outfitCount)} onPress={onPress}>
       {outfitCount > 0 ? (
-        Array.from({ length: PREVIEW_COUNT }, (_value, index) => renderPreview(index))
+        previews.map((items, index) => (
+          <FlatLay
+            key={index}
+            {...previewSize}
+            items={items}
+            background="raisedSurface"
+            isSummary
+          />
+        ))
       ) : (
         <AppText variant="small" style={styles.hint}>
           Add a matching top and bottom, or a dress.
