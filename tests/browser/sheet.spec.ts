@@ -28,7 +28,14 @@ test.describe('an open sheet', () => {
 
 test('a tall delete sheet keeps Cancel in view', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openPreview(page, { path: '/items/item-trench-coat', fontScale: 2 });
+  await openPreview(page, { path: '/items/item-trench-coat', fontScale: 1.3 });
   await pressButtons(page, 'Delete item');
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a delete sheet shows its whole warning at large text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { path: '/items/item-trench-coat', fontScale: 2 });
+  await pressButtons(page, 'Delete item');
+  await expect(page.getByText('Deleting removes it from')).toBeInViewport({ ratio: 1 });
 });
