@@ -1,5 +1,5 @@
 import type { ColorKey } from '../colors/palette';
-import type { Item } from '../items/item';
+import { isArchived, type Item } from '../items/item';
 import type { Template } from '../templates/template';
 
 /** One item that Quick add has not saved yet. Equal entries are separate items. */
@@ -16,7 +16,7 @@ export function listEntryColors(entries: readonly QuickAddEntry[], template: Tem
 /** Returns the distinct main colors of the saved items of `template` that are not archived. */
 export function listOwnedColors(items: readonly Item[], template: Template): ColorKey[] {
   const mainColors = items
-    .filter((item) => item.templateId === template.id && item.availabilityStatus !== 'archived')
+    .filter((item) => item.templateId === template.id && !isArchived(item))
     .flatMap((item) => item.colors.slice(0, 1));
   return [...new Set(mainColors)];
 }
