@@ -12,10 +12,10 @@ interface PlaceholderTileProps {
   width: number;
   height?: number;
   /** An example of what will fill the tile. */
-  garment?: ArtworkGarment;
+  garment: ArtworkGarment;
 }
 
-/** A dashed outline in the position of a missing item or outfit. Decorative. */
+/** A dashed outline in the position of a missing item. Decorative. */
 export function PlaceholderTile({
   width,
   height = width,
@@ -24,7 +24,7 @@ export function PlaceholderTile({
   const styles = useStyles();
   return (
     <View style={[styles.tile, { width, height, borderRadius: getThumbnailRadius(width) }]}>
-      {garment && <GarmentIllustration {...garment} size={Math.round(width * GARMENT_FRACTION)} />}
+      <GarmentIllustration {...garment} size={Math.round(width * GARMENT_FRACTION)} />
     </View>
   );
 }

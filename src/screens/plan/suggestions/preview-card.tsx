@@ -21,7 +21,7 @@ interface PreviewCardProps {
   /** Makes the card a link. */
   onPress?: () => void;
   /** `PREVIEW_COUNT` tiles with the size from `usePreviewSize`. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function PreviewCard({ title, onPress, children }: PreviewCardProps): ReactNode {
@@ -33,7 +33,7 @@ export function PreviewCard({ title, onPress, children }: PreviewCardProps): Rea
         </AppText>
         {onPress && <Icon icon={ChevronRight} />}
       </View>
-      {children && <View style={styles.previews}>{children}</View>}
+      <View style={styles.previews}>{children}</View>
     </Card>
   );
   return onPress ? (
