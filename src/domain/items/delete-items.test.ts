@@ -13,7 +13,7 @@ import {
 import { COLLECTION_NAMES } from '../wardrobe/wardrobe';
 import { deleteItems } from './delete-items';
 import { formatDeletionWarning } from './format-deletion-warning';
-import { listItemUsages } from './item-usages';
+import { listDependentGroups } from './dependent-groups';
 import { restoreItems } from './restore-items';
 
 const ITEM_IDS = ['shirt', 'jeans', 'coat', 'boots'];
@@ -141,9 +141,9 @@ describe('restoreItems', () => {
   });
 });
 
-describe('listItemUsages', () => {
+describe('listDependentGroups', () => {
   it('names the records that reference the item', () => {
-    expect(listItemUsages(wardrobe, ['shirt']).flatMap(({ names }) => names)).toEqual([
+    expect(listDependentGroups(wardrobe, ['shirt']).flatMap(({ names }) => names)).toEqual([
       'Easy Friday',
       'Spring',
       'Lisbon',
@@ -151,8 +151,8 @@ describe('listItemUsages', () => {
   });
 
   it('counts a date with two wear entries once', () => {
-    const usages = listItemUsages({ ...wardrobe, plannedOutfits: [] }, ['shirt']);
-    expect(usages.at(-1).countText).toBe('1 calendar day');
+    const dependentGroups = listDependentGroups({ ...wardrobe, plannedOutfits: [] }, ['shirt']);
+    expect(dependentGroups.at(-1).countText).toBe('1 calendar day');
   });
 });
 

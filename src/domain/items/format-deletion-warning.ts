@@ -1,9 +1,9 @@
 import type { Wardrobe } from '../wardrobe/wardrobe';
-import { listItemUsages } from './item-usages';
+import { listDependentGroups } from './dependent-groups';
 
-/** Returns the counts of `listItemUsages` as a sentence. */
+/** Returns the counts of `listDependentGroups` as a sentence. */
 export function formatDeletionWarning(wardrobe: Wardrobe, itemIds: readonly string[]): string {
-  const locations = listItemUsages(wardrobe, itemIds).map(({ countText }) => countText);
+  const locations = listDependentGroups(wardrobe, itemIds).map(({ countText }) => countText);
   const lastLocation = locations.pop() ?? 'your closet';
   const locationList =
     locations.length > 0 ? `${locations.join(', ')} and ${lastLocation}` : lastLocation;

@@ -9,13 +9,13 @@ import { useHasCompactHeight } from '../../components/use-has-compact-height';
 import { useHasLargeText } from '../../components/use-has-large-text';
 import { deleteItems } from '../../domain/items/delete-items';
 import { isArchived } from '../../domain/items/item';
-import { listItemUsages } from '../../domain/items/item-usages';
+import { listDependentGroups } from '../../domain/items/dependent-groups';
 import { restoreItems } from '../../domain/items/restore-items';
 import { formatCount } from '../../domain/text/format-count';
 import { useAppActions } from '../../state/use-app-actions';
 import { wardrobeAtom } from '../../state/wardrobe-atoms';
 import { useBulkEdit } from '../shared/use-bulk-edit';
-import { ItemUsageList } from './item-usage-list';
+import { DependentGroupList } from './dependent-group-list';
 import type { ItemsSheetProps } from './items-sheet-props';
 
 /** A longer name in the title would push the details off a small screen. */
@@ -38,7 +38,7 @@ export function DeleteItemsSheet({
   // Read once, so the content does not change between the deletion and the closing of the sheet.
   const [items] = useState(initialItems);
   const itemIds = items.map(({ id }) => id);
-  const [usages] = useState(() => listItemUsages(store.get(wardrobeAtom), itemIds));
+  const [dependentGroups] = useState(() => listDependentGroups(store.get(wardrobeAtom), itemIds));
   const commitEdit = useBulkEdit(items);
   const hasLargeText = useHasLargeText();
 
@@ -60,7 +60,7 @@ export function DeleteItemsSheet({
 
   const pronoun = singleItem ? 'it' : 'them';
   const warning =
-    usages.length > 0
+    dependentGroups.length > 0
       ? `Deleting removes ${pronoun} from:`
       : `Deleting removes ${pronoun} for good.`;
   const canArchive = !items.every(isArchived);
@@ -83,7 +83,7 @@ export function DeleteItemsSheet({
       hasFixedButtons={!hasLargeText}
       onClose={onClose}
     >
-      {usages.length > 0 && <ItemUsageList usages={usages} />}
+      {dependentGroups.length > 0 && <DependentGroupList dependentGroups={dependentGroups} />}
       {!singleItem && !hasCompactHeight && <ItemThumbnailRow items={items} />}
     </ConfirmationSheet>
   );

@@ -9,9 +9,9 @@ import { AppText } from '../../components/app-text';
 import { Icon } from '../../components/icon';
 import { Card } from '../../components/layout/card';
 import { useHasLargeText } from '../../components/use-has-large-text';
-import type { ItemUsage } from '../../domain/items/item-usages';
+import type { DependentGroup } from '../../domain/items/dependent-groups';
 
-const USAGE_ICONS = {
+const GROUP_ICONS = {
   outfits: Layers,
   capsules: LayoutGrid,
   packingLists: Luggage,
@@ -20,14 +20,18 @@ const USAGE_ICONS = {
 /** Limits the text that a screen reader reads from a truncated row. */
 const MAX_NAME_COUNT = 10;
 
-/** One row for each of `usages`: its count, then as many names as fit. */
-export function ItemUsageList({ usages }: { usages: readonly ItemUsage[] }): ReactNode {
+/** One row for each of `dependentGroups`: its count, then as many names as fit. */
+export function DependentGroupList({
+  dependentGroups,
+}: {
+  dependentGroups: readonly DependentGroup[];
+}): ReactNode {
   const lineCount = useHasLargeText() ? 2 : 1;
   return (
     <Card style={styles.card}>
-      {usages.map(({ kind, countText, names }) => (
+      {dependentGroups.map(({ kind, countText, names }) => (
         <View key={kind} style={styles.row}>
-          <Icon icon={USAGE_ICONS[kind]} size={18} />
+          <Icon icon={GROUP_ICONS[kind]} size={18} />
           <AppText
             variant="small"
             color="textSecondary"

@@ -9,7 +9,7 @@ const NAMED_COLLECTIONS = [
 ] as const;
 
 /** The records of one kind that reference the items to delete. */
-export interface ItemUsage {
+export interface DependentGroup {
   kind: 'outfits' | 'capsules' | 'packingLists' | 'calendar';
   /** Has the form "2 outfits". */
   countText: string;
@@ -18,19 +18,27 @@ export interface ItemUsage {
 }
 
 /** Lists what `deleteItems` would change. */
-export function listItemUsages(wardrobe: Wardrobe, itemIds: readonly string[]): ItemUsage[] {
+export function listDependentGroups(
+  wardrobe: Wardrobe,
+  itemIds: readonly string[],
+): DependentGroup[] {
   const result = deleteItems(wardrobe, itemIds);
   if (result.status === 'rejected') return [];
 
-  const usages: ItemUsage[] = [];
+  const dependentGroups: DependentGroup[] = [];
   for (const { kind, noun } of NAMED_COLLECTIONS) {
     const names = result.value[kind].map(({ name }) => name);
-    if (names.length > 0) usages.push({ kind, countText: formatCount(names.length, noun), names });
+    if (names.length > 0)
+      dependentGroups.push({ kind, countText: formatCount(names.length, noun), names });
   }
   const { wearEntries, plannedOutfits } = result.value;
   const dayCount = new Set([...wearEntries, ...plannedOutfits].map(({ date }) => date)).size;
   if (dayCount > 0) {
-    usages.push({ kind: 'calendar', countText: formatCount(dayCount, 'calendar day'), names: [] });
+    dependentGroups.push({
+      kind: 'calendar',
+      countText: formatCount(dayCount, 'calendar day'),
+      names: [],
+    });
   }
-  return usages;
+  return dependentGroups;
 }
